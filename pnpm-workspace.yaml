@@ -1,0 +1,8 @@
+verifyDepsBeforeRun: install
+overrides:
+  lightningcss: 1.30.1
+onlyBuiltDependencies:
+  - esbuild
+  - '@shopify/react-native-skia'
+ignoredBuiltDependencies:
+  - sharp

@@ -1,0 +1,28 @@
+import type { MovementPattern } from '@/catalog/movement-patterns';
+import type { Station } from '@/catalog/stations';
+import type { LiftTraits } from '@/engine/lift.types';
+
+/** A bundled or custom exercise. */
+export interface Exercise extends LiftTraits {
+  name: string;
+  aliases: readonly string[];
+  /** Everything that a gym must have for it, besides plates and dumbbells. */
+  stations: readonly Station[];
+  /** Reps are counted for one side at a time. */
+  perSide: boolean;
+  pattern: MovementPattern;
+  /** Names the demo's files. A custom exercise may borrow one. */
+  demo: string | null;
+  custom: boolean;
+  easierId?: string;
+  harderId?: string;
+}
+
+export interface BundledExercise extends Exercise {
+  slug: string;
+}
+
+export interface ExerciseGuide {
+  steps: readonly string[];
+  mistakes: readonly [string, string];
+}

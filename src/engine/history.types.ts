@@ -1,0 +1,61 @@
+import type { Unit } from '@/engine/lift.types';
+import type { LiftPlan } from '@/engine/prescription.types';
+
+export const SET_KINDS = [
+  'working',
+  'warmup',
+  'drop',
+  'myo',
+  'partial'
+] as const;
+export type SetKind = (typeof SET_KINDS)[number];
+
+export interface LoggedSet {
+  kind: SetKind;
+  /** Which of the plan's working sets this is; null for any other set. */
+  plannedIndex: number | null;
+  weight: number;
+  unit: Unit;
+  /** Zero for a timed hold. */
+  reps: number;
+  seconds: number | null;
+  rpe: number | null;
+  /** The lifter undid the live change that this set's rating made. */
+  adjustmentUndone: boolean;
+}
+
+export interface PerformedLift {
+  exerciseId: string;
+  /** What the lifter was asked to do. Null for work from another app. */
+  plan: LiftPlan | null;
+  /** In the order in which they were logged. */
+  sets: readonly LoggedSet[];
+}
+
+export interface FinishedSession {
+  id: string;
+  startedAt: number;
+  /** Days since 1970 on the lifter's own calendar, so travel never moves it. */
+  day: number;
+  lifts: readonly PerformedLift[];
+}
+
+export const LIFT_EVENT_TYPES = [
+  'set-weight',
+  'keep-weight',
+  'accept-deload',
+  'build-reps',
+  'skip-ramp'
+] as const;
+export type LiftEventType = (typeof LIFT_EVENT_TYPES)[number];
+
+/** A lifter's own choice about one lift, replayed in time order with sessions. */
+export interface LiftEvent {
+  id: string;
+  at: number;
+  type: LiftEventType;
+  exerciseId: string;
+  scheme: string;
+  weight: number | null;
+  unit: Unit;
+}
