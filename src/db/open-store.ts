@@ -1,0 +1,90 @@
+import { getTableName } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { migrate } from '@/db/migrate';
+import { historyRevision } from '@/db/schema/bookkeeping.schema';
+import type { KeyValueStorage, Reader, SqlDriver, Store, Topics } from '@/db/store.types';
+import { SYNCED_TABLES } from '@/db/synced-tables';
+import { inTransaction } from '@/db/transaction';
+import { createValues } from '@/db/values';
+import { createWriter } from '@/db/writer';
+
+const TABLE_NAMES = [...SYNCED_TABLES, historyRevision].map(getTableName);
+const WRITING_STATEMENT = /^\s*(insert|update|delete)/i;
+
+interface StoreParts {
+  driver: SqlDriver;
+  migrations: readonly string[];
+  storage: KeyValueStorage;
+  now: () => number;
+}
+
+/** The one connection. Reads and writes take turns, so none sees half a transaction. */
+export async function openStore({ driver, migrations, storage, now }: StoreParts): Promise<Store> {
+  // A set must be on disk before its tick shows.
+  await driver.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await migrate(driver, migrations);
+
+  const listeners = new Set<(changed: Topics) => void>();
+  const announce = (changed: Topics) => listeners.forEach(listener => listener(changed));
+  const values = createValues(storage, key => announce(new Set([key])));
+
+  let topicsRead: Set<string> | undefined;
+  let tablesWritten = new Set<string>();
+
+  const db = drizzle(
+    async (sql, params, method) => {
+      const topics = WRITING_STATEMENT.test(sql) ? tablesWritten : topicsRead;
+      for (const name of TABLE_NAMES) {
+        if (sql.includes(name)) topics?.add(name);
+      }
+      const rows = await driver.rows(sql, params);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    { casing: 'snake_case' }
+  );
+
+  const reader: Reader = {
+    db,
+    now,
+    values: {
+      ...values,
+      get(key) {
+        topicsRead?.add(key);
+        return values.get(key);
+      }
+    }
+  };
+
+  let queue: Promise<unknown> = Promise.resolve();
+  function takeTurn<T>(work: () => Promise<T>, topics?: Set<string>): Promise<T> {
+    const turn = queue.then(() => {
+      topicsRead = topics;
+      tablesWritten = new Set();
+      return work();
+    });
+    queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  return {
+    values,
+    now,
+    read: (work, topics) => takeTurn(() => work(reader), topics),
+    write: work =>
+      takeTurn(async () => {
+        const effects: (() => void)[] = [];
+        const result = await inTransaction(driver, () => work(createWriter(reader, effects)));
+        try {
+          effects.forEach(effect => effect());
+        } finally {
+          if (tablesWritten.size > 0) announce(tablesWritten);
+        }
+        return result;
+      }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    }
+  };
+}

@@ -1,0 +1,66 @@
+import type { SQL } from 'drizzle-orm';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SyncedTable } from '@/db/synced-tables';
+
+export type SqlValue = string | number | null;
+
+/** The little that the app needs from SQLite, on a device or in Node. */
+export interface SqlDriver {
+  script(sql: string): Promise<void>;
+  rows(sql: string, params: SqlValue[]): Promise<unknown[][]>;
+}
+
+/** The part of MMKV that the app uses. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): unknown;
+  getAllKeys(): string[];
+}
+
+/** JSON values in MMKV. A value keeps its identity until it is set again. */
+export interface Values {
+  get<T>(key: string): T | undefined;
+  set(key: string, value: unknown): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+/** What a query gets while it holds the database. */
+export interface Reader {
+  db: SqliteRemoteDatabase;
+  values: Values;
+  now(): number;
+}
+
+export type NewRow<Table extends SyncedTable> = Omit<
+  Table['$inferInsert'],
+  'updatedAt' | 'changeNumber'
+>;
+
+/** What a command gets inside its transaction. Its writes are stamped for sync. */
+export interface Writer extends Reader {
+  changeNumber(): Promise<number>;
+  /** Inserts the row, or writes over the one with its id and revives it. */
+  put<Table extends SyncedTable>(table: Table, row: NewRow<Table>): Promise<void>;
+  /** Changes the row with this id, or all that match. Deleting is `{ deleted: true }`. */
+  patch<Table extends SyncedTable>(
+    table: Table,
+    target: string | SQL,
+    changes: Partial<NewRow<Table>>
+  ): Promise<void>;
+  afterCommit(effect: () => void): void;
+}
+
+/** Names of tables, and keys of values. */
+export type Topics = ReadonlySet<string>;
+
+export interface Store {
+  values: Values;
+  now(): number;
+  /** Never call the store from inside `work`: it would wait for itself. */
+  read<T>(work: (reader: Reader) => Promise<T>, topicsRead?: Set<string>): Promise<T>;
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  subscribe(listener: (changed: Topics) => void): () => void;
+}

@@ -1,0 +1,15 @@
+import type { SlotSettings } from '@/engine/lift.types';
+
+export interface Slot extends SlotSettings {
+  id: string;
+  exerciseId: string;
+  supersetWithNext: boolean;
+}
+
+export interface ProgramDay {
+  id: string;
+  name: string;
+  /** 0 is Sunday. Null when the days rotate in order. */
+  weekday: number | null;
+  slots: readonly Slot[];
+}

@@ -1,0 +1,12 @@
+const DAY_MS = 86_400_000;
+
+/** Days since 1970 on the local calendar. Differences ignore daylight saving. */
+export function calendarDay(time: number | Date): number {
+  const date = new Date(time);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+/** The local start of a calendar day. */
+export function dateOfDay(day: number): Date {
+  return new Date(1970, 0, 1 + day);
+}

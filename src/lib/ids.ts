@@ -1,0 +1,20 @@
+import { v5 } from 'uuid';
+
+const NAMESPACE = '6f1c9d0e-3b7a-4f52-9c41-8a2d5e7b1c93';
+
+/** The same name gives the same UUID on every device, so that they make no twins. */
+export function derivedId(name: string): string {
+  return v5(name, NAMESPACE);
+}
+
+const LEVELS = { lift: 24, set: 30 };
+
+/**
+ * The UUID of a parent's nth child, without a hash, because an import derives
+ * one for every set. Each level alters its own six digits of the parent's.
+ */
+export function childId(parentId: string, level: keyof typeof LEVELS, index: number): string {
+  const start = LEVELS[level];
+  const digits = parseInt(parentId.slice(start, start + 6), 16) ^ (index + 1);
+  return parentId.slice(0, start) + digits.toString(16).padStart(6, '0') + parentId.slice(start + 6);
+}

@@ -1,0 +1,2 @@
+// Hermes has no crypto global.
+export { randomUUID as randomId } from 'expo-crypto';

@@ -1,0 +1,50 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Database from 'libsql';
+
+import { openStore } from '@/db/open-store';
+import type { KeyValueStorage, SqlDriver, Store } from '@/db/store.types';
+
+const MIGRATIONS_FOLDER = join(__dirname, '../../src/db/migrations');
+
+export const MIGRATIONS = readdirSync(MIGRATIONS_FOLDER)
+  .filter(name => name.endsWith('.sql'))
+  .sort()
+  .map(name => readFileSync(join(MIGRATIONS_FOLDER, name), 'utf8'));
+
+export function nodeDriver(path = ':memory:'): SqlDriver {
+  const database = new Database(path);
+  return {
+    async script(sql) {
+      database.exec(sql);
+    },
+    async rows(sql, params) {
+      const statement = database.prepare(sql);
+      if (statement.columns().length > 0) {
+        return statement.raw().all(params) as unknown[][];
+      }
+      statement.run(params);
+      return [];
+    }
+  };
+}
+
+export function memoryStorage(entries = new Map<string, string>()): KeyValueStorage {
+  return {
+    getString: key => entries.get(key),
+    set: (key, value) => void entries.set(key, value),
+    remove: key => entries.delete(key),
+    getAllKeys: () => [...entries.keys()]
+  };
+}
+
+/** The app's own store on real SQLite, for tests and commands. */
+export function openNodeStore({
+  driver = nodeDriver(),
+  storage = memoryStorage(),
+  now = Date.now,
+  migrations = MIGRATIONS
+} = {}): Promise<Store> {
+  return openStore({ driver, migrations, storage, now });
+}
