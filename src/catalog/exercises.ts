@@ -1,0 +1,77 @@
+import { buildExercises } from '@/catalog/exercise-builder';
+import type { BundledExercise } from '@/catalog/exercise.types';
+import { BACK_EXTENSIONS } from '@/catalog/exercises/back-extensions';
+import { BODYWEIGHT_LUNGES } from '@/catalog/exercises/bodyweight-lunges';
+import { BODYWEIGHT_SQUATS } from '@/catalog/exercises/bodyweight-squats';
+import { CABLE_AND_MACHINE_CURLS } from '@/catalog/exercises/cable-and-machine-curls';
+import { CALF_RAISES } from '@/catalog/exercises/calf-raises';
+import { CHEST_FLIES } from '@/catalog/exercises/chest-flies';
+import { CHEST_PRESSES } from '@/catalog/exercises/chest-presses';
+import { CRUNCHES } from '@/catalog/exercises/crunches';
+import { DIPS } from '@/catalog/exercises/dips';
+import { FOREARMS } from '@/catalog/exercises/forearms';
+import { FREE_WEIGHT_CURLS } from '@/catalog/exercises/free-weight-curls';
+import { FREE_WEIGHT_ROWS } from '@/catalog/exercises/free-weight-rows';
+import { FREE_WEIGHT_SQUATS } from '@/catalog/exercises/free-weight-squats';
+import { HINGES } from '@/catalog/exercises/hinges';
+import { HIP_EXTENSIONS } from '@/catalog/exercises/hip-extensions';
+import { INNER_AND_OUTER_THIGHS } from '@/catalog/exercises/inner-and-outer-thighs';
+import { LEG_CURLS_AND_EXTENSIONS } from '@/catalog/exercises/leg-curls-and-extensions';
+import { LUNGES } from '@/catalog/exercises/lunges';
+import { MACHINE_SQUATS } from '@/catalog/exercises/machine-squats';
+import { OLYMPIC_LIFTS } from '@/catalog/exercises/olympic-lifts';
+import { OVERHEAD_PRESSES } from '@/catalog/exercises/overhead-presses';
+import { PLANKS } from '@/catalog/exercises/planks';
+import { PULL_UPS } from '@/catalog/exercises/pull-ups';
+import { PULLDOWNS } from '@/catalog/exercises/pulldowns';
+import { PUSH_UPS } from '@/catalog/exercises/push-ups';
+import { REAR_SHOULDERS } from '@/catalog/exercises/rear-shoulders';
+import { SHOULDER_RAISES } from '@/catalog/exercises/shoulder-raises';
+import { SHRUGS } from '@/catalog/exercises/shrugs';
+import { SUPPORTED_ROWS } from '@/catalog/exercises/supported-rows';
+import { TRICEPS_EXTENSIONS } from '@/catalog/exercises/triceps-extensions';
+import { TWISTS_AND_SIDE_BENDS } from '@/catalog/exercises/twists-and-side-bends';
+
+export const BUNDLED_EXERCISES: readonly BundledExercise[] = buildExercises([
+  CHEST_PRESSES,
+  PUSH_UPS,
+  DIPS,
+  CHEST_FLIES,
+  OVERHEAD_PRESSES,
+  SHOULDER_RAISES,
+  REAR_SHOULDERS,
+  SHRUGS,
+  FREE_WEIGHT_ROWS,
+  SUPPORTED_ROWS,
+  PULL_UPS,
+  PULLDOWNS,
+  FREE_WEIGHT_CURLS,
+  CABLE_AND_MACHINE_CURLS,
+  TRICEPS_EXTENSIONS,
+  FOREARMS,
+  FREE_WEIGHT_SQUATS,
+  MACHINE_SQUATS,
+  BODYWEIGHT_SQUATS,
+  LUNGES,
+  BODYWEIGHT_LUNGES,
+  HINGES,
+  OLYMPIC_LIFTS,
+  HIP_EXTENSIONS,
+  BACK_EXTENSIONS,
+  LEG_CURLS_AND_EXTENSIONS,
+  INNER_AND_OUTER_THIGHS,
+  CALF_RAISES,
+  CRUNCHES,
+  PLANKS,
+  TWISTS_AND_SIDE_BENDS
+]);
+
+const BY_SLUG = new Map(
+  BUNDLED_EXERCISES.map(exercise => [exercise.slug, exercise])
+);
+
+export function exerciseBySlug(slug: string): BundledExercise {
+  const exercise = BY_SLUG.get(slug);
+  if (!exercise) throw new Error(`No bundled exercise has the slug "${slug}".`);
+  return exercise;
+}

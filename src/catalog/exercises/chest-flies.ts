@@ -1,0 +1,79 @@
+import type { ExerciseTable } from '@/catalog/exercise-builder';
+
+export const CHEST_FLIES: ExerciseTable = {
+  'chest-fly': {
+    'dumbbell-fly': {
+      id: '500478a6-4638-4092-b447-b4fc0795d23d',
+      name: 'Dumbbell Fly',
+      equipment: 'dumbbell',
+      stations: ['flat-bench'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'dumbbell-incline-fly': {
+      id: '49e57bb1-83c0-49f5-9c7b-c8659ccf334e',
+      name: 'Dumbbell Incline Fly',
+      equipment: 'dumbbell',
+      stations: ['adjustable-bench'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'pec-deck': {
+      id: '01c9a4e5-18fe-42d0-98fa-7b8a01d28853',
+      name: 'Pec Deck',
+      equipment: 'machine',
+      stations: ['pec-deck'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'cable-crossover': {
+      id: '05b15b4c-bc5f-4a04-9221-0822540b94cd',
+      name: 'Cable Crossover',
+      equipment: 'cable',
+      stations: ['cable-crossover'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'cable-fly': {
+      id: '67a67859-b822-424a-a517-548342495921',
+      name: 'Cable Fly',
+      equipment: 'cable',
+      stations: ['cable-crossover'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'low-to-high-cable-fly': {
+      id: '86161e25-8d46-488c-88fa-92971d7a7ce9',
+      name: 'Low-to-High Cable Fly',
+      equipment: 'cable',
+      stations: ['cable-crossover'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'seated-cable-fly': {
+      id: '28fdf80b-2697-4a2b-9ad8-12fdd6b37958',
+      name: 'Seated Cable Fly',
+      equipment: 'cable',
+      stations: ['cable-crossover', 'adjustable-bench'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'incline-cable-fly': {
+      id: 'abfe04ba-c4d0-4bac-82a1-9330bd7fe990',
+      name: 'Incline Cable Fly',
+      equipment: 'cable',
+      stations: ['cable-crossover', 'adjustable-bench'],
+      primary: ['chest'],
+      secondary: ['front-delts']
+    },
+    'single-arm-cable-fly': {
+      id: 'e5097bc9-2d0a-4568-96c0-b32bd9b41cf6',
+      name: 'Single-Arm Cable Fly',
+      equipment: 'cable',
+      stations: ['cable-tower'],
+      primary: ['chest'],
+      secondary: ['front-delts'],
+      perSide: true
+    }
+  }
+};

@@ -1,0 +1,115 @@
+import type { ExerciseTable } from '@/catalog/exercise-builder';
+
+export const FREE_WEIGHT_ROWS: ExerciseTable = {
+  'horizontal-pull': {
+    'barbell-row': {
+      id: '08d6a38a-3248-43d8-80d2-e47aa9b5f67c',
+      name: 'Barbell Row',
+      equipment: 'barbell',
+      stations: ['barbell'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps', 'lower-back'],
+      easier: 'chest-supported-dumbbell-row',
+      harder: 'pendlay-row'
+    },
+    'pendlay-row': {
+      id: '97e526e1-3bcf-4735-8631-93ab0a45ea99',
+      name: 'Pendlay Row',
+      equipment: 'barbell',
+      stations: ['barbell'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps', 'lower-back'],
+      easier: 'barbell-row'
+    },
+    'barbell-underhand-row': {
+      id: '8c70a22a-d8db-4b42-93f9-d9c5ee46d336',
+      name: 'Barbell Underhand Row',
+      equipment: 'barbell',
+      stations: ['barbell'],
+      primary: ['lats', 'upper-back'],
+      secondary: ['biceps', 'rear-delts', 'lower-back']
+    },
+    'barbell-seal-row': {
+      id: '54af7334-40d7-4822-91d3-af6fc30ac6d9',
+      name: 'Barbell Seal Row',
+      equipment: 'barbell',
+      stations: ['barbell', 'flat-bench', 'box'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps']
+    },
+    'barbell-incline-row': {
+      id: 'b98adb94-948e-4c4f-9300-8f431b53fd2d',
+      name: 'Barbell Incline Row',
+      equipment: 'barbell',
+      stations: ['barbell', 'adjustable-bench'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps']
+    },
+    't-bar-row': {
+      id: 'f71923fa-410f-46a7-b589-a0781b756cd2',
+      name: 'T-Bar Row',
+      equipment: 'barbell',
+      stations: ['barbell', 'landmine'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps', 'lower-back']
+    },
+    'meadows-row': {
+      id: '9d3b5e5f-7897-4a3a-92c6-12c7f4b86679',
+      name: 'Meadows Row',
+      equipment: 'barbell',
+      stations: ['barbell', 'landmine'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps', 'forearms'],
+      perSide: true
+    },
+    'single-arm-dumbbell-row': {
+      id: '5fb2ff2c-9a6a-4fb4-bf8e-8ccdea5cb5f4',
+      name: 'Single-Arm Dumbbell Row',
+      equipment: 'dumbbell',
+      stations: ['flat-bench'],
+      primary: ['lats', 'upper-back'],
+      secondary: ['rear-delts', 'biceps'],
+      perSide: true
+    },
+    'dumbbell-bent-over-row': {
+      id: '861d2839-dd0e-4b5c-a225-35a5dddf745e',
+      name: 'Dumbbell Bent-Over Row',
+      equipment: 'dumbbell',
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps', 'lower-back']
+    },
+    'dumbbell-rear-delt-row': {
+      id: '39ce3227-ad92-45d9-b44c-e9c50af51dd5',
+      name: 'Dumbbell Rear Delt Row',
+      equipment: 'dumbbell',
+      primary: ['rear-delts', 'upper-back'],
+      secondary: ['traps', 'biceps']
+    },
+    'chest-supported-dumbbell-row': {
+      id: 'beca971d-4e7c-4342-b861-0c6991520b4a',
+      name: 'Chest-Supported Dumbbell Row',
+      equipment: 'dumbbell',
+      stations: ['adjustable-bench'],
+      primary: ['upper-back', 'lats'],
+      secondary: ['rear-delts', 'biceps'],
+      harder: 'barbell-row'
+    },
+    'renegade-row': {
+      id: 'e5570268-87b7-49a8-b331-602d9dff838b',
+      name: 'Renegade Row',
+      equipment: 'dumbbell',
+      primary: ['lats', 'upper-back'],
+      secondary: ['abs', 'obliques', 'biceps'],
+      perSide: true
+    },
+    'kettlebell-row': {
+      id: 'e59b6e2d-d78e-4f1b-864d-489cf724a411',
+      name: 'Kettlebell Row',
+      equipment: 'dumbbell',
+      stations: ['kettlebell'],
+      primary: ['lats', 'upper-back'],
+      secondary: ['rear-delts', 'biceps'],
+      perSide: true
+    }
+  }
+};

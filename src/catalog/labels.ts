@@ -1,0 +1,40 @@
+import type { Equipment, Loading } from '@/engine/lift.types';
+import type { Muscle } from '@/engine/muscle.types';
+
+export const MUSCLE_LABELS: Record<Muscle, string> = {
+  chest: 'Chest',
+  'front-delts': 'Front delts',
+  'side-delts': 'Side delts',
+  'rear-delts': 'Rear delts',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  traps: 'Traps',
+  'upper-back': 'Upper back',
+  lats: 'Lats',
+  'lower-back': 'Lower back',
+  abs: 'Abs',
+  obliques: 'Obliques',
+  glutes: 'Glutes',
+  abductors: 'Abductors',
+  adductors: 'Adductors',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  calves: 'Calves'
+};
+
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  barbell: 'Barbell',
+  dumbbell: 'Dumbbell',
+  machine: 'Machine',
+  cable: 'Cable',
+  bodyweight: 'Bodyweight'
+};
+
+export const LOADING_LABELS: Record<Loading, string> = {
+  loaded: 'Weight and reps',
+  bodyweight: 'Reps only',
+  weighted: 'Added weight',
+  assisted: 'Assisted',
+  timed: 'Timed hold'
+};
