@@ -22,6 +22,12 @@ export interface LoggedSet {
   rpe: number | null;
   /** The lifter undid the live change that this set's rating made. */
   adjustmentUndone: boolean;
+  /**
+   * What the set's row asked for when it was logged, in the plan's unit. With
+   * them, a rating changed later is never mistaken for a weight typed by hand.
+   */
+  prescribedWeight?: number | null;
+  prescribedReps?: number | null;
 }
 
 export interface PerformedLift {

@@ -1,10 +1,22 @@
-import type { SlotSettings, Unit } from '@/engine/lift.types';
+import type { Loading, SlotSettings, Unit } from '@/engine/lift.types';
+import type { RuleId } from '@/engine/rule-names';
 
 export type Easing = 'trim' | 'reshape';
 
-/** One rule's part in a number, made together with that number. */
+/** Evenly spaced weights, both ends included. */
+export type LoadRun = readonly [from: number, step: number, to: number];
+
+/** Every weight that a lift can be loaded to, ascending and never empty. */
+export type Loads = readonly [LoadRun, ...LoadRun[]];
+
+/** Heavy, medium, light. */
+export type DupDay = 0 | 1 | 2;
+
+export type RampPercent = 90 | 95;
+
+/** One rule's part in a number. */
 export interface RuleStep {
-  ruleId: string;
+  ruleId: RuleId;
   inputs: readonly { label: string; value: string }[];
   formula: string;
   result: string;
@@ -15,17 +27,57 @@ export interface PlannedSet {
   /** Seconds for a timed lift. */
   reps: number;
   targetRpe: number;
+  /** Pattern steps away from the top set. Absent on a top or straight set. */
+  step?: number;
+  /** Reps came off because a lighter weight could not be loaded. */
+  repsCut?: true;
 }
 
-/** Everything that judging a lift needs, kept with the session as JSON. */
+/**
+ * Everything that judging a lift needs, kept with the session as JSON. The
+ * format is permanent: fields may be added, as optional ones, and never changed.
+ */
 export interface LiftPlan {
+  /** The unit of every weight in the plan, except those inside `slot`. */
   unit: Unit;
   slot: SlotSettings;
   sets: readonly PlannedSet[];
+  /** The lift state that this plan belongs to, as a `LiftEvent` names it. */
+  scheme: string;
+  gymId: string;
+  loading: Loading;
+  loads: Loads;
+  increment: number;
+  /** The top weight (for DUP, the working e1RM) before easing and rounding. */
+  base: number;
+  /** The top set's reps before any were cut. */
+  aim: number;
+  /** Stands in for repMax while the lifter builds reps before a big jump. */
+  repGoal?: number;
+  dupDay?: DupDay;
+  /** Present while ramping back, when the screen offers Skip ramp. */
+  ramp?: RampPercent;
+  /** `gym`: the heaviest load here is under a plan made elsewhere. */
+  eased?: Easing | 'gym';
+  /** Added to the session: however many sets are logged is the plan. */
+  added?: true;
+  /** Added with no scheme yet, so today's work sets one. */
+  setsScheme?: true;
+  /** The weight is only a suggestion, and the screen asks for the real one. */
+  needsWeight?: true;
+}
+
+export interface Explanation {
+  /** One line for Today and Summary, such as "All reps made: +2.5 kg". */
+  reason: string;
+  /** The steps that every set starts with. */
+  shared: readonly RuleStep[];
+  /** The further steps of each planned set. `liveLift` joins the two. */
+  sets: readonly (readonly RuleStep[])[];
 }
 
 export interface Prescription {
   plan: LiftPlan;
   /** Kept apart from the plan, so that a replay never reads it. */
-  explanation: readonly (readonly RuleStep[])[];
+  explanation: Explanation;
 }

@@ -1,0 +1,31 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { RuleStep } from '@/engine/prescription.types';
+
+/** A planned working set as it stands now. A logged one keeps what it was asked. */
+export interface LiveSet<Logged extends LoggedSet = LoggedSet> {
+  /** The `plannedIndex` to log it with. */
+  index: number;
+  /** In the plan's unit. Log it as `prescribedWeight`. */
+  weight: number;
+  /** Seconds for a timed lift. Log it as `prescribedReps`. */
+  reps: number;
+  targetRpe: number;
+  amrap: boolean;
+  /** A rating changed its weight or reps. */
+  adjusted: boolean;
+  logged: Logged | null;
+  steps: readonly RuleStep[];
+}
+
+export interface LiveAdjustment<Logged extends LoggedSet = LoggedSet> {
+  /** The rated set. Undo sets `adjustmentUndone` on it. */
+  cause: Logged;
+  direction: 'down' | 'up';
+  text: string;
+}
+
+export interface LiveLift<Logged extends LoggedSet = LoggedSet> {
+  sets: readonly LiveSet<Logged>[];
+  /** Oldest first. Empty once no planned set remains. */
+  adjustments: readonly LiveAdjustment<Logged>[];
+}

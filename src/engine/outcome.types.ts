@@ -1,0 +1,59 @@
+import type { LiftEventType } from '@/engine/history.types';
+import type { Unit } from '@/engine/lift.types';
+
+export type Verdict = 'hit' | 'strike' | 'hold';
+
+export interface LiftChange {
+  type: 'progression' | 'deload' | 'none';
+  /** What `from` and `to` count. Weights are in the outcome's unit. */
+  measure: 'weight' | 'assistance' | 'e1rm' | 'reps' | 'seconds';
+  from: number;
+  to: number;
+}
+
+/** Add an `id` and an `at` to `event` and it is the `LiftEvent` that accepts. */
+export interface LiftOffer {
+  /** For the button, such as "One-off, keep 100". */
+  label: string;
+  /** One sentence on what accepting does. */
+  detail: string;
+  event: {
+    type: LiftEventType;
+    exerciseId: string;
+    scheme: string;
+    weight: number;
+    unit: Unit;
+  };
+}
+
+export type LiftAdvice =
+  'easier-variation' | 'harder-variation' | 'top-of-rack';
+
+export interface BrokenRecord {
+  /** On an assisted lift, `weight` is the least assistance. */
+  kind: 'e1rm' | 'weight' | 'reps';
+  /** A weight in `unit`, or for `reps` a count (seconds on a timed lift). */
+  value: number;
+  previous: number;
+  /** The set that broke it. */
+  weight: number;
+  unit: Unit;
+  reps: number;
+  /** Such as "Heaviest weight: 102.5 kg". */
+  text: string;
+}
+
+/** What one lift of a finished session did. A lift with no working set has none. */
+export interface LiftOutcome {
+  exerciseId: string;
+  /** The lift's place in `session.lifts`. */
+  liftIndex: number;
+  /** Null, like `verdict`, for imported work and for a scheme's second turn in a session. */
+  scheme: string | null;
+  verdict: Verdict | null;
+  unit: Unit;
+  change: LiftChange;
+  records: readonly BrokenRecord[];
+  offers: readonly LiftOffer[];
+  advice: LiftAdvice | null;
+}

@@ -1,0 +1,84 @@
+interface RuleName {
+  name: string;
+  description: string;
+}
+
+/** The ids are stored with sessions, so none is ever renamed or removed. */
+export const RULE_NAMES = {
+  'starting-weight': {
+    name: 'Starting weight',
+    description: 'A new lift starts light, at a weight that you choose.'
+  },
+  'new-scheme': {
+    name: 'New rep range',
+    description:
+      'A new rep range starts at the weight that matches your latest work.'
+  },
+  imported: {
+    name: 'Imported history',
+    description: 'An imported session sets the weight when it is your newest.'
+  },
+  'your-choice': {
+    name: 'Your choice',
+    description: 'A target that you choose replaces the one from the rules.'
+  },
+  linear: {
+    name: 'Linear progression',
+    description: 'Make every rep of every set and the weight goes up.'
+  },
+  deload: {
+    name: 'Deload',
+    description: 'After three misses in a row, 10% comes off to build again.'
+  },
+  double: {
+    name: 'Double progression',
+    description:
+      'Add reps until every set reaches the top of the range, then add weight.'
+  },
+  dup: {
+    name: 'Daily undulating',
+    description:
+      'Heavy, medium and light days rotate, each a share of your working max.'
+  },
+  reps: {
+    name: 'Rep progression',
+    description:
+      'With no weight to add, a complete session adds a rep, or 5 seconds to a hold.'
+  },
+  'ramp-back': {
+    name: 'Ramp-back',
+    description:
+      'After 10 days or more away, you return at 90%, then 95%, then 100%.'
+  },
+  readiness: {
+    name: 'Readiness',
+    description: 'On a low day, 5% comes off and there are fewer sets.'
+  },
+  pattern: {
+    name: 'Rep pattern',
+    description: 'Each step away from the top set is lighter, for more reps.'
+  },
+  rounding: {
+    name: 'Rounding',
+    description: 'Every weight is the nearest one that your gym can load.'
+  },
+  'reps-instead': {
+    name: 'Reps instead of weight',
+    description: 'When a small change cannot be loaded, the reps change.'
+  },
+  'live-effort': {
+    name: 'Live effort',
+    description:
+      'A hard set takes 5% off the rest and an easy one adds 2.5%, up to 10% either way.'
+  },
+  'follow-weight': {
+    name: 'Following your weight',
+    description: 'When you lift another weight, the remaining sets follow it.'
+  },
+  amrap: {
+    name: 'As many reps as possible',
+    description: 'On the last set, the target is only the least you need.'
+  }
+} as const satisfies Record<string, RuleName>;
+
+export type RuleId = keyof typeof RULE_NAMES;
