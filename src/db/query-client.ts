@@ -1,0 +1,42 @@
+import { notifyManager, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
+
+import type { Reader, Store } from '@/db/store.types';
+
+/** Takes JSON arguments, and gives null rather than undefined for "nothing". */
+export type Loader<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
+
+// Loaders are told apart by identity, since a minifier gives many the same name.
+const loaders = new Map<object, { key: number; topics: Set<string> }>();
+
+export function loaderQuery<Args extends unknown[], Result>(
+  store: Store,
+  loader: Loader<Args, Result>,
+  args: Args
+) {
+  const known = loaders.get(loader) ?? { key: loaders.size, topics: new Set<string>() };
+  loaders.set(loader, known);
+
+  return queryOptions({
+    queryKey: [known.key, ...args],
+    queryFn: () => store.read(reader => loader(reader, ...args), known.topics),
+    meta: { topics: known.topics }
+  });
+}
+
+/** A cache whose results stay fresh until a commit touches what they read. */
+export function createQueryClient(store: Store): QueryClient {
+  notifyManager.setScheduler(queueMicrotask);
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false }
+    }
+  });
+
+  store.subscribe(changed => {
+    const predicate = ({ meta }: Query) =>
+      [...changed].some(topic => (meta?.topics as Set<string>).has(topic));
+    // A first load in flight would otherwise be kept, though it is out of date.
+    void client.cancelQueries({ predicate }).then(() => client.invalidateQueries({ predicate }));
+  });
+  return client;
+}

@@ -1,0 +1,38 @@
+import type { Exercise } from '@/catalog/exercise.types';
+import { BUNDLED_EXERCISES } from '@/catalog/exercises';
+import { customExercises } from '@/db/schema/planning.schema';
+import type { Reader } from '@/db/store.types';
+import { UserError } from '@/lib/user-error';
+
+const BUNDLED_BY_ID = new Map<string, Exercise>(BUNDLED_EXERCISES.map(exercise => [exercise.id, exercise]));
+
+export interface ExerciseLookup {
+  find(id: string): Exercise | undefined;
+  get(id: string): Exercise;
+}
+
+function toExercise(row: typeof customExercises.$inferSelect): Exercise {
+  return { ...row.definition, id: row.id, custom: true };
+}
+
+/** Finds any exercise that history may name, archived and merged ones too. */
+export async function loadExerciseLookup({ db }: Reader): Promise<ExerciseLookup> {
+  const rows = await db.select().from(customExercises);
+  const custom = new Map(rows.map(row => [row.id, toExercise(row)]));
+  const find = (id: string) => BUNDLED_BY_ID.get(id) ?? custom.get(id);
+
+  return {
+    find,
+    get(id) {
+      const exercise = find(id);
+      if (!exercise) throw new UserError('That exercise is not on this device.');
+      return exercise;
+    }
+  };
+}
+
+/** Every exercise that can be picked: the bundled ones, then the lifter's own. */
+export async function loadExercises({ db }: Reader): Promise<Exercise[]> {
+  const rows = await db.select().from(customExercises);
+  return [...BUNDLED_EXERCISES, ...rows.filter(row => !row.deleted && !row.archived).map(toExercise)];
+}

@@ -1,0 +1,13 @@
+import { useStoredValue } from '@/db/hooks/use-stored-value';
+import { firstVisibleDay, tierOf, type Tier } from '@/features/tier/tier.policy';
+import { accessAt, storedAccess } from '@/features/tier/tier.store';
+import { useNow, useToday } from '@/lib/use-now';
+
+export function useTier(): Tier {
+  const saved = useStoredValue(storedAccess);
+  return useNow(now => tierOf(accessAt(saved, now), now));
+}
+
+export function useFirstVisibleDay(): number {
+  return firstVisibleDay(useTier(), useToday());
+}

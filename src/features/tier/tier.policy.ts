@@ -1,0 +1,57 @@
+import { UserError } from '@/lib/user-error';
+
+export type Tier = 'trial' | 'free' | 'pro';
+
+export const PAID_FEATURES = {
+  generate: 'Workouts generated from your recovery',
+  readiness: 'Readiness trims and reshaping',
+  programs: 'Unlimited programs and routines',
+  forecast: 'The 8-week forecast',
+  patterns: 'Pain and soreness patterns',
+  history: 'Your full history',
+  sync: 'Cloud sync'
+} as const;
+export type PaidFeature = keyof typeof PAID_FEATURES;
+
+export const TRIAL_DAYS = 14;
+export const FREE_HISTORY_DAYS = 90;
+const FREE_CUSTOM_PROGRAMS = 1;
+const DAY_MS = 86_400_000;
+
+export interface Access {
+  trialStart: number;
+  /** The latest time that the app has seen, so that an earlier clock buys nothing. */
+  latestSeen: number;
+  entitled: boolean;
+}
+
+/** Whole days of full access left, today included. */
+export function trialDaysLeft({ trialStart, latestSeen }: Access, now: number): number {
+  const used = Math.max(now, latestSeen) - trialStart;
+  return Math.max(0, Math.ceil(TRIAL_DAYS - used / DAY_MS));
+}
+
+export function tierOf(access: Access, now: number): Tier {
+  if (access.entitled) return 'pro';
+  return trialDaysLeft(access, now) > 0 ? 'trial' : 'free';
+}
+
+export function allows(tier: Tier, feature: PaidFeature): boolean {
+  return tier !== 'free' || !(feature in PAID_FEATURES);
+}
+
+/** `owned` counts custom programs and routines that are not archived. */
+export function allowsAnotherProgram(tier: Tier, owned: number): boolean {
+  return allows(tier, 'programs') || owned < FREE_CUSTOM_PROGRAMS;
+}
+
+/** The first calendar day that the tier shows. Older days are hidden, never deleted. */
+export function firstVisibleDay(tier: Tier, today: number): number {
+  return allows(tier, 'history') ? Number.MIN_SAFE_INTEGER : today - FREE_HISTORY_DAYS;
+}
+
+export class UpgradeNeeded extends UserError {
+  constructor(readonly feature: PaidFeature) {
+    super(`${PAID_FEATURES[feature]}: this is part of Pro.`);
+  }
+}
