@@ -1,0 +1,28 @@
+import { liftEvents } from '@/db/schema/history.schema';
+import type { Store, Writer } from '@/db/store.types';
+import type { LiftEvent } from '@/engine/history.types';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { advanceByEvent } from '@/features/progression/training-state.repository';
+import { checkWeight } from '@/features/session/set-values.schema';
+import { randomId } from '@/lib/random-id';
+
+export type LiftChoice = Omit<LiftEvent, 'id' | 'at'> & { sessionId: string | null };
+
+export async function saveLiftEvent(writer: Writer, choice: LiftChoice, at = writer.now()): Promise<string> {
+  if (choice.weight !== null) checkWeight(choice.weight);
+  const event = { ...choice, id: randomId(), at };
+  await advanceByEvent(writer, event, () => writer.put(liftEvents, event));
+  return event.id;
+}
+
+/** Records a weight set by hand or an offer taken up. Gives the id to undo it by. */
+export function chooseForLift(store: Store, choice: LiftChoice): Promise<string> {
+  return store.write(writer => saveLiftEvent(writer, choice));
+}
+
+export function undoLiftChoice(store: Store, eventId: string): Promise<void> {
+  return store.write(async writer => {
+    await writer.patch(liftEvents, eventId, { deleted: true });
+    await reviseHistory(writer);
+  });
+}

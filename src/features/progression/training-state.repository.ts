@@ -1,0 +1,102 @@
+import type { Reader, Values, Writer } from '@/db/store.types';
+import { storedValue } from '@/db/values';
+import type { FinishedSession, LiftEvent } from '@/engine/history.types';
+import type { LiftOutcome } from '@/engine/outcome.types';
+import { applyEvent, applySession, replayHistory } from '@/engine/replay';
+import { ENGINE_VERSION, type TrainingState } from '@/engine/training-state';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { loadRevision, reviseHistory } from '@/features/progression/history-revision.repository';
+import { loadFinishedSessions, loadLiftEvents } from '@/features/progression/replay-input.repository';
+
+interface Progress {
+  state: TrainingState;
+  /** The time of the newest thing applied. Anything older needs a replay. */
+  appliedUntil: number;
+  latest: { sessionId: string; outcomes: LiftOutcome[] } | null;
+}
+
+const cache = storedValue<(Progress & { stamp: string }) | null>('lift-state', null);
+
+const stampOf = (revision: string) => `${ENGINE_VERSION}:${revision}`;
+
+function remember(source: { values: Values }, revision: string, progress: Progress): void {
+  try {
+    cache.write(source, { ...progress, stamp: stampOf(revision) });
+  } catch {
+    // History is safe in SQLite. A cache that can't be saved is rebuilt from it.
+  }
+}
+
+async function replay(reader: Reader, outcomesOf?: string): Promise<Progress> {
+  const sessions = await loadFinishedSessions(reader);
+  const events = await loadLiftEvents(reader);
+  const exercises = await loadExerciseLookup(reader);
+  const newest = sessions.at(-1);
+  const sessionId = outcomesOf ?? newest?.id;
+  const outcomes: LiftOutcome[] = [];
+
+  const state = replayHistory(sessions, events, exercises.find, (session, outcome) => {
+    if (session.id === sessionId) outcomes.push(outcome);
+  });
+  return {
+    state,
+    appliedUntil: events.reduce((latest, { at }) => Math.max(latest, at), newest?.startedAt ?? 0),
+    latest: sessionId ? { sessionId, outcomes } : null
+  };
+}
+
+async function loadProgress(reader: Reader): Promise<Progress> {
+  const revision = await loadRevision(reader);
+  const cached = cache.read(reader);
+  if (cached?.stamp === stampOf(revision)) return cached;
+
+  const progress = await replay(reader);
+  remember(reader, revision, progress);
+  return progress;
+}
+
+/** Every lift's state and records: from the cache, or replayed if that is stale. */
+export async function loadTrainingState(reader: Reader): Promise<TrainingState> {
+  return (await loadProgress(reader)).state;
+}
+
+/** How each lift of a finished session was judged. Only the newest needs no replay. */
+export async function loadOutcomes(reader: Reader, sessionId: string): Promise<LiftOutcome[]> {
+  const { latest } = await loadProgress(reader);
+  if (latest?.sessionId === sessionId) return latest.outcomes;
+  return (await replay(reader, sessionId)).latest?.outcomes ?? [];
+}
+
+/** Adds one thing to history, and moves the cache on by that one step if it is the newest. */
+async function advance(
+  writer: Writer,
+  at: number,
+  save: () => Promise<void>,
+  step: (before: Progress) => Promise<Partial<Progress>>
+): Promise<void> {
+  const before = await loadProgress(writer);
+  await save();
+  const revision = await reviseHistory(writer);
+  if (at <= before.appliedUntil) return;
+
+  const after = { ...before, ...(await step(before)), appliedUntil: at };
+  writer.afterCommit(() => remember(writer, revision, after));
+}
+
+export function advanceBySession(
+  writer: Writer,
+  { id, startedAt }: Pick<FinishedSession, 'id' | 'startedAt'>,
+  markFinished: () => Promise<void>
+): Promise<void> {
+  return advance(writer, startedAt, markFinished, async before => {
+    const [session] = await loadFinishedSessions(writer, id);
+    if (!session) throw new Error('The session was not marked finished.');
+    const exercises = await loadExerciseLookup(writer);
+    const { state, outcomes } = applySession(before.state, session, exercises.find);
+    return { state, latest: { sessionId: id, outcomes } };
+  });
+}
+
+export function advanceByEvent(writer: Writer, event: LiftEvent, save: () => Promise<void>): Promise<void> {
+  return advance(writer, event.at, save, async before => ({ state: applyEvent(before.state, event) }));
+}

@@ -1,0 +1,18 @@
+import { eq } from 'drizzle-orm';
+
+import { sessionLifts, sessions, type SessionRow } from '@/db/schema/history.schema';
+import type { Writer } from '@/db/store.types';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { UserError } from '@/lib/user-error';
+
+/** Call before changing a lift or its sets: if its session is over, the targets must follow. */
+export async function beginLiftChange(writer: Writer, liftId: string): Promise<Pick<SessionRow, 'id' | 'state'>> {
+  const [session] = await writer.db
+    .select({ id: sessions.id, state: sessions.state })
+    .from(sessionLifts)
+    .innerJoin(sessions, eq(sessions.id, sessionLifts.sessionId))
+    .where(eq(sessionLifts.id, liftId));
+  if (!session) throw new UserError('That lift is no longer in the session.');
+  if (session.state === 'finished') await reviseHistory(writer);
+  return session;
+}

@@ -1,0 +1,80 @@
+import { sessions } from '@/db/schema/history.schema';
+import type { Store } from '@/db/store.types';
+import type { Easing } from '@/engine/prescription.types';
+import { loadGym } from '@/features/gyms/gym.repository';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { advanceBySession } from '@/features/progression/training-state.repository';
+import { insertLifts, type LiftRequest } from '@/features/session/lift.commands';
+import { loadLifts, loadOpenSessionRow, loadSessionRow } from '@/features/session/session.repository';
+import { calendarDay } from '@/lib/calendar-day';
+import { childId } from '@/lib/ids';
+import { randomId } from '@/lib/random-id';
+import { UserError } from '@/lib/user-error';
+
+export interface SessionRequest {
+  name: string;
+  lifts: readonly LiftRequest[];
+  programId?: string;
+  programDayId?: string;
+  easing?: Easing | null;
+}
+
+/** Gives the new session's id, or that of the one already open. */
+export function startSession(store: Store, { lifts, ...about }: SessionRequest): Promise<string> {
+  return store.write(async writer => {
+    const open = await loadOpenSessionRow(writer);
+    if (open) return open.id;
+
+    const startedAt = writer.now();
+    const session = {
+      ...about,
+      id: randomId(),
+      state: 'active' as const,
+      startedAt,
+      day: calendarDay(startedAt),
+      gymId: (await loadGym(writer)).id
+    };
+    await writer.put(sessions, session);
+    await insertLifts(
+      writer,
+      session,
+      lifts.map((lift, position) => ({ ...lift, position, id: childId(session.id, 'lift', position) }))
+    );
+    return session.id;
+  });
+}
+
+/** Progresses each lift once, however often it is called. */
+export function finishSession(store: Store, sessionId: string): Promise<void> {
+  return store.write(async writer => {
+    const session = await loadSessionRow(writer, sessionId);
+    if (session.state !== 'active') return;
+
+    const lifts = await loadLifts(writer, sessionId);
+    if (lifts.every(lift => lift.sets.length === 0)) {
+      throw new UserError('Log a set first, or discard this session.');
+    }
+    const endedAt = Math.max(writer.now(), session.startedAt);
+    await advanceBySession(writer, session, () => writer.patch(sessions, sessionId, { state: 'finished', endedAt }));
+  });
+}
+
+export function discardSession(store: Store, sessionId: string): Promise<void> {
+  return store.write(async writer => {
+    if ((await loadSessionRow(writer, sessionId)).state !== 'active') return;
+    await writer.patch(sessions, sessionId, { state: 'abandoned' });
+    // The choices made in the session, such as skipping a ramp, go with it.
+    await reviseHistory(writer);
+  });
+}
+
+export function undoDiscard(store: Store, sessionId: string): Promise<void> {
+  return store.write(async writer => {
+    if ((await loadSessionRow(writer, sessionId)).state !== 'abandoned') return;
+    if (await loadOpenSessionRow(writer)) {
+      throw new UserError('Finish or discard the open session first.');
+    }
+    await writer.patch(sessions, sessionId, { state: 'active' });
+    await reviseHistory(writer);
+  });
+}

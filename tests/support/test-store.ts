@@ -1,0 +1,68 @@
+import { exerciseBySlug } from '@/catalog/exercises';
+import { STATIONS } from '@/catalog/stations';
+import { gyms } from '@/db/schema/planning.schema';
+import { defaultSlot } from '@/engine/slot-defaults';
+import { loadPrescriber } from '@/features/progression/prescriber.repository';
+import { finishSession, startSession } from '@/features/session/session.commands';
+import { loadSession } from '@/features/session/session.repository';
+import { logSet } from '@/features/session/set.commands';
+import { noteTime } from '@/features/tier/tier.store';
+import { calendarDay } from '@/lib/calendar-day';
+import { randomId } from '@/lib/random-id';
+import { openNodeStore } from '@tools/node/node-store';
+
+export const DAY_MS = 86_400_000;
+export const SQUAT = exerciseBySlug('barbell-back-squat');
+
+/** A store with one kg gym, and a clock that the test moves. */
+export async function openTestStore(parts = {}) {
+  const clock = { now: new Date(2027, 0, 4, 18).getTime() };
+  const store = await openNodeStore({ now: () => clock.now++, ...parts });
+  noteTime(store);
+  await store.write(writer =>
+    writer.put(gyms, {
+      id: randomId(),
+      name: 'Test gym',
+      unit: 'kg',
+      barWeight: 20,
+      plates: [25, 25, 20, 20, 15, 10, 10, 5, 5, 2.5, 1.25],
+      dumbbells: [4, 6, 8, 10, 12.5, 15, 20],
+      stackStep: 5,
+      stations: STATIONS,
+      overrides: {}
+    })
+  );
+  return { store, clock, passDays: days => void (clock.now += days * DAY_MS) };
+}
+
+export function linearLift(startWeight, exercise = SQUAT) {
+  const settings = { model: 'linear', sets: 3, repMin: 5, repMax: 5, startWeight } as const;
+  return { exerciseId: exercise.id, slot: defaultSlot(exercise, 'kg', settings) };
+}
+
+export async function begin(store, lifts) {
+  const id = await startSession(store, { name: 'Test', lifts });
+  return store.read(reader => loadSession(reader, id));
+}
+
+export function logPlanned(store, lift, plannedIndex, changes = {}) {
+  const { weight, reps } = lift.plan.sets[plannedIndex];
+  return logSet(store, { liftId: lift.id, plannedIndex, weight, reps, unit: lift.plan.unit, seconds: null, ...changes });
+}
+
+/** A whole session as prescribed. */
+export async function train(store, lifts) {
+  const session = await begin(store, lifts);
+  for (const lift of session.lifts) {
+    for (const index of lift.plan.sets.keys()) await logPlanned(store, lift, index);
+  }
+  await finishSession(store, session.id);
+  return session;
+}
+
+export function nextWeight(store, { exerciseId, slot }) {
+  return store.read(async reader => {
+    const prescribe = await loadPrescriber(reader, { day: calendarDay(reader.now()) });
+    return prescribe(exerciseId, slot).plan.sets[0].weight;
+  });
+}
