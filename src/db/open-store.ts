@@ -41,6 +41,8 @@ export async function openStore({ driver, migrations, storage, now }: StoreParts
       const rows = await driver.rows(sql, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // The proxy driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' }
   );
 

@@ -72,6 +72,8 @@ CREATE TABLE `set_entries` (
 	`position` integer NOT NULL,
 	`kind` text NOT NULL,
 	`planned_index` integer,
+	`prescribed_weight` real,
+	`prescribed_reps` integer,
 	`weight` real NOT NULL,
 	`unit` text NOT NULL,
 	`reps` integer NOT NULL,

@@ -66,6 +66,8 @@ export const setEntries = sqliteTable(
     position: integer().notNull(),
     kind: text({ enum: SET_KINDS }).notNull(),
     plannedIndex: integer(),
+    prescribedWeight: real(),
+    prescribedReps: integer(),
     weight: real().notNull(),
     unit: text({ enum: UNITS }).notNull(),
     reps: integer().notNull(),

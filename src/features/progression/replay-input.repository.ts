@@ -14,7 +14,9 @@ type SetTuple = [
   reps: number,
   seconds: number | null,
   rpe: number | null,
-  adjustmentUndone: 0 | 1
+  adjustmentUndone: 0 | 1,
+  prescribedWeight: number | null,
+  prescribedReps: number | null
 ];
 type LiftTuple = [position: number, exerciseId: string, plan: LiftPlan | null, sets: SetTuple[]];
 
@@ -29,7 +31,9 @@ function toLoggedSet(tuple: SetTuple): LoggedSet {
     reps: tuple[5],
     seconds: tuple[6],
     rpe: tuple[7],
-    adjustmentUndone: tuple[8] === 1
+    adjustmentUndone: tuple[8] === 1,
+    prescribedWeight: tuple[9],
+    prescribedReps: tuple[10]
   };
 }
 
@@ -43,7 +47,8 @@ export async function loadFinishedSessions({ db }: Reader, onlyId?: string): Pro
       select group_concat(
         '[' || l.position || ',' || json_quote(l.exercise_id) || ',' || coalesce(l.plan, 'null') || ',' || (
           select json_group_array(json_array(
-            e.position, e.kind, e.planned_index, e.weight, e.unit, e.reps, e.seconds, e.rpe, e.adjustment_undone
+            e.position, e.kind, e.planned_index, e.weight, e.unit, e.reps, e.seconds, e.rpe,
+            e.adjustment_undone, e.prescribed_weight, e.prescribed_reps
           )) from set_entries e where e.lift_id = l.id and not e.deleted
         ) || ']'
       ) from session_lifts l where l.session_id = s.id and not l.deleted

@@ -2,7 +2,7 @@ import { sessionLifts, type SessionLiftRow, type SessionRow } from '@/db/schema/
 import type { Store, Writer } from '@/db/store.types';
 import type { SlotSettings } from '@/engine/lift.types';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
-import { beginLiftChange } from '@/features/session/lift-owner.repository';
+import { beginLiftChange } from '@/features/session/lift-change.repository';
 import { loadLifts, loadSessionRow } from '@/features/session/session.repository';
 import { randomId } from '@/lib/random-id';
 

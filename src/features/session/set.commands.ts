@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 
 import { setEntries, type SetEntry } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
-import { beginLiftChange } from '@/features/session/lift-owner.repository';
+import { liveLift } from '@/engine/live-sets';
+import { beginLiftChange } from '@/features/session/lift-change.repository';
 import { checkSetValues } from '@/features/session/set-values.schema';
 import { childId } from '@/lib/ids';
 import { UserError } from '@/lib/user-error';
@@ -19,6 +20,14 @@ async function findSet({ db }: Writer, id: string): Promise<SetEntry | undefined
   return row;
 }
 
+function loadLoggedSets({ db }: Writer, liftId: string): Promise<SetEntry[]> {
+  return db
+    .select()
+    .from(setEntries)
+    .where(and(eq(setEntries.liftId, liftId), eq(setEntries.deleted, false)))
+    .orderBy(asc(setEntries.position));
+}
+
 /** Gives the set's id once it is on disk. Logging the same set again changes nothing. */
 export function logSet(store: Store, set: SetToLog): Promise<string> {
   const { liftId, weight, unit, reps, seconds } = set;
@@ -29,17 +38,20 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
 
   return store.write(async writer => {
     checkSetValues(set);
-    if ((await findSet(writer, identity.id))?.deleted === false) return identity.id;
+    const logged = await loadLoggedSets(writer, liftId);
+    if (logged.some(({ id }) => id === identity.id)) return identity.id;
 
-    await beginLiftChange(writer, liftId);
-    const [last] = await writer.db
-      .select({ position: sql<number>`coalesce(max(${setEntries.position}), -1)` })
-      .from(setEntries)
-      .where(eq(setEntries.liftId, liftId));
+    const { plan, explanation } = await beginLiftChange(writer, liftId);
+    const asked =
+      plan && explanation && identity.plannedIndex !== null
+        ? liveLift({ plan, explanation }, logged).sets[identity.plannedIndex]
+        : undefined;
     await writer.put(setEntries, {
       ...identity,
       liftId,
-      position: (last?.position ?? -1) + 1,
+      position: (logged.at(-1)?.position ?? -1) + 1,
+      prescribedWeight: asked?.weight ?? null,
+      prescribedReps: asked?.reps ?? null,
       weight,
       unit,
       reps,

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+
+import { sessionLifts, sessions, type SessionLiftRow, type SessionRow } from '@/db/schema/history.schema';
+import type { Writer } from '@/db/store.types';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { UserError } from '@/lib/user-error';
+
+/** Call before changing a lift or its sets: if its session is over, the targets must follow. */
+export async function beginLiftChange(
+  writer: Writer,
+  liftId: string
+): Promise<SessionLiftRow & { sessionState: SessionRow['state'] }> {
+  const [row] = await writer.db
+    .select({ lift: sessionLifts, sessionState: sessions.state })
+    .from(sessionLifts)
+    .innerJoin(sessions, eq(sessions.id, sessionLifts.sessionId))
+    .where(eq(sessionLifts.id, liftId));
+  if (!row) throw new UserError('That lift is no longer in the session.');
+  if (row.sessionState === 'finished') await reviseHistory(writer);
+  return { ...row.lift, sessionState: row.sessionState };
+}
