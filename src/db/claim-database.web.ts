@@ -9,14 +9,26 @@ export function claimDatabase(): Promise<void> {
 
   return new Promise((resolve, reject) => {
     if (!window.isSecureContext) {
-      throw new Error('A browser can only keep your history on localhost or over HTTPS.');
+      throw new Error(
+        'A browser can only keep your history on localhost or over HTTPS.'
+      );
     }
     navigator.locks
-      .request('training-database', { signal: AbortSignal.timeout(PATIENCE_MS) }, () => {
-        held = true;
-        resolve();
-        return new Promise<never>(() => undefined);
-      })
-      .catch(() => reject(new Error('The app is open in another tab. Close that tab, then try again.')));
+      .request(
+        'training-database',
+        { signal: AbortSignal.timeout(PATIENCE_MS) },
+        () => {
+          held = true;
+          resolve();
+          return new Promise<never>(() => undefined);
+        }
+      )
+      .catch(() =>
+        reject(
+          new Error(
+            'The app is open in another tab. Close that tab, then try again.'
+          )
+        )
+      );
   });
 }

@@ -13,7 +13,10 @@ function expoDriver(database: SQLiteDatabase): SqlDriver {
     async rows(sql, params) {
       const statement = await database.prepareAsync(sql);
       try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+        const result =
+          await statement.executeForRawResultAsync<Record<string, unknown>>(
+            params
+          );
         return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();

@@ -20,7 +20,9 @@ export async function insertMany<Table extends SyncedTable>(
   if (!first) return;
 
   const columns: Record<string, SQLiteColumn> = getTableColumns(table);
-  const fields = Object.keys(first).filter(field => field in columns && field !== 'deleted');
+  const fields = Object.keys(first).filter(
+    field => field in columns && field !== 'deleted'
+  );
   const names = fields.map(field => `"${toSnakeCase(field)}"`);
   const picks = fields.map((_, index) => `value ->> ${index}`);
   const overwrites = names.map(name => `${name} = excluded.${name}`);

@@ -3,7 +3,13 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { migrate } from '@/db/migrate';
 import { historyRevision } from '@/db/schema/bookkeeping.schema';
-import type { KeyValueStorage, Reader, SqlDriver, Store, Topics } from '@/db/store.types';
+import type {
+  KeyValueStorage,
+  Reader,
+  SqlDriver,
+  Store,
+  Topics
+} from '@/db/store.types';
 import { SYNCED_TABLES } from '@/db/synced-tables';
 import { inTransaction } from '@/db/transaction';
 import { createValues } from '@/db/values';
@@ -20,13 +26,19 @@ interface StoreParts {
 }
 
 /** The one connection. Reads and writes take turns, so none sees half a transaction. */
-export async function openStore({ driver, migrations, storage, now }: StoreParts): Promise<Store> {
+export async function openStore({
+  driver,
+  migrations,
+  storage,
+  now
+}: StoreParts): Promise<Store> {
   // A set must be on disk before its tick shows.
   await driver.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   await migrate(driver, migrations);
 
   const listeners = new Set<(changed: Topics) => void>();
-  const announce = (changed: Topics) => listeners.forEach(listener => listener(changed));
+  const announce = (changed: Topics) =>
+    listeners.forEach(listener => listener(changed));
   const values = createValues(storage, key => announce(new Set([key])));
 
   let topicsRead: Set<string> | undefined;
@@ -59,7 +71,10 @@ export async function openStore({ driver, migrations, storage, now }: StoreParts
   };
 
   let queue: Promise<unknown> = Promise.resolve();
-  function takeTurn<T>(work: () => Promise<T>, topics?: Set<string>): Promise<T> {
+  function takeTurn<T>(
+    work: () => Promise<T>,
+    topics?: Set<string>
+  ): Promise<T> {
     const turn = queue.then(() => {
       topicsRead = topics;
       tablesWritten = new Set();
@@ -76,7 +91,9 @@ export async function openStore({ driver, migrations, storage, now }: StoreParts
     write: work =>
       takeTurn(async () => {
         const effects: (() => void)[] = [];
-        const result = await inTransaction(driver, () => work(createWriter(reader, effects)));
+        const result = await inTransaction(driver, () =>
+          work(createWriter(reader, effects))
+        );
         try {
           effects.forEach(effect => effect());
         } finally {

@@ -1,9 +1,17 @@
-import { notifyManager, QueryClient, queryOptions, type Query } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  queryOptions,
+  type Query
+} from '@tanstack/react-query';
 
 import type { Reader, Store } from '@/db/store.types';
 
 /** Takes JSON arguments, and gives null rather than undefined for "nothing". */
-export type Loader<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
+export type Loader<Args extends unknown[], Result> = (
+  reader: Reader,
+  ...args: Args
+) => Promise<Result>;
 
 // Loaders are told apart by identity, since a minifier gives many the same name.
 const loaders = new Map<object, { key: number; topics: Set<string> }>();
@@ -13,7 +21,10 @@ export function loaderQuery<Args extends unknown[], Result>(
   loader: Loader<Args, Result>,
   args: Args
 ) {
-  const known = loaders.get(loader) ?? { key: loaders.size, topics: new Set<string>() };
+  const known = loaders.get(loader) ?? {
+    key: loaders.size,
+    topics: new Set<string>()
+  };
   loaders.set(loader, known);
 
   return queryOptions({
@@ -28,7 +39,12 @@ export function createQueryClient(store: Store): QueryClient {
   notifyManager.setScheduler(queueMicrotask);
   const client = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false }
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        gcTime: 0,
+        retry: false
+      }
     }
   });
 
@@ -36,7 +52,9 @@ export function createQueryClient(store: Store): QueryClient {
     const predicate = ({ meta }: Query) =>
       [...changed].some(topic => (meta?.topics as Set<string>).has(topic));
     // A first load in flight would otherwise be kept, though it is out of date.
-    void client.cancelQueries({ predicate }).then(() => client.invalidateQueries({ predicate }));
+    void client
+      .cancelQueries({ predicate })
+      .then(() => client.invalidateQueries({ predicate }));
   });
   return client;
 }

@@ -43,7 +43,10 @@ export type NewRow<Table extends SyncedTable> = Omit<
 export interface Writer extends Reader {
   changeNumber(): Promise<number>;
   /** Inserts the row, or writes over the one with its id and revives it. */
-  put<Table extends SyncedTable>(table: Table, row: NewRow<Table>): Promise<void>;
+  put<Table extends SyncedTable>(
+    table: Table,
+    row: NewRow<Table>
+  ): Promise<void>;
   /** Changes the row with this id, or all that match. Deleting is `{ deleted: true }`. */
   patch<Table extends SyncedTable>(
     table: Table,
@@ -60,7 +63,10 @@ export interface Store {
   values: Values;
   now(): number;
   /** Never call the store from inside `work`: it would wait for itself. */
-  read<T>(work: (reader: Reader) => Promise<T>, topicsRead?: Set<string>): Promise<T>;
+  read<T>(
+    work: (reader: Reader) => Promise<T>,
+    topicsRead?: Set<string>
+  ): Promise<T>;
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
   subscribe(listener: (changed: Topics) => void): () => void;
 }

@@ -1,6 +1,22 @@
-import { liftEvents, sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
-import { customExercises, exerciseNotes, gyms, programs } from '@/db/schema/planning.schema';
-import { awayPeriods, bodyWeights, goalLifts, sorenessCheckins, trialArcs } from '@/db/schema/tracking.schema';
+import {
+  liftEvents,
+  sessionLifts,
+  sessions,
+  setEntries
+} from '@/db/schema/history.schema';
+import {
+  customExercises,
+  exerciseNotes,
+  gyms,
+  programs
+} from '@/db/schema/planning.schema';
+import {
+  awayPeriods,
+  bodyWeights,
+  goalLifts,
+  sorenessCheckins,
+  trialArcs
+} from '@/db/schema/tracking.schema';
 
 /** Every table of the lifter's own data. */
 export const SYNCED_TABLES = [

@@ -1,6 +1,9 @@
 import type { SqlDriver } from '@/db/store.types';
 
-export async function inTransaction<T>(driver: SqlDriver, work: () => Promise<T>): Promise<T> {
+export async function inTransaction<T>(
+  driver: SqlDriver,
+  work: () => Promise<T>
+): Promise<T> {
   await driver.script('BEGIN IMMEDIATE');
   try {
     const result = await work();

@@ -1,6 +1,9 @@
 import type { KeyValueStorage, Values } from '@/db/store.types';
 
-export function createValues(storage: KeyValueStorage, onChange: (key: string) => void): Values {
+export function createValues(
+  storage: KeyValueStorage,
+  onChange: (key: string) => void
+): Values {
   const parsed = new Map<string, unknown>();
 
   return {

@@ -27,7 +27,12 @@ export function createWriter(reader: Reader, effects: (() => void)[]): Writer {
     changeNumber,
     async put(table: SyncedTable, row: object) {
       const stamp = await editStamp(table);
-      const fresh = { deleted: false, ...row, ...stamp, updatedAt: reader.now() };
+      const fresh = {
+        deleted: false,
+        ...row,
+        ...stamp,
+        updatedAt: reader.now()
+      };
       await db
         .insert(table)
         .values(fresh as SyncedTable['$inferInsert'])

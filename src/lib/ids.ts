@@ -13,8 +13,16 @@ const LEVELS = { lift: 24, set: 30 };
  * The UUID of a parent's nth child, without a hash, because an import derives
  * one for every set. Each level alters its own six digits of the parent's.
  */
-export function childId(parentId: string, level: keyof typeof LEVELS, index: number): string {
+export function childId(
+  parentId: string,
+  level: keyof typeof LEVELS,
+  index: number
+): string {
   const start = LEVELS[level];
   const digits = parseInt(parentId.slice(start, start + 6), 16) ^ (index + 1);
-  return parentId.slice(0, start) + digits.toString(16).padStart(6, '0') + parentId.slice(start + 6);
+  return (
+    parentId.slice(0, start) +
+    digits.toString(16).padStart(6, '0') +
+    parentId.slice(start + 6)
+  );
 }

@@ -7,7 +7,8 @@ import { exerciseNotes, programs } from '@/db/schema/planning.schema';
 import { MIGRATIONS, nodeDriver, openNodeStore } from '@tools/node/node-store';
 
 const allNotes = ({ db }) => db.select().from(exerciseNotes);
-const saveNote = (store, id, text) => store.write(writer => writer.put(exerciseNotes, { id, text }));
+const saveNote = (store, id, text) =>
+  store.write(writer => writer.put(exerciseNotes, { id, text }));
 
 test('a failed write leaves nothing, announces nothing and blocks nothing', async () => {
   const store = await openNodeStore();
@@ -34,8 +35,12 @@ test('an edit outranks the version before it, even after the clock went back', a
   await saveNote(store, 'a', 'first');
   now = 10;
   await saveNote(store, 'a', 'second');
-  await store.write(writer => writer.patch(exerciseNotes, 'a', { deleted: true }));
-  await store.write(writer => insertMany(writer, exerciseNotes, [{ id: 'a', text: 'third' }]));
+  await store.write(writer =>
+    writer.patch(exerciseNotes, 'a', { deleted: true })
+  );
+  await store.write(writer =>
+    insertMany(writer, exerciseNotes, [{ id: 'a', text: 'third' }])
+  );
 
   assert.deepEqual(await store.read(allNotes), [
     { id: 'a', text: 'third', deleted: false, updatedAt: 5003, changeNumber: 4 }
@@ -45,13 +50,22 @@ test('an edit outranks the version before it, even after the clock went back', a
 test('rows written in bulk read back the same as rows written one by one', async () => {
   const store = await openNodeStore({ now: () => 1 });
   const name = `'); drop table programs; -- "<b>" \\ ü 💪`;
-  const row = { name, kind: 'routine', templateId: null, archived: true, createdAt: 7, days: [{ name }] };
+  const row = {
+    name,
+    kind: 'routine',
+    templateId: null,
+    archived: true,
+    createdAt: 7,
+    days: [{ name }]
+  };
   await store.write(async writer => {
     await writer.put(programs, { id: 'single', ...row });
     await insertMany(writer, programs, [{ id: 'bulk', ...row }]);
   });
 
-  const [single, bulk] = await store.read(({ db }) => db.select().from(programs));
+  const [single, bulk] = await store.read(({ db }) =>
+    db.select().from(programs)
+  );
   assert.equal(single.name, name);
   assert.deepEqual({ ...bulk, id: 'single' }, single);
 });
@@ -60,8 +74,14 @@ test('a failed migration leaves the database as it was', async () => {
   const driver = nodeDriver();
   await saveNote(await openNodeStore({ driver }), 'a', 'kept');
 
-  const broken = [...MIGRATIONS, 'delete from exercise_notes; select * from nowhere;'];
-  await assert.rejects(openNodeStore({ driver, migrations: broken }), /nowhere/);
+  const broken = [
+    ...MIGRATIONS,
+    'delete from exercise_notes; select * from nowhere;'
+  ];
+  await assert.rejects(
+    openNodeStore({ driver, migrations: broken }),
+    /nowhere/
+  );
 
   const reopened = await openNodeStore({ driver });
   assert.equal((await reopened.read(allNotes))[0].text, 'kept');
@@ -69,7 +89,10 @@ test('a failed migration leaves the database as it was', async () => {
 
 test('a database from a newer release is refused', async () => {
   const driver = nodeDriver();
-  await openNodeStore({ driver, migrations: [...MIGRATIONS, 'create table later (id)'] });
+  await openNodeStore({
+    driver,
+    migrations: [...MIGRATIONS, 'create table later (id)']
+  });
   await assert.rejects(openNodeStore({ driver }), /newer version/);
 });
 
@@ -77,10 +100,17 @@ test('a query goes stale only when something that it read changes', async () => 
   const store = await openNodeStore();
   const client = createQueryClient(store);
   let loads = 0;
-  const loader = async reader => [++loads, reader.values.get('unit'), await allNotes(reader)];
+  const loader = async reader => [
+    ++loads,
+    reader.values.get('unit'),
+    await allNotes(reader)
+  ];
   const load = async () => {
     await new Promise(resolve => setImmediate(resolve));
-    await client.fetchQuery({ ...loaderQuery(store, loader, []), gcTime: Infinity });
+    await client.fetchQuery({
+      ...loaderQuery(store, loader, []),
+      gcTime: Infinity
+    });
     return loads;
   };
 

@@ -1,13 +1,36 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { chooseForLift, undoLiftChoice } from '@/features/progression/lift-event.repository';
-import { loadOutcomes, loadTrainingState } from '@/features/progression/training-state.repository';
-import { discardSession, finishSession, startSession, undoDiscard } from '@/features/session/session.commands';
+import {
+  chooseForLift,
+  undoLiftChoice
+} from '@/features/progression/lift-event.repository';
+import {
+  loadOutcomes,
+  loadTrainingState
+} from '@/features/progression/training-state.repository';
+import {
+  discardSession,
+  finishSession,
+  startSession,
+  undoDiscard
+} from '@/features/session/session.commands';
 import { loadOpenSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
-import { begin, linearLift, logPlanned, nextWeight, openTestStore, SQUAT, train } from '@tests/support/test-store';
-import { memoryStorage, nodeDriver, openNodeStore } from '@tools/node/node-store';
+import {
+  begin,
+  linearLift,
+  logPlanned,
+  nextWeight,
+  openTestStore,
+  SQUAT,
+  train
+} from '@tests/support/test-store';
+import {
+  memoryStorage,
+  nodeDriver,
+  openNodeStore
+} from '@tools/node/node-store';
 
 const squat = linearLift(60);
 
@@ -16,7 +39,9 @@ test('starting, logging and finishing twice each happen once', async () => {
   const { id, lifts } = await begin(store, [squat]);
   assert.equal(await startSession(store, { name: 'Again', lifts: [] }), id);
 
-  await Promise.all([0, 0, 1, 1, 2, 2].map(index => logPlanned(store, lifts[0], index)));
+  await Promise.all(
+    [0, 0, 1, 1, 2, 2].map(index => logPlanned(store, lifts[0], index))
+  );
   assert.equal((await store.read(loadOpenSession)).lifts[0].sets.length, 3);
 
   await Promise.all([finishSession(store, id), finishSession(store, id)]);
@@ -46,7 +71,14 @@ test('the cache moved on session by session equals a replay', async () => {
   }
   const withoutCache = await openNodeStore({ driver });
   const stored = async source =>
-    JSON.parse(JSON.stringify(await source.read(async r => [await loadTrainingState(r), await loadOutcomes(r, last.id)])));
+    JSON.parse(
+      JSON.stringify(
+        await source.read(async r => [
+          await loadTrainingState(r),
+          await loadOutcomes(r, last.id)
+        ])
+      )
+    );
   assert.deepEqual(await stored(store), await stored(withoutCache));
 });
 
@@ -87,7 +119,14 @@ test('a weight set by hand is the next target until it is undone', async () => {
   const { store } = await openTestStore();
   const { id } = await train(store, [squat]);
   const [{ scheme }] = await store.read(reader => loadOutcomes(reader, id));
-  const choice = { type: 'set-weight', exerciseId: SQUAT.id, scheme, weight: 70, unit: 'kg', sessionId: id };
+  const choice = {
+    type: 'set-weight',
+    exerciseId: SQUAT.id,
+    scheme,
+    weight: 70,
+    unit: 'kg',
+    sessionId: id
+  };
 
   const eventId = await chooseForLift(store, choice);
   assert.equal(await nextWeight(store, squat), 70);
@@ -98,12 +137,22 @@ test('a weight set by hand is the next target until it is undone', async () => {
 test('values outside the ranges are refused and change nothing', async () => {
   const { store } = await openTestStore();
   const { lifts } = await begin(store, [squat]);
-  for (const bad of [{ reps: 101 }, { reps: 2.5 }, { reps: -1 }, { weight: 1000.5 }, { weight: NaN }]) {
+  for (const bad of [
+    { reps: 101 },
+    { reps: 2.5 },
+    { reps: -1 },
+    { weight: 1000.5 },
+    { weight: NaN }
+  ]) {
     await assert.rejects(logPlanned(store, lifts[0], 0, bad), /Reps|Weight/);
   }
   const setId = await logPlanned(store, lifts[0], 0);
-  for (const rpe of [5.5, 8.25, 11]) await assert.rejects(changeSet(store, setId, { rpe }), /RPE/);
+  for (const rpe of [5.5, 8.25, 11])
+    await assert.rejects(changeSet(store, setId, { rpe }), /RPE/);
 
   const { sets } = (await store.read(loadOpenSession)).lifts[0];
-  assert.deepEqual(sets.map(({ weight, reps, rpe }) => [weight, reps, rpe]), [[60, 5, null]]);
+  assert.deepEqual(
+    sets.map(({ weight, reps, rpe }) => [weight, reps, rpe]),
+    [[60, 5, null]]
+  );
 });

@@ -3,7 +3,10 @@ import { STATIONS } from '@/catalog/stations';
 import { gyms } from '@/db/schema/planning.schema';
 import { defaultSlot } from '@/engine/slot-defaults';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
-import { finishSession, startSession } from '@/features/session/session.commands';
+import {
+  finishSession,
+  startSession
+} from '@/features/session/session.commands';
 import { loadSession } from '@/features/session/session.repository';
 import { logSet } from '@/features/session/set.commands';
 import { noteTime } from '@/features/tier/tier.store';
@@ -36,8 +39,17 @@ export async function openTestStore(parts = {}) {
 }
 
 export function linearLift(startWeight, exercise = SQUAT) {
-  const settings = { model: 'linear', sets: 3, repMin: 5, repMax: 5, startWeight } as const;
-  return { exerciseId: exercise.id, slot: defaultSlot(exercise, 'kg', settings) };
+  const settings = {
+    model: 'linear',
+    sets: 3,
+    repMin: 5,
+    repMax: 5,
+    startWeight
+  } as const;
+  return {
+    exerciseId: exercise.id,
+    slot: defaultSlot(exercise, 'kg', settings)
+  };
 }
 
 export async function begin(store, lifts) {
@@ -47,14 +59,23 @@ export async function begin(store, lifts) {
 
 export function logPlanned(store, lift, plannedIndex, changes = {}) {
   const { weight, reps } = lift.plan.sets[plannedIndex];
-  return logSet(store, { liftId: lift.id, plannedIndex, weight, reps, unit: lift.plan.unit, seconds: null, ...changes });
+  return logSet(store, {
+    liftId: lift.id,
+    plannedIndex,
+    weight,
+    reps,
+    unit: lift.plan.unit,
+    seconds: null,
+    ...changes
+  });
 }
 
 /** A whole session as prescribed. */
 export async function train(store, lifts) {
   const session = await begin(store, lifts);
   for (const lift of session.lifts) {
-    for (const index of lift.plan.sets.keys()) await logPlanned(store, lift, index);
+    for (const index of lift.plan.sets.keys())
+      await logPlanned(store, lift, index);
   }
   await finishSession(store, session.id);
   return session;
@@ -62,7 +83,9 @@ export async function train(store, lifts) {
 
 export function nextWeight(store, { exerciseId, slot }) {
   return store.read(async reader => {
-    const prescribe = await loadPrescriber(reader, { day: calendarDay(reader.now()) });
+    const prescribe = await loadPrescriber(reader, {
+      day: calendarDay(reader.now())
+    });
     return prescribe(exerciseId, slot).plan.sets[0].weight;
   });
 }

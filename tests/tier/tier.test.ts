@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { allows, allowsAnotherProgram, firstVisibleDay, PAID_FEATURES } from '@/features/tier/tier.policy';
+import {
+  allows,
+  allowsAnotherProgram,
+  firstVisibleDay,
+  PAID_FEATURES
+} from '@/features/tier/tier.policy';
 import { noteTime, readTier } from '@/features/tier/tier.store';
 import { openNodeStore } from '@tools/node/node-store';
 
@@ -15,14 +20,25 @@ test('full access ends at hour 336, and an earlier clock does not bring it back'
     noteTime(store);
     return readTier(store);
   };
-  assert.deepEqual([0, 335, 336, 10].map(tierAt), ['trial', 'trial', 'free', 'free']);
+  assert.deepEqual([0, 335, 336, 10].map(tierAt), [
+    'trial',
+    'trial',
+    'free',
+    'free'
+  ]);
 });
 
 test('the free tier has no paid feature, one program and 90 days', () => {
   for (const feature of Object.keys(PAID_FEATURES)) {
-    assert.deepEqual(['trial', 'free', 'pro'].map(tier => allows(tier, feature)), [true, false, true]);
+    assert.deepEqual(
+      ['trial', 'free', 'pro'].map(tier => allows(tier, feature)),
+      [true, false, true]
+    );
   }
-  assert.deepEqual([0, 1].map(owned => allowsAnotherProgram('free', owned)), [true, false]);
+  assert.deepEqual(
+    [0, 1].map(owned => allowsAnotherProgram('free', owned)),
+    [true, false]
+  );
   assert.equal(allowsAnotherProgram('pro', 40), true);
   assert.equal(firstVisibleDay('free', 1000), 910);
   assert.ok(firstVisibleDay('trial', 1000) < 0);

@@ -30,7 +30,9 @@ export function nodeDriver(path = ':memory:'): SqlDriver {
   };
 }
 
-export function memoryStorage(entries = new Map<string, string>()): KeyValueStorage {
+export function memoryStorage(
+  entries = new Map<string, string>()
+): KeyValueStorage {
   return {
     getString: key => entries.get(key),
     set: (key, value) => void entries.set(key, value),

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery as useCachedQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery as useCachedQuery,
+  type UseQueryResult
+} from '@tanstack/react-query';
 
 import { useStore } from '@/db/hooks/use-store';
 import { loaderQuery, type Loader } from '@/db/query-client';

@@ -33,7 +33,9 @@ export const gyms = sqliteTable('gyms', {
 export const customExercises = sqliteTable('custom_exercises', {
   ...syncedColumns,
   archived: integer({ mode: 'boolean' }).notNull().default(false),
-  definition: text({ mode: 'json' }).$type<Omit<Exercise, 'id' | 'custom'>>().notNull()
+  definition: text({ mode: 'json' })
+    .$type<Omit<Exercise, 'id' | 'custom'>>()
+    .notNull()
 });
 
 /** The note that stays with an exercise. Its id is the exercise's. */

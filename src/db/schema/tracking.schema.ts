@@ -1,4 +1,10 @@
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text
+} from 'drizzle-orm/sqlite-core';
 
 import { syncedColumns } from '@/db/schema/synced-columns';
 import { UNITS } from '@/engine/lift.types';

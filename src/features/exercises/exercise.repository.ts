@@ -4,7 +4,9 @@ import { customExercises } from '@/db/schema/planning.schema';
 import type { Reader } from '@/db/store.types';
 import { UserError } from '@/lib/user-error';
 
-const BUNDLED_BY_ID = new Map<string, Exercise>(BUNDLED_EXERCISES.map(exercise => [exercise.id, exercise]));
+const BUNDLED_BY_ID = new Map<string, Exercise>(
+  BUNDLED_EXERCISES.map(exercise => [exercise.id, exercise])
+);
 
 export interface ExerciseLookup {
   find(id: string): Exercise | undefined;
@@ -16,7 +18,9 @@ function toExercise(row: typeof customExercises.$inferSelect): Exercise {
 }
 
 /** Finds any exercise that history may name, archived and merged ones too. */
-export async function loadExerciseLookup({ db }: Reader): Promise<ExerciseLookup> {
+export async function loadExerciseLookup({
+  db
+}: Reader): Promise<ExerciseLookup> {
   const rows = await db.select().from(customExercises);
   const custom = new Map(rows.map(row => [row.id, toExercise(row)]));
   const find = (id: string) => BUNDLED_BY_ID.get(id) ?? custom.get(id);
@@ -25,7 +29,8 @@ export async function loadExerciseLookup({ db }: Reader): Promise<ExerciseLookup
     find,
     get(id) {
       const exercise = find(id);
-      if (!exercise) throw new UserError('That exercise is not on this device.');
+      if (!exercise)
+        throw new UserError('That exercise is not on this device.');
       return exercise;
     }
   };
@@ -34,5 +39,8 @@ export async function loadExerciseLookup({ db }: Reader): Promise<ExerciseLookup
 /** Every exercise that can be picked: the bundled ones, then the lifter's own. */
 export async function loadExercises({ db }: Reader): Promise<Exercise[]> {
   const rows = await db.select().from(customExercises);
-  return [...BUNDLED_EXERCISES, ...rows.filter(row => !row.deleted && !row.archived).map(toExercise)];
+  return [
+    ...BUNDLED_EXERCISES,
+    ...rows.filter(row => !row.deleted && !row.archived).map(toExercise)
+  ];
 }

@@ -7,14 +7,24 @@ import { readSettings } from '@/features/settings/settings.store';
 import { UserError } from '@/lib/user-error';
 
 export function loadGyms({ db }: Reader): Promise<Gym[]> {
-  return db.select().from(gyms).where(eq(gyms.deleted, false)).orderBy(asc(gyms.name));
+  return db
+    .select()
+    .from(gyms)
+    .where(eq(gyms.deleted, false))
+    .orderBy(asc(gyms.name));
 }
 
 /** The gym with this id, or else the one chosen in settings, or else any. */
-export async function loadGym(reader: Reader, gymId: string | null = null): Promise<Gym> {
+export async function loadGym(
+  reader: Reader,
+  gymId: string | null = null
+): Promise<Gym> {
   const all = await loadGyms(reader);
   const chosenId = readSettings(reader).gymId;
-  const gym = all.find(({ id }) => id === gymId) ?? all.find(({ id }) => id === chosenId) ?? all[0];
+  const gym =
+    all.find(({ id }) => id === gymId) ??
+    all.find(({ id }) => id === chosenId) ??
+    all[0];
   if (!gym) throw new UserError('Add a gym in Settings first.');
   return gym;
 }

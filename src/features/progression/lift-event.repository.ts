@@ -6,9 +6,15 @@ import { advanceByEvent } from '@/features/progression/training-state.repository
 import { checkWeight } from '@/features/session/set-values.schema';
 import { randomId } from '@/lib/random-id';
 
-export type LiftChoice = Omit<LiftEvent, 'id' | 'at'> & { sessionId: string | null };
+export type LiftChoice = Omit<LiftEvent, 'id' | 'at'> & {
+  sessionId: string | null;
+};
 
-export async function saveLiftEvent(writer: Writer, choice: LiftChoice, at = writer.now()): Promise<string> {
+export async function saveLiftEvent(
+  writer: Writer,
+  choice: LiftChoice,
+  at = writer.now()
+): Promise<string> {
   if (choice.weight !== null) checkWeight(choice.weight);
   const event = { ...choice, id: randomId(), at };
   await advanceByEvent(writer, event, () => writer.put(liftEvents, event));
@@ -16,7 +22,10 @@ export async function saveLiftEvent(writer: Writer, choice: LiftChoice, at = wri
 }
 
 /** Records a weight set by hand or an offer taken up. Gives the id to undo it by. */
-export function chooseForLift(store: Store, choice: LiftChoice): Promise<string> {
+export function chooseForLift(
+  store: Store,
+  choice: LiftChoice
+): Promise<string> {
   return store.write(writer => saveLiftEvent(writer, choice));
 }
 

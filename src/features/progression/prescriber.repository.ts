@@ -19,13 +19,19 @@ export type Prescriber = (
 ) => Prescription & { exercise: Exercise };
 
 /** Prescribes lifts for one day in one gym, from history as it stands. */
-export async function loadPrescriber(reader: Reader, { day, gymId, easing }: Occasion): Promise<Prescriber> {
+export async function loadPrescriber(
+  reader: Reader,
+  { day, gymId, easing }: Occasion
+): Promise<Prescriber> {
   const state = await loadTrainingState(reader);
   const gym = await loadGym(reader, gymId);
   const exercises = await loadExerciseLookup(reader);
 
   return (exerciseId, slot) => {
     const exercise = exercises.get(exerciseId);
-    return { exercise, ...prescribeLift({ state, exercise, gym, slot, day, easing }) };
+    return {
+      exercise,
+      ...prescribeLift({ state, exercise, gym, slot, day, easing })
+    };
   };
 }

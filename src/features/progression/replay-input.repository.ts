@@ -2,7 +2,11 @@ import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 
 import { liftEvents, sessions } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
-import type { FinishedSession, LiftEvent, LoggedSet } from '@/engine/history.types';
+import type {
+  FinishedSession,
+  LiftEvent,
+  LoggedSet
+} from '@/engine/history.types';
 import type { LiftPlan } from '@/engine/prescription.types';
 
 type SetTuple = [
@@ -18,9 +22,15 @@ type SetTuple = [
   prescribedWeight: number | null,
   prescribedReps: number | null
 ];
-type LiftTuple = [position: number, exerciseId: string, plan: LiftPlan | null, sets: SetTuple[]];
+type LiftTuple = [
+  position: number,
+  exerciseId: string,
+  plan: LiftPlan | null,
+  sets: SetTuple[]
+];
 
-const byPosition = (a: LiftTuple | SetTuple, b: LiftTuple | SetTuple) => a[0] - b[0];
+const byPosition = (a: LiftTuple | SetTuple, b: LiftTuple | SetTuple) =>
+  a[0] - b[0];
 
 function toLoggedSet(tuple: SetTuple): LoggedSet {
   return {
@@ -41,7 +51,10 @@ function toLoggedSet(tuple: SetTuple): LoggedSet {
  * All finished sessions, or one of them, as the engine reads them. SQLite packs
  * each into one JSON text, since a row per set costs far more to hand over.
  */
-export async function loadFinishedSessions({ db }: Reader, onlyId?: string): Promise<FinishedSession[]> {
+export async function loadFinishedSessions(
+  { db }: Reader,
+  onlyId?: string
+): Promise<FinishedSession[]> {
   const rows = await db.values<[string, number, number, string | null]>(sql`
     select s.id, s.started_at, s.day, (
       select group_concat(
@@ -79,7 +92,13 @@ export function loadLiftEvents({ db }: Reader): Promise<LiftEvent[]> {
     .where(
       and(
         eq(liftEvents.deleted, false),
-        or(isNull(liftEvents.sessionId), and(eq(sessions.deleted, false), sql`${sessions.state} <> 'abandoned'`))
+        or(
+          isNull(liftEvents.sessionId),
+          and(
+            eq(sessions.deleted, false),
+            sql`${sessions.state} <> 'abandoned'`
+          )
+        )
       )
     );
 }

@@ -5,8 +5,14 @@ import type { LiftOutcome } from '@/engine/outcome.types';
 import { applyEvent, applySession, replayHistory } from '@/engine/replay';
 import { ENGINE_VERSION, type TrainingState } from '@/engine/training-state';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
-import { loadRevision, reviseHistory } from '@/features/progression/history-revision.repository';
-import { loadFinishedSessions, loadLiftEvents } from '@/features/progression/replay-input.repository';
+import {
+  loadRevision,
+  reviseHistory
+} from '@/features/progression/history-revision.repository';
+import {
+  loadFinishedSessions,
+  loadLiftEvents
+} from '@/features/progression/replay-input.repository';
 
 interface Progress {
   state: TrainingState;
@@ -15,11 +21,18 @@ interface Progress {
   latest: { sessionId: string; outcomes: LiftOutcome[] } | null;
 }
 
-const cache = storedValue<(Progress & { stamp: string }) | null>('lift-state', null);
+const cache = storedValue<(Progress & { stamp: string }) | null>(
+  'lift-state',
+  null
+);
 
 const stampOf = (revision: string) => `${ENGINE_VERSION}:${revision}`;
 
-function remember(source: { values: Values }, revision: string, progress: Progress): void {
+function remember(
+  source: { values: Values },
+  revision: string,
+  progress: Progress
+): void {
   try {
     cache.write(source, { ...progress, stamp: stampOf(revision) });
   } catch {
@@ -35,12 +48,20 @@ async function replay(reader: Reader, outcomesOf?: string): Promise<Progress> {
   const sessionId = outcomesOf ?? newest?.id;
   const outcomes: LiftOutcome[] = [];
 
-  const state = replayHistory(sessions, events, exercises.find, (session, outcome) => {
-    if (session.id === sessionId) outcomes.push(outcome);
-  });
+  const state = replayHistory(
+    sessions,
+    events,
+    exercises.find,
+    (session, outcome) => {
+      if (session.id === sessionId) outcomes.push(outcome);
+    }
+  );
   return {
     state,
-    appliedUntil: events.reduce((latest, { at }) => Math.max(latest, at), newest?.startedAt ?? 0),
+    appliedUntil: events.reduce(
+      (latest, { at }) => Math.max(latest, at),
+      newest?.startedAt ?? 0
+    ),
     latest: sessionId ? { sessionId, outcomes } : null
   };
 }
@@ -56,12 +77,17 @@ async function loadProgress(reader: Reader): Promise<Progress> {
 }
 
 /** Every lift's state and records: from the cache, or replayed if that is stale. */
-export async function loadTrainingState(reader: Reader): Promise<TrainingState> {
+export async function loadTrainingState(
+  reader: Reader
+): Promise<TrainingState> {
   return (await loadProgress(reader)).state;
 }
 
 /** How each lift of a finished session was judged. Only the newest needs no replay. */
-export async function loadOutcomes(reader: Reader, sessionId: string): Promise<LiftOutcome[]> {
+export async function loadOutcomes(
+  reader: Reader,
+  sessionId: string
+): Promise<LiftOutcome[]> {
   const { latest } = await loadProgress(reader);
   if (latest?.sessionId === sessionId) return latest.outcomes;
   return (await replay(reader, sessionId)).latest?.outcomes ?? [];
@@ -92,11 +118,21 @@ export function advanceBySession(
     const [session] = await loadFinishedSessions(writer, id);
     if (!session) throw new Error('The session was not marked finished.');
     const exercises = await loadExerciseLookup(writer);
-    const { state, outcomes } = applySession(before.state, session, exercises.find);
+    const { state, outcomes } = applySession(
+      before.state,
+      session,
+      exercises.find
+    );
     return { state, latest: { sessionId: id, outcomes } };
   });
 }
 
-export function advanceByEvent(writer: Writer, event: LiftEvent, save: () => Promise<void>): Promise<void> {
-  return advance(writer, event.at, save, async before => ({ state: applyEvent(before.state, event) }));
+export function advanceByEvent(
+  writer: Writer,
+  event: LiftEvent,
+  save: () => Promise<void>
+): Promise<void> {
+  return advance(writer, event.at, save, async before => ({
+    state: applyEvent(before.state, event)
+  }));
 }

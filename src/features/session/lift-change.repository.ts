@@ -1,6 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { sessionLifts, sessions, type SessionLiftRow, type SessionRow } from '@/db/schema/history.schema';
+import {
+  sessionLifts,
+  sessions,
+  type SessionLiftRow,
+  type SessionRow
+} from '@/db/schema/history.schema';
 import type { Writer } from '@/db/store.types';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { UserError } from '@/lib/user-error';

@@ -1,9 +1,16 @@
-import { sessionLifts, type SessionLiftRow, type SessionRow } from '@/db/schema/history.schema';
+import {
+  sessionLifts,
+  type SessionLiftRow,
+  type SessionRow
+} from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
 import type { SlotSettings } from '@/engine/lift.types';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import { beginLiftChange } from '@/features/session/lift-change.repository';
-import { loadLifts, loadSessionRow } from '@/features/session/session.repository';
+import {
+  loadLifts,
+  loadSessionRow
+} from '@/features/session/session.repository';
 import { randomId } from '@/lib/random-id';
 
 export interface LiftRequest {
@@ -14,7 +21,8 @@ export interface LiftRequest {
   supersetWithNext?: boolean;
 }
 
-type Occasion = Pick<SessionRow, 'id' | 'state' | 'day' | 'gymId'> & Partial<Pick<SessionRow, 'easing'>>;
+type Occasion = Pick<SessionRow, 'id' | 'state' | 'day' | 'gymId'> &
+  Partial<Pick<SessionRow, 'easing'>>;
 
 /** Saves lifts with their prescriptions. Work added to a finished session was given none. */
 export async function insertLifts(
@@ -22,8 +30,16 @@ export async function insertLifts(
   session: Occasion,
   lifts: readonly (LiftRequest & { id: string; position: number })[]
 ): Promise<void> {
-  const prescribe = session.state === 'active' ? await loadPrescriber(writer, session) : null;
-  for (const { id, position, exerciseId, slot, slotId, supersetWithNext } of lifts) {
+  const prescribe =
+    session.state === 'active' ? await loadPrescriber(writer, session) : null;
+  for (const {
+    id,
+    position,
+    exerciseId,
+    slot,
+    slotId,
+    supersetWithNext
+  } of lifts) {
     const given = prescribe?.(exerciseId, slot);
     await writer.put(sessionLifts, {
       id,
@@ -40,7 +56,11 @@ export async function insertLifts(
 }
 
 /** Gives the new lifts' ids. */
-export function addLifts(store: Store, sessionId: string, exerciseIds: readonly string[]): Promise<string[]> {
+export function addLifts(
+  store: Store,
+  sessionId: string,
+  exerciseIds: readonly string[]
+): Promise<string[]> {
   return store.write(async writer => {
     const after = (await loadLifts(writer, sessionId)).at(-1)?.position ?? -1;
     const lifts = exerciseIds.map((exerciseId, index) => ({
@@ -54,17 +74,26 @@ export function addLifts(store: Store, sessionId: string, exerciseIds: readonly 
   });
 }
 
-type LiftChanges = Partial<Pick<SessionLiftRow, 'skipped' | 'deleted' | 'supersetWithNext' | 'notes'>>;
+type LiftChanges = Partial<
+  Pick<SessionLiftRow, 'skipped' | 'deleted' | 'supersetWithNext' | 'notes'>
+>;
 
 /** A deleted lift keeps its sets, so `{ deleted: false }` brings it back whole. */
-export function changeLift(store: Store, liftId: string, changes: LiftChanges): Promise<void> {
+export function changeLift(
+  store: Store,
+  liftId: string,
+  changes: LiftChanges
+): Promise<void> {
   return store.write(async writer => {
     await beginLiftChange(writer, liftId);
     await writer.patch(sessionLifts, liftId, changes);
   });
 }
 
-export function reorderLifts(store: Store, liftIds: readonly string[]): Promise<void> {
+export function reorderLifts(
+  store: Store,
+  liftIds: readonly string[]
+): Promise<void> {
   return store.write(async writer => {
     for (const [position, liftId] of liftIds.entries()) {
       await beginLiftChange(writer, liftId);

@@ -4,8 +4,15 @@ import type { Easing } from '@/engine/prescription.types';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
-import { insertLifts, type LiftRequest } from '@/features/session/lift.commands';
-import { loadLifts, loadOpenSessionRow, loadSessionRow } from '@/features/session/session.repository';
+import {
+  insertLifts,
+  type LiftRequest
+} from '@/features/session/lift.commands';
+import {
+  loadLifts,
+  loadOpenSessionRow,
+  loadSessionRow
+} from '@/features/session/session.repository';
 import { calendarDay } from '@/lib/calendar-day';
 import { childId } from '@/lib/ids';
 import { randomId } from '@/lib/random-id';
@@ -20,7 +27,10 @@ export interface SessionRequest {
 }
 
 /** Gives the new session's id, or that of the one already open. */
-export function startSession(store: Store, { lifts, ...about }: SessionRequest): Promise<string> {
+export function startSession(
+  store: Store,
+  { lifts, ...about }: SessionRequest
+): Promise<string> {
   return store.write(async writer => {
     const open = await loadOpenSessionRow(writer);
     if (open) return open.id;
@@ -38,7 +48,11 @@ export function startSession(store: Store, { lifts, ...about }: SessionRequest):
     await insertLifts(
       writer,
       session,
-      lifts.map((lift, position) => ({ ...lift, position, id: childId(session.id, 'lift', position) }))
+      lifts.map((lift, position) => ({
+        ...lift,
+        position,
+        id: childId(session.id, 'lift', position)
+      }))
     );
     return session.id;
   });
@@ -55,7 +69,9 @@ export function finishSession(store: Store, sessionId: string): Promise<void> {
       throw new UserError('Log a set first, or discard this session.');
     }
     const endedAt = Math.max(writer.now(), session.startedAt);
-    await advanceBySession(writer, session, () => writer.patch(sessions, sessionId, { state: 'finished', endedAt }));
+    await advanceBySession(writer, session, () =>
+      writer.patch(sessions, sessionId, { state: 'finished', endedAt })
+    );
   });
 }
 

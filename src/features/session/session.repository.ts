@@ -22,13 +22,18 @@ export interface Session extends SessionRow {
   lifts: SessionLift[];
 }
 
-export async function loadSessionRow({ db }: Reader, id: string): Promise<SessionRow> {
+export async function loadSessionRow(
+  { db }: Reader,
+  id: string
+): Promise<SessionRow> {
   const [row] = await db.select().from(sessions).where(eq(sessions.id, id));
   if (!row) throw new UserError('That session is not on this device.');
   return row;
 }
 
-export async function loadOpenSessionRow({ db }: Reader): Promise<SessionRow | null> {
+export async function loadOpenSessionRow({
+  db
+}: Reader): Promise<SessionRow | null> {
   const [row] = await db
     .select()
     .from(sessions)
@@ -38,9 +43,19 @@ export async function loadOpenSessionRow({ db }: Reader): Promise<SessionRow | n
   return row ?? null;
 }
 
-export async function loadLifts(reader: Reader, sessionId: string): Promise<SessionLift[]> {
-  const inSession = and(eq(sessionLifts.sessionId, sessionId), eq(sessionLifts.deleted, false));
-  const lifts = await reader.db.select().from(sessionLifts).where(inSession).orderBy(asc(sessionLifts.position));
+export async function loadLifts(
+  reader: Reader,
+  sessionId: string
+): Promise<SessionLift[]> {
+  const inSession = and(
+    eq(sessionLifts.sessionId, sessionId),
+    eq(sessionLifts.deleted, false)
+  );
+  const lifts = await reader.db
+    .select()
+    .from(sessionLifts)
+    .where(inSession)
+    .orderBy(asc(sessionLifts.position));
   const sets = await reader.db
     .select(getTableColumns(setEntries))
     .from(sessionLifts)
@@ -57,9 +72,17 @@ export async function loadLifts(reader: Reader, sessionId: string): Promise<Sess
 }
 
 /** A session with its lifts and logged sets, or null if it is gone. */
-export async function loadSession(reader: Reader, id: string): Promise<Session | null> {
-  const [row] = await reader.db.select().from(sessions).where(eq(sessions.id, id));
-  return row && !row.deleted ? { ...row, lifts: await loadLifts(reader, id) } : null;
+export async function loadSession(
+  reader: Reader,
+  id: string
+): Promise<Session | null> {
+  const [row] = await reader.db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, id));
+  return row && !row.deleted
+    ? { ...row, lifts: await loadLifts(reader, id) }
+    : null;
 }
 
 export async function loadOpenSession(reader: Reader): Promise<Session | null> {

@@ -11,11 +11,15 @@ import { UserError } from '@/lib/user-error';
 type SetValues = Pick<SetEntry, 'weight' | 'unit' | 'reps' | 'seconds'>;
 
 /** A planned set is known by its place. Any other brings an id, made once per row. */
-type SetIdentity = { plannedIndex: number } | { id: string; kind: SetEntry['kind'] };
+type SetIdentity =
+  { plannedIndex: number } | { id: string; kind: SetEntry['kind'] };
 
 export type SetToLog = SetValues & SetIdentity & { liftId: string };
 
-async function findSet({ db }: Writer, id: string): Promise<SetEntry | undefined> {
+async function findSet(
+  { db }: Writer,
+  id: string
+): Promise<SetEntry | undefined> {
   const [row] = await db.select().from(setEntries).where(eq(setEntries.id, id));
   return row;
 }
@@ -34,7 +38,11 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
   const identity =
     'id' in set
       ? { id: set.id, kind: set.kind, plannedIndex: null }
-      : { id: childId(liftId, 'set', set.plannedIndex), kind: 'working' as const, plannedIndex: set.plannedIndex };
+      : {
+          id: childId(liftId, 'set', set.plannedIndex),
+          kind: 'working' as const,
+          plannedIndex: set.plannedIndex
+        };
 
   return store.write(async writer => {
     checkSetValues(set);
@@ -63,10 +71,16 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
   });
 }
 
-type SetChanges = Partial<SetValues & Pick<SetEntry, 'rpe' | 'adjustmentUndone' | 'deleted' | 'notes'>>;
+type SetChanges = Partial<
+  SetValues & Pick<SetEntry, 'rpe' | 'adjustmentUndone' | 'deleted' | 'notes'>
+>;
 
 /** Edits a logged set. `{ deleted: true }` removes it, and `{ deleted: false }` undoes that. */
-export function changeSet(store: Store, setId: string, changes: SetChanges): Promise<void> {
+export function changeSet(
+  store: Store,
+  setId: string,
+  changes: SetChanges
+): Promise<void> {
   return store.write(async writer => {
     const set = await findSet(writer, setId);
     if (!set) throw new UserError('That set is no longer in the session.');
@@ -76,7 +90,11 @@ export function changeSet(store: Store, setId: string, changes: SetChanges): Pro
   });
 }
 
-export function rateSet(store: Store, setId: string, rpe: number | null): Promise<void> {
+export function rateSet(
+  store: Store,
+  setId: string,
+  rpe: number | null
+): Promise<void> {
   return changeSet(store, setId, { rpe, adjustmentUndone: false });
 }
 

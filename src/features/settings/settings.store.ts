@@ -3,7 +3,11 @@ import { storedValue } from '@/db/values';
 import type { Unit } from '@/engine/lift.types';
 
 export const GOALS = ['strength', 'hypertrophy', 'general'] as const;
-export const EXPERIENCE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export const EXPERIENCE_LEVELS = [
+  'beginner',
+  'intermediate',
+  'advanced'
+] as const;
 
 export interface Settings {
   onboarded: boolean;
@@ -41,6 +45,9 @@ export function readSettings(source: { values: Values }): Settings {
   return withDefaults(chosenSettings.read(source));
 }
 
-export function updateSettings(source: { values: Values }, changes: Partial<Settings>): void {
+export function updateSettings(
+  source: { values: Values },
+  changes: Partial<Settings>
+): void {
   chosenSettings.write(source, { ...chosenSettings.read(source), ...changes });
 }

@@ -26,7 +26,10 @@ export interface Access {
 }
 
 /** Whole days of full access left, today included. */
-export function trialDaysLeft({ trialStart, latestSeen }: Access, now: number): number {
+export function trialDaysLeft(
+  { trialStart, latestSeen }: Access,
+  now: number
+): number {
   const used = Math.max(now, latestSeen) - trialStart;
   return Math.max(0, Math.ceil(TRIAL_DAYS - used / DAY_MS));
 }
@@ -47,7 +50,9 @@ export function allowsAnotherProgram(tier: Tier, owned: number): boolean {
 
 /** The first calendar day that the tier shows. Older days are hidden, never deleted. */
 export function firstVisibleDay(tier: Tier, today: number): number {
-  return allows(tier, 'history') ? Number.MIN_SAFE_INTEGER : today - FREE_HISTORY_DAYS;
+  return allows(tier, 'history')
+    ? Number.MIN_SAFE_INTEGER
+    : today - FREE_HISTORY_DAYS;
 }
 
 export class UpgradeNeeded extends UserError {

@@ -15,7 +15,10 @@ export function accessAt(saved: Access | null, now: number): Access {
 export function noteTime(source: Source): void {
   const now = source.now();
   const access = accessAt(storedAccess.read(source), now);
-  storedAccess.write(source, { ...access, latestSeen: Math.max(access.latestSeen, now) });
+  storedAccess.write(source, {
+    ...access,
+    latestSeen: Math.max(access.latestSeen, now)
+  });
 }
 
 export function readTier(source: Source): Tier {

@@ -1,5 +1,9 @@
 import { useStoredValue } from '@/db/hooks/use-stored-value';
-import { chosenSettings, withDefaults, type Settings } from '@/features/settings/settings.store';
+import {
+  chosenSettings,
+  withDefaults,
+  type Settings
+} from '@/features/settings/settings.store';
 
 export function useSettings(): Settings {
   return withDefaults(useStoredValue(chosenSettings));

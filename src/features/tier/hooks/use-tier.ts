@@ -1,5 +1,9 @@
 import { useStoredValue } from '@/db/hooks/use-stored-value';
-import { firstVisibleDay, tierOf, type Tier } from '@/features/tier/tier.policy';
+import {
+  firstVisibleDay,
+  tierOf,
+  type Tier
+} from '@/features/tier/tier.policy';
 import { accessAt, storedAccess } from '@/features/tier/tier.store';
 import { useNow, useToday } from '@/lib/use-now';
 
