@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import type { TestContext } from 'node:test';
+import { installClock } from '@e2e/support/clock';
+import { launchChromium } from '@e2e/support/launch-chromium';
+import { serveBuild } from '@e2e/support/serve-build';
+
+const DAY_MS = 86_400_000;
+
+interface AppOptions {
+  width?: number;
+  height?: number;
+  colorScheme?: 'dark' | 'light';
+  /** Where the clock starts. It runs on from there, in UTC. */
+  now?: Date | string | number;
+  path?: string;
+  reducedMotion?: 'reduce' | 'no-preference';
+}
+
+/** A fresh install in a browser. The test fails on a page error or a request that leaves loopback. */
+export async function openApp(
+  t: TestContext,
+  {
+    width = 390,
+    height = 844,
+    colorScheme = 'dark',
+    now,
+    path = '/',
+    reducedMotion
+  }: AppOptions = {}
+) {
+  const browser = await launchChromium();
+  t.after(() => browser.close());
+  const { origin, close } = await serveBuild();
+  t.after(close);
+
+  const context = await browser.newContext({
+    baseURL: origin,
+    viewport: { width, height },
+    colorScheme,
+    reducedMotion,
+    locale: 'en-US',
+    timezoneId: 'UTC'
+  });
+  context.setDefaultTimeout(20_000);
+
+  const faults: string[] = [];
+  t.after(() => assert.deepEqual(faults, []));
+  context.on('weberror', failure =>
+    faults.push(failure.error().stack ?? failure.error().message)
+  );
+  await context.route(
+    url =>
+      url.protocol.startsWith('http') &&
+      !['127.0.0.1', 'localhost'].includes(url.hostname),
+    route => {
+      faults.push(`A request left the device: ${route.request().url()}`);
+      return route.abort();
+    }
+  );
+
+  const page = await context.newPage();
+  const advanceMs = await installClock(page, now);
+  await page.goto(path);
+
+  return {
+    page,
+    context,
+    origin,
+    advanceMs,
+    /** Moves the clock and reopens the app, as a lifter does days later. */
+    advanceDays: async (days: number) => {
+      await advanceMs(days * DAY_MS);
+      await page.reload();
+    }
+  };
+}

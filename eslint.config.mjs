@@ -1,0 +1,122 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const ban = (regex, message, allowTypeImports = false) => ({
+  regex,
+  message,
+  allowTypeImports
+});
+
+const everywhere = [
+  ban(
+    '^lucide-react-native$',
+    'Import each icon by path: the index adds 2 MB to the bundle.',
+    true
+  ),
+  ban('^@(tools|tests|e2e)/', 'The app imports no tool or test.'),
+  ban('^\\.\\./(?!.*\\.css$)', 'Import through @/.')
+];
+const noFeature = ban('^@/(features|app)/', 'Shared code imports no feature.');
+const noQuery = ban(
+  '^(drizzle-orm|expo-sqlite|@/db)(/|$)',
+  'Screens build no query: use a hook over a repository.',
+  true
+);
+const pure = ban(
+  '^(react|expo|@expo|@react|zustand|drizzle-orm|node:|@/(db|components|providers|theme|lib/storage))',
+  'The engine is pure: no React, Expo or storage.'
+);
+const kitOnly = {
+  name: 'react-native',
+  importNames: ['Text', 'TextInput', 'Alert', 'Modal'],
+  allowTypeImports: true,
+  message: 'Use Text, TextField, confirm or Sheet from @/components/ui.'
+};
+
+// A later entry replaces an earlier one's options, so each layer lists all of its bans.
+const layer = (files, patterns, paths = []) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [...everywhere, ...patterns], paths }
+    ]
+  }
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '.expo',
+    '.cache',
+    'ios',
+    'android',
+    'public',
+    'src/db/migrations'
+  ]),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      'import/ignore': ['node_modules']
+    },
+    rules: {
+      // TypeScript checks these, and far faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'max-lines': ['error', 300]
+    }
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    plugins: { '@typescript-eslint': typescript.plugin },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }]
+    }
+  },
+  layer(['src/**/*.{ts,tsx}'], []),
+  layer(['src/{catalog,db,lib,theme}/**/*.{ts,tsx}'], [noFeature]),
+  layer(['src/components/**/*.{ts,tsx}'], [noFeature, noQuery]),
+  layer(
+    ['src/app/**/*.tsx', 'src/features/**/{screens,components}/**/*.{ts,tsx}'],
+    [noQuery],
+    [kitOnly]
+  ),
+  layer(['src/engine/**/*.ts'], [noFeature, pure]),
+  {
+    files: ['src/engine/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
+          message:
+            'The engine is repeatable: pass the time in, and use no chance.'
+        }
+      ]
+    }
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Intl', property: 'Segmenter' }
+        ].map(builtIn => ({ ...builtIn, message: 'Hermes lacks it.' }))
+      ]
+    }
+  },
+  { files: ['src/catalog/**'], rules: { 'max-lines': 'off' } }
+);

@@ -1,0 +1,64 @@
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/preflight.css' layer(base);
+@import 'tailwindcss/utilities.css' source('./src');
+@import 'nativewind/theme';
+
+/* Phones would otherwise take 1rem as 14 px and shrink every size. */
+:root {
+  font-size: 16px;
+}
+
+/* The colours' values live in src/theme/palette.ts. */
+@theme inline {
+  --color-*: initial;
+  --color-background: var(--background);
+  --color-foreground: var(--foreground);
+  --color-card: var(--card);
+  --color-raised: var(--raised);
+  --color-muted: var(--muted);
+  --color-muted-foreground: var(--muted-foreground);
+  --color-secondary-foreground: var(--secondary-foreground);
+  --color-border: var(--border);
+  --color-scrim: var(--scrim);
+  --color-primary: var(--primary);
+  --color-primary-foreground: var(--primary-foreground);
+  --color-primary-subtle: var(--primary-subtle);
+  --color-primary-border: var(--primary-border);
+  --color-success: var(--success);
+  --color-success-subtle: var(--success-subtle);
+  --color-warning: var(--warning);
+  --color-warning-subtle: var(--warning-subtle);
+  --color-danger: var(--danger);
+  --color-danger-subtle: var(--danger-subtle);
+  --color-info: var(--info);
+  --color-info-subtle: var(--info-subtle);
+  /* The fill's orange is too faint to read, so `text-primary` has its own. */
+  --text-color-primary: var(--primary-text);
+
+  /* On phones each weight is a font of its own, so `font-bold` names a family. */
+  --font-weight-*: initial;
+  --font-normal: InstrumentSans_400Regular;
+  --font-medium: InstrumentSans_500Medium;
+  --font-semibold: InstrumentSans_600SemiBold;
+  --font-bold: InstrumentSans_700Bold;
+
+  --text-readout: 56px;
+  --text-readout--line-height: 1.15;
+  --text-title: 28px;
+  --text-title--line-height: 1.25;
+  --text-section: 24px;
+  --text-section--line-height: 1.25;
+  --text-heading: 19px;
+  --text-heading--line-height: 1.3;
+  --text-body: 15px;
+  --text-body--line-height: 1.4;
+  --text-label: 13px;
+  --text-label--line-height: 1.4;
+  --text-caption: 12px;
+  --text-caption--line-height: 1.35;
+
+  --radius-sm: 8px;
+  --radius-md: 12px;
+  --radius-lg: 16px;
+  --radius-xl: 20px;
+}

@@ -1,0 +1,87 @@
+import { Keyboard, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from '@/components/ui/button';
+import { Layer } from '@/components/ui/layer';
+import { useOverlayLayer } from '@/components/ui/overlay.store';
+import { Scrim } from '@/components/ui/scrim';
+import { Text } from '@/components/ui/text';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** Names the action: "Delete", not "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface OpenQuestion extends Question {
+  resolve: (confirmed: boolean) => void;
+}
+
+const useQuestionStore = create<{ question: OpenQuestion | null }>(() => ({
+  question: null
+}));
+
+function answer(confirmed: boolean) {
+  const { question } = useQuestionStore.getState();
+  useQuestionStore.setState({ question: null });
+  question?.resolve(confirmed);
+}
+
+/** Asks in a dialog. Back, Escape, a tap outside and a newer question all answer no. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  Keyboard.dismiss();
+  return new Promise(resolve =>
+    useQuestionStore.setState({ question: { ...question, resolve } })
+  );
+}
+
+const decline = () => answer(false);
+
+export function ConfirmHost() {
+  const question = useQuestionStore(state => state.question);
+  useOverlayLayer(question !== null, decline);
+  if (!question) return null;
+
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    destructive
+  } = question;
+  return (
+    <Layer
+      role="alertdialog"
+      aria-label={title}
+      inactive={false}
+      onAccessibilityEscape={decline}
+      className="absolute inset-0 items-center justify-center px-6 py-16 web:outline-none"
+    >
+      <Scrim onPress={decline} />
+      <View className="w-full max-w-96 shrink gap-5 rounded-xl border border-border bg-raised p-5 shadow-lg">
+        <ScrollView contentContainerClassName="gap-2">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            className="font-semibold"
+          >
+            {title}
+          </Text>
+          {message ? <Text tone="secondary">{message}</Text> : null}
+        </ScrollView>
+        <View className="gap-2">
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={decline} />
+        </View>
+      </View>
+    </Layer>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Input, type InputProps } from '@/components/ui/input';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+
+export interface FieldProps {
+  label: string;
+  /** The label is still spoken. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | false | null;
+  className?: string;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  children
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View className={cn('gap-1.5', className)}>
+      {!hideLabel && (
+        <Text variant="label" tone="secondary" className="font-medium">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="label" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export interface TextFieldProps extends FieldProps, InputProps {
+  /** Inside the box, before and after the text. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  inputClassName?: string;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  leading,
+  trailing,
+  inputClassName,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      hint={hint}
+      error={error}
+      className={className}
+    >
+      <View
+        className={cn(
+          'flex-row items-center rounded-md border border-border bg-card',
+          focused && 'border-primary',
+          error && 'border-danger',
+          input.editable === false && 'opacity-45'
+        )}
+      >
+        {leading}
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={cn(
+            'min-h-[46px] w-0 flex-1 px-3 py-2',
+            input.multiline && 'min-h-24 py-3',
+            inputClassName
+          )}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  BottomSheetTextInput,
+  useBottomSheetInternal
+} from '@gorhom/bottom-sheet';
+import { styled } from 'nativewind';
+import type { Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { cn } from '@/lib/cn';
+import { useTheme } from '@/theme/theme-provider';
+
+// Gorhom's input lifts its sheet above the keyboard, but throws on blur in a browser.
+const SheetInput =
+  Platform.OS === 'web'
+    ? TextInput
+    : (styled(
+        BottomSheetTextInput as unknown as typeof TextInput
+      ) as unknown as typeof TextInput);
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A bare text input in the app's type and colours, on a screen or in a sheet. */
+export function Input({ className, ...props }: InputProps) {
+  const { colors } = useTheme();
+  const Base = useBottomSheetInternal(true) ? SheetInput : TextInput;
+  return (
+    <Base
+      placeholderTextColor={colors.mutedForeground}
+      selectionColor={colors.primaryBorder}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={2}
+      className={cn(
+        'min-w-0 font-normal text-[16px] text-foreground web:outline-none',
+        className
+      )}
+      {...props}
+    />
+  );
+}

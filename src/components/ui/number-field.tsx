@@ -1,0 +1,71 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { IconButton } from '@/components/ui/button';
+import { TextField, type TextFieldProps } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { stepNumber, type Stepping } from '@/lib/step-number';
+
+interface NumberFieldProps extends TextFieldProps, Partial<Stepping> {
+  /** The text as typed. Read it with `parseDecimal`. */
+  value: string;
+  onChangeText: (text: string) => void;
+  unit?: string;
+  /** A keypad without the decimal key. */
+  integer?: boolean;
+}
+
+/** With `step` it has minus and plus buttons, which stay within `min` and `max`. */
+export function NumberField({
+  step,
+  min,
+  max,
+  unit,
+  integer,
+  inputClassName,
+  ...field
+}: NumberFieldProps) {
+  function stepper(direction: 1 | -1) {
+    if (step === undefined) return null;
+    return (
+      <IconButton
+        icon={direction === 1 ? Plus : Minus}
+        label={`${direction === 1 ? 'Increase' : 'Decrease'} ${field.label.toLowerCase()}`}
+        haptic="select"
+        disabled={field.editable === false}
+        onPress={() =>
+          field.onChangeText(
+            stepNumber(field.value, direction, { step, min, max })
+          )
+        }
+      />
+    );
+  }
+
+  const hasSteppers = step !== undefined;
+  return (
+    <TextField
+      inputMode={integer ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      maxLength={10}
+      style={hasSteppers ? { textAlign: 'center' } : undefined}
+      inputClassName={cn('font-medium', hasSteppers && 'px-0', inputClassName)}
+      leading={stepper(-1)}
+      trailing={
+        <>
+          {unit ? (
+            <Text
+              variant="label"
+              tone="muted"
+              className={cn(!hasSteppers && 'pr-3')}
+            >
+              {unit}
+            </Text>
+          ) : null}
+          {stepper(1)}
+        </>
+      }
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+export function LargeTitle({ title, subtitle, actions }: HeaderProps) {
+  return (
+    <View className="flex-row items-center gap-1 px-4 pt-6 pb-4">
+      <View className="min-h-11 flex-1 justify-center">
+        <Text variant="title">{title}</Text>
+        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function BackHeader({
+  title,
+  subtitle,
+  actions,
+  onBack
+}: HeaderProps & { onBack: () => void }) {
+  return (
+    <View className="min-h-16 flex-row items-center gap-1 py-2 pr-3 pl-1">
+      <IconButton
+        icon={ChevronLeft}
+        label="Back"
+        size="md"
+        tone="default"
+        onPress={onBack}
+      />
+      <View className="flex-1">
+        {title ? (
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            className="font-semibold"
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="label" tone="muted" tabular numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}

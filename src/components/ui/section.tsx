@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+
+interface SectionProps {
+  title: string;
+  action?: { label: string; onPress: () => void };
+  /** Without children it is only a header, as in a FlashList. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function Section({ title, action, children, className }: SectionProps) {
+  return (
+    <View className={cn('gap-3 pt-2', className)}>
+      <View className="flex-row items-center gap-3">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="overline"
+          tone="muted"
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {action && (
+          <Button
+            variant="ghost"
+            size="sm"
+            className="-my-3 -mr-3"
+            {...action}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

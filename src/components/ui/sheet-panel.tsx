@@ -1,0 +1,149 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from '@/components/ui/layer';
+import { useOverlayLayer } from '@/components/ui/overlay.store';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetChromeContext,
+  SheetHeader
+} from '@/components/ui/sheet-chrome';
+import { cn } from '@/lib/cn';
+import { motion } from '@/lib/motion';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+
+const MAX_WIDTH = 560;
+const TOP_GAP = 24;
+const FULL_HEIGHT = ['100%'];
+const SLIDE = { duration: motion.changeMs, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps {
+  open: boolean;
+  /** Asks to close. The sheet stays if `open` does, so it may ask a question first. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** As high as its content, or nearly the whole screen. */
+  size?: 'fit' | 'tall';
+  /** False where a tall sheet's content is a list that scrolls by itself. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  contentClassName?: string;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  open,
+  onClose,
+  title,
+  subtitle,
+  size = 'fit',
+  scroll = true,
+  footer,
+  contentClassName,
+  children
+}: SheetProps) {
+  const sheet = useRef<BottomSheet>(null);
+  const { covered } = useOverlayLayer(open, onClose);
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [swipesAway, setSwipesAway] = useState(0);
+
+  // A sheet that was swiped away comes back if its owner keeps it open.
+  useEffect(() => {
+    if (!open) {
+      Keyboard.dismiss();
+      sheet.current?.forceClose();
+    } else if (swipesAway > 0) {
+      const timer = setTimeout(
+        () => sheet.current?.snapToIndex(0),
+        motion.pressMs
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [open, swipesAway]);
+
+  const tall = size === 'tall';
+  const topInset = insets.top + TOP_GAP;
+  const contentClasses = cn('gap-4 px-4 pt-1 pb-4', contentClassName);
+  const body = (
+    <View
+      className={cn(tall && 'flex-1')}
+      style={{
+        maxHeight: window.height - topInset - headerHeight - keyboardHeight,
+        paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom
+      }}
+    >
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={contentClasses}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View
+          className={cn(
+            tall ? 'flex-1' : 'shrink',
+            'gap-4 px-4 pt-1',
+            contentClassName
+          )}
+        >
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <Layer
+      role="dialog"
+      aria-label={title}
+      inactive={covered || !open}
+      onAccessibilityEscape={onClose}
+      // Clipped, or a browser would scroll to a field that is still sliding in.
+      className="absolute inset-0 web:outline-none web:*:overflow-clip!"
+    >
+      <SheetChromeContext
+        value={{ title, subtitle, onClose, onHeaderHeight: setHeaderHeight }}
+      >
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={topInset}
+          snapPoints={tall ? FULL_HEIGHT : undefined}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose
+          // Only the header drags, so lists and gestures inside need nothing special.
+          enableContentPanningGesture={false}
+          keyboardBehavior={tall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          animationConfigs={SLIDE}
+          style={{
+            marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2)
+          }}
+          handleComponent={SheetHeader}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          onClose={() => {
+            if (!open) return;
+            onClose();
+            setSwipesAway(count => count + 1);
+          }}
+        >
+          {tall ? body : <BottomSheetView>{body}</BottomSheetView>}
+        </BottomSheet>
+      </SheetChromeContext>
+    </Layer>
+  );
+}

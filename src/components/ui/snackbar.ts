@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+import { haptic } from '@/lib/haptics';
+import { Refusal } from '@/lib/refusal';
+
+interface Snackbar {
+  message: string;
+  /** Usually Undo. If it fails, the failure is shown in turn. */
+  action?: { label: string; onPress: () => unknown };
+  tone?: 'default' | 'danger';
+}
+
+export const useSnackbarStore = create<{ current: Snackbar | null }>(() => ({
+  current: null
+}));
+
+/** Replaces the snackbar that is showing. */
+export function showSnackbar(snackbar: Snackbar): void {
+  useSnackbarStore.setState({ current: snackbar });
+}
+
+export function hideSnackbar(): void {
+  useSnackbarStore.setState({ current: null });
+}
+
+/** Runs a write and says whether it worked. A failure shows in a snackbar. */
+export async function attempt(
+  work: () => unknown,
+  failure = 'Couldn’t save that. Try again.'
+): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    console.warn(error);
+    haptic('error');
+    showSnackbar({
+      message: error instanceof Refusal ? error.message : failure,
+      tone: 'danger'
+    });
+    return false;
+  }
+}

@@ -1,0 +1,77 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon, type IconGlyph } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { cn } from '@/lib/cn';
+
+interface SwipeAction {
+  label: string;
+  icon: IconGlyph;
+  destructive?: boolean;
+  onPress: () => void;
+}
+
+interface SwipeRowProps {
+  actions: readonly SwipeAction[];
+  children: ReactNode;
+  /** The row must be opaque; it is card-coloured unless this says otherwise. */
+  className?: string;
+}
+
+/** Swiping left shows the actions. Offer them in a menu too, for those who can't swipe. */
+export function SwipeRow({ actions, children, className }: SwipeRowProps) {
+  const row = useRef<SwipeableMethods>(null);
+  const [revealed, setRevealed] = useState(false);
+
+  // Until a swipe starts, the buttons' places are kept empty: rows stay light and Tab skips them.
+  const renderActions = () => (
+    <View className="flex-row gap-1 pl-2">
+      {actions.map(({ label, icon, destructive, onPress }) => (
+        <View key={label} className="w-16">
+          {revealed && (
+            <Touchable
+              className={cn(
+                'flex-1 items-center justify-center gap-0.5 rounded-sm',
+                destructive ? 'bg-danger-subtle' : 'bg-muted'
+              )}
+              onPress={() => {
+                row.current?.close();
+                onPress();
+              }}
+            >
+              <Icon
+                as={icon}
+                size={18}
+                tone={destructive ? 'danger' : 'default'}
+              />
+              <Text
+                variant="caption"
+                tone={destructive ? 'danger' : 'default'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={row}
+      enabled={actions.length > 0}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableClose={() => setRevealed(false)}
+    >
+      <View className={cn('bg-card', className)}>{children}</View>
+    </Swipeable>
+  );
+}

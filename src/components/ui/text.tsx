@@ -1,0 +1,60 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps
+} from 'react-native';
+import { cn } from '@/lib/cn';
+
+const textClasses = cva('', {
+  variants: {
+    variant: {
+      readout: 'font-semibold text-readout',
+      title: 'font-bold text-title',
+      section: 'font-semibold text-section',
+      heading: 'font-medium text-heading',
+      body: 'font-normal text-body',
+      strong: 'font-medium text-body',
+      label: 'font-normal text-label',
+      caption: 'font-medium text-caption',
+      overline: 'font-medium text-caption tracking-[0.6px] uppercase'
+    },
+    tone: {
+      default: 'text-foreground',
+      secondary: 'text-secondary-foreground',
+      muted: 'text-muted-foreground',
+      primary: 'text-primary',
+      onPrimary: 'text-primary-foreground',
+      success: 'text-success',
+      warning: 'text-warning',
+      danger: 'text-danger',
+      info: 'text-info'
+    }
+  },
+  defaultVariants: { variant: 'body', tone: 'default' }
+});
+
+interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {
+  /** Digits of equal width, for timers and columns of numbers. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant,
+  tone,
+  tabular,
+  className,
+  style,
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      role={
+        variant === 'title' || variant === 'section' ? 'heading' : undefined
+      }
+      maxFontSizeMultiplier={variant === 'readout' ? 1.2 : 2}
+      className={cn(textClasses({ variant, tone }), className)}
+      style={tabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      {...props}
+    />
+  );
+}

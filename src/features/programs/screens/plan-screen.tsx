@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function PlanScreen() {
+  return <Screen title="Plan" />;
+}

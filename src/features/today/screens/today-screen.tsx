@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function TodayScreen() {
+  return <Screen title="Today" />;
+}

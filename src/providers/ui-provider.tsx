@@ -1,0 +1,41 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useFonts } from 'expo-font';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ComponentProps } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { Layer } from '@/components/ui/layer';
+import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
+import { SnackbarHost } from '@/components/ui/snackbar-host';
+import { fontFiles } from '@/theme/fonts';
+import { ThemeProvider } from '@/theme/theme-provider';
+
+void preventAutoHideAsync();
+
+/** Fonts, theme and gestures, and the hosts of sheets, dialogs and snackbars. */
+export function UiProvider({
+  preference,
+  children
+}: ComponentProps<typeof ThemeProvider>) {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const ready = fontsLoaded || fontError !== null;
+  const overlayOpen = useAnyOverlayOpen();
+
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+
+  return (
+    <ThemeProvider preference={preference}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <PortalProvider>
+          <Layer inactive={overlayOpen} className="flex-1 bg-background">
+            {ready && children}
+          </Layer>
+        </PortalProvider>
+        <ConfirmHost />
+        <SnackbarHost />
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,43 @@
+import sharp from 'sharp';
+import { palettes } from '@/theme/palette';
+
+const { background, foreground, primary } = palettes.dark;
+const SIZE = 1024;
+const MIDDLE = SIZE / 2;
+
+function bar(x: number, width: number, height: number, fill: string): string {
+  return `<rect x="${x}" y="${MIDDLE - height / 2}" width="${width}" height="${height}" rx="28" fill="${fill}"/>`;
+}
+
+/** One end of a barbell, whose plates climb like the bars of a chart. */
+function mark(scale: number, sleeve: string): string {
+  const plates = [250, 410, 570].map((height, index) =>
+    bar(290 + index * 156, 124, height, primary)
+  );
+  return `<g transform="translate(${MIDDLE} ${MIDDLE}) scale(${scale}) translate(${-MIDDLE} ${-MIDDLE})">${bar(170, 684, 72, sleeve)}${plates.join('')}</g>`;
+}
+
+function ground(radius: number): string {
+  return `<rect width="${SIZE}" height="${SIZE}" rx="${radius}" fill="${background}"/>`;
+}
+
+function draw(shapes: string): sharp.Sharp {
+  return sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE}" height="${SIZE}">${shapes}</svg>`
+    )
+  );
+}
+
+const images = {
+  // The App Store refuses an icon with an alpha channel.
+  icon: draw(ground(0) + mark(1, foreground)).removeAlpha(),
+  // Android may crop an adaptive icon to its middle 61%.
+  'adaptive-icon': draw(mark(0.7, foreground)),
+  splash: draw(mark(0.85, palettes.light.mutedForeground)),
+  favicon: draw(ground(220) + mark(1.15, foreground)).resize(96)
+};
+
+for (const [name, image] of Object.entries(images)) {
+  void image.png({ compressionLevel: 9 }).toFile(`assets/images/${name}.png`);
+}
