@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { haptic } from '@/lib/haptics';
-import { Refusal } from '@/lib/refusal';
+import { UserError } from '@/lib/user-error';
 
 interface Snackbar {
   message: string;
@@ -34,7 +34,7 @@ export async function attempt(
     console.warn(error);
     haptic('error');
     showSnackbar({
-      message: error instanceof Refusal ? error.message : failure,
+      message: error instanceof UserError ? error.message : failure,
       tone: 'danger'
     });
     return false;

@@ -1,5 +1,80 @@
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+
+import { Card, ListCard } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { UNITS } from '@/engine/lift.types';
+import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+const UNIT_OPTIONS = UNITS.map(value => ({ value, label: value }));
+const TARGET_OPTIONS = [2, 3, 4, 5, 6].map(value => ({
+  value,
+  label: String(value)
+}));
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' }
+] as const;
 
 export function SettingsScreen() {
-  return <Screen title="Settings" />;
+  const settings = useSettings();
+  const change = useChangeSettings();
+
+  return (
+    <Screen title="Settings">
+      <Section title="Training">
+        <Card className="gap-4">
+          <Field label="Unit">
+            <SegmentedControl
+              label="Unit"
+              options={UNIT_OPTIONS}
+              value={settings.unit}
+              onChange={unit => change({ unit })}
+            />
+          </Field>
+          <Field label="Weekly target">
+            <SegmentedControl
+              label="Weekly target"
+              options={TARGET_OPTIONS}
+              value={settings.weeklyTarget}
+              onChange={weeklyTarget => change({ weeklyTarget })}
+            />
+          </Field>
+        </Card>
+        <ListCard>
+          <ListRow
+            title="Gyms"
+            subtitle="Plates, dumbbells and coverage"
+            icon={Dumbbell}
+            onPress={() => router.push('/gyms')}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Notifications">
+        <ListCard>
+          <SwitchRow
+            title="Rest alerts"
+            subtitle="When rest ends and the app is in the background"
+            value={settings.restAlerts}
+            onChange={restAlerts => change({ restAlerts })}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Appearance">
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={settings.theme}
+          onChange={theme => change({ theme })}
+        />
+      </Section>
+    </Screen>
+  );
 }

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
+import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
+import { StoreProvider } from '@/providers/store-provider';
+import { UiProvider } from '@/providers/ui-provider';
+
+/** The screens, and whatever must run on all of them. */
+function App() {
+  useTrialClock();
+
+  return (
+    <UiProvider preference={useSettings().theme}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <UpgradeSheet />
+    </UiProvider>
+  );
+}
+
+export function AppRoot() {
+  return (
+    <StoreProvider>
+      <App />
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { attempt } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import { noteTime } from '@/features/tier/tier.store';
+import { useNow } from '@/lib/use-now';
+
+const HOUR_MS = 3_600_000;
+
+export function useTrialClock(): void {
+  const store = useStore();
+  const hour = useNow(now => Math.floor(now / HOUR_MS));
+
+  useEffect(() => {
+    void attempt(() => noteTime(store), 'This device’s storage is full.');
+  }, [store, hour]);
+}
