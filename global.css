@@ -3,9 +3,21 @@
 @import 'tailwindcss/utilities.css' source('./src');
 @import 'nativewind/theme';
 
-/* Phones would otherwise take 1rem as 14 px and shrink every size. */
-:root {
-  font-size: 16px;
+/* Sizes are in px: NativeWind takes 1rem as 14 px on phones, and a browser as 16. */
+@theme inline {
+  --spacing: 4px;
+  --breakpoint-*: initial;
+  --breakpoint-sm: 640px;
+  --breakpoint-md: 768px;
+  --breakpoint-lg: 1024px;
+  --breakpoint-xl: 1280px;
+  --container-*: initial;
+  --container-xs: 320px;
+  --container-sm: 384px;
+  --container-md: 448px;
+  --container-lg: 512px;
+  --container-xl: 576px;
+  --container-2xl: 672px;
 }
 
 /* The colours' values live in src/theme/palette.ts. */
@@ -42,6 +54,7 @@
   --font-semibold: InstrumentSans_600SemiBold;
   --font-bold: InstrumentSans_700Bold;
 
+  --text-*: initial;
   --text-readout: 56px;
   --text-readout--line-height: 1.15;
   --text-title: 28px;
@@ -57,6 +70,8 @@
   --text-caption: 12px;
   --text-caption--line-height: 1.35;
 
+  --radius-*: initial;
+  --radius-xs: 4px;
   --radius-sm: 8px;
   --radius-md: 12px;
   --radius-lg: 16px;

@@ -1,4 +1,6 @@
 verifyDepsBeforeRun: install
+# An install that precedes a command must not mix with that command's output.
+useStderr: true
 overrides:
   lightningcss: 1.30.1
 onlyBuiltDependencies:

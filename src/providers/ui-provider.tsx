@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ComponentProps } from 'react';
@@ -6,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { Layer } from '@/components/ui/layer';
 import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
+import { PortalHost } from '@/components/ui/portal';
 import { SnackbarHost } from '@/components/ui/snackbar-host';
 import { fontFiles } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/theme-provider';
@@ -28,11 +28,10 @@ export function UiProvider({
   return (
     <ThemeProvider preference={preference}>
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <PortalProvider>
-          <Layer inactive={overlayOpen} className="flex-1 bg-background">
-            {ready && children}
-          </Layer>
-        </PortalProvider>
+        <Layer inactive={overlayOpen} className="flex-1 bg-background">
+          {ready && children}
+        </Layer>
+        <PortalHost />
         <ConfirmHost />
         <SnackbarHost />
       </GestureHandlerRootView>

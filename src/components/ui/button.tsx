@@ -64,7 +64,11 @@ export function Button({
     <Touchable
       aria-busy={loading}
       disabled={disabled || loading}
-      className={cn(surfaceClasses({ variant, size }), className)}
+      className={cn(
+        surfaceClasses({ variant, size }),
+        loading && 'opacity-80',
+        className
+      )}
       {...props}
     >
       {loading && (

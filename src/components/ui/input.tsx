@@ -16,6 +16,17 @@ const SheetInput =
         BottomSheetTextInput as unknown as typeof TextInput
       ) as unknown as typeof TextInput);
 
+const ALIGNMENT = /\btext-(left|center|right)\b/;
+
+// NativeWind throws on a phone when an input's alignment comes as a style, so it goes as a prop.
+function splitAlignment(className: string): TextInputProps {
+  if (Platform.OS === 'web') return { className };
+  return {
+    className: className.replace(ALIGNMENT, ''),
+    textAlign: ALIGNMENT.exec(className)?.[1] as TextInputProps['textAlign']
+  };
+}
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
@@ -30,9 +41,11 @@ export function Input({ className, ...props }: InputProps) {
       selectionColor={colors.primaryBorder}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={2}
-      className={cn(
-        'min-w-0 font-normal text-[16px] text-foreground web:outline-none',
-        className
+      {...splitAlignment(
+        cn(
+          'min-w-0 font-normal text-[16px] text-foreground web:outline-none',
+          className
+        )
       )}
       {...props}
     />

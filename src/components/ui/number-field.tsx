@@ -48,8 +48,11 @@ export function NumberField({
       inputMode={integer ? 'numeric' : 'decimal'}
       selectTextOnFocus
       maxLength={10}
-      style={hasSteppers ? { textAlign: 'center' } : undefined}
-      inputClassName={cn('font-medium', hasSteppers && 'px-0', inputClassName)}
+      inputClassName={cn(
+        'font-medium',
+        hasSteppers && 'px-0 text-center',
+        inputClassName
+      )}
       leading={stepper(-1)}
       trailing={
         <>

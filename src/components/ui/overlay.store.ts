@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import { onDismissKey } from '@/lib/dismiss-key';
 
@@ -18,7 +18,6 @@ export function useOverlayLayer(
   const covered = useOverlayStore(
     ({ ids }) => ids.includes(id) && ids[ids.length - 1] !== id
   );
-  const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
     if (!open) return;
@@ -30,8 +29,8 @@ export function useOverlayLayer(
   }, [open, id]);
 
   useEffect(() => {
-    if (open && !covered) return onDismissKey(() => dismiss());
-  }, [open, covered]);
+    if (open && !covered) return onDismissKey(onDismiss);
+  }, [open, covered, onDismiss]);
 
   return { covered };
 }

@@ -1,5 +1,5 @@
-import { Portal } from '@gorhom/portal';
 import { useEffect, useState } from 'react';
+import { Portal } from '@/components/ui/portal';
 import { SheetPanel, type SheetProps } from '@/components/ui/sheet-panel';
 import { motion } from '@/lib/motion';
 

@@ -29,7 +29,7 @@ export function SwipeRow({ actions, children, className }: SwipeRowProps) {
 
   // Until a swipe starts, the buttons' places are kept empty: rows stay light and Tab skips them.
   const renderActions = () => (
-    <View className="flex-row gap-1 pl-2">
+    <View className="flex-row gap-1 py-1 pl-2">
       {actions.map(({ label, icon, destructive, onPress }) => (
         <View key={label} className="w-16">
           {revealed && (
