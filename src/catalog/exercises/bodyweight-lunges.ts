@@ -5,6 +5,7 @@ export const BODYWEIGHT_LUNGES: ExerciseTable = {
     lunge: {
       id: '3e094468-f030-4b2c-9bcd-5c8abfceb550',
       name: 'Lunge',
+      aliases: ['Forward Lunge', 'Walking Lunge'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -15,6 +16,7 @@ export const BODYWEIGHT_LUNGES: ExerciseTable = {
     'reverse-lunge': {
       id: '56b11468-ab21-4487-bdd0-1217842ad08f',
       name: 'Reverse Lunge',
+      aliases: ['Backward Lunge'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -25,6 +27,7 @@ export const BODYWEIGHT_LUNGES: ExerciseTable = {
     'split-squat': {
       id: 'e56516d9-62fe-4c96-a159-b85bab99a776',
       name: 'Split Squat',
+      aliases: ['Static Lunge'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -34,7 +37,7 @@ export const BODYWEIGHT_LUNGES: ExerciseTable = {
     },
     'bulgarian-split-squat': {
       id: '95810f60-e8d2-4717-8fcc-1ad627a5e7ce',
-      name: 'Bulgarian Split Squat',
+      name: 'Bodyweight Bulgarian Split Squat',
       equipment: 'bodyweight',
       stations: ['box'],
       primary: ['quads', 'glutes'],
@@ -55,6 +58,7 @@ export const BODYWEIGHT_LUNGES: ExerciseTable = {
     'lateral-lunge': {
       id: '4e67e26b-af0d-44e1-9b4a-b79f9044b436',
       name: 'Lateral Lunge',
+      aliases: ['Side Lunge'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes', 'adductors'],
       perSide: true,

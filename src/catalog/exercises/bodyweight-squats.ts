@@ -5,6 +5,7 @@ export const BODYWEIGHT_SQUATS: ExerciseTable = {
     'bodyweight-squat': {
       id: 'f98f4b9c-37fc-4716-8d8d-d14543795753',
       name: 'Bodyweight Squat',
+      aliases: ['Air Squat'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -14,6 +15,7 @@ export const BODYWEIGHT_SQUATS: ExerciseTable = {
     'bodyweight-box-squat': {
       id: '6b1101a2-f2eb-474b-8fca-0277be892b3a',
       name: 'Bodyweight Box Squat',
+      aliases: ['Chair Squat', 'Sit-to-Stand'],
       equipment: 'bodyweight',
       stations: ['box'],
       primary: ['quads', 'glutes'],
@@ -38,6 +40,7 @@ export const BODYWEIGHT_SQUATS: ExerciseTable = {
     'pistol-squat': {
       id: '266c68a7-5bed-402e-86a9-6ff99ef4dde3',
       name: 'Pistol Squat',
+      aliases: ['Single-Leg Squat'],
       equipment: 'bodyweight',
       primary: ['quads', 'glutes'],
       secondary: ['adductors', 'abductors', 'abs'],
@@ -47,6 +50,7 @@ export const BODYWEIGHT_SQUATS: ExerciseTable = {
     'wall-sit': {
       id: '918bae0d-f83a-4112-b4d8-85f8d4d7b202',
       name: 'Wall Sit',
+      aliases: ['Wall Squat'],
       equipment: 'bodyweight',
       primary: ['quads'],
       secondary: ['glutes'],

@@ -5,6 +5,7 @@ export const CRUNCHES: ExerciseTable = {
     crunch: {
       id: '5a187769-07bb-4908-b45a-212a7826b2f7',
       name: 'Crunch',
+      aliases: ['Ab Crunch'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -31,6 +32,7 @@ export const CRUNCHES: ExerciseTable = {
     'decline-sit-up': {
       id: '62e84e0d-05e6-4de1-a887-b048687aab6b',
       name: 'Decline Sit-Up',
+      aliases: ['Decline Crunch'],
       equipment: 'bodyweight',
       stations: ['decline-bench'],
       primary: ['abs'],
@@ -40,6 +42,7 @@ export const CRUNCHES: ExerciseTable = {
     'v-up': {
       id: 'dffd84b7-3b09-4cd9-bfbb-f198fd53b503',
       name: 'V-Up',
+      aliases: ['Jackknife Sit-Up'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -48,6 +51,7 @@ export const CRUNCHES: ExerciseTable = {
     'toe-touch-crunch': {
       id: 'b35774b5-8e63-4392-b034-e05e361135b1',
       name: 'Toe Touch Crunch',
+      aliases: ['Toe Toucher', 'Toe Touch'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -56,6 +60,7 @@ export const CRUNCHES: ExerciseTable = {
     'cable-crunch': {
       id: 'e1fd4b3c-8323-4e49-8bb4-8e37e2eaf970',
       name: 'Cable Crunch',
+      aliases: ['Kneeling Cable Crunch', 'Rope Crunch'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['abs'],
@@ -64,6 +69,7 @@ export const CRUNCHES: ExerciseTable = {
     'machine-crunch': {
       id: 'e7d8ab7a-a796-48a7-85b2-e29d5db68e3b',
       name: 'Machine Crunch',
+      aliases: ['Machine Ab Crunch', 'Seated Machine Crunch'],
       equipment: 'machine',
       stations: ['crunch-machine'],
       primary: ['abs'],
@@ -84,6 +90,7 @@ export const CRUNCHES: ExerciseTable = {
     'toes-to-bar': {
       id: 'fbe46826-4716-433f-b0f8-792775273c17',
       name: 'Toes-to-Bar',
+      aliases: ['T2B', 'TTB'],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['abs'],
@@ -103,6 +110,7 @@ export const CRUNCHES: ExerciseTable = {
     'captains-chair-knee-raise': {
       id: '947bba33-928c-4129-8293-36c883d4405b',
       name: "Captain's Chair Knee Raise",
+      aliases: ['Vertical Knee Raise', 'Knee Raise on Parallel Bars'],
       equipment: 'bodyweight',
       stations: ['captains-chair'],
       primary: ['abs'],
@@ -112,6 +120,7 @@ export const CRUNCHES: ExerciseTable = {
     'lying-leg-raise': {
       id: '6d459ba4-014a-4d46-bf77-de029b8ef902',
       name: 'Lying Leg Raise',
+      aliases: ['Leg Raise', 'Flat Leg Raise'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -129,6 +138,7 @@ export const CRUNCHES: ExerciseTable = {
     'seated-knee-tuck': {
       id: 'f5094522-f091-4b41-98d3-79bd550655f5',
       name: 'Seated Knee Tuck',
+      aliases: ['Leg Pull-In', 'Knee Tuck'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -137,6 +147,7 @@ export const CRUNCHES: ExerciseTable = {
     'flutter-kick': {
       id: '7e7100ff-f2e3-490c-ba79-5c44a05bcbc1',
       name: 'Flutter Kick',
+      aliases: ['Scissor Kick'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],

@@ -5,6 +5,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'barbell-row': {
       id: '08d6a38a-3248-43d8-80d2-e47aa9b5f67c',
       name: 'Barbell Row',
+      aliases: ['Bent-Over Row', 'BOR', 'Overhand Barbell Row'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['upper-back', 'lats'],
@@ -15,6 +16,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'pendlay-row': {
       id: '97e526e1-3bcf-4735-8631-93ab0a45ea99',
       name: 'Pendlay Row',
+      aliases: ['Dead-Stop Row'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['upper-back', 'lats'],
@@ -24,6 +26,11 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'barbell-underhand-row': {
       id: '8c70a22a-d8db-4b42-93f9-d9c5ee46d336',
       name: 'Barbell Underhand Row',
+      aliases: [
+        'Underhand Bent-Over Row',
+        'Reverse-Grip Barbell Row',
+        'Yates Row'
+      ],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['lats', 'upper-back'],
@@ -32,6 +39,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'barbell-seal-row': {
       id: '54af7334-40d7-4822-91d3-af6fc30ac6d9',
       name: 'Barbell Seal Row',
+      aliases: ['Seal Row', 'Bench Pull'],
       equipment: 'barbell',
       stations: ['barbell', 'flat-bench', 'box'],
       primary: ['upper-back', 'lats'],
@@ -40,6 +48,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'barbell-incline-row': {
       id: 'b98adb94-948e-4c4f-9300-8f431b53fd2d',
       name: 'Barbell Incline Row',
+      aliases: ['Chest-Supported Barbell Row'],
       equipment: 'barbell',
       stations: ['barbell', 'adjustable-bench'],
       primary: ['upper-back', 'lats'],
@@ -48,6 +57,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     't-bar-row': {
       id: 'f71923fa-410f-46a7-b589-a0781b756cd2',
       name: 'T-Bar Row',
+      aliases: ['Landmine Row'],
       equipment: 'barbell',
       stations: ['barbell', 'landmine'],
       primary: ['upper-back', 'lats'],
@@ -56,6 +66,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'meadows-row': {
       id: '9d3b5e5f-7897-4a3a-92c6-12c7f4b86679',
       name: 'Meadows Row',
+      aliases: ['Single-Arm Landmine Row'],
       equipment: 'barbell',
       stations: ['barbell', 'landmine'],
       primary: ['upper-back', 'lats'],
@@ -65,6 +76,12 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'single-arm-dumbbell-row': {
       id: '5fb2ff2c-9a6a-4fb4-bf8e-8ccdea5cb5f4',
       name: 'Single-Arm Dumbbell Row',
+      aliases: [
+        'Dumbbell Row',
+        'Bent-Over One-Arm Row',
+        'One-Arm Row',
+        'Kroc Row'
+      ],
       equipment: 'dumbbell',
       stations: ['flat-bench'],
       primary: ['lats', 'upper-back'],
@@ -74,6 +91,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'dumbbell-bent-over-row': {
       id: '861d2839-dd0e-4b5c-a225-35a5dddf745e',
       name: 'Dumbbell Bent-Over Row',
+      aliases: ['Two-Arm Dumbbell Row'],
       equipment: 'dumbbell',
       primary: ['upper-back', 'lats'],
       secondary: ['rear-delts', 'biceps', 'lower-back']
@@ -81,6 +99,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'dumbbell-rear-delt-row': {
       id: '39ce3227-ad92-45d9-b44c-e9c50af51dd5',
       name: 'Dumbbell Rear Delt Row',
+      aliases: ['Rear Delt Row'],
       equipment: 'dumbbell',
       primary: ['rear-delts', 'upper-back'],
       secondary: ['traps', 'biceps']
@@ -88,6 +107,11 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'chest-supported-dumbbell-row': {
       id: 'beca971d-4e7c-4342-b861-0c6991520b4a',
       name: 'Chest-Supported Dumbbell Row',
+      aliases: [
+        'Chest-Supported Row',
+        'Chest-Supported Incline Row',
+        'Incline Dumbbell Row'
+      ],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['upper-back', 'lats'],
@@ -97,6 +121,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'renegade-row': {
       id: 'e5570268-87b7-49a8-b331-602d9dff838b',
       name: 'Renegade Row',
+      aliases: ['Plank Row'],
       equipment: 'dumbbell',
       primary: ['lats', 'upper-back'],
       secondary: ['abs', 'obliques', 'biceps'],
@@ -105,6 +130,7 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
     'kettlebell-row': {
       id: 'e59b6e2d-d78e-4f1b-864d-489cf724a411',
       name: 'Kettlebell Row',
+      aliases: ['Single-Arm Kettlebell Row'],
       equipment: 'dumbbell',
       stations: ['kettlebell'],
       primary: ['lats', 'upper-back'],

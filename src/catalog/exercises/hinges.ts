@@ -5,6 +5,7 @@ export const HINGES: ExerciseTable = {
     'barbell-deadlift': {
       id: 'aeb01c61-9d48-4697-b8c4-98e0dd28f43c',
       name: 'Barbell Deadlift',
+      aliases: ['Deadlift', 'Conventional Deadlift', 'DL'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['glutes', 'hamstrings', 'lower-back'],
@@ -15,6 +16,7 @@ export const HINGES: ExerciseTable = {
     'barbell-sumo-deadlift': {
       id: '9f266e4a-21d3-4de6-984b-3ae0a7fce4a4',
       name: 'Barbell Sumo Deadlift',
+      aliases: ['Sumo Deadlift'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['glutes', 'quads', 'adductors'],
@@ -23,6 +25,7 @@ export const HINGES: ExerciseTable = {
     'barbell-romanian-deadlift': {
       id: '916974df-3fd6-44e5-8d6f-25f5de56856a',
       name: 'Barbell Romanian Deadlift',
+      aliases: ['Romanian Deadlift', 'RDL'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['hamstrings', 'glutes'],
@@ -33,6 +36,7 @@ export const HINGES: ExerciseTable = {
     'barbell-stiff-leg-deadlift': {
       id: '25aedd88-c48a-4541-9556-6deb2d4dd433',
       name: 'Barbell Stiff-Leg Deadlift',
+      aliases: ['Stiff-Leg Deadlift', 'Straight-Leg Deadlift', 'SLDL'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['hamstrings'],
@@ -42,6 +46,7 @@ export const HINGES: ExerciseTable = {
     'barbell-deficit-deadlift': {
       id: '911eeeb2-24c1-4a7e-b378-113a89c62426',
       name: 'Barbell Deficit Deadlift',
+      aliases: ['Deficit Deadlift'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['glutes', 'hamstrings', 'lower-back'],
@@ -59,6 +64,7 @@ export const HINGES: ExerciseTable = {
     'trap-bar-deadlift': {
       id: 'ba60af91-196e-485c-93f6-42497cf1badb',
       name: 'Trap Bar Deadlift',
+      aliases: ['Hex Bar Deadlift'],
       equipment: 'barbell',
       stations: ['trap-bar'],
       primary: ['glutes', 'quads'],
@@ -77,6 +83,7 @@ export const HINGES: ExerciseTable = {
     'barbell-good-morning': {
       id: '2bb0997e-8524-4bf3-8750-543ab2fadc67',
       name: 'Barbell Good Morning',
+      aliases: ['Good Morning'],
       equipment: 'barbell',
       stations: ['barbell', 'rack'],
       primary: ['hamstrings', 'lower-back'],
@@ -93,6 +100,7 @@ export const HINGES: ExerciseTable = {
     'dumbbell-romanian-deadlift': {
       id: '5752d1ff-30c9-4c99-9cc6-abbdd3a40fa3',
       name: 'Dumbbell Romanian Deadlift',
+      aliases: ['Dumbbell RDL', 'Dumbbell Stiff-Leg Deadlift'],
       equipment: 'dumbbell',
       primary: ['hamstrings', 'glutes'],
       secondary: ['lower-back', 'forearms'],
@@ -101,6 +109,10 @@ export const HINGES: ExerciseTable = {
     'single-leg-dumbbell-romanian-deadlift': {
       id: '13c670dc-1b07-490b-adbd-8923036af8be',
       name: 'Single-Leg Dumbbell Romanian Deadlift',
+      aliases: [
+        'Single-Leg Dumbbell Deadlift',
+        'Single-Leg Kettlebell Deadlift'
+      ],
       equipment: 'dumbbell',
       primary: ['hamstrings', 'glutes'],
       secondary: ['lower-back', 'abductors'],
@@ -119,6 +131,7 @@ export const HINGES: ExerciseTable = {
     'kettlebell-swing': {
       id: '6b0e0f72-850c-4846-a8af-ce574214eb23',
       name: 'Kettlebell Swing',
+      aliases: ['Russian Swing'],
       equipment: 'dumbbell',
       stations: ['kettlebell'],
       primary: ['glutes', 'hamstrings'],
@@ -137,6 +150,7 @@ export const HINGES: ExerciseTable = {
     'cable-pull-through': {
       id: '80007a08-6a80-4ba6-947d-fbf93e1cbbfd',
       name: 'Cable Pull-Through',
+      aliases: ['Pull-Through'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['glutes'],
@@ -145,6 +159,7 @@ export const HINGES: ExerciseTable = {
     'single-leg-romanian-deadlift': {
       id: '8d16ab7b-1f04-49ca-95b2-a40df9f91274',
       name: 'Single-Leg Romanian Deadlift',
+      aliases: ['Single-Leg RDL', 'Single-Leg Deadlift'],
       equipment: 'bodyweight',
       primary: ['hamstrings', 'glutes'],
       secondary: ['lower-back', 'abductors'],

@@ -5,6 +5,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'barbell-hip-thrust': {
       id: '1a3c05df-0b64-415a-997e-f504e38a7389',
       name: 'Barbell Hip Thrust',
+      aliases: ['Hip Thrust'],
       equipment: 'barbell',
       stations: ['barbell', 'flat-bench'],
       primary: ['glutes'],
@@ -31,6 +32,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'machine-hip-thrust': {
       id: '63f8efe4-7f6a-450a-bccc-e132d68cb16d',
       name: 'Machine Hip Thrust',
+      aliases: ['Glute Drive'],
       equipment: 'machine',
       stations: ['hip-thrust-machine'],
       primary: ['glutes'],
@@ -47,6 +49,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'machine-glute-kickback': {
       id: '57202afc-b724-4057-946f-761ac1215cfa',
       name: 'Machine Glute Kickback',
+      aliases: ['Machine Hip Extension', 'Glute Kickback'],
       equipment: 'machine',
       stations: ['glute-kickback-machine'],
       primary: ['glutes'],
@@ -56,6 +59,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'cable-glute-kickback': {
       id: '73a970e8-ed26-43f7-aea1-df7e6f04f175',
       name: 'Cable Glute Kickback',
+      aliases: ['Cable Hip Extension', 'Standing Cable Glute Kickback'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['glutes'],
@@ -66,6 +70,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'glute-bridge': {
       id: 'b3bc676d-3e06-47c2-9ba3-f4412b0c2a61',
       name: 'Glute Bridge',
+      aliases: ['Hip Bridge'],
       equipment: 'bodyweight',
       primary: ['glutes'],
       secondary: ['hamstrings'],
@@ -74,6 +79,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'single-leg-glute-bridge': {
       id: 'e44106f1-d73a-40c8-9208-5415d246dcfa',
       name: 'Single-Leg Glute Bridge',
+      aliases: ['Single-Leg Bridge'],
       equipment: 'bodyweight',
       primary: ['glutes'],
       secondary: ['hamstrings'],
@@ -94,6 +100,7 @@ export const HIP_EXTENSIONS: ExerciseTable = {
     'donkey-kick': {
       id: 'ae575059-c27f-482a-8104-ddf7b44906be',
       name: 'Donkey Kick',
+      aliases: ['Quadruped Hip Extension', 'Glute Kickback on Floor'],
       equipment: 'bodyweight',
       primary: ['glutes'],
       secondary: ['hamstrings'],

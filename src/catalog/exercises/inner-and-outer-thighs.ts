@@ -5,6 +5,12 @@ export const INNER_AND_OUTER_THIGHS: ExerciseTable = {
     'machine-hip-abduction': {
       id: '81855c49-b18a-4490-bcba-fb5f2b46dfb2',
       name: 'Machine Hip Abduction',
+      aliases: [
+        'Hip Abductor',
+        'Hip Abduction',
+        'Seated Hip Abduction',
+        'Thigh Abductor'
+      ],
       equipment: 'machine',
       stations: ['hip-machine'],
       primary: ['abductors'],
@@ -31,6 +37,7 @@ export const INNER_AND_OUTER_THIGHS: ExerciseTable = {
     'side-lying-hip-abduction': {
       id: '669ed128-ee3e-490f-a4a2-2a1817094d4e',
       name: 'Side-Lying Hip Abduction',
+      aliases: ['Side-Lying Leg Raise', 'Lateral Leg Raise'],
       equipment: 'bodyweight',
       primary: ['abductors'],
       secondary: ['glutes'],
@@ -50,6 +57,12 @@ export const INNER_AND_OUTER_THIGHS: ExerciseTable = {
     'machine-hip-adduction': {
       id: '40bf4359-f2a8-4604-b305-1f15a0871283',
       name: 'Machine Hip Adduction',
+      aliases: [
+        'Hip Adductor',
+        'Hip Adduction',
+        'Seated Hip Adduction',
+        'Thigh Adductor'
+      ],
       equipment: 'machine',
       stations: ['hip-machine'],
       primary: ['adductors']
@@ -73,6 +86,7 @@ export const INNER_AND_OUTER_THIGHS: ExerciseTable = {
     'copenhagen-plank': {
       id: '831fc070-0ac9-483e-9844-81f957e1fbf7',
       name: 'Copenhagen Plank',
+      aliases: ['Copenhagen Side Plank'],
       equipment: 'bodyweight',
       stations: ['flat-bench'],
       primary: ['adductors'],

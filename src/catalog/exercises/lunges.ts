@@ -5,6 +5,7 @@ export const LUNGES: ExerciseTable = {
     'barbell-lunge': {
       id: '943aa22e-d19e-4659-abb3-9ebe22c71f80',
       name: 'Barbell Lunge',
+      aliases: ['Barbell Forward Lunge', 'Barbell Walking Lunge'],
       equipment: 'barbell',
       stations: ['barbell', 'rack'],
       primary: ['quads', 'glutes'],
@@ -35,6 +36,7 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-lunge': {
       id: '14be47fc-b08c-4317-bf65-9b9f96a62d73',
       name: 'Dumbbell Lunge',
+      aliases: ['Dumbbell Forward Lunge', 'Dumbbell Walking Lunge'],
       equipment: 'dumbbell',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -53,6 +55,7 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-split-squat': {
       id: '25ffabf2-6927-4778-a5c1-dde65ea8dd11',
       name: 'Dumbbell Split Squat',
+      aliases: ['Dumbbell Static Lunge'],
       equipment: 'dumbbell',
       primary: ['quads', 'glutes'],
       secondary: ['adductors'],
@@ -62,6 +65,12 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-bulgarian-split-squat': {
       id: '1a856a18-2d38-4815-af3a-6e5131fd9eed',
       name: 'Dumbbell Bulgarian Split Squat',
+      aliases: [
+        'Bulgarian Split Squat',
+        'BSS',
+        'Rear-Foot-Elevated Split Squat',
+        'RFESS'
+      ],
       equipment: 'dumbbell',
       stations: ['flat-bench'],
       primary: ['quads', 'glutes'],
@@ -73,6 +82,7 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-lateral-lunge': {
       id: 'e3891b85-bb68-44ad-8dc6-8c240cc9a4d5',
       name: 'Dumbbell Lateral Lunge',
+      aliases: ['Dumbbell Side Lunge'],
       equipment: 'dumbbell',
       primary: ['quads', 'glutes', 'adductors'],
       perSide: true
@@ -80,6 +90,7 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-curtsy-lunge': {
       id: 'f1c7b8e0-bbbd-47fb-954d-de5131d5867a',
       name: 'Dumbbell Curtsy Lunge',
+      aliases: ['Curtsy Lunge'],
       equipment: 'dumbbell',
       primary: ['glutes', 'quads'],
       secondary: ['abductors', 'adductors'],
@@ -88,6 +99,7 @@ export const LUNGES: ExerciseTable = {
     'dumbbell-overhead-lunge': {
       id: '738be22f-b887-4a34-992c-160227d74471',
       name: 'Dumbbell Overhead Lunge',
+      aliases: ['Overhead Lunge'],
       equipment: 'dumbbell',
       primary: ['quads', 'glutes'],
       secondary: ['front-delts', 'abs', 'adductors'],
@@ -107,6 +119,7 @@ export const LUNGES: ExerciseTable = {
     'smith-machine-split-squat': {
       id: '8a39f93e-a989-4331-929f-5a8a266dbaff',
       name: 'Smith Machine Split Squat',
+      aliases: ['Smith Machine Lunge'],
       equipment: 'machine',
       stations: ['smith-machine'],
       primary: ['quads', 'glutes'],

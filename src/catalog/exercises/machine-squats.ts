@@ -5,6 +5,7 @@ export const MACHINE_SQUATS: ExerciseTable = {
     'leg-press': {
       id: '01238a03-97cd-48d8-b3bd-3113d1993313',
       name: 'Leg Press',
+      aliases: ['45-Degree Leg Press', 'Sled Leg Press'],
       equipment: 'machine',
       stations: ['leg-press'],
       primary: ['quads', 'glutes'],
@@ -22,6 +23,7 @@ export const MACHINE_SQUATS: ExerciseTable = {
     'seated-leg-press': {
       id: 'abe25461-250d-492a-b35c-8dbd058b3982',
       name: 'Seated Leg Press',
+      aliases: ['Horizontal Leg Press'],
       equipment: 'machine',
       stations: ['leg-press'],
       primary: ['quads', 'glutes'],

@@ -15,6 +15,7 @@ export const OLYMPIC_LIFTS: ExerciseTable = {
     'hang-power-clean': {
       id: '5007abb4-7be7-4f5b-9b63-65fc0f68288e',
       name: 'Hang Power Clean',
+      aliases: ['Hang Clean'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['glutes', 'hamstrings', 'traps'],
@@ -33,6 +34,7 @@ export const OLYMPIC_LIFTS: ExerciseTable = {
     'kettlebell-clean': {
       id: '4a238649-11f0-41e3-965c-a4dafb8280cc',
       name: 'Kettlebell Clean',
+      aliases: ['Kettlebell Hang Clean'],
       equipment: 'dumbbell',
       stations: ['kettlebell'],
       primary: ['glutes', 'hamstrings'],
@@ -43,6 +45,7 @@ export const OLYMPIC_LIFTS: ExerciseTable = {
     'dumbbell-hang-clean': {
       id: 'e37ea9f5-9739-4ba0-abe4-e2a44ef11c5f',
       name: 'Dumbbell Hang Clean',
+      aliases: ['Dumbbell Hang Power Clean'],
       equipment: 'dumbbell',
       primary: ['glutes', 'hamstrings', 'traps'],
       secondary: ['quads', 'lower-back', 'forearms']

@@ -5,6 +5,16 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'barbell-overhead-press': {
       id: 'c03d02a5-f034-4cfb-babb-ad03df6daea7',
       name: 'Barbell Overhead Press',
+      aliases: [
+        'Overhead Press',
+        'OHP',
+        'Military Press',
+        'Strict Press',
+        'Strict Military Press',
+        'Standing Military Press',
+        'Standing Overhead Press',
+        'Barbell Shoulder Press'
+      ],
       equipment: 'barbell',
       stations: ['barbell', 'rack'],
       primary: ['front-delts'],
@@ -15,6 +25,11 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'barbell-seated-overhead-press': {
       id: '83b51f0a-839c-4484-987e-dbae887c37a6',
       name: 'Barbell Seated Overhead Press',
+      aliases: [
+        'Seated Overhead Press',
+        'Seated Military Press',
+        'Seated Barbell Shoulder Press'
+      ],
       equipment: 'barbell',
       stations: ['barbell', 'rack', 'adjustable-bench'],
       primary: ['front-delts'],
@@ -23,6 +38,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'barbell-push-press': {
       id: '8bad8da0-8a54-431a-b0fc-3938868ca8d9',
       name: 'Barbell Push Press',
+      aliases: ['Push Press'],
       equipment: 'barbell',
       stations: ['barbell', 'rack'],
       primary: ['front-delts'],
@@ -31,6 +47,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'barbell-z-press': {
       id: 'a737cb51-9464-44a1-9c43-4c87743dbb54',
       name: 'Barbell Z Press',
+      aliases: ['Z Press'],
       equipment: 'barbell',
       stations: ['barbell', 'rack'],
       primary: ['front-delts'],
@@ -40,6 +57,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'landmine-press': {
       id: '28eeeea1-138a-4fb2-9a67-736a43a4db1e',
       name: 'Landmine Press',
+      aliases: ['Single-Arm Landmine Press', 'Landmine Shoulder Press'],
       equipment: 'barbell',
       stations: ['barbell', 'landmine'],
       primary: ['front-delts'],
@@ -49,6 +67,11 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'dumbbell-overhead-press': {
       id: '6b47a075-ca32-474a-843b-de0dbaad5d00',
       name: 'Dumbbell Overhead Press',
+      aliases: [
+        'Standing Dumbbell Shoulder Press',
+        'Standing Dumbbell Overhead Press',
+        'Standing Dumbbell Press'
+      ],
       equipment: 'dumbbell',
       primary: ['front-delts'],
       secondary: ['side-delts', 'triceps']
@@ -56,6 +79,12 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'dumbbell-seated-shoulder-press': {
       id: '4b064448-6618-4e4c-a383-21facf47f0fb',
       name: 'Dumbbell Seated Shoulder Press',
+      aliases: [
+        'Shoulder Press',
+        'Seated Shoulder Press',
+        'Seated Dumbbell Overhead Press',
+        'Seated Dumbbell Press'
+      ],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['front-delts'],
@@ -66,6 +95,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'arnold-press': {
       id: '2b38182f-ecb2-4af5-9254-12d7d5614324',
       name: 'Arnold Press',
+      aliases: ['Seated Arnold Press'],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['front-delts'],
@@ -74,6 +104,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'single-arm-dumbbell-overhead-press': {
       id: 'd15fea59-495b-4b53-bc6c-d404d73d905b',
       name: 'Single-Arm Dumbbell Overhead Press',
+      aliases: ['Single-Arm Shoulder Press', 'Single-Arm Overhead Press'],
       equipment: 'dumbbell',
       primary: ['front-delts'],
       secondary: ['side-delts', 'triceps', 'obliques'],
@@ -82,6 +113,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'half-kneeling-dumbbell-press': {
       id: '2f790b33-bcae-4301-ba5a-616b11f82dd7',
       name: 'Half-Kneeling Dumbbell Press',
+      aliases: ['Half-Kneeling Overhead Press', 'Half-Kneeling Shoulder Press'],
       equipment: 'dumbbell',
       primary: ['front-delts'],
       secondary: ['side-delts', 'triceps', 'obliques'],
@@ -90,6 +122,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'dumbbell-curl-to-press': {
       id: '83af115b-02aa-4876-9fce-d66b13506d1a',
       name: 'Dumbbell Curl to Press',
+      aliases: ['Biceps Curl to Shoulder Press', 'Curl and Press'],
       equipment: 'dumbbell',
       primary: ['front-delts', 'biceps'],
       secondary: ['side-delts', 'triceps', 'forearms']
@@ -97,6 +130,11 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'machine-shoulder-press': {
       id: '6f88dc1a-c790-4dc4-84d9-d6a85b07423e',
       name: 'Machine Shoulder Press',
+      aliases: [
+        'Seated Machine Shoulder Press',
+        'Machine Overhead Press',
+        'Converging Shoulder Press'
+      ],
       equipment: 'machine',
       stations: ['shoulder-press-machine'],
       primary: ['front-delts'],
@@ -106,6 +144,10 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'smith-machine-shoulder-press': {
       id: 'bc1ed032-794f-4c67-be44-6fa0ba4e5555',
       name: 'Smith Machine Shoulder Press',
+      aliases: [
+        'Smith Machine Overhead Press',
+        'Smith Machine Seated Overhead Press'
+      ],
       equipment: 'machine',
       stations: ['smith-machine', 'adjustable-bench'],
       primary: ['front-delts'],
@@ -114,6 +156,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'pike-push-up': {
       id: '0c5db0aa-6e3a-4017-bc8c-86f22b7f5221',
       name: 'Pike Push-Up',
+      aliases: ['Downward Dog Push-Up'],
       equipment: 'bodyweight',
       primary: ['front-delts'],
       secondary: ['triceps', 'side-delts', 'chest'],
@@ -122,6 +165,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'elevated-pike-push-up': {
       id: 'a6736787-6b1d-45ea-8379-3b8eb5935443',
       name: 'Elevated Pike Push-Up',
+      aliases: ['Decline Pike Push-Up'],
       equipment: 'bodyweight',
       stations: ['box'],
       primary: ['front-delts'],
@@ -132,6 +176,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'handstand-push-up': {
       id: 'af65aa90-b703-426f-bb91-8f818a42218b',
       name: 'Handstand Push-Up',
+      aliases: ['HSPU', 'Wall Handstand Push-Up'],
       equipment: 'bodyweight',
       primary: ['front-delts'],
       secondary: ['triceps', 'side-delts', 'traps'],

@@ -5,6 +5,7 @@ export const PLANKS: ExerciseTable = {
     plank: {
       id: '3ba30476-3876-4c5a-b360-cbcc454fc17c',
       name: 'Plank',
+      aliases: ['Front Plank', 'Forearm Plank'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -15,6 +16,7 @@ export const PLANKS: ExerciseTable = {
     'side-plank': {
       id: 'c0a38b65-ec8e-4c20-b36e-24e281704d88',
       name: 'Side Plank',
+      aliases: ['Side Bridge'],
       equipment: 'bodyweight',
       primary: ['obliques'],
       secondary: ['abs', 'abductors'],
@@ -24,6 +26,7 @@ export const PLANKS: ExerciseTable = {
     'hollow-hold': {
       id: 'd11b1518-c226-4a9b-b50c-03005a27ae17',
       name: 'Hollow Hold',
+      aliases: ['Hollow Body Hold'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],
@@ -70,6 +73,7 @@ export const PLANKS: ExerciseTable = {
     'ab-wheel-rollout': {
       id: '700d5cd2-16c8-4daf-9d55-edf4a0e01231',
       name: 'Ab Wheel Rollout',
+      aliases: ['Ab Wheel', 'Ab Roller', 'Ab Rollout'],
       equipment: 'bodyweight',
       stations: ['ab-wheel'],
       primary: ['abs'],

@@ -5,6 +5,7 @@ export const PULL_UPS: ExerciseTable = {
     'pull-up': {
       id: 'b09f9415-a837-45ee-9d24-e8e3d06d8023',
       name: 'Pull-Up',
+      aliases: ['Overhand Pull-Up'],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['lats'],
@@ -15,6 +16,7 @@ export const PULL_UPS: ExerciseTable = {
     'chin-up': {
       id: '7f077af6-0727-4394-b531-d75a6a28efab',
       name: 'Chin-Up',
+      aliases: ['Underhand Pull-Up'],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['lats', 'biceps'],
@@ -25,6 +27,11 @@ export const PULL_UPS: ExerciseTable = {
     'neutral-grip-pull-up': {
       id: '63d4073d-e95e-4100-a21a-0d6ad5f73517',
       name: 'Neutral-Grip Pull-Up',
+      aliases: [
+        'Hammer-Grip Pull-Up',
+        'Parallel-Grip Pull-Up',
+        'V-Bar Pull-Up'
+      ],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['lats'],
@@ -35,6 +42,7 @@ export const PULL_UPS: ExerciseTable = {
     'wide-grip-pull-up': {
       id: '98c05a7c-b810-43a4-980f-75ea4b6e29e8',
       name: 'Wide-Grip Pull-Up',
+      aliases: ['Wide Pull-Up'],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['lats'],
@@ -84,6 +92,7 @@ export const PULL_UPS: ExerciseTable = {
     'scapular-pull-up': {
       id: 'fbbc35a9-d585-48a0-b0c3-5a6da5c7d0c0',
       name: 'Scapular Pull-Up',
+      aliases: ['Scap Pull-Up', 'Scapular Pull'],
       equipment: 'bodyweight',
       stations: ['pull-up-bar'],
       primary: ['traps', 'lats'],

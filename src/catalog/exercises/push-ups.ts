@@ -5,6 +5,7 @@ export const PUSH_UPS: ExerciseTable = {
     'push-up': {
       id: 'c79eedf0-c3d8-4540-8a8e-5a09b411f3e9',
       name: 'Push-Up',
+      aliases: ['Press-Up'],
       equipment: 'bodyweight',
       primary: ['chest'],
       secondary: ['triceps', 'front-delts', 'abs'],
@@ -22,6 +23,7 @@ export const PUSH_UPS: ExerciseTable = {
     'incline-push-up': {
       id: '8ac583e0-cc07-473b-8bfb-91999507805e',
       name: 'Incline Push-Up',
+      aliases: ['Hands-Elevated Push-Up'],
       equipment: 'bodyweight',
       stations: ['box'],
       primary: ['chest'],
@@ -32,6 +34,7 @@ export const PUSH_UPS: ExerciseTable = {
     'knee-push-up': {
       id: '6d3177fd-8d21-40eb-af62-56cf8ff99e48',
       name: 'Knee Push-Up',
+      aliases: ['Kneeling Push-Up'],
       equipment: 'bodyweight',
       primary: ['chest'],
       secondary: ['triceps', 'front-delts'],
@@ -41,6 +44,7 @@ export const PUSH_UPS: ExerciseTable = {
     'diamond-push-up': {
       id: 'ca440903-23f9-4485-bd0e-6fc97965618b',
       name: 'Diamond Push-Up',
+      aliases: ['Close-Grip Push-Up', 'Triceps Push-Up'],
       equipment: 'bodyweight',
       primary: ['triceps', 'chest'],
       secondary: ['front-delts', 'abs'],
@@ -69,6 +73,7 @@ export const PUSH_UPS: ExerciseTable = {
     'decline-push-up': {
       id: 'd3833a84-ebc3-4233-96d4-38ceeba7e6b0',
       name: 'Decline Push-Up',
+      aliases: ['Feet-Elevated Push-Up'],
       equipment: 'bodyweight',
       stations: ['box'],
       primary: ['chest'],

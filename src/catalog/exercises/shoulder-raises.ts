@@ -5,6 +5,13 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'dumbbell-lateral-raise': {
       id: '3c4c6e9d-02e2-4f7b-aeb9-616c4bbdab0a',
       name: 'Dumbbell Lateral Raise',
+      aliases: [
+        'Lateral Raise',
+        'Side Raise',
+        'Side Lateral Raise',
+        'Lat Raise',
+        'Standing Lateral Raise'
+      ],
       equipment: 'dumbbell',
       primary: ['side-delts'],
       secondary: ['front-delts', 'traps']
@@ -12,6 +19,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'dumbbell-seated-lateral-raise': {
       id: '9e958fc0-4b39-46c6-8124-9089ae37b7c8',
       name: 'Dumbbell Seated Lateral Raise',
+      aliases: ['Seated Lateral Raise'],
       equipment: 'dumbbell',
       stations: ['flat-bench'],
       primary: ['side-delts'],
@@ -20,6 +28,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'leaning-dumbbell-lateral-raise': {
       id: '493ea23e-903a-435f-81a7-b19c2d29885e',
       name: 'Leaning Dumbbell Lateral Raise',
+      aliases: ['Lean-Away Lateral Raise', 'Leaning Lateral Raise'],
       equipment: 'dumbbell',
       stations: ['rack'],
       primary: ['side-delts'],
@@ -29,6 +38,11 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'side-lying-dumbbell-lateral-raise': {
       id: '90d16a61-ada3-4a2e-aa22-a7e8c1422f6f',
       name: 'Side-Lying Dumbbell Lateral Raise',
+      aliases: [
+        'Side-Lying Lateral Raise',
+        'Incline Lateral Raise',
+        'Meadows Incline Lateral Raise'
+      ],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['side-delts'],
@@ -38,6 +52,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'dumbbell-full-can-raise': {
       id: '298eec95-3225-4f1c-9877-5dd66e81f627',
       name: 'Dumbbell Full Can Raise',
+      aliases: ['Full Can', 'Scaption'],
       equipment: 'dumbbell',
       primary: ['side-delts'],
       secondary: ['front-delts', 'traps']
@@ -45,6 +60,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'dumbbell-incline-y-raise': {
       id: '78eb1d9d-b9bf-4aaf-97dd-c046de9a803d',
       name: 'Dumbbell Incline Y Raise',
+      aliases: ['Y Raise', 'Incline Y Raise', 'Chest-Supported Y Raise'],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['side-delts', 'traps'],
@@ -53,6 +69,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'machine-lateral-raise': {
       id: 'b4c09896-53e7-425c-af86-8c74c787f3f6',
       name: 'Machine Lateral Raise',
+      aliases: ['Seated Machine Lateral Raise'],
       equipment: 'machine',
       stations: ['lateral-raise-machine'],
       primary: ['side-delts'],
@@ -61,6 +78,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'cable-lateral-raise': {
       id: '35329318-6970-42b7-90be-11f4179c91a1',
       name: 'Cable Lateral Raise',
+      aliases: ['Single-Arm Cable Lateral Raise', 'Cable Side Raise'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['side-delts'],
@@ -80,6 +98,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'dumbbell-front-raise': {
       id: 'f87f1e2b-f15b-4f83-8ee2-c8dab75d5d79',
       name: 'Dumbbell Front Raise',
+      aliases: ['Front Raise'],
       equipment: 'dumbbell',
       primary: ['front-delts'],
       secondary: ['side-delts', 'chest']
@@ -105,6 +124,7 @@ export const SHOULDER_RAISES: ExerciseTable = {
     'barbell-upright-row': {
       id: '87c2865f-d001-43a8-9931-d7343a42dfba',
       name: 'Barbell Upright Row',
+      aliases: ['Upright Row'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['side-delts', 'traps'],

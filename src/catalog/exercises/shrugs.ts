@@ -13,6 +13,7 @@ export const SHRUGS: ExerciseTable = {
     'trap-bar-shrug': {
       id: 'fe31c69f-4afb-4029-baa4-ddd06818f1d6',
       name: 'Trap Bar Shrug',
+      aliases: ['Hex Bar Shrug'],
       equipment: 'barbell',
       stations: ['trap-bar'],
       primary: ['traps'],

@@ -5,6 +5,14 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'seated-cable-row': {
       id: '91afd3aa-5e52-4fb0-8ea0-efe1a9b7bf09',
       name: 'Seated Cable Row',
+      aliases: [
+        'Seated Row',
+        'Cable Row',
+        'Low Row',
+        'Seated Cable Row - V Grip',
+        'Seated Cable Row - Bar Grip',
+        'Close-Grip Seated Row'
+      ],
       equipment: 'cable',
       stations: ['cable-row'],
       primary: ['upper-back', 'lats'],
@@ -13,6 +21,11 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'wide-grip-seated-cable-row': {
       id: '274c2750-85bb-42d7-aefd-a5c52382b247',
       name: 'Wide-Grip Seated Cable Row',
+      aliases: [
+        'Wide-Grip Seated Row',
+        'Wide-Grip Cable Row',
+        'Seated Cable Row - Bar Wide Grip'
+      ],
       equipment: 'cable',
       stations: ['cable-row'],
       primary: ['upper-back'],
@@ -21,6 +34,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'single-arm-seated-cable-row': {
       id: '14dcd83b-e9bb-4e2a-a279-61aa22487bd6',
       name: 'Single-Arm Seated Cable Row',
+      aliases: ['Single-Arm Cable Row'],
       equipment: 'cable',
       stations: ['cable-row'],
       primary: ['lats', 'upper-back'],
@@ -38,6 +52,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'half-kneeling-cable-high-row': {
       id: 'b37056ea-04e5-49c9-8522-7cf3a3def1ff',
       name: 'Half-Kneeling Cable High Row',
+      aliases: ['Cable High Row'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['lats', 'upper-back'],
@@ -47,6 +62,12 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'machine-row': {
       id: '66d6e6e0-0fb9-418a-9c26-e7abca0692d0',
       name: 'Machine Row',
+      aliases: [
+        'Seated Machine Row',
+        'Iso-Lateral Row',
+        'Chest-Supported Machine Row',
+        'Hammer Strength Row'
+      ],
       equipment: 'machine',
       stations: ['row-machine'],
       primary: ['upper-back', 'lats'],
@@ -55,6 +76,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'single-arm-machine-row': {
       id: '91068df8-f441-4387-b441-67fc80f0be3e',
       name: 'Single-Arm Machine Row',
+      aliases: ['Single-Arm Iso-Lateral Row'],
       equipment: 'machine',
       stations: ['row-machine'],
       primary: ['lats', 'upper-back'],
@@ -64,6 +86,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'machine-high-row': {
       id: '0f64e8e2-3be3-4a90-8b1e-fac06530e201',
       name: 'Machine High Row',
+      aliases: ['High Row', 'Iso-Lateral High Row'],
       equipment: 'machine',
       stations: ['row-machine'],
       primary: ['lats', 'upper-back'],
@@ -72,6 +95,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'chest-supported-t-bar-row': {
       id: 'bc7e20e4-6a31-4f4e-8c54-75f231ab2f91',
       name: 'Chest-Supported T-Bar Row',
+      aliases: ['Machine T-Bar Row', 'Lying T-Bar Row'],
       equipment: 'machine',
       stations: ['t-bar-row'],
       primary: ['upper-back', 'lats'],
@@ -80,6 +104,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'smith-machine-row': {
       id: '35dd6d20-6944-4a28-b68d-855d6856e771',
       name: 'Smith Machine Row',
+      aliases: ['Smith Machine Bent-Over Row'],
       equipment: 'machine',
       stations: ['smith-machine'],
       primary: ['upper-back', 'lats'],
@@ -88,6 +113,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'inverted-row': {
       id: '1a2f099e-db72-436c-93b2-2cf2dccdb217',
       name: 'Inverted Row',
+      aliases: ['Australian Pull-Up', 'Bodyweight Row'],
       equipment: 'bodyweight',
       stations: ['rack', 'barbell'],
       primary: ['upper-back', 'lats'],
@@ -98,6 +124,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'suspension-row': {
       id: '42373cf3-40d8-4b75-a593-c134e72d265c',
       name: 'Suspension Row',
+      aliases: ['Ring Row', 'TRX Row'],
       equipment: 'bodyweight',
       stations: ['suspension-trainer'],
       primary: ['upper-back', 'lats'],

@@ -5,6 +5,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'cable-woodchop': {
       id: '656ec126-20e8-4c03-9651-2aa389572ca1',
       name: 'Cable Woodchop',
+      aliases: ['Woodchop', 'High-to-Low Cable Woodchop'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['obliques'],
@@ -14,6 +15,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'low-to-high-cable-woodchop': {
       id: 'e2e132eb-fedd-46a9-ac87-1d66f6ba0fbc',
       name: 'Low-to-High Cable Woodchop',
+      aliases: ['Reverse Woodchop', 'Cable Lift'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['obliques'],
@@ -23,6 +25,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'cable-twist': {
       id: '64f03d78-b830-46ab-a6b8-e88cdf9084a8',
       name: 'Cable Twist',
+      aliases: ['Cable Torso Rotation'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['obliques'],
@@ -32,6 +35,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'pallof-press': {
       id: '5e6da738-cbf3-4c38-9c8e-88fa9857d86d',
       name: 'Pallof Press',
+      aliases: ['Anti-Rotation Press'],
       equipment: 'cable',
       stations: ['cable-tower'],
       primary: ['obliques'],
@@ -41,6 +45,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'landmine-rotation': {
       id: '9588ffe2-5223-4736-a4ce-389a186ec846',
       name: 'Landmine Rotation',
+      aliases: ['Landmine 180', 'Landmine Twist'],
       equipment: 'barbell',
       stations: ['barbell', 'landmine'],
       primary: ['obliques'],
@@ -58,6 +63,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'bicycle-crunch': {
       id: '9ee826ad-6323-48ee-846a-f7dbc6ae3b81',
       name: 'Bicycle Crunch',
+      aliases: ['Air Bicycle'],
       equipment: 'bodyweight',
       primary: ['obliques', 'abs'],
       perSide: true
@@ -65,6 +71,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'oblique-crunch': {
       id: '2530333e-264b-48d5-ae31-ea5c9b7a4c72',
       name: 'Oblique Crunch',
+      aliases: ['Side Crunch'],
       equipment: 'bodyweight',
       primary: ['obliques'],
       secondary: ['abs'],
@@ -75,6 +82,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'dumbbell-side-bend': {
       id: '820615c9-ab67-4f62-b0c6-748152a99550',
       name: 'Dumbbell Side Bend',
+      aliases: ['Side Bend'],
       equipment: 'dumbbell',
       primary: ['obliques'],
       secondary: ['lower-back'],
@@ -92,6 +100,7 @@ export const TWISTS_AND_SIDE_BENDS: ExerciseTable = {
     'kettlebell-windmill': {
       id: 'dcc9cb5d-44c3-4867-8c98-3dfebde937c6',
       name: 'Kettlebell Windmill',
+      aliases: ['Windmill'],
       equipment: 'dumbbell',
       stations: ['kettlebell'],
       primary: ['obliques'],

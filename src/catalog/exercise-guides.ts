@@ -1,0 +1,7 @@
+import type { ExerciseGuide } from '@/catalog/exercise.types';
+
+const GUIDES = new Map<string, ExerciseGuide>();
+
+export function guideFor(slug: string): ExerciseGuide | undefined {
+  return GUIDES.get(slug);
+}

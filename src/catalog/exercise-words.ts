@@ -1,0 +1,83 @@
+const ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['\u2019]/g;
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00b0\u00b7\u2010-\u2015\u201c\u201d]+/;
+const FILLER = new Set(['the', 'with', 'on']);
+
+/** Abbreviations, irregular plurals and common spellings of one word. */
+const SPELLINGS = new Map(
+  Object.entries({
+    bb: 'barbell',
+    barbel: 'barbell',
+    db: 'dumbbell',
+    dumbell: 'dumbbell',
+    dumbbel: 'dumbbell',
+    kb: 'kettlebell',
+    bw: 'bodyweight',
+    rdl: 'romanian deadlift',
+    ohp: 'overhead press',
+    dl: 'deadlift',
+    one: 'single',
+    legged: 'leg',
+    sitting: 'seated',
+    calve: 'calf',
+    flye: 'fly',
+    flie: 'fly',
+    skullcrusher: 'skull crusher',
+    facepull: 'face pull',
+    hacksquat: 'hack squat',
+    bentover: 'bent over',
+    benchpress: 'bench press',
+    pressdown: 'pushdown',
+    woodchopper: 'woodchop'
+  })
+);
+
+/** Phrases written as one word, as two, or in several ways. */
+const PHRASES: readonly (readonly [RegExp, string])[] = [
+  [/\b(pull|push|chin|sit|step|press) up\b/g, '$1up'],
+  [/\b(pull|push) (down|over|through)\b/g, '$1$2'],
+  [/\bpress down\b/g, 'pushdown'],
+  [/\bwood chop(per)?\b/g, 'woodchop'],
+  [/\b(dead|cross|body|kick) (lift|over|weight|back)\b/g, '$1$2'],
+  [/\b1 (arm|leg)\b/g, 'single $1'],
+  // Word order is ignored later, and here it carries the meaning.
+  [/\b(low|high) to (low|high)\b/g, '$1to$2'],
+  [/\bez (curl )?bar\b|\bezbar\b/g, 'ez'],
+  [/\bsmith machine\b/g, 'smith'],
+  [/\b(leverage machine|plate loaded|machine plate)\b/g, 'machine']
+];
+
+function singular(word: string): string {
+  if (/(ch|sh|ss|x)es$/.test(word)) return word.slice(0, -2);
+  return /..s$/.test(word) && !word.endsWith('ss') ? word.slice(0, -1) : word;
+}
+
+/** The words as typed, without case, accents, punctuation or plurals. */
+export function plainWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(ACCENTS, '')
+    .replace(APOSTROPHES, '')
+    .split(SEPARATORS)
+    .filter(word => word && !FILLER.has(word))
+    .map(singular);
+}
+
+/** The words in one agreed spelling, so that "DB Flyes" equals "Dumbbell Fly". */
+export function canonicalWords(text: string): string[] {
+  const spelled = plainWords(text)
+    .map(word => SPELLINGS.get(word) ?? word)
+    .join(' ');
+  return PHRASES.reduce(
+    (words, [phrase, word]) => words.replace(phrase, word),
+    spelled
+  )
+    .split(' ')
+    .filter(Boolean);
+}
+
+/** Equal for the same words in any order. */
+export function wordsKey(words: readonly string[]): string {
+  return [...new Set(words)].sort().join(' ');
+}
