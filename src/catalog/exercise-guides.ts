@@ -1,7 +1,73 @@
 import type { ExerciseGuide } from '@/catalog/exercise.types';
+import { BACK_EXTENSIONS } from '@/catalog/guides/back-extensions';
+import { BODYWEIGHT_LUNGES } from '@/catalog/guides/bodyweight-lunges';
+import { BODYWEIGHT_SQUATS } from '@/catalog/guides/bodyweight-squats';
+import { CABLE_AND_MACHINE_CURLS } from '@/catalog/guides/cable-and-machine-curls';
+import { CALF_RAISES } from '@/catalog/guides/calf-raises';
+import { CHEST_FLIES } from '@/catalog/guides/chest-flies';
+import { CHEST_PRESSES } from '@/catalog/guides/chest-presses';
+import { CRUNCHES } from '@/catalog/guides/crunches';
+import { DIPS } from '@/catalog/guides/dips';
+import { FOREARMS } from '@/catalog/guides/forearms';
+import { FREE_WEIGHT_CURLS } from '@/catalog/guides/free-weight-curls';
+import { FREE_WEIGHT_ROWS } from '@/catalog/guides/free-weight-rows';
+import { FREE_WEIGHT_SQUATS } from '@/catalog/guides/free-weight-squats';
+import { HINGES } from '@/catalog/guides/hinges';
+import { HIP_EXTENSIONS } from '@/catalog/guides/hip-extensions';
+import { INNER_AND_OUTER_THIGHS } from '@/catalog/guides/inner-and-outer-thighs';
+import { LEG_CURLS_AND_EXTENSIONS } from '@/catalog/guides/leg-curls-and-extensions';
+import { LUNGES } from '@/catalog/guides/lunges';
+import { MACHINE_SQUATS } from '@/catalog/guides/machine-squats';
+import { OLYMPIC_LIFTS } from '@/catalog/guides/olympic-lifts';
+import { OVERHEAD_PRESSES } from '@/catalog/guides/overhead-presses';
+import { PLANKS } from '@/catalog/guides/planks';
+import { PULL_UPS } from '@/catalog/guides/pull-ups';
+import { PULLDOWNS } from '@/catalog/guides/pulldowns';
+import { PUSH_UPS } from '@/catalog/guides/push-ups';
+import { REAR_SHOULDERS } from '@/catalog/guides/rear-shoulders';
+import { SHOULDER_RAISES } from '@/catalog/guides/shoulder-raises';
+import { SHRUGS } from '@/catalog/guides/shrugs';
+import { SUPPORTED_ROWS } from '@/catalog/guides/supported-rows';
+import { TRICEPS_EXTENSIONS } from '@/catalog/guides/triceps-extensions';
+import { TWISTS_AND_SIDE_BENDS } from '@/catalog/guides/twists-and-side-bends';
 
-const GUIDES = new Map<string, ExerciseGuide>();
+const GUIDES = new Map(
+  [
+    BACK_EXTENSIONS,
+    BODYWEIGHT_LUNGES,
+    BODYWEIGHT_SQUATS,
+    CABLE_AND_MACHINE_CURLS,
+    CALF_RAISES,
+    CHEST_FLIES,
+    CHEST_PRESSES,
+    CRUNCHES,
+    DIPS,
+    FOREARMS,
+    FREE_WEIGHT_CURLS,
+    FREE_WEIGHT_ROWS,
+    FREE_WEIGHT_SQUATS,
+    HINGES,
+    HIP_EXTENSIONS,
+    INNER_AND_OUTER_THIGHS,
+    LEG_CURLS_AND_EXTENSIONS,
+    LUNGES,
+    MACHINE_SQUATS,
+    OLYMPIC_LIFTS,
+    OVERHEAD_PRESSES,
+    PLANKS,
+    PULL_UPS,
+    PULLDOWNS,
+    PUSH_UPS,
+    REAR_SHOULDERS,
+    SHOULDER_RAISES,
+    SHRUGS,
+    SUPPORTED_ROWS,
+    TRICEPS_EXTENSIONS,
+    TWISTS_AND_SIDE_BENDS
+  ].flatMap(guides => Object.entries(guides))
+);
 
+/** Kept apart from the catalogue, so that lists don't load the text. */
 export function guideFor(slug: string): ExerciseGuide | undefined {
   return GUIDES.get(slug);
 }
