@@ -1,0 +1,93 @@
+import { and, eq, or } from 'drizzle-orm';
+
+import { sessionLifts } from '@/db/schema/history.schema';
+import type { Reader } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import {
+  dayChanges,
+  type DoneLift
+} from '@/features/programs/from-session/day-changes';
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { loadProgram } from '@/features/programs/program.repository';
+import { loadPrescriber } from '@/features/progression/prescriber.repository';
+import {
+  loadSession,
+  type Session,
+  type SessionLift
+} from '@/features/session/session.repository';
+
+const workingSets = ({ sets }: SessionLift) =>
+  sets.filter(({ kind }) => kind === 'working').length;
+
+/** The lifts that have working sets. An added or imported one takes its latest scheme. */
+export async function loadDoneLifts(
+  reader: Reader,
+  session: Session
+): Promise<DoneLift[]> {
+  const prescribe = await loadPrescriber(reader, { day: session.day });
+  const done = session.lifts.filter(lift => workingSets(lift) > 0);
+
+  return done.map(lift => {
+    const settings = lift.slot ?? prescribe(lift.exerciseId, null).plan.slot;
+    // Sets that readiness took off that day are still part of the lift.
+    const trimmed =
+      session.easing && lift.slot && lift.plan
+        ? lift.slot.sets - lift.plan.sets.length
+        : 0;
+    return {
+      slotId: lift.slotId,
+      slot: {
+        ...settings,
+        id: lift.id,
+        exerciseId: lift.exerciseId,
+        sets: Math.min(workingSets(lift) + trimmed, PROGRAM_LIMITS.sets),
+        supersetWithNext: lift.supersetWithNext
+      }
+    };
+  });
+}
+
+async function loadDroppedSlotIds({ db }: Reader, sessionId: string) {
+  const rows = await db
+    .select({ slotId: sessionLifts.slotId })
+    .from(sessionLifts)
+    .where(
+      and(
+        eq(sessionLifts.sessionId, sessionId),
+        or(eq(sessionLifts.deleted, true), eq(sessionLifts.skipped, true))
+      )
+    );
+  return rows.flatMap(({ slotId }) => slotId ?? []);
+}
+
+/** Null once the program has been edited since, or if the app itself reshaped the session. */
+export async function loadDeparture(reader: Reader, sessionId: string) {
+  const session = await loadSession(reader, sessionId);
+  if (!session || session.easing === 'reshape') return null;
+  const program = await loadProgram(reader, session.programId);
+  const day = program?.days.find(({ id }) => id === session.programDayId);
+  if (!program || !day || program.archived) return null;
+  if (program.updatedAt > session.startedAt) return null;
+
+  const exercises = await loadExerciseLookup(reader);
+  const changes = dayChanges(
+    day,
+    {
+      lifts: await loadDoneLifts(reader, session),
+      droppedSlotIds: await loadDroppedSlotIds(reader, sessionId)
+    },
+    id => exercises.get(id).name
+  );
+  return changes.length > 0 ? { program, day, changes } : null;
+}
+
+export async function loadUpdateOffer(reader: Reader, sessionId: string) {
+  const departure = await loadDeparture(reader, sessionId);
+  if (!departure) return null;
+  const { program, day, changes } = departure;
+  return {
+    kind: program.kind,
+    name: program.kind === 'routine' ? program.name : day.name,
+    changes: changes.map(({ apply, ...change }) => change)
+  };
+}

@@ -1,0 +1,33 @@
+import { useQuery } from '@/db/hooks/use-query';
+import {
+  loadCustomCount,
+  loadNextDay,
+  loadPrograms
+} from '@/features/programs/program.repository';
+import { useTier } from '@/features/tier/hooks/use-tier';
+import { allowsAnotherProgram } from '@/features/tier/tier.policy';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { useToday } from '@/lib/use-now';
+
+export function usePrograms() {
+  return useQuery(loadPrograms);
+}
+
+export function useNextDay() {
+  return useQuery(loadNextDay, useToday());
+}
+
+/** Lets a screen offer the upgrade before any work is done. The commands still decide. */
+export function useProgramAllowance() {
+  const tier = useTier();
+  const { data: owned = 0 } = useQuery(loadCustomCount);
+  const hasRoom = allowsAnotherProgram(tier, owned);
+  return {
+    tier,
+    hasRoom,
+    /** Whether one that is archived now could be restored straight away. */
+    canRestore: allowsAnotherProgram(tier, owned - 1),
+    withRoom: (create: () => void) =>
+      hasRoom ? create() : showUpgrade('programs')
+  };
+}

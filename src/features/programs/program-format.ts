@@ -1,0 +1,55 @@
+import type { Program } from '@/db/schema/planning.schema';
+import type { Loading, SlotSettings } from '@/engine/lift.types';
+import type { ProgramDay } from '@/engine/program.types';
+import { MODEL_NAMES, PATTERN_NAMES } from '@/features/programs/slot-labels';
+import { inWeekOrder, weekdayName } from '@/features/programs/weekdays';
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function carriesWeight(loading: Loading): boolean {
+  return loading !== 'bodyweight' && loading !== 'timed';
+}
+
+/** "3 × 8–12 · Double · Lighter to heavier" */
+export function describeSlot(slot: SlotSettings, loading: Loading): string {
+  const weighted = carriesWeight(loading);
+  const fixed =
+    slot.repMin === slot.repMax || (weighted && slot.model === 'linear');
+  const range = fixed ? slot.repMin : `${slot.repMin}–${slot.repMax}`;
+  const reps = weighted && slot.model === 'dup' ? '5/8/12' : range;
+  const suffix = loading === 'timed' ? ' s' : slot.lastSetAmrap ? '+' : '';
+  return [
+    `${slot.sets} × ${reps}${suffix}`,
+    weighted && MODEL_NAMES[slot.model],
+    weighted && slot.repPattern !== 'none' && PATTERN_NAMES[slot.repPattern]
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "Mon, Wed, Fri" or "2 days in rotation" */
+export function describeSchedule(days: readonly ProgramDay[]): string {
+  const weekdays = inWeekOrder(days).flatMap(({ weekday }) =>
+    weekday === null ? [] : weekdayName(weekday).slice(0, 3)
+  );
+  if (weekdays.length > 0) return weekdays.join(', ');
+  return days.length === 1 ? '1 day' : `${days.length} days in rotation`;
+}
+
+export function describeProgram({ kind, days, templateId }: Program): string {
+  if (kind === 'routine') return counted(days[0]?.slots.length ?? 0, 'lift');
+  return describeSchedule(days) + (templateId === null ? '' : ' · Template');
+}
+
+/** "Monday · 4 lifts" */
+export function describeDay(day: {
+  weekday: number | null;
+  slots: readonly unknown[];
+}): string {
+  const lifts = counted(day.slots.length, 'lift');
+  return day.weekday === null
+    ? lifts
+    : `${weekdayName(day.weekday)} · ${lifts}`;
+}

@@ -1,0 +1,167 @@
+import { programs, type Program } from '@/db/schema/planning.schema';
+import type { Reader, Store, Writer } from '@/db/store.types';
+import type { ProgramDay } from '@/engine/program.types';
+import { copyName, PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { restructures } from '@/features/programs/program-structure';
+import {
+  loadCustomCount,
+  loadNextDay,
+  loadProgram,
+  loadPrograms
+} from '@/features/programs/program.repository';
+import { checkProgram } from '@/features/programs/program.schema';
+import {
+  readSettings,
+  updateSettings
+} from '@/features/settings/settings.store';
+import {
+  allowsAnotherProgram,
+  UpgradeNeeded
+} from '@/features/tier/tier.policy';
+import { readTier } from '@/features/tier/tier.store';
+import { calendarDay } from '@/lib/calendar-day';
+import { randomId } from '@/lib/random-id';
+import { UserError } from '@/lib/user-error';
+
+export type ProgramContent = Pick<Program, 'id' | 'name' | 'kind' | 'days'>;
+
+async function claimCustomSlot(reader: Reader): Promise<void> {
+  if (!allowsAnotherProgram(readTier(reader), await loadCustomCount(reader))) {
+    throw new UpgradeNeeded('programs');
+  }
+}
+
+export async function requireProgram(
+  reader: Reader,
+  id: string
+): Promise<Program> {
+  const program = await loadProgram(reader, id);
+  if (!program) throw new UserError('That program has been deleted.');
+  return program;
+}
+
+function activate(writer: Writer, activeProgramId: string | null): void {
+  writer.afterCommit(() => updateSettings(writer, { activeProgramId }));
+}
+
+function deactivate(writer: Writer, id: string): void {
+  if (readSettings(writer).activeProgramId === id) activate(writer, null);
+}
+
+/** Every custom program and routine is written here, so the free limit has one gate. */
+export async function putProgram(
+  writer: Writer,
+  { id, name, kind, days }: ProgramContent
+): Promise<void> {
+  const content = { name: name.trim(), days };
+  checkProgram(content);
+  const before = await loadProgram(writer, id);
+
+  if (!before) {
+    await claimCustomSlot(writer);
+    const createdAt = writer.now();
+    const active = await loadNextDay(writer, calendarDay(createdAt));
+    await writer.put(programs, {
+      ...content,
+      id,
+      kind,
+      createdAt,
+      templateId: null,
+      archived: false
+    });
+    if (kind === 'program' && !active) activate(writer, id);
+  } else if (before.templateId !== null && restructures(before.days, days)) {
+    if (!before.archived) await claimCustomSlot(writer);
+    await writer.patch(programs, id, { ...content, templateId: null });
+  } else {
+    await writer.patch(programs, id, content);
+  }
+}
+
+/** Makes the template the active program, in place of any earlier copy of it. Gives its id. */
+export function followTemplate(
+  store: Store,
+  template: { id: string; name: string },
+  days: readonly ProgramDay[]
+): Promise<string> {
+  return store.write(async writer => {
+    const earlier = (await loadPrograms(writer)).find(
+      ({ templateId, archived }) => templateId === template.id && !archived
+    );
+    const id = earlier?.id ?? randomId();
+    await writer.put(programs, {
+      id,
+      name: template.name,
+      kind: 'program',
+      templateId: template.id,
+      archived: false,
+      createdAt: writer.now(),
+      days
+    });
+    activate(writer, id);
+    return id;
+  });
+}
+
+export function activateProgram(store: Store, id: string): Promise<void> {
+  return store.write(async writer => {
+    if ((await requireProgram(writer, id)).archived) {
+      throw new UserError('Restore this program first.');
+    }
+    activate(writer, id);
+  });
+}
+
+export function renameProgram(
+  store: Store,
+  id: string,
+  name: string
+): Promise<void> {
+  return store.write(async writer =>
+    putProgram(writer, { ...(await requireProgram(writer, id)), name })
+  );
+}
+
+/** Gives the copy's id. A copy of a template is a custom program. */
+export function duplicateProgram(store: Store, id: string): Promise<string> {
+  return store.write(async writer => {
+    const { name, kind, days } = await requireProgram(writer, id);
+    const taken = (await loadPrograms(writer)).map(program => program.name);
+    const copy = {
+      id: randomId(),
+      name: copyName(name, taken, PROGRAM_LIMITS.nameLength),
+      kind,
+      days: days.map(day => ({
+        ...day,
+        id: randomId(),
+        slots: day.slots.map(slot => ({ ...slot, id: randomId() }))
+      }))
+    };
+    await putProgram(writer, copy);
+    return copy.id;
+  });
+}
+
+export function archiveProgram(store: Store, id: string): Promise<void> {
+  return store.write(async writer => {
+    await writer.patch(programs, id, { archived: true });
+    deactivate(writer, id);
+  });
+}
+
+export function restoreProgram(store: Store, id: string): Promise<void> {
+  return store.write(async writer => {
+    const { archived, templateId } = await requireProgram(writer, id);
+    if (!archived) return;
+    if (templateId === null) await claimCustomSlot(writer);
+    await writer.patch(programs, id, { archived: false });
+  });
+}
+
+/** Sessions keep their own plans, so history and lift state are untouched. */
+export function deleteProgram(store: Store, id: string): Promise<void> {
+  return store.write(async writer => {
+    await writer.patch(programs, id, { deleted: true });
+    deactivate(writer, id);
+  });
+}

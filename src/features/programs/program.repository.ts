@@ -1,0 +1,77 @@
+import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
+
+import { sessions } from '@/db/schema/history.schema';
+import { programs, type Program } from '@/db/schema/planning.schema';
+import type { Reader } from '@/db/store.types';
+import { dueDay, type DueDay } from '@/features/programs/next-day';
+import { readSettings } from '@/features/settings/settings.store';
+
+export interface NextDay extends DueDay {
+  program: Program;
+}
+
+/** Newest first, archived ones included. */
+export function loadPrograms({ db }: Reader): Promise<Program[]> {
+  return db
+    .select()
+    .from(programs)
+    .where(eq(programs.deleted, false))
+    .orderBy(desc(programs.createdAt));
+}
+
+export async function loadProgram(
+  { db }: Reader,
+  id: string | null
+): Promise<Program | null> {
+  if (id === null) return null;
+  const [row] = await db.select().from(programs).where(eq(programs.id, id));
+  return row && !row.deleted ? row : null;
+}
+
+/** The programs and routines that count toward the free limit. */
+export async function loadCustomCount({ db }: Reader): Promise<number> {
+  const [row] = await db
+    .select({ owned: count() })
+    .from(programs)
+    .where(
+      and(
+        eq(programs.deleted, false),
+        eq(programs.archived, false),
+        isNull(programs.templateId)
+      )
+    );
+  return row?.owned ?? 0;
+}
+
+export async function loadDueDay(
+  { db }: Reader,
+  program: Pick<Program, 'id' | 'days'>,
+  today: number
+): Promise<DueDay | null> {
+  const [last] = await db
+    .select({ dayId: sessions.programDayId, on: sessions.day })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.programId, program.id),
+        // The plus keeps SQLite on the program's index, not that of all history.
+        sql`+${sessions.state} = 'finished'`,
+        eq(sessions.deleted, false)
+      )
+    )
+    .orderBy(desc(sessions.startedAt))
+    .limit(1);
+  return dueDay(program.days, last ?? null, today);
+}
+
+/** What the active program asks for next, or null if there is none. */
+export async function loadNextDay(
+  reader: Reader,
+  today: number
+): Promise<NextDay | null> {
+  const { activeProgramId } = readSettings(reader);
+  const program = await loadProgram(reader, activeProgramId);
+  if (!program || program.archived) return null;
+  const due = await loadDueDay(reader, program, today);
+  return due && { program, ...due };
+}

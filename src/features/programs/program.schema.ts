@@ -1,0 +1,102 @@
+import { array, number, object, string, ValidationError } from 'yup';
+
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { parseDecimal } from '@/lib/parse-decimal';
+import { UserError } from '@/lib/user-error';
+
+/** The bounds of a lift's numbers, for its fields and for saving. */
+export const SLOT_RANGES = {
+  sets: { min: 1, max: PROGRAM_LIMITS.sets },
+  reps: { min: 1, max: 100 },
+  seconds: { min: 1, max: 600 },
+  weight: { min: 0, max: 1000 },
+  increment: { min: 0, max: 50 },
+  patternWeightStep: { min: 1, max: 25 },
+  patternRepStep: { min: 0, max: 5 },
+  targetRpe: { min: 6, max: 10 },
+  restSeconds: { min: 0, max: 900 }
+} as const;
+
+type Range = { min: number; max: number };
+
+const between = ({ min, max }: Range) => `Enter ${min} to ${max}.`;
+
+/** Takes a number, or a field's text. An empty field is null. */
+function decimal(range: Range) {
+  const message = between(range);
+  return number()
+    .transform((value: number, typed: unknown) => {
+      if (typeof typed !== 'string') return value;
+      return typed.trim() === '' ? null : (parseDecimal(typed) ?? NaN);
+    })
+    .typeError(message)
+    .min(range.min, message)
+    .max(range.max, message)
+    .nullable();
+}
+
+const whole = (range: Range) => decimal(range).integer('Use a whole number.');
+const required = (range: Range) => whole(range).required(between(range));
+
+const REPS = required(SLOT_RANGES.reps);
+const SECONDS = required(SLOT_RANGES.seconds);
+// A saved slot doesn't say whether it is timed, so only a draft is held to reps.
+const count = SECONDS.when('timed', ([timed]) =>
+  timed === false ? REPS : SECONDS
+);
+
+export const slotSchema = object({
+  sets: required(SLOT_RANGES.sets),
+  repMin: count.test(
+    'in-order',
+    'Can’t be over the max.',
+    (min, { parent }) => !(min > parent.repMax)
+  ),
+  repMax: count,
+  increment: decimal(SLOT_RANGES.increment),
+  newWeight: decimal(SLOT_RANGES.weight),
+  patternWeightStep: decimal(SLOT_RANGES.patternWeightStep).required(
+    between(SLOT_RANGES.patternWeightStep)
+  ),
+  patternRepStep: required(SLOT_RANGES.patternRepStep),
+  targetRpe: decimal(SLOT_RANGES.targetRpe)
+    .required(between(SLOT_RANGES.targetRpe))
+    .test('halves', 'Use steps of 0.5.', rpe => !rpe || rpe % 0.5 === 0),
+  restSeconds: whole(SLOT_RANGES.restSeconds)
+});
+
+function name(maxLength: number) {
+  return string()
+    .trim()
+    .required('Enter a name.')
+    .max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export const programNameSchema = name(PROGRAM_LIMITS.nameLength);
+
+export const TOO_MANY_LIFTS = `A day holds up to ${PROGRAM_LIMITS.liftsPerDay} lifts.`;
+export const TOO_MANY_DAYS = `A program holds up to ${PROGRAM_LIMITS.days} days.`;
+
+export const programSchema = object({
+  name: programNameSchema,
+  days: array(
+    object({
+      name: name(PROGRAM_LIMITS.dayNameLength),
+      slots: array(slotSchema)
+        .min(1, 'Add at least one lift.')
+        .max(PROGRAM_LIMITS.liftsPerDay, TOO_MANY_LIFTS)
+    })
+  )
+    .min(1, 'Add at least one day.')
+    .max(PROGRAM_LIMITS.days, TOO_MANY_DAYS)
+});
+
+export function checkProgram(program: unknown): void {
+  try {
+    programSchema.validateSync(program);
+  } catch (error) {
+    throw error instanceof ValidationError
+      ? new UserError(error.message)
+      : error;
+  }
+}
