@@ -1,0 +1,76 @@
+import type { GymEquipment } from '@/catalog/gym-coverage';
+import { gymKits } from '@/catalog/templates/template-kits';
+import type {
+  Template,
+  TemplateGoal,
+  TemplateKit,
+  TemplateLevel
+} from '@/catalog/templates/template.types';
+import { TEMPLATES } from '@/catalog/templates/templates';
+
+interface Lifter {
+  goal: TemplateGoal;
+  experience: TemplateLevel;
+  gym: GymEquipment;
+  weeklyTarget: number;
+}
+
+const GOAL_PHRASES: Record<TemplateGoal, string> = {
+  strength: 'strength',
+  hypertrophy: 'muscle',
+  general: 'all-round fitness'
+};
+
+const LEVEL_PHRASES: Record<TemplateLevel, string> = {
+  beginner: 'a beginner',
+  intermediate: 'an intermediate lifter',
+  advanced: 'an advanced lifter'
+};
+
+const KIT_PHRASES: Record<TemplateKit, string> = {
+  full: 'in a full gym',
+  barbell: 'with a barbell',
+  machines: 'on machines',
+  dumbbells: 'with dumbbells',
+  'pull-up-bar': 'with a pull-up bar',
+  bodyweight: 'with no equipment'
+};
+
+/** Lower is better, and each place outranks all that follow it. */
+function misfits(template: Template, lifter: Lifter, kits: TemplateKit[]) {
+  const { min, max } = template.daysPerWeek;
+  const goalRank = template.goals.indexOf(lifter.goal);
+  return [
+    Math.max(0, min - lifter.weeklyTarget, lifter.weeklyTarget - max),
+    Number(!template.levels.includes(lifter.experience)),
+    // A full gym is a barbell gym too, so between those two the goal decides.
+    Math.max(kits.indexOf(template.kit), kits[0] === 'full' ? 1 : 0),
+    Number(goalRank < 0),
+    goalRank,
+    kits.indexOf(template.kit),
+    max - min,
+    template.levels.length
+  ];
+}
+
+function compare(a: number[], b: number[]): number {
+  return a.map((value, place) => value - (b[place] ?? 0)).find(Boolean) ?? 0;
+}
+
+/** The template that best suits a lifter, and why in one line. */
+export function pickTemplate(lifter: Lifter): {
+  template: Template;
+  reason: string;
+} {
+  const kits = gymKits(lifter.gym);
+  const { template } = TEMPLATES.filter(({ kit }) => kits.includes(kit))
+    .map(each => ({ template: each, misfits: misfits(each, lifter, kits) }))
+    .reduce((best, next) =>
+      compare(next.misfits, best.misfits) < 0 ? next : best
+    );
+  const { goal, experience, weeklyTarget } = lifter;
+  return {
+    template,
+    reason: `Builds ${GOAL_PHRASES[goal]} for ${LEVEL_PHRASES[experience]}, ${weeklyTarget} days a week, ${KIT_PHRASES[template.kit]}.`
+  };
+}

@@ -1,0 +1,44 @@
+import type { SlotSettings } from '@/engine/lift.types';
+
+export type TemplateGoal = 'strength' | 'hypertrophy' | 'general';
+export type TemplateLevel = 'beginner' | 'intermediate' | 'advanced';
+
+/** The equipment that a template is written for. */
+export type TemplateKit =
+  'full' | 'barbell' | 'machines' | 'dumbbells' | 'pull-up-bar' | 'bodyweight';
+
+export type Scheme = Pick<
+  SlotSettings,
+  'model' | 'sets' | 'repMin' | 'repMax'
+> &
+  Partial<Pick<SlotSettings, 'repPattern' | 'lastSetAmrap'>>;
+
+export interface TemplateLift {
+  /** The exercise, then the stand-ins to try before its nearest alternative. */
+  slugs: readonly [string, ...string[]];
+  scheme: Scheme;
+  supersetWithNext?: boolean;
+}
+
+export interface TemplateDay {
+  name: string;
+  /** Main lifts come first, because a new lifter is shown only the first few. */
+  lifts: readonly TemplateLift[];
+}
+
+export interface Template {
+  /** Saved with the programs that follow it, so it never changes. */
+  id: string;
+  name: string;
+  /** Who it is for, in a sentence. */
+  audience: string;
+  /** How it trains and progresses, in a sentence. */
+  summary: string;
+  kit: TemplateKit;
+  /** Best suited first. */
+  goals: readonly TemplateGoal[];
+  levels: readonly TemplateLevel[];
+  /** The days rotate in order, so any number of sessions in this range works. */
+  daysPerWeek: { min: number; max: number };
+  days: readonly TemplateDay[];
+}
