@@ -71,7 +71,7 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
   });
 }
 
-type SetChanges = Partial<
+export type SetChanges = Partial<
   SetValues & Pick<SetEntry, 'rpe' | 'adjustmentUndone' | 'deleted' | 'notes'>
 >;
 

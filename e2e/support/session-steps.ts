@@ -1,0 +1,65 @@
+import type { Page } from 'playwright-core';
+
+/** The ticks of the open lift's logged sets. */
+export const loggedSets = (page: Page) =>
+  page.getByRole('checkbox', { name: /^Set \d+ logged$/ });
+
+/** A set still to do, by what its target reads: "60 × 5". */
+export const target = (page: Page, setNumber: number) =>
+  page.getByRole('button', { name: new RegExp(`^Set ${setNumber} target`) });
+
+export const weightField = (page: Page) =>
+  page.getByRole('textbox', { name: /^(Weight|Added|Assist) \(/ });
+export const repsField = (page: Page) =>
+  page.getByRole('textbox', { name: /^(Reps|Seconds)/ });
+
+const progress = (page: Page) => page.getByText(/min · \d+ of \d+ sets?$/);
+
+async function setsDone(page: Page) {
+  const [, done, all] = /(\d+) of (\d+) sets?$/.exec(
+    await progress(page).innerText()
+  )!;
+  return { done: Number(done), all: Number(all) };
+}
+
+/** Logs the set that is up next, as prescribed unless told otherwise. */
+export async function logSet(
+  page: Page,
+  {
+    weight,
+    reps,
+    rpe
+  }: { weight?: number | string; reps?: number | string; rpe?: number } = {}
+) {
+  await page.getByTestId('log-set').waitFor();
+  const { done } = await setsDone(page);
+  if (weight !== undefined) await weightField(page).fill(String(weight));
+  if (reps !== undefined) await repsField(page).fill(String(reps));
+  await page.getByTestId('log-set').click();
+  await page
+    .getByText(new RegExp(`min · ${done + 1} of \\d+ sets?$`))
+    .waitFor();
+  if (rpe !== undefined) await rateSet(page, rpe);
+}
+
+/** Rates the set just logged. */
+export async function rateSet(page: Page, rpe: number) {
+  const name = `RPE ${rpe},`;
+  await page.getByRole('radio', { name }).click();
+  await page.getByRole('radio', { name, checked: true }).waitFor();
+}
+
+export async function logAllSets(page: Page) {
+  await page.getByTestId('log-set').waitFor();
+  const { done, all } = await setsDone(page);
+  for (let set = done; set < all; set++) await logSet(page);
+}
+
+/** Finishes, agreeing to leave any sets undone, and waits for Summary. */
+export async function finishSession(page: Page) {
+  const { done, all } = await setsDone(page);
+  await page.getByRole('button', { name: 'Finish', exact: true }).click();
+  if (done < all)
+    await page.getByRole('button', { name: 'Finish anyway' }).click();
+  await page.waitForURL(/\/summary\//);
+}

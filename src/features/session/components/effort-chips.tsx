@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { cn } from '@/lib/cn';
+
+const WHOLES = [
+  { rpe: 6, word: 'Easy', meaning: '4 or more reps left' },
+  { rpe: 7, word: '3 left', meaning: '3 reps left' },
+  { rpe: 8, word: '2 left', meaning: '2 reps left' },
+  { rpe: 9, word: '1 left', meaning: '1 rep left' },
+  { rpe: 10, word: 'All out', meaning: 'nothing left' }
+];
+const HALVES = [
+  { rpe: 6.5, word: '3–4 left', meaning: '3 or 4 reps left' },
+  { rpe: 7.5, word: '2–3 left', meaning: '2 or 3 reps left' },
+  { rpe: 8.5, word: '1–2 left', meaning: '1 or 2 reps left' },
+  { rpe: 9.5, word: 'Maybe 1', meaning: 'maybe 1 rep left' }
+];
+
+interface EffortChipsProps {
+  label: string;
+  value: number | null;
+  /** Choosing the rating again clears it. */
+  onChange: (rpe: number | null) => void;
+}
+
+/** Nine thumb-sized chips don't fit one line, so each half sits under and between its wholes. */
+export function EffortChips({ label, value, onChange }: EffortChipsProps) {
+  const chip = ({ rpe, word, meaning }: (typeof WHOLES)[number]) => {
+    const chosen = rpe === value;
+    return (
+      <Touchable
+        key={rpe}
+        role="radio"
+        aria-checked={chosen}
+        aria-label={`RPE ${rpe}, ${meaning}`}
+        haptic="select"
+        onPress={() => onChange(chosen ? null : rpe)}
+        className={cn(
+          'min-h-11 flex-1 items-center justify-center rounded-md border',
+          chosen ? 'border-primary bg-primary' : 'border-border bg-raised'
+        )}
+      >
+        <Text tone={chosen ? 'onPrimary' : 'default'} className="font-semibold">
+          {rpe}
+        </Text>
+        <Text
+          variant="caption"
+          tone={chosen ? 'onPrimary' : 'muted'}
+          maxFontSizeMultiplier={1.3}
+          className="-mt-0.5 text-center font-normal"
+        >
+          {word}
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View role="radiogroup" aria-label={label} className="gap-1">
+      <View className="flex-row gap-1">{WHOLES.map(chip)}</View>
+      <View className="w-4/5 flex-row gap-1 self-center">
+        {HALVES.map(chip)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { View } from 'react-native';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import type { RuleStep } from '@/engine/prescription.types';
+import { RULE_NAMES } from '@/engine/rule-names';
+import { cn } from '@/lib/cn';
+
+interface ExplanationSheetProps {
+  title: string;
+  subtitle?: string;
+  steps: readonly RuleStep[];
+  open: boolean;
+  onClose: () => void;
+}
+
+function Step({
+  step,
+  number,
+  last
+}: {
+  step: RuleStep;
+  number: number;
+  last: boolean;
+}) {
+  const { name, description } = RULE_NAMES[step.ruleId];
+  return (
+    <View className="flex-row gap-3">
+      <View className="items-center gap-1">
+        <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-muted">
+          <Text variant="caption">{number}</Text>
+        </View>
+        {!last && <View className="mb-1 w-px flex-1 bg-border" />}
+      </View>
+      <View className={cn('flex-1 gap-2', !last && 'pb-5')}>
+        <View className="gap-0.5 pt-0.5">
+          <Text role="heading" aria-level={3} className="font-semibold">
+            {name}
+          </Text>
+          <Text variant="label" tone="muted">
+            {description}
+          </Text>
+        </View>
+        <View className="gap-1.5 rounded-md border border-border bg-background p-3">
+          {step.inputs.map(({ label, value }, index) => (
+            <View
+              key={index}
+              className="flex-row flex-wrap justify-between gap-x-3"
+            >
+              <Text variant="label" tone="muted">
+                {label}
+              </Text>
+              <Text variant="label" className="shrink font-medium">
+                {value}
+              </Text>
+            </View>
+          ))}
+          {step.inputs.length > 0 && <View className="my-1 h-px bg-border" />}
+          <Text variant="label" tone="secondary">
+            {step.formula}
+          </Text>
+          <Text tone={last ? 'primary' : 'default'} className="font-semibold">
+            {step.result}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Prints the steps that the engine made along with a number. */
+export function ExplanationSheet({ steps, ...sheet }: ExplanationSheetProps) {
+  return (
+    <Sheet contentClassName="gap-0" {...sheet}>
+      {steps.map((step, index) => (
+        <Step
+          key={index}
+          step={step}
+          number={index + 1}
+          last={index === steps.length - 1}
+        />
+      ))}
+    </Sheet>
+  );
+}

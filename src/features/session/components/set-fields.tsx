@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { NumberField } from '@/components/ui/number-field';
+import type { Exercise } from '@/catalog/exercise.types';
+import type { Unit } from '@/engine/lift.types';
+import type { Loads } from '@/engine/prescription.types';
+import {
+  countLabel,
+  hasWeight,
+  weightLabel
+} from '@/features/session/set-format';
+import { readSetText, type SetText } from '@/features/session/set-text';
+
+interface SetFieldsProps {
+  exercise: Exercise;
+  unit: Unit;
+  /** What the steppers move through. Without them they move by the exercise's increment. */
+  loads?: Loads;
+  text: SetText;
+  /** An empty field is no mistake until the lifter tries to save. */
+  submitted: boolean;
+  onChange: (typed: Partial<SetText>) => void;
+  onSubmit: () => void;
+}
+
+const FIGURE = 'min-h-[50px] font-semibold text-[20px]';
+
+export function SetFields({
+  exercise,
+  unit,
+  loads,
+  text,
+  submitted,
+  onChange,
+  onSubmit
+}: SetFieldsProps) {
+  const { loading } = exercise;
+  const timed = loading === 'timed';
+  const { problems } = readSetText(text, loading);
+  const error = (field: keyof SetText) =>
+    (submitted || text[field] !== '') && problems[field];
+
+  return (
+    <View className="flex-row gap-2">
+      {(hasWeight(loading) || text.weight !== '0') && (
+        <NumberField
+          label={`${weightLabel(loading)} (${unit})`}
+          className="flex-[8]"
+          inputClassName={FIGURE}
+          value={text.weight}
+          error={error('weight')}
+          step={exercise.increment[unit]}
+          max={1000}
+          returnKeyType="done"
+          onChangeText={weight => onChange({ weight })}
+          onSubmitEditing={onSubmit}
+        />
+      )}
+      <NumberField
+        integer
+        label={`${countLabel(loading)}${exercise.perSide ? ' per side' : ''}`}
+        className="flex-[7]"
+        inputClassName={FIGURE}
+        value={text.count}
+        error={error('count')}
+        step={timed ? 5 : 1}
+        max={timed ? 3600 : 100}
+        returnKeyType="done"
+        onChangeText={count => onChange({ count })}
+        onSubmitEditing={onSubmit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import {
+  changeSet,
+  rateSet,
+  undoAdjustment,
+  type SetChanges
+} from '@/features/session/set.commands';
+
+/** Changes to logged sets. Each shows its own failure, and says whether it worked. */
+export function useSetChanges() {
+  const store = useStore();
+  return {
+    change: (setId: string, changes: SetChanges) =>
+      attempt(() => changeSet(store, setId, changes)),
+    rate: (setId: string, rpe: number | null) =>
+      attempt(() => rateSet(store, setId, rpe)),
+    undoAdjustment: (setId: string) =>
+      attempt(() => undoAdjustment(store, setId)),
+    remove: (setId: string) =>
+      attempt(async () => {
+        await changeSet(store, setId, { deleted: true });
+        showSnackbar({
+          message: 'Set deleted',
+          action: {
+            label: 'Undo',
+            onPress: () => changeSet(store, setId, { deleted: false })
+          }
+        });
+      })
+  };
+}
