@@ -33,6 +33,7 @@ CREATE TABLE `session_lifts` (
 	`slot_id` text,
 	`superset_with_next` integer DEFAULT false NOT NULL,
 	`skipped` integer DEFAULT false NOT NULL,
+	`skipped_sets` text,
 	`notes` text DEFAULT '' NOT NULL,
 	`plan` text,
 	`slot` text,

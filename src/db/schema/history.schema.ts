@@ -48,6 +48,8 @@ export const sessionLifts = sqliteTable(
     slotId: text(),
     supersetWithNext: integer({ mode: 'boolean' }).notNull().default(false),
     skipped: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The places of planned sets that the lifter chose not to do. */
+    skippedSets: text({ mode: 'json' }).$type<number[]>(),
     notes: text().notNull().default(''),
     plan: text({ mode: 'json' }).$type<Prescription['plan']>(),
     /** The settings that were asked for, to prescribe the lift again in another gym. */
@@ -68,7 +70,7 @@ export const setEntries = sqliteTable(
   {
     ...syncedColumns,
     liftId: text().notNull(),
-    /** The order of logging within the lift. */
+    /** The order of logging. In a live session it runs on from lift to lift. */
     position: integer().notNull(),
     kind: text({ enum: SET_KINDS }).notNull(),
     plannedIndex: integer(),
