@@ -10,23 +10,29 @@ interface LayerProps extends ViewProps {
 export function Layer({ inactive, ...props }: LayerProps) {
   const ref = useRef<View>(null);
   const isDialog = props.role !== undefined;
+  const lastControl = useRef<HTMLElement>(null);
 
-  // A browser's keyboard focus moves into a dialog, and back when it is uncovered.
+  // A browser's keyboard focus moves into a dialog, and back to the control that opened it.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const element = ref.current as unknown as HTMLElement;
-    const focused = document.activeElement;
-    const holdsFocus =
-      focused instanceof HTMLElement && element.contains(focused);
     element.inert = inactive;
-    if (!inactive && isDialog && !holdsFocus)
-      element.focus({ preventScroll: true });
-    if (!inactive || !holdsFocus || focused instanceof HTMLInputElement) return;
-    return () => {
-      element.inert = false;
-      focused.focus({ preventScroll: true });
+    if (inactive) return;
+
+    if (!element.contains(document.activeElement)) {
+      const target = lastControl.current?.isConnected
+        ? lastControl.current
+        : element;
+      target.focus({ preventScroll: true });
+    }
+    // Fields are left out, or a touch screen's keyboard would reopen.
+    const remember = ({ target }: FocusEvent) => {
+      if (target instanceof HTMLElement && !target.matches('input, textarea'))
+        lastControl.current = target;
     };
-  }, [inactive, isDialog]);
+    element.addEventListener('focusin', remember);
+    return () => element.removeEventListener('focusin', remember);
+  }, [inactive]);
 
   return (
     <View

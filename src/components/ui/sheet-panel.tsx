@@ -1,5 +1,11 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode
+} from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,10 +60,14 @@ export function SheetPanel({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [swipesAway, setSwipesAway] = useState(0);
 
+  // Before a sheet that opens in this one's place focuses its own field.
+  useLayoutEffect(() => {
+    if (!open) Keyboard.dismiss();
+  }, [open]);
+
   // A sheet that was swiped away comes back if its owner keeps it open.
   useEffect(() => {
     if (!open) {
-      Keyboard.dismiss();
       sheet.current?.forceClose();
     } else if (swipesAway > 0) {
       const timer = setTimeout(
