@@ -1,3 +1,5 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
 
@@ -6,5 +8,12 @@ const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push('sql');
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
+
+// Babel inlines the migrations, so Metro's cache can't tell when one changes.
+const migrations = join(__dirname, 'src/db/migrations');
+config.cacheVersion = readdirSync(migrations)
+  .filter(name => name.endsWith('.sql'))
+  .map(name => readFileSync(join(migrations, name), 'utf8'))
+  .join('');
 
 module.exports = withNativewind(config, { disableTypeScriptGeneration: true });
