@@ -45,12 +45,16 @@ const MUSCLE_WORDS = new Map(
   )
 );
 
+/** Allows one slip after the first letter. The defaults are stricter on short words. */
 const typoFinder = new uFuzzy({
   intraMode: 1,
-  intraIns: 1,
-  intraSub: 1,
-  intraTrn: 1,
-  intraDel: 1
+  intraRules: () => ({
+    intraSlice: [1, Infinity],
+    intraIns: 1,
+    intraSub: 1,
+    intraTrn: 1,
+    intraDel: 1
+  })
 });
 
 interface Entry<T> {

@@ -22,8 +22,6 @@ const SPELLINGS = new Map(
     calve: 'calf',
     flye: 'fly',
     flie: 'fly',
-    skullcrusher: 'skull crusher',
-    facepull: 'face pull',
     hacksquat: 'hack squat',
     bentover: 'bent over',
     benchpress: 'bench press',
@@ -39,6 +37,7 @@ const PHRASES: readonly (readonly [RegExp, string])[] = [
   [/\bpress down\b/g, 'pushdown'],
   [/\bwood chop(per)?\b/g, 'woodchop'],
   [/\b(dead|cross|body|kick) (lift|over|weight|back)\b/g, '$1$2'],
+  [/\b(skull|face) (crusher|pull)\b/g, '$1$2'],
   [/\b1 (arm|leg)\b/g, 'single $1'],
   // Word order is ignored later, and here it carries the meaning.
   [/\b(low|high) to (low|high)\b/g, '$1to$2'],
@@ -60,13 +59,14 @@ export function plainWords(text: string): string[] {
     .replace(ACCENTS, '')
     .replace(APOSTROPHES, '')
     .split(SEPARATORS)
-    .filter(word => word && !FILLER.has(word))
+    .filter(Boolean)
     .map(singular);
 }
 
 /** The words in one agreed spelling, so that "DB Flyes" equals "Dumbbell Fly". */
 export function canonicalWords(text: string): string[] {
   const spelled = plainWords(text)
+    .filter(word => !FILLER.has(word))
     .map(word => SPELLINGS.get(word) ?? word)
     .join(' ');
   return PHRASES.reduce(
