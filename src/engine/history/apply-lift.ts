@@ -1,0 +1,115 @@
+import type { LoggedSet, PerformedLift } from '@/engine/history.types';
+import { countOf, noteBestSet } from '@/engine/history/best-sets';
+import { newScheme, schemeInUnit } from '@/engine/history/drafts';
+import { noteEpleys } from '@/engine/history/recent-epleys';
+import { planAsPerformed } from '@/engine/judging/first-plan';
+import { judgeLift } from '@/engine/judging/judge-lift';
+import { readPerformance } from '@/engine/judging/performance';
+import type { Turn } from '@/engine/judging/turn';
+import { isHarder } from '@/engine/loading/difficulty';
+import type { LiftPlan } from '@/engine/prescription.types';
+import type { LiftState, PerformedSet } from '@/engine/training-state';
+import { convertWeight } from '@/engine/units';
+
+const isWorking = (set: LoggedSet) => set.kind === 'working';
+
+/** No rule reads any other kind of set. */
+export function workingSets({ sets }: PerformedLift): readonly LoggedSet[] {
+  return sets.every(isWorking) ? sets : sets.filter(isWorking);
+}
+
+function noteLatestWork(
+  lift: LiftState,
+  gymId: string | null,
+  breaks: number
+): void {
+  let work: LiftState['latestWork'] = null;
+  for (const { weight, unit, reps } of lift.lastSets) {
+    if (reps < 1) continue;
+    const compared = convertWeight(weight, unit, work?.unit ?? unit);
+    if (!work || isHarder(lift.loading, compared, work.weight)) {
+      const asOf = lift.sessions;
+      work = {
+        weight,
+        unit,
+        bestReps: reps,
+        weakestReps: reps,
+        gymId,
+        breaks,
+        asOf
+      };
+    } else if (!isHarder(lift.loading, work.weight, compared)) {
+      work.bestReps = Math.max(work.bestReps, reps);
+      work.weakestReps = Math.min(work.weakestReps, reps);
+    }
+  }
+  if (work) lift.latestWork = work;
+}
+
+function judge(
+  lift: LiftState,
+  given: LiftPlan,
+  sets: readonly LoggedSet[]
+): Turn | null {
+  let plan = given;
+  let done = readPerformance(plan, sets);
+  if (done && (plan.needsWeight || plan.setsScheme)) {
+    plan = planAsPerformed(plan, done);
+    const asked = plan.setsScheme
+      ? sets.map(set => ({ ...set, prescribedReps: null }))
+      : sets;
+    done = readPerformance(plan, asked);
+  }
+  const known = lift.schemes[plan.scheme];
+  // A scheme moves once per session, however often its exercise appears.
+  if (!done || known?.asOf === lift.sessions) {
+    return null;
+  }
+  const scheme = known
+    ? schemeInUnit(known, plan.unit)
+    : newScheme(plan.unit, plan.base, plan.aim);
+  if (scheme !== known) lift.schemes[plan.scheme] = scheme;
+  return judgeLift(scheme, plan, done);
+}
+
+/**
+ * Adds one lift's working sets to its draft state. Returns how they were
+ * judged, or null if they were not: imported work has no plan to meet.
+ */
+export function applyLift(
+  lift: LiftState,
+  plan: LiftPlan | null,
+  sets: readonly LoggedSet[],
+  when: { sessionId: string; day: number; breaks: number }
+): Turn | null {
+  const firstTurn = lift.lastSessionId !== when.sessionId;
+  if (firstTurn) lift.sessions += 1;
+  lift.lastSessionId = when.sessionId;
+
+  const performed: PerformedSet[] = [];
+  for (const set of sets) {
+    noteBestSet(lift, set, when.day);
+    const { weight, unit, rpe } = set;
+    performed.push({ weight, unit, reps: countOf(set, lift.loading), rpe });
+  }
+  if (lift.loading !== 'assisted') noteEpleys(lift, sets, when.day);
+
+  if (!plan) {
+    lift.lastSets = firstTurn ? performed : [...lift.lastSets, ...performed];
+    noteLatestWork(lift, null, when.breaks);
+    return null;
+  }
+
+  const turn = judge(lift, plan, sets);
+  if (turn || firstTurn) lift.lastSets = performed;
+  if (!turn) return null;
+  turn.scheme.asOf = lift.sessions;
+  turn.scheme.breaks = when.breaks;
+  turn.scheme.lastSets = performed;
+  lift.latestSlot = turn.plan.slot;
+  // A new scheme must not start from a day that was made easy on purpose.
+  if (!lift.latestWork || !(plan.eased || plan.ramp)) {
+    noteLatestWork(lift, plan.gymId, when.breaks);
+  }
+  return turn;
+}

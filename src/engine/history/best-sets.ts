@@ -1,0 +1,108 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { Loading } from '@/engine/lift.types';
+import { isUnloaded } from '@/engine/loading/difficulty';
+import { epleyFactor, estimateOneRepMax } from '@/engine/one-rep-max';
+import type { BrokenRecord } from '@/engine/outcome.types';
+import type { LiftState, RecordSet } from '@/engine/training-state';
+import { convertWeight, tidy } from '@/engine/units';
+import { recordText } from '@/engine/wording/record-text';
+
+export type Bests = Pick<LiftState, 'loading' | 'bestSets' | 'bestEpleySet'>;
+
+/** In kg. Wide enough that 220.46 lb does not beat 100 kg. */
+const MARGIN = 0.01;
+
+/** Reps, or seconds on a timed lift. */
+export function countOf(set: LoggedSet, loading: Loading): number {
+  return loading === 'timed' ? (set.seconds ?? set.reps) : set.reps;
+}
+
+function loadOf(set: LoggedSet, loading: Loading): number {
+  if (isUnloaded(loading)) return 0;
+  const kg = convertWeight(set.weight, set.unit, 'kg');
+  return loading === 'assisted' ? 0 - kg : kg;
+}
+
+/** The most reps done with this load or more; zero if none has been lifted. */
+function mostRepsAt(bestSets: readonly RecordSet[], load: number): number {
+  let reps = 0;
+  for (const best of bestSets) {
+    if (best.load < load - MARGIN) break;
+    reps = best.reps;
+  }
+  return reps;
+}
+
+function beatsEpley(bests: Bests, set: LoggedSet, load: number): boolean {
+  const best = bests.bestEpleySet;
+  const toBeat = best ? best.load * epleyFactor(best.reps) : 0;
+  return (
+    load * epleyFactor(set.reps) > toBeat + MARGIN &&
+    estimateOneRepMax(set) !== null
+  );
+}
+
+/** Replaces the fields of `bests` that a working set improves. */
+export function noteBestSet(bests: Bests, set: LoggedSet, day: number): void {
+  const load = loadOf(set, bests.loading);
+  const reps = countOf(set, bests.loading);
+  const isBest = reps > mostRepsAt(bests.bestSets, load);
+  const isBestEpley = beatsEpley(bests, set, load);
+  if (!isBest && !isBestEpley) return;
+
+  const entry = { weight: set.weight, unit: set.unit, reps, day, load };
+  if (isBestEpley) bests.bestEpleySet = entry;
+  if (!isBest) return;
+  const kept = bests.bestSets.filter(best => best.load > load + MARGIN);
+  kept.push(entry);
+  for (const best of bests.bestSets) if (best.reps > reps) kept.push(best);
+  bests.bestSets = kept;
+}
+
+export function recordsAgainst(bests: Bests, set: LoggedSet): BrokenRecord[] {
+  const { loading, bestEpleySet } = bests;
+  const heaviest = bests.bestSets[0];
+  const reps = countOf(set, loading);
+  if (set.kind !== 'working' || reps < 1 || !heaviest) return [];
+
+  const { weight, unit } = set;
+  const load = loadOf(set, loading);
+  const records: BrokenRecord[] = [];
+  const add = (kind: BrokenRecord['kind'], value: number, previous: number) => {
+    const record = { kind, value, previous, weight, unit, reps };
+    records.push({ ...record, text: recordText(record, loading) });
+  };
+  const weightOf = (best: RecordSet) =>
+    convertWeight(best.weight, best.unit, unit);
+
+  if (bestEpleySet && beatsEpley(bests, set, load)) {
+    add(
+      'e1rm',
+      tidy(weight * epleyFactor(reps)),
+      tidy(weightOf(bestEpleySet) * epleyFactor(bestEpleySet.reps))
+    );
+  }
+  const mostReps = mostRepsAt(bests.bestSets, load);
+  if (mostReps === 0) add('weight', weight, weightOf(heaviest));
+  else if (reps > mostReps) add('reps', reps, mostReps);
+  return records;
+}
+
+/** The best record of each kind among a lift's sets, against the earlier bests. */
+export function sessionRecords(
+  bests: Bests,
+  sets: readonly LoggedSet[]
+): BrokenRecord[] {
+  const byKind = new Map<BrokenRecord['kind'], BrokenRecord>();
+  const running = { ...bests };
+  for (const set of sets) {
+    const live = recordsAgainst(running, set);
+    for (const record of recordsAgainst(bests, set)) {
+      if (live.some(({ kind }) => kind === record.kind)) {
+        byKind.set(record.kind, record);
+      }
+    }
+    noteBestSet(running, set, 0);
+  }
+  return [...byKind.values()];
+}

@@ -1,0 +1,22 @@
+import type { TrainingState } from '@/engine/training-state';
+
+const BREAK_DAYS = 10;
+
+/**
+ * An event has a time but no calendar day. Ten calendar days are over nine
+ * whole ones, less what a change of clocks or time zone takes.
+ */
+const SHORTEST_BREAK_MS = 8.5 * 24 * 60 * 60 * 1000;
+
+/** The breaks so far, with the one that a session on `day` would end. */
+export function breaksByDay(state: TrainingState, day: number): number {
+  const last = state.lastSession;
+  return state.breaks + (last && day - last.day >= BREAK_DAYS ? 1 : 0);
+}
+
+export function breaksByTime(state: TrainingState, at: number): number {
+  const last = state.lastSession;
+  return (
+    state.breaks + (last && at - last.startedAt >= SHORTEST_BREAK_MS ? 1 : 0)
+  );
+}

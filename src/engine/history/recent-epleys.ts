@@ -1,0 +1,53 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { Unit } from '@/engine/lift.types';
+import { estimateOneRepMax } from '@/engine/one-rep-max';
+import type { DatedEpley, LiftState } from '@/engine/training-state';
+import { convertWeight } from '@/engine/units';
+
+const WINDOW_DAYS = 56;
+
+export const LONE_SET_SHARE = 0.9;
+
+/** The best Epley of any set, and the best that two sets reached; zero for none. */
+export function topEpleys(
+  sets: readonly LoggedSet[],
+  unit: Unit
+): { best: number; repeated: number } {
+  let best = 0;
+  let repeated = 0;
+  for (const set of sets) {
+    const epley = convertWeight(estimateOneRepMax(set) ?? 0, set.unit, unit);
+    repeated = Math.max(repeated, Math.min(best, epley));
+    best = Math.max(best, epley);
+  }
+  return { best, repeated };
+}
+
+function push(window: DatedEpley[], day: number, kg: number): void {
+  while ((window[window.length - 1]?.kg ?? Infinity) <= kg) window.pop();
+  while ((window[0]?.day ?? day) < day - WINDOW_DAYS) window.shift();
+  window.push({ day, kg });
+}
+
+export function noteEpleys(
+  lift: LiftState,
+  sets: readonly LoggedSet[],
+  day: number
+): void {
+  const { best, repeated } = topEpleys(sets, 'kg');
+  if (best === 0) return;
+  // A heavy set followed only by far lighter ones is still a lone top set.
+  if (repeated >= best * LONE_SET_SHARE) {
+    push(lift.repeatedEpleys, day, repeated);
+  } else {
+    push(lift.loneEpleys, day, best);
+  }
+}
+
+/** In kg, over the 8 weeks up to `day`. */
+export function bestRecentEpley(
+  window: readonly DatedEpley[],
+  day: number
+): number | null {
+  return window.find(entry => entry.day >= day - WINDOW_DAYS)?.kg ?? null;
+}

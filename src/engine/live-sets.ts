@@ -1,0 +1,67 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { LiveAdjustment, LiveLift, LiveSet } from '@/engine/live.types';
+import { liveTarget } from '@/engine/live/live-target';
+import { isStraight, walkSets, type WalkedSet } from '@/engine/live/walk-sets';
+import type { LiftPlan, Prescription } from '@/engine/prescription.types';
+import { isSameWeight } from '@/engine/units';
+import { adjustmentText, liveSteps } from '@/engine/wording/live-steps';
+
+/** The ratings that still act on the set after `walked`. A typed weight overrides earlier ones. */
+function ratingsInForce<Logged extends LoggedSet>(
+  plan: LiftPlan,
+  walked: readonly WalkedSet<Logged>[]
+): WalkedSet<Logged>[] {
+  let ratings: WalkedSet<Logged>[] = [];
+  for (const entry of walked) {
+    if (entry.typed && isStraight(plan)) ratings = [];
+    if (entry.step !== 0 && !entry.set.adjustmentUndone) ratings.push(entry);
+  }
+  return ratings;
+}
+
+/** A lift's planned sets as they stand after `loggedSets`, given in the order logged. */
+export function liveLift<Logged extends LoggedSet>(
+  { plan, explanation }: Prescription,
+  loggedSets: readonly Logged[]
+): LiveLift<Logged> {
+  const walk = walkSets(plan, loggedSets);
+
+  const sets = plan.sets.map((planned, index): LiveSet<Logged> => {
+    const place = walk.sets.findIndex(({ set }) => set.plannedIndex === index);
+    const done = walk.sets[place];
+    const { followed, percent } = done ?? walk;
+    const start = followed ?? planned.weight;
+    const target = done?.asked ?? liveTarget(plan, planned, start, percent);
+    const earlier = done ? walk.sets.slice(0, place) : walk.sets;
+    const ratings = ratingsInForce(plan, earlier);
+    return {
+      index,
+      ...target,
+      targetRpe: planned.targetRpe,
+      amrap: plan.slot.lastSetAmrap && index === plan.sets.length - 1,
+      adjusted:
+        !isSameWeight(target.weight, start) || target.reps !== planned.reps,
+      logged: done?.set ?? null,
+      steps: [
+        ...explanation.shared,
+        ...(explanation.sets[index] ?? []),
+        ...liveSteps(plan, planned, { followed, percent, ratings, target })
+      ]
+    };
+  });
+
+  const next = sets.find(set => set.logged === null);
+  if (!next) return { sets, adjustments: [] };
+  const adjustments = ratingsInForce(plan, walk.sets).map(
+    (rating): LiveAdjustment<Logged> => {
+      const after = walk.sets[walk.sets.indexOf(rating) + 1] ?? walk;
+      const atCap = after.percent === (rating.typed ? 0 : rating.percent);
+      return {
+        cause: rating.set,
+        direction: rating.step < 0 ? 'down' : 'up',
+        text: adjustmentText(plan, rating, next, atCap)
+      };
+    }
+  );
+  return { sets, adjustments };
+}

@@ -1,0 +1,63 @@
+import { isHarder, scaleLoad } from '@/engine/loading/difficulty';
+import { loadAtOrAbove, loadAtOrBelow } from '@/engine/loading/load-runs';
+import {
+  changeLanded,
+  fewerReps,
+  moreReps
+} from '@/engine/loading/reps-instead';
+import { nearestLoad } from '@/engine/loads';
+import type { LiftPlan, PlannedSet } from '@/engine/prescription.types';
+import { TOLERANCE } from '@/engine/units';
+
+export const CAP_PERCENT = 10;
+
+export interface SetTarget {
+  weight: number;
+  reps: number;
+}
+
+export function capped(percent: number): number {
+  return Math.max(-CAP_PERCENT, Math.min(CAP_PERCENT, percent));
+}
+
+/** The step, in percent, that a rating asks for. */
+export function stepForRating(rpe: number | null, targetRpe: number): number {
+  if (rpe === null) return 0;
+  if (rpe >= 10 || rpe >= targetRpe + 1.5) return -5;
+  return rpe <= targetRpe - 1.5 ? 2.5 : 0;
+}
+
+/** The weight for a live change, or null when it cannot be loaded. */
+function liveWeight(
+  { loads, loading }: LiftPlan,
+  start: number,
+  percent: number
+): number | null {
+  const wanted = scaleLoad(loading, start, 1 + percent / 100);
+  const reach = (start * CAP_PERCENT) / 100;
+  let weight = nearestLoad(loads, wanted);
+  if (weight < start - reach) weight = loadAtOrAbove(loads, start - reach);
+  if (weight > start + reach) weight = loadAtOrBelow(loads, start + reach);
+  const usable =
+    Math.abs(weight - start) <= reach + TOLERANCE &&
+    isHarder(loading, weight, start) === percent > 0 &&
+    changeLanded(start, wanted, weight);
+  return usable ? weight : null;
+}
+
+/** A planned set after ratings worth `percent` of its starting weight. */
+export function liveTarget(
+  plan: LiftPlan,
+  planned: PlannedSet,
+  start: number,
+  percent: number
+): SetTarget {
+  const { reps } = planned;
+  if (percent === 0) return { weight: start, reps };
+  const weight = liveWeight(plan, start, percent);
+  if (weight !== null) return { weight, reps };
+  // Reps stand in for weight once per set, whatever the causes.
+  if (planned.repsCut) return { weight: start, reps };
+  const change = percent < 0 ? fewerReps : moreReps;
+  return { weight: start, reps: change(plan.loading, reps) };
+}

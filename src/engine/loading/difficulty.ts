@@ -1,0 +1,56 @@
+// On an assisted lift less weight is harder. The rules speak of harder and
+// easier through these helpers, so that each is written once for every loading.
+import type { Loading } from '@/engine/lift.types';
+import { heaviestLoad, lightestLoad } from '@/engine/loading/load-runs';
+import type { Loads } from '@/engine/prescription.types';
+import { tidy, TOLERANCE } from '@/engine/units';
+
+export function isUnloaded(loading: Loading): boolean {
+  return loading === 'bodyweight' || loading === 'timed';
+}
+
+/** The way that the weight moves when the lift gets harder. */
+export function harderWay(loading: Loading): 1 | -1 {
+  return loading === 'assisted' ? -1 : 1;
+}
+
+export function easierWay(loading: Loading): 1 | -1 {
+  return loading === 'assisted' ? 1 : -1;
+}
+
+export function isHarder(loading: Loading, a: number, b: number): boolean {
+  return (a - b) * harderWay(loading) > TOLERANCE;
+}
+
+export function harderOf(loading: Loading, a: number, b: number): number {
+  return isHarder(loading, b, a) ? b : a;
+}
+
+export function easierOf(loading: Loading, a: number, b: number): number {
+  return isHarder(loading, a, b) ? b : a;
+}
+
+/** A factor under 1 makes the lift easier. */
+export function scaleLoad(
+  loading: Loading,
+  weight: number,
+  factor: number
+): number {
+  return tidy(loading === 'assisted' ? weight / factor : weight * factor);
+}
+
+export function addLoad(
+  loading: Loading,
+  weight: number,
+  increment: number
+): number {
+  return Math.max(0, tidy(weight + increment * harderWay(loading)));
+}
+
+export function hardestLoad(loading: Loading, loads: Loads): number {
+  return loading === 'assisted' ? lightestLoad(loads) : heaviestLoad(loads);
+}
+
+export function easiestLoad(loading: Loading, loads: Loads): number {
+  return loading === 'assisted' ? heaviestLoad(loads) : lightestLoad(loads);
+}

@@ -1,0 +1,46 @@
+import type { LiftTraits, SlotSettings, Unit } from '@/engine/lift.types';
+
+/** Only the big lifts rest this long, and they suit fives and a warm-up. */
+const BIG_LIFT_REST_SECONDS = 150;
+
+function defaultScheme(
+  exercise: LiftTraits
+): Pick<SlotSettings, 'model' | 'repMin' | 'repMax'> {
+  if (exercise.loading === 'timed') {
+    return { model: 'double', repMin: 20, repMax: 60 };
+  }
+  if (exercise.loading === 'bodyweight') {
+    return { model: 'double', repMin: 6, repMax: 15 };
+  }
+  if (exercise.loading !== 'loaded') {
+    return { model: 'double', repMin: 5, repMax: 8 };
+  }
+  return exercise.equipment === 'barbell' &&
+    exercise.restSeconds >= BIG_LIFT_REST_SECONDS
+    ? { model: 'linear', repMin: 5, repMax: 5 }
+    : { model: 'double', repMin: 8, repMax: 12 };
+}
+
+/** Settings that suit the exercise, so that adding a lift is one tap. */
+export function defaultSlot(
+  exercise: LiftTraits,
+  unit: Unit,
+  overrides: Partial<SlotSettings> = {}
+): SlotSettings {
+  const scheme = defaultScheme(exercise);
+  return {
+    ...scheme,
+    sets: 3,
+    unit,
+    increment: null,
+    startWeight: null,
+    repPattern: 'none',
+    patternWeightStep: 10,
+    patternRepStep: 2,
+    targetRpe: 8,
+    restSeconds: null,
+    warmups: scheme.model === 'linear',
+    lastSetAmrap: false,
+    ...overrides
+  };
+}

@@ -1,0 +1,21 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { Loading, Unit } from '@/engine/lift.types';
+import { convertWeight, tidy } from '@/engine/units';
+
+/**
+ * Weight × reps over every set but the warm-ups. Assistance is not weight
+ * lifted, so an assisted lift has no volume.
+ */
+export function liftVolume(
+  sets: readonly Pick<LoggedSet, 'kind' | 'weight' | 'unit' | 'reps'>[],
+  loading: Loading,
+  unit: Unit
+): number {
+  if (loading === 'assisted') return 0;
+  let volume = 0;
+  for (const set of sets) {
+    if (set.kind === 'warmup') continue;
+    volume += convertWeight(set.weight, set.unit, unit) * set.reps;
+  }
+  return tidy(volume);
+}

@@ -1,0 +1,118 @@
+import type { LoggedSet } from '@/engine/history.types';
+import { isUnloaded, scaleLoad } from '@/engine/loading/difficulty';
+import { CAP_PERCENT, type SetTarget } from '@/engine/live/live-target';
+import type { LivePosition, WalkedSet } from '@/engine/live/walk-sets';
+import type {
+  LiftPlan,
+  PlannedSet,
+  RuleStep
+} from '@/engine/prescription.types';
+import { isSameWeight } from '@/engine/units';
+import { phrasesFor, step } from '@/engine/wording/phrases';
+
+type Rating = WalkedSet<LoggedSet>;
+
+interface LiveFacts extends LivePosition {
+  ratings: readonly Rating[];
+  target: SetTarget;
+}
+
+function signedPercent(percent: number): string {
+  return `${percent < 0 ? '−' : '+'}${Math.abs(percent)}%`;
+}
+
+function ratingInputs(plan: LiftPlan, { ratings, percent }: LiveFacts) {
+  const inputs: Record<string, string> = {};
+  ratings.forEach(({ set, planned, step: change }, order) => {
+    const label =
+      set.plannedIndex === null
+        ? `Rating ${order + 1}, extra set`
+        : `Set ${set.plannedIndex + 1}`;
+    const target = planned?.targetRpe ?? plan.slot.targetRpe;
+    inputs[label] =
+      `RPE ${set.rpe}, target ${target}: ${signedPercent(change)}`;
+  });
+  const limit = Math.abs(percent) === CAP_PERCENT ? ', the limit' : '';
+  inputs['In all'] = `${signedPercent(percent)}${limit}`;
+  return inputs;
+}
+
+/** The steps that take a planned set to what it asks now. */
+export function liveSteps(
+  plan: LiftPlan,
+  planned: PlannedSet,
+  facts: LiveFacts
+): RuleStep[] {
+  const { followed, percent, target } = facts;
+  const say = phrasesFor(plan);
+  const start = followed ?? planned.weight;
+  const result = say.set(target.weight, target.reps);
+  const steps: RuleStep[] = [];
+  if (followed !== null) {
+    const inputs = {
+      Planned: say.weight(planned.weight),
+      'You lifted': say.weight(followed)
+    };
+    const formula = 'The remaining sets take your weight';
+    steps.push(step('follow-weight', inputs, formula, say.weight(followed)));
+  }
+
+  const keptWeight = isSameWeight(target.weight, start);
+  const unchanged = keptWeight && target.reps === planned.reps;
+  if (percent === 0) {
+    if (unchanged) return steps;
+    const inputs = { Planned: say.set(start, planned.reps) };
+    const formula =
+      'Asked under a rating that has since been changed or undone';
+    return [...steps, step('live-effort', inputs, formula, result)];
+  }
+  // It was logged before the rating was given.
+  if (unchanged && !planned.repsCut) return steps;
+
+  const factor = 1 + percent / 100;
+  const wanted = scaleLoad(plan.loading, start, factor);
+  const inputs = ratingInputs(plan, facts);
+  steps.push(
+    isUnloaded(plan.loading)
+      ? step(
+          'live-effort',
+          inputs,
+          'There is no weight to change',
+          say.reps(planned.reps)
+        )
+      : step(
+          'live-effort',
+          inputs,
+          say.share(start, factor),
+          say.weight(wanted)
+        )
+  );
+  const asWanted = { Wanted: say.set(wanted, planned.reps) };
+  if (keptWeight) {
+    const gap = target.reps - planned.reps;
+    const formula = unchanged
+      ? 'That cannot be loaded, and this set’s reps were already cut once'
+      : gap < 0
+        ? `A slightly easier load is not available, so ${planned.reps} − ${-gap}`
+        : `A slightly harder load is not available, so ${planned.reps} + ${gap}. The extra is not needed to pass`;
+    steps.push(step('reps-instead', asWanted, formula, result));
+  } else if (!isSameWeight(wanted, target.weight)) {
+    const formula = `The nearest weight that this gym can load, within ${CAP_PERCENT}% of ${say.weight(start)}`;
+    steps.push(step('rounding', asWanted, formula, result));
+  }
+  return steps;
+}
+
+export function adjustmentText(
+  plan: LiftPlan,
+  rating: Rating,
+  next: SetTarget,
+  atCap: boolean
+): string {
+  const felt = rating.step < 0 ? 'hard' : 'easy';
+  const target = phrasesFor(plan).set(next.weight, next.reps);
+  const lead = `RPE ${rating.set.rpe} is ${felt} for this set.`;
+  return atCap
+    ? `${lead} Already at the ${CAP_PERCENT}% limit: ${target}.`
+    : `${lead} Next set: ${target}.`;
+}
