@@ -1,29 +1,29 @@
 import { number, object, ValidationError, type Schema } from 'yup';
 
+import { ENTRY_LIMITS, isWithinLimits } from '@/engine/entry-limits';
 import { UserError } from '@/lib/user-error';
 
-function between(min: number, max: number, message: string) {
+function limited(
+  field: keyof typeof ENTRY_LIMITS,
+  opening: string,
+  ending = ''
+) {
+  const { min, max } = ENTRY_LIMITS[field];
+  const message = `${opening} from ${min} to ${max}${ending}.`;
   return number()
     .typeError(message)
     .required(message)
-    .min(min, message)
-    .max(max, message);
+    .test(
+      'limits',
+      message,
+      value => value == null || isWithinLimits(field, value)
+    );
 }
 
-const REPS_MESSAGE = 'Reps must be a whole number from 0 to 100.';
-const SECONDS_MESSAGE = 'Time must be whole seconds from 0 to 3600.';
-const RPE_MESSAGE = 'RPE goes from 6 to 10, in halves.';
-
-export const weightSchema = between(0, 1000, 'Weight must be from 0 to 1000.');
-export const repsSchema = between(0, 100, REPS_MESSAGE).integer(REPS_MESSAGE);
-export const secondsSchema = between(0, 3600, SECONDS_MESSAGE).integer(
-  SECONDS_MESSAGE
-);
-export const rpeSchema = between(6, 10, RPE_MESSAGE).test(
-  'halves',
-  RPE_MESSAGE,
-  value => Number.isInteger((value ?? 0) * 2)
-);
+export const weightSchema = limited('weight', 'Weight must be');
+export const repsSchema = limited('reps', 'Reps must be a whole number');
+export const secondsSchema = limited('seconds', 'Time must be whole seconds');
+export const rpeSchema = limited('rpe', 'RPE goes', ', in halves');
 
 const setValuesSchema = object({
   weight: weightSchema,
