@@ -22,8 +22,8 @@ export interface GymPreset {
   dumbbells?: Record<Unit, readonly number[]>;
 }
 
-export const STANDARD_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
-export const STANDARD_STACK_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
+const STANDARD_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
+const STANDARD_STACK_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
 
 /** Every weight from the lightest to the heaviest, a step apart. */
 export function weightRange(from: number, to: number, step: number): number[] {

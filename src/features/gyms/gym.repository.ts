@@ -28,3 +28,10 @@ export async function loadGym(
   if (!gym) throw new UserError('Add a gym in Settings first.');
   return gym;
 }
+
+export async function loadGymList(
+  reader: Reader
+): Promise<{ gyms: Gym[]; current: Gym | null }> {
+  const all = await loadGyms(reader);
+  return { gyms: all, current: all.length > 0 ? await loadGym(reader) : null };
+}

@@ -1,0 +1,1 @@
+export { GymEditorScreen as default } from '@/features/gyms/screens/gym-editor-screen';

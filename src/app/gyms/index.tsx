@@ -1,0 +1,1 @@
+export { GymsScreen as default } from '@/features/gyms/screens/gyms-screen';

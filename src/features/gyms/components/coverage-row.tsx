@@ -1,0 +1,33 @@
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+
+import { muscleCoverage } from '@/catalog/gym-report';
+import type { Gym } from '@/catalog/gym.types';
+import { ListRow } from '@/components/ui/list-row';
+import { useQuery } from '@/db/hooks/use-query';
+import { loadExercises } from '@/features/exercises/exercise.repository';
+import { CoverageSheet } from '@/features/gyms/components/coverage-sheet';
+
+/** A gym's coverage in one line, which opens the report. Null while it can't be told. */
+export function CoverageRow({ gym }: { gym: Gym | null }) {
+  const [open, setOpen] = useState(false);
+  const { data: exercises } = useQuery(loadExercises);
+  const muscles = gym && exercises ? muscleCoverage(gym, exercises) : [];
+  const full = muscles.filter(({ level }) => level === 'full').length;
+  return (
+    <>
+      <ListRow
+        icon={Target}
+        title="Coverage report"
+        subtitle={
+          muscles.length > 0
+            ? `${full} of ${muscles.length} muscles fully trainable`
+            : 'Which muscles you can train here'
+        }
+        disabled={!gym}
+        onPress={() => setOpen(true)}
+      />
+      <CoverageSheet gym={open ? gym : null} onClose={() => setOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Gym } from '@/catalog/gym.types';
+import { Button } from '@/components/ui/button';
+import { OptionCard } from '@/components/ui/option-card';
+import { Sheet } from '@/components/ui/sheet';
+import { ErrorState, LoadingState } from '@/components/ui/states';
+import { useQuery } from '@/db/hooks/use-query';
+import { formatEquipment } from '@/features/gyms/gym-format';
+import { loadGyms } from '@/features/gyms/gym.repository';
+
+interface GymSwitcherSheetProps {
+  open: boolean;
+  onClose: () => void;
+  /** The gym in use. Choosing it again only closes the sheet. */
+  gymId: string | null;
+  onPick: (gym: Gym) => void;
+}
+
+export function GymSwitcherSheet({
+  open,
+  onClose,
+  gymId,
+  onPick
+}: GymSwitcherSheetProps) {
+  const { data: gyms, error, refetch } = useQuery(loadGyms);
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title="Switch gym"
+      subtitle="Weights round to what is there. Your progress is kept."
+    >
+      {error && <ErrorState onRetry={() => void refetch()} />}
+      {!error && !gyms && <LoadingState />}
+      <View role="radiogroup" aria-label="Gym" className="gap-2">
+        {gyms?.map(gym => (
+          <OptionCard
+            key={gym.id}
+            title={gym.name}
+            description={formatEquipment(gym)}
+            selected={gym.id === gymId}
+            onPress={() => {
+              onClose();
+              if (gym.id !== gymId) onPick(gym);
+            }}
+          />
+        ))}
+      </View>
+      <Button
+        variant="secondary"
+        label="Add or edit gyms"
+        onPress={() => {
+          onClose();
+          router.push('/gyms');
+        }}
+      />
+    </Sheet>
+  );
+}

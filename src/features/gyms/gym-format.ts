@@ -1,0 +1,40 @@
+import type { Gym } from '@/catalog/gym.types';
+import { ENTRY_LIMITS } from '@/engine/entry-limits';
+import type { Unit } from '@/engine/lift.types';
+import { plateSums } from '@/engine/loading/plate-sums';
+import { formatWeight, tidy } from '@/engine/units';
+import { plural } from '@/lib/plural';
+
+/** "20 to 265 kg in steps of 2.5", for weights in rising order. */
+export function formatLoadRange(
+  weights: readonly number[],
+  unit: Unit
+): string {
+  const [lightest = 0, ...rest] = weights;
+  if (rest.length === 0) return `${lightest} ${unit}`;
+  const gaps = rest.map((weight, index) =>
+    tidy(weight - (weights[index] ?? 0))
+  );
+  const steps = [...new Set([Math.min(...gaps), Math.max(...gaps)])];
+  return `${lightest} to ${rest.at(-1)} ${unit} in steps of ${steps.join(' to ')}`;
+}
+
+export function formatBarLoads({ barWeight, plates, unit }: Gym): string {
+  const sides = plateSums(plates, (ENTRY_LIMITS.weight.max - barWeight) / 2);
+  const loads = [0, ...sides].map(side => tidy(barWeight + 2 * side));
+  return formatLoadRange(loads, unit);
+}
+
+/** "Barbell to 265 kg · Dumbbells to 50 kg · 12 stations" */
+export function formatEquipment(gym: Gym): string {
+  const { unit, barWeight, plates, dumbbells, stations } = gym;
+  const fullBar = plates.reduce((sum, plate) => sum + 2 * plate, barWeight);
+  const parts = [
+    plates.length > 0 && `Barbell to ${formatWeight(fullBar, unit)}`,
+    dumbbells.length > 0 && `Dumbbells to ${Math.max(...dumbbells)} ${unit}`
+  ].filter(Boolean);
+  return [
+    ...(parts.length > 0 ? parts : [`No free weights (${unit})`]),
+    plural(stations.length, 'station')
+  ].join(' · ');
+}

@@ -1,0 +1,56 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { GYM_PRESETS, gymFromPreset } from '@/catalog/gym-presets';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { useQuery } from '@/db/hooks/use-query';
+import { GymForm } from '@/features/gyms/components/gym-form';
+import { freeGymName } from '@/features/gyms/gym.commands';
+import { loadGymList } from '@/features/gyms/gym.repository';
+import { useGymActions } from '@/features/gyms/hooks/use-gym-actions';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { goBack } from '@/lib/go-back';
+
+export function GymEditorScreen() {
+  const { id, preset } = useLocalSearchParams<{
+    id: string;
+    preset?: string;
+  }>();
+  const { data, error, refetch } = useQuery(loadGymList);
+  const { unit } = useSettings();
+  const actions = useGymActions();
+  const presetId = GYM_PRESETS.find(each => each.id === preset)?.id;
+  const [fresh] = useState(() => gymFromPreset(presetId ?? 'commercial', unit));
+
+  const isNew = id === 'new';
+  const title = isNew ? 'New gym' : 'Edit gym';
+  const gym =
+    isNew && data
+      ? { ...fresh, name: freeGymName(data.gyms, fresh.name) }
+      : data?.gyms.find(each => each.id === id);
+
+  if (!gym) {
+    return (
+      <Screen title={title} back>
+        {error && <ErrorState onRetry={() => void refetch()} />}
+        {!error && !data && <LoadingState />}
+        {data && (
+          <EmptyState
+            title="This gym was deleted"
+            message="Go back and choose another."
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <GymForm
+      key={gym.id}
+      gym={gym}
+      title={title}
+      onSave={edited => actions.save(edited, edited.id === data?.current?.id)}
+      onClose={goBack}
+    />
+  );
+}
