@@ -19,7 +19,7 @@ const STAMPS = path.join(__dirname, 'stamps.txt');
 const ASSET_INDEX = path.join(ROOT, 'src/catalog/demo-assets.generated.ts');
 export const ASSETS = path.join(ROOT, 'assets/demos');
 
-export const picturesOf = (slug: string) => ({
+const picturesOf = (slug: string) => ({
   sheet: path.join(ASSETS, `${slug}.webp`),
   thumb: path.join(ASSETS, 'thumbs', `${slug}.webp`)
 });

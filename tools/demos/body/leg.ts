@@ -30,7 +30,7 @@ export const THIGH = 43;
 export const SHIN = 42;
 export const ANKLE_HEIGHT = 8;
 /** The joint of the toes, from the ankle. */
-export const BALL: Vec = [0, -5.6, 13];
+const BALL: Vec = [0, -5.6, 13];
 const MOST_TOE_BEND = 50;
 
 interface FreeFoot {
