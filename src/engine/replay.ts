@@ -72,7 +72,8 @@ export function replayHistory(
   sessions: readonly FinishedSession[],
   events: readonly LiftEvent[],
   traitsOf: TraitsOf,
-  onOutcome?: OnOutcome
+  onOutcome?: OnOutcome,
+  wantsOutcomes: (session: FinishedSession) => boolean = () => true
 ): TrainingState {
   const draft = emptyTrainingState();
   const pending = [...events].sort((a, b) => b.at - a.at || byId(b, a));
@@ -90,7 +91,12 @@ export function replayHistory(
   );
   for (const session of ordered) {
     applyEventsBefore(session.startedAt);
-    applySessionTo(draft, session, traitsOf, onOutcome);
+    applySessionTo(
+      draft,
+      session,
+      traitsOf,
+      wantsOutcomes(session) ? onOutcome : undefined
+    );
   }
   applyEventsBefore(Infinity);
   return draft;

@@ -3,6 +3,13 @@ CREATE TABLE `change_counter` (
 	`value` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `history_packs` (
+	`period` integer PRIMARY KEY NOT NULL,
+	`stamp` text NOT NULL,
+	`change_number` integer NOT NULL,
+	`packed` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `history_revision` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`token` text NOT NULL

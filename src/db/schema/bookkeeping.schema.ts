@@ -11,3 +11,13 @@ export const historyRevision = sqliteTable('history_revision', {
   id: integer().primaryKey(),
   token: text().notNull()
 });
+
+/** Finished sessions packed by period, for quick replays. It is never synced. */
+export const historyPacks = sqliteTable('history_packs', {
+  period: integer().primaryKey(),
+  /** The format and the period's session count when it was packed. */
+  stamp: text().notNull(),
+  /** The latest commit that the pack is known to reflect. */
+  changeNumber: integer().notNull(),
+  packed: text().notNull()
+});

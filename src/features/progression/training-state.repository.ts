@@ -4,13 +4,14 @@ import type { FinishedSession, LiftEvent } from '@/engine/history.types';
 import type { LiftOutcome } from '@/engine/outcome.types';
 import { applyEvent, applySession, replayHistory } from '@/engine/replay';
 import { ENGINE_VERSION, type TrainingState } from '@/engine/training-state';
+import { loadFinishedSessions } from '@/features/progression/history-pack.repository';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   loadRevision,
   reviseHistory
 } from '@/features/progression/history-revision.repository';
 import {
-  loadFinishedSessions,
+  loadFinishedSession,
   loadLiftEvents
 } from '@/features/progression/replay-input.repository';
 
@@ -52,9 +53,8 @@ async function replay(reader: Reader, outcomesOf?: string): Promise<Progress> {
     sessions,
     events,
     exercises.find,
-    (session, outcome) => {
-      if (session.id === sessionId) outcomes.push(outcome);
-    }
+    (_, outcome) => outcomes.push(outcome),
+    session => session.id === sessionId
   );
   return {
     state,
@@ -115,8 +115,7 @@ export function advanceBySession(
   markFinished: () => Promise<void>
 ): Promise<void> {
   return advance(writer, startedAt, markFinished, async before => {
-    const [session] = await loadFinishedSessions(writer, id);
-    if (!session) throw new Error('The session was not marked finished.');
+    const session = await loadFinishedSession(writer, id);
     const exercises = await loadExerciseLookup(writer);
     const { state, outcomes } = applySession(
       before.state,

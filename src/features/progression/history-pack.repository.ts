@@ -1,0 +1,103 @@
+import { notInArray, sql } from 'drizzle-orm';
+
+import { changeCounter, historyPacks } from '@/db/schema/bookkeeping.schema';
+import type { Reader, Writer } from '@/db/store.types';
+import type { FinishedSession } from '@/engine/history.types';
+import {
+  PACK_FORMAT,
+  packSessions,
+  unpackSessions
+} from '@/features/progression/history-pack';
+import { loadSessionTuples } from '@/features/progression/replay-input.repository';
+
+const PERIOD_MS = 256 * 86_400_000;
+const periodOfSession = sql.raw(`cast(s.started_at / ${PERIOD_MS} as integer)`);
+
+type Pack = typeof historyPacks.$inferSelect;
+
+/** A transaction that is still open may change more rows under its own number. */
+async function lastWholeCommit(source: Reader | Writer): Promise<number> {
+  if ('changeNumber' in source) return (await source.changeNumber()) - 1;
+  const [counter] = await source.db.select().from(changeCounter);
+  return counter?.value ?? 0;
+}
+
+async function loadChangedPeriods(
+  { db }: Reader,
+  packs: readonly Pack[]
+): Promise<number[]> {
+  if (packs.length === 0) return [];
+  const since = Math.max(...packs.map(pack => pack.changeNumber));
+  const rows = await db.values<[number]>(sql`
+    select distinct ${periodOfSession} from (
+      select id from sessions where change_number > ${since}
+      union all select session_id from session_lifts where change_number > ${since}
+      union all select l.session_id from set_entries e
+        cross join session_lifts l on l.id = e.lift_id where e.change_number > ${since}
+    ) changed cross join sessions s on s.id = changed.id
+    where +s.state = 'finished'`);
+  return rows.flat();
+}
+
+/** Old packs go first, so that whatever is left after a crash is right. */
+async function replacePacks(
+  { db }: Reader,
+  kept: readonly Pack[],
+  fresh: Pack[]
+): Promise<void> {
+  await db.delete(historyPacks).where(
+    notInArray(
+      historyPacks.period,
+      kept.map(pack => pack.period)
+    )
+  );
+  await db.insert(historyPacks).values(fresh);
+}
+
+/**
+ * All finished sessions, oldest first. Rows are several times too slow to read
+ * in bulk, so each period is kept packed, and packed again once a row of it changes.
+ */
+export async function loadFinishedSessions(
+  reader: Reader
+): Promise<FinishedSession[]> {
+  const counts = await reader.db.values<[number, number]>(sql`
+    select ${periodOfSession}, count(*) from sessions s
+    where s.state = 'finished' and s.deleted = 0 group by 1 order by 1`);
+  const saved = await reader.db.select().from(historyPacks);
+  const changed = await loadChangedPeriods(reader, saved);
+  const changeNumber = await lastWholeCommit(reader);
+
+  const packs: Pack[] = [];
+  for (const [period, count] of counts) {
+    const stamp = `${PACK_FORMAT}:${count}`;
+    const kept = saved.find(
+      pack =>
+        pack.period === period &&
+        pack.stamp === stamp &&
+        !changed.includes(period)
+    );
+    packs.push(
+      kept ?? {
+        period,
+        stamp,
+        changeNumber,
+        packed: packSessions(
+          await loadSessionTuples(reader, sql`${periodOfSession} = ${period}`)
+        )
+      }
+    );
+  }
+
+  const fresh = packs.filter(pack => !saved.includes(pack));
+  if (fresh.length > 0) {
+    const saving = replacePacks(
+      reader,
+      packs.filter(pack => saved.includes(pack)),
+      fresh
+    );
+    // With the disk full, history must still be readable. A transaction must fail whole.
+    await ('changeNumber' in reader ? saving : saving.catch(() => undefined));
+  }
+  return packs.flatMap(pack => unpackSessions(pack.packed));
+}
