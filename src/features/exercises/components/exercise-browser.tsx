@@ -1,0 +1,123 @@
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { Button } from '@/components/ui/button';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { ExerciseFilterBar } from '@/features/exercises/components/exercise-filter-bar';
+import {
+  ExerciseGroups,
+  type RowBehaviour
+} from '@/features/exercises/components/exercise-groups';
+import { exerciseCount } from '@/features/exercises/exercise-format';
+import {
+  NO_FILTERS,
+  type ExerciseFilters,
+  type ExerciseGroup
+} from '@/features/exercises/exercise-list';
+import { useExerciseFinder } from '@/features/exercises/hooks/use-exercise-finder';
+import type { Library } from '@/features/exercises/library.repository';
+
+interface ExerciseBrowserProps extends RowBehaviour {
+  /** The gym that "At my gym" means. Otherwise the one in Settings. */
+  gymId?: string | null;
+  /** Leaves out the exercises that can't be chosen. */
+  allows?: (exercise: Exercise) => boolean;
+  /** Shown instead of the whole list until the lifter types. */
+  suggest?: (library: Library) => ExerciseGroup[];
+  /** Offers to create an exercise named after the query. */
+  onCreate?: (name: string) => void;
+}
+
+/** The search field, filters and list that the library and every picker share. */
+export function ExerciseBrowser({
+  gymId,
+  allows,
+  suggest,
+  onCreate,
+  ...rows
+}: ExerciseBrowserProps) {
+  const { library, finder, error, retry } = useExerciseFinder(gymId);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const change = (changes: Partial<ExerciseFilters>) =>
+    setFilters(last => ({ ...last, ...changes }));
+
+  const name = filters.query.trim();
+  const narrowed = Boolean(
+    filters.muscle || filters.equipment || filters.atGym || filters.customOnly
+  );
+  const suggested = library && suggest?.(library);
+  const groups = finder?.find(filters, { allows, suggested }) ?? [];
+  const count = groups.reduce((sum, group) => sum + group.exercises.length, 0);
+
+  const header =
+    count > 0 ? (
+      <Text variant="caption" tone="muted" aria-live="polite">
+        {exerciseCount(count)}
+        {filters.atGym && library?.gym ? ` at ${library.gym.name}` : ''}
+      </Text>
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title="No exercises found"
+        message={
+          narrowed
+            ? 'Nothing fits these filters.'
+            : 'Try another name, or a muscle.'
+        }
+        action={
+          narrowed
+            ? {
+                label: 'Clear filters',
+                onPress: () =>
+                  setFilters({ ...NO_FILTERS, query: filters.query })
+              }
+            : undefined
+        }
+        className="py-6"
+      />
+    );
+  const footer =
+    onCreate && name !== '' ? (
+      <Button
+        variant={count === 0 && !narrowed ? 'primary' : 'secondary'}
+        icon={Plus}
+        label={`Create “${name}”`}
+        className="mt-3"
+        onPress={() => onCreate(name)}
+      />
+    ) : null;
+
+  return (
+    <View className="flex-1 gap-3">
+      <SearchField
+        label="Search exercises"
+        value={filters.query}
+        onChangeText={query => change({ query })}
+      />
+      <ExerciseFilterBar
+        filters={filters}
+        onChange={change}
+        hasGym={Boolean(library?.gym)}
+        hasCustom={library?.exercises.some(({ custom }) => custom) ?? false}
+      />
+      {library ? (
+        <ExerciseGroups
+          groups={groups}
+          filterKey={filters}
+          header={header}
+          footer={footer}
+          {...rows}
+        />
+      ) : error ? (
+        <ErrorState onRetry={retry} />
+      ) : (
+        <LoadingState />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,137 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@/catalog/labels';
+import { MUSCLE_GROUPS, type MuscleGroup } from '@/catalog/muscle-groups';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Sheet } from '@/components/ui/sheet';
+import { EQUIPMENT } from '@/engine/lift.types';
+import type { ExerciseFilters } from '@/features/exercises/exercise-list';
+
+/** The group itself, then each muscle that it could be narrowed to. */
+function choicesIn(group: MuscleGroup): MuscleGroup[] {
+  const single = group.muscles
+    .map(muscle => ({
+      id: muscle,
+      label: MUSCLE_LABELS[muscle],
+      muscles: [muscle]
+    }))
+    .filter(({ label }) => label !== group.label);
+  return [group, ...single];
+}
+
+interface ExerciseFilterBarProps {
+  filters: ExerciseFilters;
+  onChange: (changes: Partial<ExerciseFilters>) => void;
+  hasGym: boolean;
+  hasCustom: boolean;
+}
+
+export function ExerciseFilterBar({
+  filters: { muscle, equipment, atGym, customOnly },
+  onChange,
+  hasGym,
+  hasCustom
+}: ExerciseFilterBarProps) {
+  const [asking, setAsking] = useState<'muscle' | 'equipment' | null>(null);
+  const close = () => setAsking(null);
+
+  function ask(filter: typeof asking) {
+    Keyboard.dismiss();
+    setAsking(filter);
+  }
+
+  function choose(changes: Partial<ExerciseFilters>) {
+    onChange(changes);
+    close();
+  }
+
+  return (
+    <>
+      <ChipRow scroll label="Filters">
+        <Chip
+          label={muscle?.label ?? 'Muscle'}
+          aria-label={`Muscle: ${muscle?.label ?? 'any'}`}
+          icon={ChevronDown}
+          selected={muscle !== null}
+          className="flex-row-reverse gap-1 pr-2.5 pl-3.5"
+          onPress={() => ask('muscle')}
+        />
+        <Chip
+          label={equipment ? EQUIPMENT_LABELS[equipment] : 'Equipment'}
+          aria-label={`Equipment: ${equipment ? EQUIPMENT_LABELS[equipment] : 'any'}`}
+          icon={ChevronDown}
+          selected={equipment !== null}
+          className="flex-row-reverse gap-1 pr-2.5 pl-3.5"
+          onPress={() => ask('equipment')}
+        />
+        {hasGym && (
+          <Chip
+            label="At my gym"
+            selected={atGym}
+            className="px-3.5"
+            onPress={() => onChange({ atGym: !atGym })}
+          />
+        )}
+        {(hasCustom || customOnly) && (
+          <Chip
+            label="Custom"
+            selected={customOnly}
+            className="px-3.5"
+            onPress={() => onChange({ customOnly: !customOnly })}
+          />
+        )}
+      </ChipRow>
+
+      <Sheet
+        open={asking === 'muscle'}
+        onClose={close}
+        title="Muscle"
+        contentClassName="gap-2"
+      >
+        <ChipRow>
+          <Chip
+            label="Any muscle"
+            selected={!muscle}
+            onPress={() => choose({ muscle: null })}
+          />
+        </ChipRow>
+        {MUSCLE_GROUPS.map(group => (
+          <ChipRow
+            key={group.id}
+            label={group.label}
+            className="border-t border-border pt-2"
+          >
+            {choicesIn(group).map(choice => (
+              <Chip
+                key={choice.id}
+                label={choice.label}
+                selected={choice.id === muscle?.id}
+                className={
+                  choice === group && choice.id !== muscle?.id
+                    ? 'bg-muted'
+                    : undefined
+                }
+                onPress={() => choose({ muscle: choice })}
+              />
+            ))}
+          </ChipRow>
+        ))}
+      </Sheet>
+
+      <Sheet open={asking === 'equipment'} onClose={close} title="Equipment">
+        <ChipRow>
+          {[null, ...EQUIPMENT].map(choice => (
+            <Chip
+              key={choice ?? 'any'}
+              label={choice ? EQUIPMENT_LABELS[choice] : 'Any equipment'}
+              selected={choice === equipment}
+              onPress={() => choose({ equipment: choice })}
+            />
+          ))}
+        </ChipRow>
+      </Sheet>
+    </>
+  );
+}

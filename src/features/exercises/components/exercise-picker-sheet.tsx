@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { ExerciseBrowser } from '@/features/exercises/components/exercise-browser';
+import { exerciseCount } from '@/features/exercises/exercise-format';
+
+interface ExercisePickerSheetProps {
+  open: boolean;
+  onClose: () => void;
+  /** In the order of ticking. Called once the sheet has been asked to close. */
+  onPick: (exercises: Exercise[]) => void;
+  /** One tap picks one exercise. */
+  single?: boolean;
+  title?: string;
+  gymId?: string | null;
+}
+
+/** Opens with nothing ticked and only ever adds, so unticking can't lose logged sets. */
+export function ExercisePickerSheet({
+  open,
+  onClose,
+  onPick,
+  single = false,
+  title = single ? 'Choose an exercise' : 'Add exercises',
+  gymId
+}: ExercisePickerSheetProps) {
+  const [ticked, setTicked] = useState<Exercise[]>([]);
+  if (!open && ticked.length > 0) setTicked([]);
+
+  function pick(exercises: Exercise[]) {
+    onClose();
+    onPick(exercises);
+  }
+
+  function choose(exercise: Exercise) {
+    if (single) return pick([exercise]);
+    setTicked(last =>
+      last.some(({ id }) => id === exercise.id)
+        ? last.filter(({ id }) => id !== exercise.id)
+        : [...last, exercise]
+    );
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={title}
+      size="tall"
+      scroll={false}
+      footer={
+        ticked.length > 0 && (
+          <>
+            <Text variant="label" tone="muted" numberOfLines={1}>
+              {ticked.map(({ name }) => name).join(', ')}
+            </Text>
+            <Button
+              size="lg"
+              label={`Add ${exerciseCount(ticked.length)}`}
+              onPress={() => pick(ticked)}
+            />
+          </>
+        )
+      }
+    >
+      <ExerciseBrowser
+        previews
+        gymId={gymId}
+        checkedIds={single ? undefined : ticked.map(({ id }) => id)}
+        onPress={choose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { and, asc, desc, eq } from 'drizzle-orm';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import type { Gym } from '@/catalog/gym.types';
+import { sessionLifts, sessions } from '@/db/schema/history.schema';
+import type { Reader } from '@/db/store.types';
+import { loadExercises } from '@/features/exercises/exercise.repository';
+import { loadGym, loadGyms } from '@/features/gyms/gym.repository';
+
+const RECENT_SESSIONS = 12;
+
+export interface Library {
+  exercises: Exercise[];
+  recentIds: string[];
+  gym: Gym | null;
+}
+
+/** The exercises of the last few sessions, the latest first, however long the history. */
+async function loadRecentIds({ db }: Reader): Promise<string[]> {
+  const latest = db
+    .select({ id: sessions.id, startedAt: sessions.startedAt })
+    .from(sessions)
+    .where(and(eq(sessions.state, 'finished'), eq(sessions.deleted, false)))
+    .orderBy(desc(sessions.startedAt))
+    .limit(RECENT_SESSIONS)
+    .as('latest');
+  const lifts = await db
+    .select({ exerciseId: sessionLifts.exerciseId })
+    .from(latest)
+    .innerJoin(sessionLifts, eq(sessionLifts.sessionId, latest.id))
+    .where(
+      and(eq(sessionLifts.deleted, false), eq(sessionLifts.skipped, false))
+    )
+    .orderBy(desc(latest.startedAt), asc(sessionLifts.position));
+  return [...new Set(lifts.map(({ exerciseId }) => exerciseId))];
+}
+
+/** The library can be read before any gym is set up. */
+export async function loadGymIfAny(
+  reader: Reader,
+  gymId: string | null = null
+): Promise<Gym | null> {
+  const gyms = await loadGyms(reader);
+  return gyms.length > 0 ? loadGym(reader, gymId) : null;
+}
+
+export async function loadLibrary(
+  reader: Reader,
+  gymId: string | null
+): Promise<Library> {
+  return {
+    exercises: await loadExercises(reader),
+    recentIds: await loadRecentIds(reader),
+    gym: await loadGymIfAny(reader, gymId)
+  };
+}
