@@ -71,7 +71,7 @@ const PRESETS: Record<GymPresetId, Omit<GymPreset, 'id'>> = {
     name: 'Dumbbells at home',
     description: 'Adjustable dumbbells and a sturdy chair or step',
     stations: ['box'],
-    dumbbells: { kg: weightRange(2, 24, 2), lb: weightRange(5, 50, 5) }
+    dumbbells: { kg: weightRange(2, 24, 2), lb: weightRange(5, 55, 5) }
   },
   hotel: {
     name: 'Hotel gym',

@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { muscleCoverage } from '@/catalog/gym-report';
 import type { Gym } from '@/catalog/gym.types';
 import { ListRow } from '@/components/ui/list-row';
-import { useQuery } from '@/db/hooks/use-query';
-import { loadExercises } from '@/features/exercises/exercise.repository';
+import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
 import { CoverageSheet } from '@/features/gyms/components/coverage-sheet';
 
 /** A gym's coverage in one line, which opens the report. Null while it can't be told. */
 export function CoverageRow({ gym }: { gym: Gym | null }) {
   const [open, setOpen] = useState(false);
-  const { data: exercises } = useQuery(loadExercises);
+  const { data: exercises } = useGymExercises();
   const muscles = gym && exercises ? muscleCoverage(gym, exercises) : [];
   const full = muscles.filter(({ level }) => level === 'full').length;
   return (

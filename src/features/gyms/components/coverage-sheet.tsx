@@ -19,8 +19,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { StatTile } from '@/components/ui/stat-tile';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
-import { loadExercises } from '@/features/exercises/exercise.repository';
+import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
 import { plural } from '@/lib/plural';
 
 const LEVELS = {
@@ -105,7 +104,7 @@ interface CoverageSheetProps {
 }
 
 export function CoverageSheet({ gym, onClose }: CoverageSheetProps) {
-  const { data: exercises, error, refetch } = useQuery(loadExercises);
+  const { data: exercises, error, refetch } = useGymExercises();
   return (
     <Sheet
       open={gym !== null}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { BarbellSection } from '@/features/gyms/components/barbell-section';
 import { CoverageRow } from '@/features/gyms/components/coverage-row';
 import { DumbbellSection } from '@/features/gyms/components/dumbbell-section';
+import { OverridesSection } from '@/features/gyms/components/overrides-section';
 import { StationsSection } from '@/features/gyms/components/stations-section';
 import { UnitField } from '@/features/gyms/components/unit-field';
 import { draftGym } from '@/features/gyms/gym-form.values';
@@ -66,6 +67,7 @@ export function GymForm({
       <BarbellSection form={form} draft={draft} />
       <DumbbellSection form={form} />
       <StationsSection form={form} />
+      <OverridesSection form={form} />
     </Screen>
   );
 }

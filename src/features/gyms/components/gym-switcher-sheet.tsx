@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/button';
 import { OptionCard } from '@/components/ui/option-card';
 import { Sheet } from '@/components/ui/sheet';
 import { ErrorState, LoadingState } from '@/components/ui/states';
-import { useQuery } from '@/db/hooks/use-query';
 import { formatEquipment } from '@/features/gyms/gym-format';
-import { loadGyms } from '@/features/gyms/gym.repository';
+import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 
 interface GymSwitcherSheetProps {
   open: boolean;
@@ -24,7 +23,7 @@ export function GymSwitcherSheet({
   gymId,
   onPick
 }: GymSwitcherSheetProps) {
-  const { data: gyms, error, refetch } = useQuery(loadGyms);
+  const { data, error, refetch } = useGymList();
   return (
     <Sheet
       open={open}
@@ -33,9 +32,9 @@ export function GymSwitcherSheet({
       subtitle="Weights round to what is there. Your progress is kept."
     >
       {error && <ErrorState onRetry={() => void refetch()} />}
-      {!error && !gyms && <LoadingState />}
+      {!error && !data && <LoadingState />}
       <View role="radiogroup" aria-label="Gym" className="gap-2">
-        {gyms?.map(gym => (
+        {data?.gyms.map(gym => (
           <OptionCard
             key={gym.id}
             title={gym.name}

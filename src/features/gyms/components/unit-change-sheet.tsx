@@ -8,10 +8,9 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
 import type { Unit } from '@/engine/lift.types';
 import { formatEquipment } from '@/features/gyms/gym-format';
-import { loadGymList } from '@/features/gyms/gym.repository';
+import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 import { useGymActions } from '@/features/gyms/hooks/use-gym-actions';
 
 interface UnitChangeSheetProps {
@@ -23,7 +22,7 @@ interface UnitChangeSheetProps {
 
 /** Offers a gym in the new unit. It closes unseen if the current gym already uses it. */
 export function UnitChangeSheet({ unit, open, onClose }: UnitChangeSheetProps) {
-  const { data } = useQuery(loadGymList);
+  const { data } = useGymList();
   const actions = useGymActions();
   const current = data?.current;
   const needless = data !== undefined && (current?.unit ?? unit) === unit;

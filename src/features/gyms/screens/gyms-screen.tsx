@@ -7,13 +7,12 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
-import { useQuery } from '@/db/hooks/use-query';
 import { GymCard } from '@/features/gyms/components/gym-card';
-import { loadGymList } from '@/features/gyms/gym.repository';
+import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 
 export function GymsScreen() {
   const [adding, setAdding] = useState(false);
-  const { data, error, refetch } = useQuery(loadGymList);
+  const { data, error, refetch } = useGymList();
 
   return (
     <Screen
