@@ -80,6 +80,7 @@ const ruleCase = object({
   lift: object({
     equipment: string().oneOf(EQUIPMENT).required(),
     loading: string().oneOf(LOADINGS),
+    loaded: boolean(),
     model: string().oneOf(MODELS).required(),
     sets: count.max(MOST_SETS).required(),
     repMin: count.required(),

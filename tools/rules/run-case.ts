@@ -20,7 +20,7 @@ const EXERCISE_ID = 'lift';
 type Visit = RuleCase['ask'];
 
 function exerciseOf({ lift }: RuleCase): LiftTraits {
-  const onBody = lift.startWeight ? 'weighted' : 'bodyweight';
+  const onBody = (lift.loaded ?? lift.startWeight) ? 'weighted' : 'bodyweight';
   return {
     id: EXERCISE_ID,
     equipment: lift.equipment,
@@ -34,7 +34,8 @@ function exerciseOf({ lift }: RuleCase): LiftTraits {
 }
 
 function slotOf(ruleCase: RuleCase): SlotSettings {
-  const { equipment, loading, barWeight, step, ...settings } = ruleCase.lift;
+  const { equipment, loading, loaded, barWeight, step, ...settings } =
+    ruleCase.lift;
   return defaultSlot(exerciseOf(ruleCase), ruleCase.gym.unit, settings);
 }
 

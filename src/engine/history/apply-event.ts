@@ -20,7 +20,7 @@ function endRamp(lift: LiftState, key: string, breaks: number): void {
 
 function skipRamp(lift: LiftState, key: string, breaks: number): void {
   const scheme = lift.schemes[key];
-  if (scheme?.ramp) scheme.cause = plainCause('kept', scheme.weight);
+  if (scheme?.ramp) scheme.cause = plainCause('ramp-step', scheme.weight);
   endRamp(lift, key, breaks);
   // A new scheme, or one that an import outdates, ramps from the latest work.
   if (lift.latestWork) lift.latestWork = { ...lift.latestWork, breaks };

@@ -55,8 +55,7 @@ function closeRotation({ plan, scheme }: Turn): CauseKind {
     return 'rotation-held';
   }
   const stepped = addLoad(loading, base, plan.increment);
-  const earned =
-    loading === 'assisted' ? stepped : Math.max(stepped, scheme.rotationEpley);
+  const earned = Math.max(stepped, scheme.rotationEpley);
   scheme.weight = withinGym(plan, earned, HEAVY_SHARE);
   scheme.cause.lifted = scheme.rotationEpley;
   return isSameWeight(scheme.weight, earned) ? 'rotation-clean' : 'top-of-rack';
@@ -70,10 +69,10 @@ export function judgeDup(turn: Turn, day: DupDay): CauseKind {
   }
   if (isCleanHit(turn, day)) scheme.rotationHits += 1;
   if (verdict === 'strike') scheme.rotationStruck = true;
-  scheme.rotationEpley = Math.max(
-    scheme.rotationEpley,
-    topEpleys(done.sets, plan.unit).repeated
-  );
+  if (plan.loading !== 'assisted') {
+    const { repeated } = topEpleys(done.sets, plan.unit);
+    scheme.rotationEpley = Math.max(scheme.rotationEpley, repeated);
+  }
   scheme.dupDay = NEXT_DAY[day];
   return scheme.dupDay === 0 ? closeRotation(turn) : 'mid-rotation';
 }

@@ -8,6 +8,7 @@ import { isUnloaded } from '@/engine/loading/difficulty';
 import type { Verdict } from '@/engine/outcome.types';
 import type { LiftPlan } from '@/engine/prescription.types';
 import type { CauseKind, SchemeState } from '@/engine/training-state';
+import { isSameWeight } from '@/engine/units';
 
 function verdictOf(plan: LiftPlan, done: Performance): Verdict {
   if (done.madeReps) {
@@ -32,6 +33,16 @@ function judgeByModel(turn: Turn): CauseKind {
   return verdict === 'strike' ? 'strike' : 'ramp-step';
 }
 
+/** A plan belongs to the last gym that changed it, or that loaded it in full. */
+function noteGym({ plan, scheme }: Turn): void {
+  if (plan.eased === 'gym') {
+    if (scheme.gymId === plan.gymId) scheme.gymId = null;
+    return;
+  }
+  const inFull = !plan.eased && !plan.ramp && !plan.dupDay;
+  if (inFull || scheme.weight !== plan.base) scheme.gymId = plan.gymId;
+}
+
 /**
  * Advances a draft scheme, already in the plan's unit, by one performance. It
  * starts from the plan that was given, which edits to history never rewrite.
@@ -43,7 +54,8 @@ export function judgeLift(
 ): Turn {
   const verdict = verdictOf(plan, done);
   const turn = { plan, done, verdict, scheme };
-  const nextTarget = scheme.weight;
+  const sameAnchor = isSameWeight(scheme.anchor ?? -1, plan.base);
+  const nextTarget = sameAnchor ? scheme.weight : plan.base;
   const anchorsOnLifted =
     verdict === 'hit' && !plan.eased && !plan.ramp && plan.dupDay === undefined;
 
@@ -55,7 +67,6 @@ export function judgeLift(
   scheme.ramp = null;
   const heldByRating = done.lowered && done.complete && !done.fellShort;
   if (!plan.eased) {
-    scheme.gymId = plan.gymId;
     scheme.loweredSessions = heldByRating ? scheme.loweredSessions + 1 : 0;
   }
   scheme.cause = {
@@ -66,7 +77,7 @@ export function judgeLift(
     increment: plan.increment
   };
   scheme.cause.kind = judgeByModel(turn);
-  if (scheme.weight !== plan.base) scheme.gymId = plan.gymId;
+  noteGym(turn);
   if (!plan.ramp) return turn;
 
   if (verdict === 'strike') scheme.ramp = plan.ramp;

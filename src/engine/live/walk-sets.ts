@@ -65,7 +65,6 @@ export function walkSets<Logged extends LoggedSet>(
   // The cap is per lift, so the total runs on when a typed weight resets `percent`.
   let total = 0;
   let percent = 0;
-  let percentBeforeUndo = 0;
 
   for (const set of loggedSets) {
     if (set.kind !== 'working') continue;
@@ -78,14 +77,6 @@ export function walkSets<Logged extends LoggedSet>(
     if (planned) {
       const start: number = followed ?? planned.weight;
       asked = liveTarget(plan, planned, start, percent);
-      if (percentBeforeUndo !== percent) {
-        // The set may have been done as asked, before the Undo.
-        const before = liveTarget(plan, planned, start, percentBeforeUndo);
-        const fits =
-          isSameWeight(weight, before.weight) &&
-          (!isSameWeight(weight, asked.weight) || set.reps === before.reps);
-        if (fits) asked = before;
-      }
       asked.weight = set.prescribedWeight ?? asked.weight;
       asked.reps = set.prescribedReps ?? asked.reps;
     }
@@ -96,12 +87,10 @@ export function walkSets<Logged extends LoggedSet>(
 
     if (typed && isStraight(plan)) {
       followed = weight;
-      percent = percentBeforeUndo = 0;
+      percent = 0;
     }
-    if (step === 0) continue;
+    if (step === 0 || set.adjustmentUndone) continue;
     const room = capped(total + step) - total;
-    percentBeforeUndo = capped(percentBeforeUndo + room);
-    if (set.adjustmentUndone) continue;
     total += room;
     percent = capped(percent + room);
   }

@@ -118,10 +118,12 @@ export const JUDGED_CAUSES = {
     'Last session was eased: the plan stands',
     'An eased session never lowers the next one'
   ),
-  'ramp-step': holds(
-    'Back to your plan',
-    'A session on the way back from a break leaves the plan as it was'
-  ),
+  'ramp-step': ({ scheme, say }) => ({
+    ruleId: 'your-choice',
+    reason: 'Ramp skipped: back to your plan',
+    inputs: { 'Target before the break': say.set(scheme.weight, scheme.reps) },
+    formula: 'The rest of the ramp is left out'
+  }),
   'ramp-done': ({ from, say, plan }) => ({
     ruleId: 'ramp-back',
     reason: 'Ramp complete: back to 100%',
@@ -182,9 +184,12 @@ export const JUDGED_CAUSES = {
     inputs: {
       'Working max before': say.weight(from),
       Increment: say.weight(increment),
-      'Best estimated 1RM on two sets': say.weight(lifted)
+      'Best estimated 1RM on two sets': lifted > 0 ? say.weight(lifted) : 'None'
     },
-    formula: `The better of ${say.plus(from, increment)} and ${formatWeight(lifted)}`
+    formula:
+      lifted > 0
+        ? `The greater of ${say.plus(from, increment)} and ${formatWeight(lifted)}`
+        : say.plus(from, increment)
   }),
   'rotation-deload': ({ from, say }) => ({
     ruleId: 'deload',

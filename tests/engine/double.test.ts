@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import {
+  ASSISTED,
+  BODYWEIGHT,
+  DOUBLE,
+  DUMBBELL,
+  GYM,
+  HOTEL,
+  Lifter,
+  TIMED,
+  WEIGHTED
+} from '@tests/engine/lifter';
+
+const at = (startWeight, exercise, gym) =>
+  new Lifter({ ...DOUBLE, startWeight }, exercise, gym);
+
+describe('double progression from 60 for 3×8', () => {
+  const rows = [
+    ['60x8, 60x8, 60x8', '60x9'],
+    ['60x12, 60x11, 60x9', '60x10'],
+    ['60x12, 60x12, 60x12', '62.5x8'],
+    ['65x12, 55x12, 55x12', '57.5x8'],
+    ['60x12, 60x12', '60x8'],
+    ['60x8, 60x6, 60x5', '60x8'],
+    ['50x10, 50x10, 50x10', '50x11'],
+    ['70x8, 70x8, 70x7', '60x8'],
+    ['60x9, 50x9, 50x9', '60x10'],
+    ['60x12@10, 57.5x12, 57.5x12', '60x12']
+  ];
+  for (const [log, next] of rows) {
+    it(`[${log}] gives ${next}`, () => {
+      assert.equal(at(60).train(log).first(), next);
+    });
+  }
+});
+
+describe('double progression', () => {
+  it('never deloads by itself, but offers to after three sessions under the range', () => {
+    const lifter = at(60).repeat(2, '60x8, 60x7, 60x6');
+    assert.deepEqual(lifter.offers, []);
+    assert.equal(lifter.repeat(2, '60x7').first(), '60x8');
+    assert.equal(lifter.accept('10% off').first(), '55x8');
+  });
+
+  it('does not count a missed aim inside the range as a strike', () => {
+    const lifter = at(60).repeat(2).repeat(3, '60x9, 60x9, 60x9');
+    assert.equal(lifter.outcome.verdict, 'hold');
+    assert.deepEqual(lifter.offers, []);
+  });
+
+  it('keeps adding reps at the top of the rack, to 25', () => {
+    const lifter = at(20, DUMBBELL, HOTEL).train('20x12, 20x12, 20x12');
+    assert.equal(lifter.outcome.advice, 'top-of-rack');
+    assert.equal(lifter.first(), '20x13');
+    assert.equal(lifter.repeat(20).first(), '20x25');
+  });
+
+  it('offers to build reps before a jump of over 15%', () => {
+    const lifter = at(15, DUMBBELL).train('15x12, 15x12, 15x12');
+    assert.equal(lifter.first(), '20x8');
+    assert.equal(lifter.accept('Build reps first').first(), '15x13');
+    assert.equal(lifter.train('15x20, 15x20, 15x20').run(2), '15x21 20x8');
+    assert.deepEqual(at(28, DUMBBELL).train('28x12, 28x12, 28x12').offers, []);
+  });
+
+  it('restores the aim with the weight after a one-off', () => {
+    const lifter = at(60).repeat(2).train('40x12, 40x12, 40x12');
+    assert.equal(lifter.accept('One-off, keep 60').first(), '60x10');
+  });
+});
+
+describe('lifts on the body', () => {
+  for (const model of ['linear', 'double', 'dup']) {
+    it(`progress by reps under ${model}, then offer a harder variation`, () => {
+      const lifter = new Lifter({ model, repMin: 5, repMax: 7 }, BODYWEIGHT);
+      assert.equal(lifter.run(4), '0x5 0x6 0x7 0x7');
+      assert.equal(lifter.outcome.advice, 'harder-variation');
+    });
+  }
+
+  it('add 5 seconds to a hold', () => {
+    const lifter = new Lifter({ repMin: 30, repMax: 42 }, TIMED);
+    assert.equal(lifter.run(4), '0x30 0x35 0x40 0x42');
+  });
+
+  it('progress on added load', () => {
+    assert.equal(
+      new Lifter({ startWeight: 0 }, WEIGHTED).run(3),
+      '0x5 2.5x5 5x5'
+    );
+  });
+
+  it('take assistance off, down to none', () => {
+    const lifter = new Lifter({ startWeight: 10, increment: 5 }, ASSISTED);
+    assert.equal(lifter.run(4), '10x5 5x5 0x5 0x5');
+    assert.equal(lifter.outcome.advice, 'harder-variation');
+  });
+
+  it('give more assistance to deload, ramp or ease', () => {
+    const assisted = () =>
+      new Lifter({ startWeight: 50 }, ASSISTED, { ...GYM, stackStep: 2.5 });
+    assert.equal(assisted().repeat(3, '50x3').first(), '55x5');
+    assert.equal(assisted().train().first({ after: 12 }), '55x5');
+    assert.equal(assisted().open('50x5@10').remaining(), '52.5x5 52.5x5');
+    assert.equal(assisted().train('40x3').outcome.verdict, 'hold');
+  });
+});

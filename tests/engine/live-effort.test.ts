@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { DUMBBELL, Lifter, TENS, written } from '@tests/engine/lifter';
+
+const open = (log, settings, exercise) =>
+  new Lifter({ startWeight: 100, ...settings }, exercise).open(log);
+const lightDumbbell = { ...TENS, startWeight: 10 };
+
+describe('live effort', () => {
+  it('reads a rating against the target', () => {
+    assert.equal(open('100x5@9.5').remaining(), '95x5 95x5');
+    assert.equal(open('100x5@9').remaining(), '100x5 100x5');
+    assert.equal(open('100x5@6.5').remaining(), '102.5x5 102.5x5');
+    assert.equal(open('100x5@10', { targetRpe: 9.5 }).remaining(), '95x5 95x5');
+    assert.equal(
+      open('100x5@7.5', { targetRpe: 9 }).remaining(),
+      '102.5x5 102.5x5'
+    );
+  });
+
+  it('stops at 10%, and logged sets keep what they were asked', () => {
+    const { sets, adjustments } = open('100x5@10, 95x5@10, 90x5@10, 90x5@10', {
+      sets: 5
+    }).live();
+    assert.equal(written(sets), '100x5 95x5 90x5 90x5 90x5');
+    assert.match(adjustments[3].text, /10% limit/);
+  });
+
+  it('climbs back from the cap', () => {
+    assert.equal(
+      open('100x5@10, 95x5@10, 90x5@10, 90x5@6', { sets: 5 }).remaining(),
+      '92.5x5'
+    );
+  });
+
+  it('never rounds past the cap', () => {
+    assert.equal(
+      open('67.5x5@10, 65x5@10', { startWeight: 67.5 }).remaining(),
+      '62.5x5'
+    );
+  });
+
+  it('changes reps, once, when the weight cannot move', () => {
+    assert.equal(
+      open('10x10@10', lightDumbbell, DUMBBELL).remaining(),
+      '10x8 10x8'
+    );
+    assert.equal(
+      open('10x10@10, 10x8@10', lightDumbbell, DUMBBELL).remaining(),
+      '10x8'
+    );
+    assert.equal(open('20x5@10', { startWeight: 20 }).remaining(), '20x4 20x4');
+    const trimmed = new Lifter(lightDumbbell, DUMBBELL).open('10x8@10', {
+      easing: 'trim'
+    });
+    assert.equal(trimmed.remaining(), '10x8');
+  });
+
+  it('adds a rep that is not needed to pass', () => {
+    assert.equal(
+      open('10x10@6', lightDumbbell, DUMBBELL).remaining(),
+      '10x11 10x11'
+    );
+    assert.equal(
+      new Lifter(lightDumbbell, DUMBBELL).train('10x10@6, 10x10, 10x10').outcome
+        .verdict,
+      'hit'
+    );
+  });
+
+  it('ignores ratings on special sets', () => {
+    assert.equal(
+      open('warmup 60x5@6, 100x5, drop 70x8@10').remaining(),
+      '100x5 100x5'
+    );
+  });
+
+  it('follows a typed weight, and adjusts from there', () => {
+    assert.equal(open('80x5').remaining(), '80x5 80x5');
+    assert.equal(open('80x5@10').remaining(), '75x5 75x5');
+    const overridden = open('100x5@10, 90x5');
+    assert.equal(overridden.remaining(), '90x5');
+    assert.deepEqual(overridden.live().adjustments, []);
+  });
+
+  it('undoes a change after a later set was done as asked', () => {
+    const session = open('100x5@10, 95x5');
+    session.live().adjustments[0].cause.adjustmentUndone = true;
+    assert.equal(written(session.live().sets), '100x5 95x5 100x5');
+    assert.deepEqual(session.live().adjustments, []);
+  });
+
+  it('recomputes when an earlier set is rated late, or deleted', () => {
+    const session = open('100x5, 100x5');
+    session.sets[0].rpe = 10;
+    assert.equal(written(session.live().sets), '100x5 100x5 95x5');
+    session.sets.shift();
+    assert.equal(session.remaining(), '100x5 100x5');
+  });
+
+  it('moves earlier rows when sets are logged out of order', () => {
+    const session = open('100x5@10');
+    session.sets[0].plannedIndex = 2;
+    assert.equal(written(session.live().sets), '95x5 95x5 100x5');
+  });
+
+  it('explains the change with its inputs', () => {
+    const { sets, adjustments } = open('60x5@10', {
+      startWeight: 60,
+      lastSetAmrap: true
+    }).live();
+    const [, effort, rounding] = sets[1].steps;
+    assert.deepEqual(effort.inputs[0], {
+      label: 'Set 1',
+      value: 'RPE 10, target 8: −5%'
+    });
+    assert.deepEqual(
+      [effort.formula, effort.result, rounding.result],
+      ['60 × 95%', '57 kg', '57.5 kg × 5']
+    );
+    assert.match(adjustments[0].text, /57\.5 kg × 5/);
+    assert.deepEqual(
+      sets.map(set => [set.adjusted, set.amrap]),
+      [
+        [false, false],
+        [true, false],
+        [true, true]
+      ]
+    );
+  });
+});

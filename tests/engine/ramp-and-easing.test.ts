@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { easingForScore } from '@/engine/readiness-easing';
+import {
+  BODYWEIGHT,
+  DOUBLE,
+  DUMBBELL,
+  FIVES,
+  HOTEL,
+  Lifter,
+  TENS
+} from '@tests/engine/lifter';
+
+const at = (startWeight, settings, exercise) =>
+  new Lifter({ startWeight, ...settings }, exercise);
+const BREAK = { after: 10 };
+const TRIM = { easing: 'trim' };
+
+describe('ramp-back', () => {
+  it('starts at ten days and climbs to the weight last lifted', () => {
+    assert.equal(at(100).train().first({ after: 9 }), '102.5x5');
+    assert.equal(at(100).train().run(4, BREAK), '90x5 95x5 100x5 102.5x5');
+  });
+
+  it('aims for RPE 7 under 100%', () => {
+    const lifter = at(100).train().train(undefined, BREAK);
+    assert.equal(lifter.prescribe().plan.sets[0].targetRpe, 7);
+    assert.equal(lifter.train().prescribe().plan.sets[0].targetRpe, 8);
+  });
+
+  it('waits for a lift left out of the first sessions back', () => {
+    assert.equal(at(100).train().train('', BREAK).train('').first(), '90x5');
+  });
+
+  it('anchors on the plan after anything but an un-eased hit', () => {
+    assert.equal(at(100).train('130x1').first(BREAK), '90x5');
+    assert.equal(at(100).train(undefined, TRIM).first(BREAK), '90x5');
+    assert.equal(at(100).repeat(3, '100x4').first(BREAK), '80x5');
+  });
+
+  it('repeats a step after a strike, which counts toward a deload', () => {
+    const lifter = at(100).train().train('90x4', BREAK).train('90x4');
+    assert.equal(lifter.first(), '90x5');
+    assert.equal(lifter.train('90x4').run(3), '80x5 85x5 90x5');
+  });
+
+  it('repeats under double progression only below repMin', () => {
+    const back = log => at(100, DOUBLE).repeat(2).train(log, BREAK);
+    assert.equal(back('90x8, 90x8, 90x8').first(), '95x10');
+    assert.equal(back('90x7').first(), '90x10');
+    assert.deepEqual(back('90x7').repeat(2, '90x7').offers, ['10% off']);
+  });
+
+  it('restarts from the same anchor after a new break', () => {
+    assert.equal(
+      at(100).train().train(undefined, BREAK).train().first(BREAK),
+      '90x5'
+    );
+  });
+
+  it('takes the next lighter load, and cuts reps only when there is none', () => {
+    assert.equal(
+      at(10, TENS, DUMBBELL).train().run(3, BREAK),
+      '8x10 8x10 10x10'
+    );
+    assert.equal(at(20).train().run(3, BREAK), '20x4 20x4 20x5');
+    assert.equal(
+      at(0, DOUBLE, BODYWEIGHT).train().run(3, BREAK),
+      '0x7 0x7 0x9'
+    );
+  });
+
+  it('can be skipped before it starts or part way, but comes back after another break', () => {
+    const skip = { type: 'skip-ramp' };
+    const lifter = at(100).train().choose(skip, 10);
+    assert.equal(lifter.first(BREAK), '102.5x5');
+    assert.equal(
+      lifter.train(undefined, BREAK).choose(skip).first(BREAK),
+      '92.5x5'
+    );
+    assert.equal(
+      at(100).train().train(undefined, BREAK).choose(skip).first(),
+      '102.5x5'
+    );
+    assert.equal(
+      at(null).import('100x5').choose(skip, 10).first(BREAK),
+      '100x5'
+    );
+  });
+});
+
+describe('easing', () => {
+  it('follows the score', () => {
+    assert.deepEqual([null, 40, 39, 25, 24].map(easingForScore), [
+      null,
+      null,
+      'trim',
+      'trim',
+      'reshape'
+    ]);
+  });
+
+  it('takes 5% and some sets, always leaving one', () => {
+    assert.equal(at(100).next(TRIM), '95x5 95x5');
+    assert.equal(at(100, { sets: 1 }).next(TRIM), '95x5');
+    assert.equal(at(100, { sets: 5 }).next({ easing: 'reshape' }), '95x5 95x5');
+  });
+
+  it('gives no strike and never lowers the plan', () => {
+    assert.equal(at(100).repeat(3, '95x2', TRIM).first(), '100x5');
+    assert.equal(at(100).train('60x5, 60x5', TRIM).first(), '100x5');
+    assert.equal(
+      at(100, DOUBLE).repeat(4).train(undefined, TRIM).first(),
+      '100x12'
+    );
+    assert.equal(
+      at(100, DOUBLE).repeat(2).train('100x8, 100x8', TRIM).first(),
+      '100x10'
+    );
+  });
+
+  it('still rewards a hit that beats the plan, unless reps were cut', () => {
+    assert.equal(at(100).train('100x5, 100x5', TRIM).first(), '102.5x5');
+    assert.equal(at(20).train('20x5, 20x5', TRIM).first(), '20x5');
+  });
+
+  for (const scheme of [FIVES, DOUBLE]) {
+    it(`leaves a ${scheme.model} plan alone through a stay at a small gym`, () => {
+      const lifter = at(32, scheme, DUMBBELL).train('32x1');
+      const home = lifter.next();
+      assert.match(lifter.first({ gym: HOTEL }), /^20x/);
+      lifter
+        .repeat(3, '20x1', { gym: HOTEL })
+        .train('20x15, 20x15, 20x15', { gym: HOTEL });
+      assert.equal(lifter.next(), home);
+      assert.equal(lifter.first({ slot: { repMin: 1, repMax: 1 } }), '32x1');
+    });
+  }
+});

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { estimateOneRepMax } from '@/engine/one-rep-max';
+import {
+  lastPerformedSets,
+  liftRecords,
+  recordsBrokenBy
+} from '@/engine/records';
+import { liftVolume } from '@/engine/volume';
+import {
+  ASSISTED,
+  BODYWEIGHT,
+  Lifter,
+  TENS,
+  TIMED,
+  written
+} from '@tests/engine/lifter';
+
+function brokenBy(lifter, log) {
+  const { sets } = lifter.open(log);
+  return recordsBrokenBy(
+    lifter.state,
+    'lift',
+    sets.at(-1),
+    sets.slice(0, -1)
+  ).map(record => record.text);
+}
+
+describe('e1RM', () => {
+  it('is Epley on working sets of 1 to 10 reps, and never zero', () => {
+    const estimate = (weight, reps, kind = 'working') =>
+      estimateOneRepMax({ kind, weight, reps });
+    assert.equal(estimate(90, 10), 120);
+    assert.deepEqual(
+      [
+        estimate(90, 11),
+        estimate(90, 0),
+        estimate(0, 5),
+        estimate(90, 5, 'drop')
+      ],
+      [null, null, null, null]
+    );
+  });
+});
+
+describe('records', () => {
+  const trained = () => new Lifter({ startWeight: 100 }).train('100x5, 60x12');
+
+  it('are not announced in a first session', () => {
+    assert.deepEqual(brokenBy(new Lifter(), '60x5, 100x5'), []);
+    assert.deepEqual(trained().outcome.records, []);
+  });
+
+  it('cover e1RM, weight, and reps at a weight', () => {
+    assert.deepEqual(brokenBy(trained(), '105x5'), [
+      'Best estimated 1RM: 122.5 kg',
+      'Heaviest weight: 105 kg'
+    ]);
+    assert.deepEqual(brokenBy(trained(), '60x13'), ['Most reps at 60 kg: 13']);
+  });
+
+  it('are not broken by a tie, a failed lift, a special set or a repeat', () => {
+    for (const log of [
+      '100x5',
+      '50x12',
+      '140x0',
+      'partial 140x3',
+      '105x5, 105x5'
+    ]) {
+      assert.deepEqual(brokenBy(trained(), log), [], log);
+    }
+  });
+
+  it('make sense without a load', () => {
+    assert.deepEqual(brokenBy(new Lifter({}, ASSISTED).train('30x5'), '25x5'), [
+      'Least assistance: 25 kg'
+    ]);
+    assert.deepEqual(
+      brokenBy(new Lifter({}, ASSISTED).train('30x5'), '40x5'),
+      []
+    );
+    assert.deepEqual(brokenBy(new Lifter({}, BODYWEIGHT).train('0x5'), '0x6'), [
+      'Most reps: 6'
+    ]);
+    assert.deepEqual(brokenBy(new Lifter({}, TIMED).train('0x30'), '0x45'), [
+      'Longest hold: 45 s'
+    ]);
+  });
+
+  it('are summed up as the session’s best of each kind', () => {
+    const lifter = trained().train('105x5, 110x1, 107.5x1');
+    assert.deepEqual(
+      lifter.outcome.records.map(({ kind, value }) => [kind, value]),
+      [
+        ['e1rm', 122.5],
+        ['weight', 110]
+      ]
+    );
+    const { bestE1rm, mostReps } = liftRecords(lifter.state, 'lift');
+    assert.equal(bestE1rm.e1rm, 122.5);
+    assert.equal(written(mostReps), '110x1 105x5 60x12');
+  });
+});
+
+describe('a session’s sets', () => {
+  it('are shown as last time for their own scheme', () => {
+    const { state } = new Lifter()
+      .train('warmup 40x5, 80x5')
+      .train('70x10', { slot: TENS });
+    assert.equal(
+      written(lastPerformedSets(state, 'lift', 'linear:5-5')),
+      '80x5'
+    );
+    assert.equal(written(lastPerformedSets(state, 'lift')), '70x10');
+  });
+
+  it('add up to a volume without warm-ups or assistance', () => {
+    const { sets } = new Lifter().open('warmup 40x5, 80x5, drop 50x4');
+    assert.equal(liftVolume(sets, 'loaded', 'kg'), 600);
+    assert.equal(liftVolume(sets, 'assisted', 'kg'), 0);
+  });
+});
