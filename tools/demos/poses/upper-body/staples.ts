@@ -1,10 +1,8 @@
 import { benchPress, overheadPress } from '@tools/demos/families/press';
-import { bentOverRow, pulldown, pullUp } from '@tools/demos/families/pull';
 import { pushUp } from '@tools/demos/families/push-up';
 import {
   cableStation,
   dumbbells,
-  ease,
   mix,
   SIDES,
   standing,
@@ -20,25 +18,6 @@ export const DEMOS: Demos = {
   }),
   'barbell-overhead-press': overheadPress(),
   'push-up': pushUp(),
-  'barbell-row': bentOverRow(),
-  'lat-pulldown': pulldown(),
-  'pull-up': pullUp(),
-
-  'dumbbell-curl': {
-    view: [36, 8],
-    focus: 'upper',
-    thumb: 0.7,
-    pose: t => ({
-      ...standing(),
-      arms: {
-        raise: mix(0, 12, t),
-        spread: 12,
-        bend: mix(8, 132, t),
-        roll: 88 * ease(0.08, 0.6, t)
-      }
-    }),
-    props: ({ body }) => dumbbells(body)
-  },
 
   'dumbbell-lateral-raise': {
     view: [22, 12],

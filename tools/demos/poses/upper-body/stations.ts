@@ -5,7 +5,6 @@ import {
   beams,
   cableStation,
   dipBars,
-  ezBar,
   FORWARD,
   handle,
   handleEnd,
@@ -17,7 +16,6 @@ import {
   mix,
   onFloor,
   pivotThrough,
-  preacherBench,
   RIGHT,
   seat,
   seated,
@@ -26,7 +24,6 @@ import {
   step,
   sub,
   swing,
-  trapBar,
   trunkAt,
   trunkPad,
   trunkReaching,
@@ -60,16 +57,6 @@ export const DEMOS: Demos = {
     props: ({ start }) => dipBars(start)
   },
 
-  'ez-bar-preacher-curl': {
-    view: [52, 14],
-    thumb: 0.5,
-    pose: t => ({
-      ...seated({ lean: 6, protract: 3 }),
-      arms: { raise: 52, bend: mix(16, 112, t), roll: 74, plumb: true }
-    }),
-    props: ({ body, start }) => [preacherBench(start), ezBar(body)]
-  },
-
   'rope-pushdown': {
     view: [118, 8],
     thumb: 0.35,
@@ -87,15 +74,6 @@ export const DEMOS: Demos = {
     }),
     props: rep =>
       cableStation(rep, { pulley: [0, 190, 54], attachment: 'rope' })
-  },
-
-  'trap-bar-shrug': {
-    view: [150, 14],
-    pose: t => ({
-      ...standing({ shrug: mix(-1.5, 6.5, t) }),
-      arms: { raise: 0, spread: 11, bend: 4 }
-    }),
-    props: ({ body }) => trapBar(body, 18)
   },
 
   'landmine-press': {
