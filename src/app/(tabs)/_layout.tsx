@@ -1,1 +1,1 @@
-export { AppTabs as default } from '@/components/navigation/app-tabs';
+export { OnboardedTabs as default } from '@/features/onboarding/components/onboarded-tabs';

@@ -5,12 +5,17 @@ import { prescribeLift } from '@/engine/prescribe';
 import type { Easing, Prescription } from '@/engine/prescription.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { loadGym } from '@/features/gyms/gym.repository';
-import { loadTrainingState } from '@/features/progression/training-state.repository';
+import {
+  loadStateBefore,
+  loadTrainingState
+} from '@/features/progression/training-state.repository';
 
 interface Occasion {
   day: number;
   gymId?: string | null;
   easing?: Easing | null;
+  /** Leaves out everything from this time on, for a workout that is logged late. */
+  before?: number;
 }
 
 export type Prescriber = (
@@ -21,9 +26,12 @@ export type Prescriber = (
 /** Prescribes lifts for one day in one gym, from history as it stands. */
 export async function loadPrescriber(
   reader: Reader,
-  { day, gymId, easing }: Occasion
+  { day, gymId, easing, before }: Occasion
 ): Promise<Prescriber> {
-  const state = await loadTrainingState(reader);
+  const state =
+    before === undefined
+      ? await loadTrainingState(reader)
+      : await loadStateBefore(reader, before);
   const gym = await loadGym(reader, gymId);
   const exercises = await loadExerciseLookup(reader);
 

@@ -83,6 +83,22 @@ export async function loadTrainingState(
   return (await loadProgress(reader)).state;
 }
 
+/** The state as it stood at a time. Only a time among past sessions needs a replay. */
+export async function loadStateBefore(
+  reader: Reader,
+  time: number
+): Promise<TrainingState> {
+  const { state, appliedUntil } = await loadProgress(reader);
+  if (time > appliedUntil) return state;
+  return replayHistory(
+    (await loadFinishedSessions(reader)).filter(
+      ({ startedAt }) => startedAt < time
+    ),
+    (await loadLiftEvents(reader)).filter(({ at }) => at < time),
+    (await loadExerciseLookup(reader)).find
+  );
+}
+
 /** How each lift of a finished session was judged. Only the newest needs no replay. */
 export async function loadOutcomes(
   reader: Reader,

@@ -1,5 +1,56 @@
+import { format } from 'date-fns';
+
 import { Screen } from '@/components/ui/screen';
+import { ErrorState, LoadingState } from '@/components/ui/states';
+import { DoneTodayCard } from '@/features/today/components/done-today-card';
+import { FirstGoalCard } from '@/features/today/components/first-goal-card';
+import { GymSwitch } from '@/features/today/components/gym-switch';
+import { NextSession } from '@/features/today/components/next-session';
+import { RecentSessions } from '@/features/today/components/recent-sessions';
+import { ResumeCard } from '@/features/today/components/resume-card';
+import {
+  useOpenSession,
+  useRecentSessions
+} from '@/features/today/hooks/use-today-data';
+import { dateOfDay } from '@/lib/calendar-day';
+import { useToday } from '@/lib/use-now';
+
+function Sections({ today }: { today: number }) {
+  const open = useOpenSession();
+  const recent = useRecentSessions();
+  const failed = [open, recent].find(query => query.error);
+  if (failed) return <ErrorState onRetry={() => void failed.refetch()} />;
+  if (open.data === undefined || !recent.data) return <LoadingState />;
+
+  const doneToday = recent.data.find(({ day }) => day === today);
+  return (
+    <>
+      {doneToday && !open.data && <DoneTodayCard session={doneToday} />}
+      <FirstGoalCard />
+      {open.data ? (
+        <ResumeCard session={open.data} />
+      ) : (
+        // A day that was picked lasts until a session is finished.
+        <NextSession
+          key={recent.data[0]?.id}
+          trainedToday={Boolean(doneToday)}
+        />
+      )}
+      <RecentSessions sessions={recent.data} />
+    </>
+  );
+}
 
 export function TodayScreen() {
-  return <Screen title="Today" />;
+  const today = useToday();
+  return (
+    <Screen
+      title="Today"
+      subtitle={format(dateOfDay(today), 'EEEE d MMMM')}
+      actions={<GymSwitch />}
+      contentClassName="gap-3"
+    >
+      <Sections today={today} />
+    </Screen>
+  );
 }

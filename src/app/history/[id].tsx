@@ -1,0 +1,1 @@
+export { PastSessionScreen as default } from '@/features/history/screens/past-session-screen';

@@ -1,0 +1,56 @@
+import DateTimePicker, {
+  DateTimePickerAndroid
+} from '@react-native-community/datetimepicker';
+import { format } from 'date-fns';
+import { Platform, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import type { DateTimeFieldProps } from '@/components/ui/date-time-field.types';
+import { Field } from '@/components/ui/field';
+import { useTheme } from '@/theme/theme-provider';
+
+/** The platform's own pickers: inline on iOS, two dialogs on Android. */
+export function DateTimeField({
+  value,
+  onChange,
+  latest,
+  error
+}: DateTimeFieldProps) {
+  const { colors, scheme } = useTheme();
+  const picker = {
+    value: new Date(value),
+    maximumDate: new Date(latest),
+    onChange: ({ type }: { type: string }, date?: Date) => {
+      if (type === 'set' && date) onChange(date.getTime());
+    }
+  };
+
+  return (
+    <Field label="Date and time" error={error}>
+      <View className="flex-row gap-2">
+        {Platform.OS === 'ios' ? (
+          <DateTimePicker
+            {...picker}
+            mode="datetime"
+            display="compact"
+            accentColor={colors.primary}
+            themeVariant={scheme}
+          />
+        ) : (
+          (['date', 'time'] as const).map(mode => (
+            <Button
+              key={mode}
+              label={format(
+                value,
+                mode === 'date' ? 'EEE d MMM yyyy' : 'HH:mm'
+              )}
+              accessibilityHint={`Changes the ${mode}`}
+              variant="secondary"
+              className="grow"
+              onPress={() => DateTimePickerAndroid.open({ ...picker, mode })}
+            />
+          ))
+        )}
+      </View>
+    </Field>
+  );
+}

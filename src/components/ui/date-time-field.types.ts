@@ -1,0 +1,8 @@
+export interface DateTimeFieldProps {
+  /** NaN while a browser's field is half typed. */
+  value: number;
+  onChange: (time: number) => void;
+  /** The last day that can be picked. */
+  latest: number;
+  error?: string | false;
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { HiddenHistoryBanner } from '@/features/history/components/hidden-history-banner';
+import { useFinishedSession } from '@/features/history/hooks/use-finished-session';
+import type { Session } from '@/features/session/session.repository';
+
+/** Draws the route's session, or a screen that says why it can't. */
+export function FinishedSessionGate({
+  children
+}: {
+  children: (session: Session) => ReactNode;
+}) {
+  const { session, hidden, error, retry } = useFinishedSession();
+  if (session && !hidden) return children(session);
+
+  function reason() {
+    if (error) return <ErrorState onRetry={retry} />;
+    if (hidden) return <HiddenHistoryBanner />;
+    if (session === undefined) return <LoadingState />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="This session isn’t here"
+        message="It was deleted, or never finished."
+        action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
+      />
+    );
+  }
+  return <Screen back>{reason()}</Screen>;
+}

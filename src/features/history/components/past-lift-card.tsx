@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card, Divider } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { AddSetSheet } from '@/features/history/components/add-set-sheet';
+import { PastSetRow } from '@/features/history/components/past-set-row';
+import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
+import type { SessionLift } from '@/features/session/session.repository';
+import { formatSets } from '@/features/session/set-format';
+
+export function PastLiftCard({ lift }: { lift: SessionLift }) {
+  const { removeLift } = useHistoryEdits();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [adding, setAdding] = useState({ open: false, turn: 0 });
+  const { exercise, plan, sets, notes } = lift;
+  const working = sets.filter(({ kind }) => kind === 'working');
+  const subtitle = [
+    sets.length === 0 && (plan ? 'Not done' : 'No sets yet'),
+    plan && !plan.added && `Target ${formatSets(plan.sets, plan.loading)}`
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Card
+      role="group"
+      aria-label={exercise.name}
+      className="rounded-lg px-3 py-0"
+    >
+      <View className="flex-row items-center gap-3 py-3">
+        <ExerciseThumbnail exercise={exercise} size={44} />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" aria-level={2} className="font-semibold">
+            {exercise.name}
+          </Text>
+          {subtitle ? (
+            <Text variant="label" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon={Ellipsis}
+          label={`More for ${exercise.name}`}
+          className="-mr-1"
+          onPress={() => setMenuOpen(true)}
+        />
+      </View>
+      {notes ? (
+        <Text variant="label" tone="secondary" className="pb-3">
+          {notes}
+        </Text>
+      ) : null}
+      {sets.map(set => (
+        <PastSetRow
+          key={set.id}
+          lift={lift}
+          set={set}
+          number={working.indexOf(set) + 1}
+        />
+      ))}
+      <Divider />
+      <Button
+        label="Add set"
+        icon={Plus}
+        variant="ghost"
+        size="sm"
+        onPress={() => setAdding({ open: true, turn: adding.turn + 1 })}
+      />
+      <AddSetSheet
+        key={adding.turn}
+        lift={lift}
+        open={adding.open}
+        onClose={() => setAdding({ ...adding, open: false })}
+      />
+      <ActionSheet
+        open={menuOpen}
+        onClose={() => setMenuOpen(false)}
+        title={exercise.name}
+        actions={[
+          {
+            label: 'About this exercise',
+            icon: BookOpen,
+            onPress: () => router.navigate(`/exercises/${exercise.id}`)
+          },
+          {
+            label: 'Remove from this session',
+            icon: Trash,
+            destructive: true,
+            onPress: () => void removeLift(lift)
+          }
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { SetEntry } from '@/db/schema/history.schema';
+import { convertWeight } from '@/engine/units';
+import { LoggedSetSheet } from '@/features/session/components/logged-set-sheet';
+import type { SessionLift } from '@/features/session/session.repository';
+import {
+  formatLoad,
+  formatSet,
+  SET_KIND_LABELS
+} from '@/features/session/set-format';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+interface PastSetRowProps {
+  lift: SessionLift;
+  set: SetEntry;
+  /** Its place among the working sets. */
+  number: number;
+}
+
+export function PastSetRow({ lift, set, number }: PastSetRowProps) {
+  const [editing, setEditing] = useState(false);
+  const { unit } = useSettings();
+  const { loading } = lift.exercise;
+  const converted = set.unit !== unit && set.weight > 0;
+  const weight = converted
+    ? Math.round(convertWeight(set.weight, set.unit, unit) * 10) / 10
+    : set.weight;
+  const working = set.kind === 'working';
+  const aside = [
+    converted && `Logged as ${formatLoad(set.weight, loading, set.unit)}`,
+    set.notes
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Edits this set"
+        className="min-h-11 flex-row items-center gap-3 border-t border-border py-2"
+        onPress={() => setEditing(true)}
+      >
+        <Text variant="label" tone="muted" tabular className="w-11 text-center">
+          {working ? number : '·'}
+        </Text>
+        <View className="flex-1">
+          <Text
+            variant="strong"
+            tone={set.kind === 'warmup' ? 'muted' : 'default'}
+          >
+            {formatSet({ ...set, weight }, loading, unit)}
+          </Text>
+          {aside ? (
+            <Text variant="label" tone="muted">
+              {aside}
+            </Text>
+          ) : null}
+        </View>
+        {!working && (
+          <Badge
+            label={SET_KIND_LABELS[set.kind]}
+            tone={set.kind === 'warmup' ? 'secondary' : 'info'}
+          />
+        )}
+        {set.rpe !== null && <Badge label={`RPE ${set.rpe}`} />}
+      </Touchable>
+      <LoggedSetSheet
+        lift={lift}
+        set={set}
+        open={editing}
+        onClose={() => setEditing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { format } from 'date-fns';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { SessionDigest } from '@/features/history/history.repository';
+import { formatTotals } from '@/features/history/session-format';
+import { dateOfDay } from '@/lib/calendar-day';
+
+export function SessionCard({ session }: { session: SessionDigest }) {
+  const date = dateOfDay(session.day);
+  const totals = formatTotals(session);
+  return (
+    <Card
+      aria-label={`${session.name}, ${format(date, 'EEEE d MMMM')}, ${totals}`}
+      className="flex-row items-center gap-3 p-3"
+      onPress={() => router.navigate(`/history/${session.id}`)}
+    >
+      <View className="min-h-14 min-w-12 items-center justify-center rounded-sm bg-muted px-1">
+        <Text variant="overline" tone="muted">
+          {format(date, 'EEE')}
+        </Text>
+        <Text variant="heading" className="font-semibold">
+          {format(date, 'd')}
+        </Text>
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={1}>
+          {session.name}
+        </Text>
+        <Text variant="label" tone="secondary">
+          {totals}
+        </Text>
+        <Text variant="label" tone="muted" numberOfLines={1}>
+          {session.liftNames.join(', ')}
+        </Text>
+      </View>
+      <Icon as={ChevronRight} size={18} tone="muted" />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { StatTile } from '@/components/ui/stat-tile';
+import {
+  formatDuration,
+  formatVolume
+} from '@/features/history/session-format';
+import { sessionTotals } from '@/features/history/session-totals';
+import type { Session } from '@/features/session/session.repository';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+const TILE = 'flex-none grow';
+
+export function SessionStats({ session }: { session: Session }) {
+  const { setCount, volume, unit } = sessionTotals(
+    session.lifts,
+    useSettings().unit
+  );
+  const duration = formatDuration(session);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {duration && (
+        <StatTile label="Duration" value={duration} className={TILE} />
+      )}
+      {volume > 0 && (
+        <StatTile
+          label="Volume"
+          value={formatVolume(volume, unit)}
+          className={TILE}
+        />
+      )}
+      <StatTile label="Sets" value={String(setCount)} className={TILE} />
+    </View>
+  );
+}

@@ -1,0 +1,183 @@
+import { startOfMonth } from 'date-fns';
+import { and, asc, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+
+import {
+  sessionLifts,
+  sessions,
+  setEntries,
+  type SessionRow
+} from '@/db/schema/history.schema';
+import type { Reader } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import {
+  sessionTotals,
+  type CountedLift,
+  type SessionTotals
+} from '@/features/history/session-totals';
+import { readSettings } from '@/features/settings/settings.store';
+
+/** What a list shows of a finished session. */
+export interface SessionDigest
+  extends
+    Pick<SessionRow, 'id' | 'name' | 'day' | 'startedAt' | 'endedAt'>,
+    SessionTotals {
+  liftNames: string[];
+}
+
+export interface HistoryPage {
+  sessions: SessionDigest[];
+  /** Where the next page starts, or null on the last. */
+  next: number | null;
+}
+
+const PAGE_SESSIONS = 20;
+const DAY_MS = 86_400_000;
+
+const finished = and(
+  eq(sessions.state, 'finished'),
+  eq(sessions.deleted, false)
+);
+
+// The index is on the time, which no time zone puts a whole day from its calendar day.
+const fromDay = (day: number) =>
+  and(gte(sessions.startedAt, (day - 1) * DAY_MS), gte(sessions.day, day));
+const beforeDay = (day: number) =>
+  and(lt(sessions.startedAt, (day + 1) * DAY_MS), lt(sessions.day, day));
+
+async function loadStartTimes(
+  { db }: Reader,
+  within: SQL | undefined,
+  limit: number
+): Promise<number[]> {
+  const rows = await db
+    .select({ startedAt: sessions.startedAt })
+    .from(sessions)
+    .where(and(finished, within))
+    .orderBy(desc(sessions.startedAt))
+    .limit(limit);
+  return rows.map(({ startedAt }) => startedAt);
+}
+
+async function loadDigests(
+  reader: Reader,
+  within: SQL | undefined
+): Promise<SessionDigest[]> {
+  const { id, name, day, startedAt, endedAt } = sessions;
+  const { kind, weight, unit, reps } = setEntries;
+  const wanted = and(finished, within);
+  const rows = await reader.db
+    .select({ id, name, day, startedAt, endedAt })
+    .from(sessions)
+    .where(wanted)
+    .orderBy(desc(startedAt), desc(id));
+  const sets = await reader.db
+    .select({
+      sessionId: sessionLifts.sessionId,
+      exerciseId: sessionLifts.exerciseId,
+      set: { kind, weight, unit, reps }
+    })
+    .from(sessions)
+    .innerJoin(sessionLifts, eq(sessionLifts.sessionId, id))
+    .innerJoin(setEntries, eq(setEntries.liftId, sessionLifts.id))
+    .where(
+      and(
+        wanted,
+        eq(sessionLifts.deleted, false),
+        eq(setEntries.deleted, false)
+      )
+    )
+    .orderBy(asc(sessionLifts.position));
+  const exercises = await loadExerciseLookup(reader);
+
+  const work = new Map(
+    rows.map(row => [row.id, new Map<string, CountedLift>()])
+  );
+  for (const { sessionId, exerciseId, set } of sets) {
+    const lifts = work.get(sessionId);
+    const lift = lifts?.get(exerciseId) ?? {
+      exercise: exercises.get(exerciseId),
+      sets: []
+    };
+    lift.sets.push(set);
+    lifts?.set(exerciseId, lift);
+  }
+
+  const displayUnit = readSettings(reader).unit;
+  return rows.map(row => {
+    const lifts = [...(work.get(row.id)?.values() ?? [])];
+    return {
+      ...row,
+      ...sessionTotals(lifts, displayUnit),
+      liftNames: lifts.map(({ exercise }) => exercise.name)
+    };
+  });
+}
+
+/** The sessions that began before a time, newest first, in whole months so that each has its totals. */
+export async function loadHistoryPage(
+  reader: Reader,
+  before: number | null,
+  firstVisibleDay: number
+): Promise<HistoryPage> {
+  const within = and(
+    fromDay(firstVisibleDay),
+    before === null ? undefined : lt(sessions.startedAt, before)
+  );
+  const times = await loadStartTimes(reader, within, PAGE_SESSIONS);
+  const oldest = times.at(-1);
+  if (oldest === undefined) return { sessions: [], next: null };
+
+  const from = startOfMonth(oldest).getTime();
+  return {
+    sessions: await loadDigests(
+      reader,
+      and(
+        gte(sessions.startedAt, from),
+        lt(sessions.startedAt, before ?? Number.MAX_SAFE_INTEGER),
+        gte(sessions.day, firstVisibleDay)
+      )
+    ),
+    next: times.length === PAGE_SESSIONS ? from : null
+  };
+}
+
+export async function loadRecentSessions(
+  reader: Reader,
+  firstVisibleDay: number,
+  limit: number
+): Promise<SessionDigest[]> {
+  const oldest = (
+    await loadStartTimes(reader, fromDay(firstVisibleDay), limit)
+  ).at(-1);
+  if (oldest === undefined) return [];
+  const digests = await loadDigests(
+    reader,
+    and(gte(sessions.startedAt, oldest), gte(sessions.day, firstVisibleDay))
+  );
+  return digests.slice(0, limit);
+}
+
+/** How many sessions are finished, imported and hidden ones too. It stops counting at `limit`. */
+export async function countFinishedSessions(
+  reader: Reader,
+  limit: number
+): Promise<number> {
+  return (await loadStartTimes(reader, undefined, limit)).length;
+}
+
+export async function hasSessionsBefore(
+  reader: Reader,
+  day: number
+): Promise<boolean> {
+  return (await loadStartTimes(reader, beforeDay(day), 1)).length > 0;
+}
+
+export async function hasSessionsAfter(
+  reader: Reader,
+  time: number
+): Promise<boolean> {
+  return (
+    (await loadStartTimes(reader, gte(sessions.startedAt, time + 1), 1))
+      .length > 0
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import {
+  changeSessionDetails,
+  setSessionDeleted
+} from '@/features/history/history.commands';
+import { logPastSession } from '@/features/history/past-session.commands';
+import type { SessionDetails } from '@/features/history/session-details.schema';
+import { addLifts, changeLift } from '@/features/session/lift.commands';
+import type { SessionRequest } from '@/features/session/session.commands';
+import type { SessionLift } from '@/features/session/session.repository';
+import { logSet, type SetToLog } from '@/features/session/set.commands';
+import { goBack } from '@/lib/go-back';
+
+const offerUndo = (message: string, onPress: () => unknown) =>
+  showSnackbar({ message, action: { label: 'Undo', onPress } });
+
+/** Changes to finished sessions. Each shows its own failure, and says whether it worked. */
+export function useHistoryEdits() {
+  const store = useStore();
+  return {
+    changeDetails: (sessionId: string, changes: Partial<SessionDetails>) =>
+      attempt(() => changeSessionDetails(store, sessionId, changes)),
+    addSet: (set: SetToLog) => attempt(() => logSet(store, set)),
+    addLifts: (sessionId: string, exerciseIds: string[]) =>
+      attempt(() => addLifts(store, sessionId, exerciseIds)),
+    removeLift: ({ id, exercise }: SessionLift) =>
+      attempt(async () => {
+        await changeLift(store, id, { deleted: true });
+        offerUndo(`${exercise.name} removed`, () =>
+          changeLift(store, id, { deleted: false })
+        );
+      }),
+    deleteSession: (sessionId: string) =>
+      attempt(async () => {
+        await setSessionDeleted(store, sessionId, true);
+        goBack();
+        offerUndo('Session deleted', () =>
+          setSessionDeleted(store, sessionId, false)
+        );
+      }),
+    logPast: (request: SessionRequest, details: SessionDetails) =>
+      attempt(async () => {
+        router.navigate(
+          `/history/${await logPastSession(store, request, details)}`
+        );
+        showSnackbar({
+          message: 'Saved as prescribed. Tap a set to correct it.'
+        });
+      })
+  };
+}

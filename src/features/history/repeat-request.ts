@@ -1,0 +1,25 @@
+import type { SessionRequest } from '@/features/session/session.commands';
+import type { Session } from '@/features/session/session.repository';
+
+/** The lifts that a session did, to be prescribed again from where they stand now. */
+export function requestToRepeat({
+  name,
+  programId,
+  programDayId,
+  lifts
+}: Session): SessionRequest {
+  const done = (index: number) => Boolean(lifts[index]?.sets.length);
+  return {
+    name,
+    programId: programId ?? undefined,
+    programDayId: programDayId ?? undefined,
+    lifts: lifts
+      .map(({ exerciseId, slot, slotId, supersetWithNext }, index) => ({
+        exerciseId,
+        slot,
+        slotId,
+        supersetWithNext: supersetWithNext && done(index + 1)
+      }))
+      .filter((_, index) => done(index))
+  };
+}

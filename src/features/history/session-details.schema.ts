@@ -1,0 +1,64 @@
+import { number, object, string } from 'yup';
+
+import { problemWith } from '@/features/session/set-values.schema';
+import { UserError } from '@/lib/user-error';
+
+const MAX_MINUTES = 1440;
+const MINUTES_MESSAGE = `Duration must be whole minutes from 1 to ${MAX_MINUTES}.`;
+
+export interface SessionDetails {
+  name: string;
+  notes: string;
+  startedAt: number;
+  /** Null where it is not known, as in some imports. */
+  minutes: number | null;
+}
+
+/** The rules of a finished session's details, for its form and its commands. */
+export function sessionDetailsSchema(now: number) {
+  return object({
+    name: string()
+      .matches(/\S/, 'Give the session a name.')
+      .max(80, 'Keep the name to 80 characters.'),
+    notes: string().max(2000, 'Keep notes to 2,000 characters.'),
+    startedAt: number()
+      .typeError('Enter a date and a time.')
+      .min(Date.UTC(1971, 0), 'Enter a date after 1970.')
+      .max(now, 'A session can’t start in the future.'),
+    minutes: number()
+      .nullable()
+      .typeError(MINUTES_MESSAGE)
+      .integer(MINUTES_MESSAGE)
+      .min(1, MINUTES_MESSAGE)
+      .max(MAX_MINUTES, MINUTES_MESSAGE)
+  });
+}
+
+export function checkDetails(
+  details: Partial<SessionDetails>,
+  now: number
+): void {
+  const problem = problemWith(sessionDetailsSchema(now), details);
+  if (problem) throw new UserError(problem);
+}
+
+/** A finished session never ends in the future, where it would tire muscles that have rested. */
+export function endOf(
+  startedAt: number,
+  minutes: number | null,
+  now: number
+): number | null {
+  return minutes === null ? null : Math.min(startedAt + minutes * 60_000, now);
+}
+
+export function minutesOf({
+  startedAt,
+  endedAt
+}: {
+  startedAt: number;
+  endedAt: number | null;
+}): number | null {
+  return endedAt === null
+    ? null
+    : Math.max(1, Math.round((endedAt - startedAt) / 60_000));
+}

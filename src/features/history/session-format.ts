@@ -1,0 +1,42 @@
+import { format } from 'date-fns';
+
+import type { SessionRow } from '@/db/schema/history.schema';
+import type { Unit } from '@/engine/lift.types';
+import { minutesOf } from '@/features/history/session-details.schema';
+import type { SessionTotals } from '@/features/history/session-totals';
+import { dateOfDay } from '@/lib/calendar-day';
+import { plural } from '@/lib/plural';
+
+type Times = Pick<SessionRow, 'startedAt' | 'endedAt'>;
+
+/** "48 min" or "1 h 5 min", or null where the end is not known. */
+export function formatDuration(times: Times): string | null {
+  const minutes = minutesOf(times);
+  if (minutes === null) return null;
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function formatVolume(volume: number, unit: Unit): string {
+  return `${Math.round(volume).toLocaleString('en-US')} ${unit}`;
+}
+
+/** "48 min · 12 sets · 4,250 kg". */
+export function formatTotals(session: Times & SessionTotals): string {
+  return [
+    formatDuration(session),
+    plural(session.setCount, 'set'),
+    session.volume > 0 && formatVolume(session.volume, session.unit)
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function formatStart({
+  day,
+  startedAt
+}: Pick<SessionRow, 'day' | 'startedAt'>): string {
+  return `${format(dateOfDay(day), 'EEE d MMM yyyy')} · ${format(startedAt, 'HH:mm')}`;
+}

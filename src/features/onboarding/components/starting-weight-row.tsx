@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+
+import { NumberField } from '@/components/ui/number-field';
+import { Text } from '@/components/ui/text';
+import type { Unit } from '@/engine/lift.types';
+import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import type { OpeningLift } from '@/features/onboarding/first-plan';
+import { describeSlot } from '@/features/programs/program-format';
+
+interface StartingWeightRowProps {
+  lift: OpeningLift;
+  unit: Unit;
+  /** Undefined until the suggestion is typed over. */
+  typed?: string;
+  error?: string | false;
+  onChange: (text: string) => void;
+}
+
+function whatTheWeightIs({ exercise, slot }: OpeningLift): string | null {
+  if (exercise.loading === 'assisted') return 'Assistance';
+  if (exercise.loading === 'weighted') return 'Added weight';
+  if (exercise.equipment === 'dumbbell') return 'Per dumbbell';
+  return slot.model === 'dup' ? 'For sets of 5' : null;
+}
+
+export function StartingWeightRow({
+  lift,
+  unit,
+  typed,
+  error,
+  onChange
+}: StartingWeightRowProps) {
+  const { exercise, slot, suggestion } = lift;
+  const [scheme] = describeSlot(slot, exercise.loading).split(' · ');
+  return (
+    <View className="gap-1 py-2.5">
+      <View className="flex-row items-center gap-3">
+        <ExerciseThumbnail exercise={exercise} size={44} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong">{exercise.name}</Text>
+          <Text variant="label" tone="muted">
+            {[scheme, suggestion !== null && whatTheWeightIs(lift)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+        {suggestion === null ? (
+          <Text variant="label" tone="muted">
+            Bodyweight
+          </Text>
+        ) : (
+          <NumberField
+            hideLabel
+            label={`${exercise.name} starting weight`}
+            unit={unit}
+            className="w-24"
+            inputClassName="pr-1 font-semibold"
+            aria-invalid={Boolean(error)}
+            value={typed ?? String(suggestion)}
+            onChangeText={onChange}
+          />
+        )}
+      </View>
+      {error ? (
+        <Text role="alert" variant="label" tone="danger" className="text-right">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { mixed, number, object, string } from 'yup';
+
+import type { GymPresetId } from '@/catalog/gym-presets';
+import type { Gym } from '@/catalog/gym.types';
+import { UNITS } from '@/engine/lift.types';
+import { WEEKLY_TARGETS } from '@/features/onboarding/onboarding-choices';
+import { weightSchema } from '@/features/session/set-values.schema';
+import {
+  EXPERIENCE_LEVELS,
+  GOALS,
+  type Settings
+} from '@/features/settings/settings.store';
+import { parseDecimal } from '@/lib/parse-decimal';
+
+export interface Answers extends Pick<
+  Settings,
+  'goal' | 'experience' | 'unit' | 'weeklyTarget'
+> {
+  gym: Gym;
+  /** What was typed over a suggestion, by exercise id. */
+  weights: Record<string, string>;
+}
+
+/** The form, whose questions start unanswered. */
+export type Draft = Partial<Answers> &
+  Pick<Answers, 'unit' | 'weeklyTarget' | 'weights'> & {
+    /** Absent for a gym that the lifter profiled. */
+    presetId?: GymPresetId;
+  };
+
+export const typedWeight = weightSchema.transform(
+  (_, text) => parseDecimal(String(text)) ?? NaN
+);
+
+export function answersSchema({ weights }: Draft) {
+  return object({
+    goal: string().oneOf(GOALS).required(),
+    experience: string().oneOf(EXPERIENCE_LEVELS).required(),
+    unit: string().oneOf(UNITS).required(),
+    weeklyTarget: number().oneOf(WEEKLY_TARGETS).required(),
+    gym: mixed().required(),
+    weights: object(
+      Object.fromEntries(Object.keys(weights).map(id => [id, typedWeight]))
+    )
+  });
+}
+
+export function isAnswered(draft: Draft): draft is Answers {
+  return Boolean(draft.goal && draft.experience && draft.gym);
+}

@@ -1,0 +1,26 @@
+import { Redirect } from 'expo-router';
+
+import { EquipmentStep } from '@/features/onboarding/components/equipment-step';
+import { ExperienceStep } from '@/features/onboarding/components/experience-step';
+import { GoalStep } from '@/features/onboarding/components/goal-step';
+import { PlanStep } from '@/features/onboarding/components/plan-step';
+import { WeekStep } from '@/features/onboarding/components/week-step';
+import { useOnboarding } from '@/features/onboarding/hooks/use-onboarding';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+const STEP_VIEWS = {
+  goal: GoalStep,
+  experience: ExperienceStep,
+  week: WeekStep,
+  equipment: EquipmentStep,
+  plan: PlanStep
+};
+
+export function OnboardingScreen() {
+  const { onboarded } = useSettings();
+  const onboarding = useOnboarding();
+  if (onboarded) return <Redirect href="/" />;
+
+  const Step = STEP_VIEWS[onboarding.step];
+  return <Step onboarding={onboarding} />;
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { formatSets, hasWeight } from '@/features/session/set-format';
+import { NextWeightSheet } from '@/features/summary/components/next-weight-sheet';
+import { useTargetChoices } from '@/features/summary/hooks/use-summary';
+import type { LiftSummary } from '@/features/summary/summary.repository';
+import { TargetRow } from '@/features/today/components/target-row';
+
+const TONES = {
+  progression: 'primary',
+  deload: 'warning',
+  none: 'default'
+} as const;
+
+interface NextTargetCardProps {
+  sessionId: string;
+  lift: LiftSummary;
+  /** Only the newest session's targets can be changed from its summary. */
+  editable: boolean;
+}
+
+export function NextTargetCard({
+  sessionId,
+  lift,
+  editable
+}: NextTargetCardProps) {
+  const { choose, undo } = useTargetChoices(sessionId);
+  const [typing, setTyping] = useState(false);
+  const { target, done, offers, advice, choiceId } = lift;
+  const { exercise, plan } = target;
+  const variationId = advice?.exerciseId;
+
+  return (
+    <Card
+      role="group"
+      aria-label={exercise.name}
+      className="rounded-lg px-3 py-0"
+    >
+      <TargetRow target={target} tone={TONES[lift.change]} />
+      {offers.map(({ label, detail, event }) => (
+        <View key={label} className="mb-3 gap-2 rounded-md bg-background p-3">
+          <Text variant="label" tone="secondary">
+            {detail}
+          </Text>
+          <Button
+            label={label}
+            variant="secondary"
+            size="sm"
+            onPress={() => void choose(event)}
+          />
+        </View>
+      ))}
+      {advice && (
+        <Banner
+          icon={Lightbulb}
+          message={advice.message}
+          action={
+            variationId
+              ? {
+                  label: 'See it',
+                  onPress: () => router.navigate(`/exercises/${variationId}`)
+                }
+              : undefined
+          }
+          className="mb-3"
+        />
+      )}
+      <View className="min-h-11 flex-row items-center border-t border-border">
+        <Text variant="label" tone="muted" className="flex-1 py-2">
+          {done.length > 0
+            ? `You did ${formatSets(done, plan.loading, plan.unit)}`
+            : 'Not done this time'}
+        </Text>
+        <View className="-mr-3 flex-row">
+          {choiceId && (
+            <Button
+              label="Undo"
+              variant="ghost"
+              size="sm"
+              onPress={() => void undo(choiceId)}
+            />
+          )}
+          {editable && hasWeight(plan.loading) && (
+            <Button
+              label="Set weight"
+              variant="ghost"
+              size="sm"
+              tone="secondary"
+              onPress={() => setTyping(true)}
+            />
+          )}
+        </View>
+      </View>
+      <NextWeightSheet
+        name={exercise.name}
+        plan={plan}
+        open={typing}
+        onClose={() => setTyping(false)}
+        onSave={weight =>
+          choose({
+            type: 'set-weight',
+            exerciseId: exercise.id,
+            scheme: plan.scheme,
+            weight,
+            unit: plan.unit
+          })
+        }
+      />
+    </Card>
+  );
+}

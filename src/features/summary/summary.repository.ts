@@ -1,0 +1,91 @@
+import { and, asc, eq, ne } from 'drizzle-orm';
+
+import { liftEvents } from '@/db/schema/history.schema';
+import type { Reader } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { hasSessionsAfter } from '@/features/history/history.repository';
+import { loadPrescriber } from '@/features/progression/prescriber.repository';
+import { loadOutcomes } from '@/features/progression/training-state.repository';
+import { loadSession } from '@/features/session/session.repository';
+import { adviceFor } from '@/features/summary/advice';
+
+const UNJUDGED_REASON = 'No working set: the target stays';
+
+function loadChoices({ db }: Reader, sessionId: string) {
+  return db
+    .select()
+    .from(liftEvents)
+    .where(
+      and(
+        eq(liftEvents.sessionId, sessionId),
+        eq(liftEvents.deleted, false),
+        ne(liftEvents.type, 'skip-ramp')
+      )
+    )
+    .orderBy(asc(liftEvents.at));
+}
+
+/** A finished session's records, and where each of its lifts stands for next time. */
+export async function loadSummary(
+  reader: Reader,
+  sessionId: string,
+  today: number
+) {
+  const session = await loadSession(reader, sessionId);
+  if (!session) return null;
+
+  const outcomes = await loadOutcomes(reader, sessionId);
+  const choices = await loadChoices(reader, sessionId);
+  const exercises = await loadExerciseLookup(reader);
+  const prescribe = await loadPrescriber(reader, {
+    day: today,
+    gymId: session.gymId
+  });
+  // Later sessions have moved the targets on, so this one's offers have lapsed.
+  const isLatest = !(await hasSessionsAfter(reader, session.startedAt));
+
+  const lifts = session.lifts
+    .map((lift, index) => ({
+      lift,
+      outcome: outcomes.find(({ liftIndex }) => liftIndex === index)
+    }))
+    .filter(({ lift, outcome }) => outcome ?? lift.slot)
+    .map(({ lift, outcome }) => {
+      const target = prescribe(lift.exerciseId, lift.slot);
+      const choice = choices
+        .filter(
+          ({ exerciseId, scheme }) =>
+            exerciseId === lift.exerciseId && scheme === target.plan.scheme
+        )
+        .at(-1);
+      const current = isLatest && !choice ? outcome : undefined;
+      if (isLatest && !choice && !outcome)
+        target.explanation.reason = UNJUDGED_REASON;
+      return {
+        id: lift.id,
+        key: `${lift.exerciseId} ${target.plan.scheme}`,
+        target,
+        done: lift.sets.filter(({ kind }) => kind === 'working'),
+        records: outcome?.records ?? [],
+        change: current?.change.type ?? 'none',
+        offers: current?.offers ?? [],
+        advice: current?.advice
+          ? adviceFor(current.advice, lift.exercise, exercises.find)
+          : null,
+        choiceId: (isLatest && choice?.id) || null
+      };
+    });
+
+  return {
+    isLatest,
+    records: lifts.filter(({ records }) => records.length > 0),
+    // A lift that was done twice has one next target, judged by the turn that had working sets.
+    targets: lifts.filter(lift => {
+      const turns = lifts.filter(({ key }) => key === lift.key);
+      return lift === (turns.find(({ done }) => done.length > 0) ?? turns[0]);
+    })
+  };
+}
+
+export type Summary = NonNullable<Awaited<ReturnType<typeof loadSummary>>>;
+export type LiftSummary = Summary['targets'][number];

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { DayPickerSheet } from '@/features/programs/components/day-picker-sheet';
+import { weekdayName } from '@/features/programs/weekdays';
+import { UpcomingCard } from '@/features/today/components/upcoming-card';
+import {
+  EMPTY_WORKOUT,
+  useStartSession
+} from '@/features/today/hooks/use-start-session';
+import { useUpcomingSession } from '@/features/today/hooks/use-today-data';
+import type { UpcomingSession } from '@/features/today/upcoming-session.repository';
+
+function whenOf({ timing, weekday }: UpcomingSession): string {
+  const day = weekday === null ? '' : weekdayName(weekday);
+  return {
+    rotation: 'Next session',
+    today: 'Due today',
+    missed: `Missed on ${day}`,
+    upcoming: `Next session · ${day}`,
+    picked: 'Your pick'
+  }[timing];
+}
+
+/** The session to do next, and the other ways to train. */
+export function NextSession({ trainedToday }: { trainedToday: boolean }) {
+  const { query, pick, setWholeDays } = useUpcomingSession();
+  const start = useStartSession();
+  const [picking, setPicking] = useState(false);
+  const upcoming = query.data;
+
+  if (query.error) return <ErrorState onRetry={() => void query.refetch()} />;
+  if (upcoming === undefined) return <LoadingState />;
+
+  return (
+    <View className="gap-2">
+      {upcoming ? (
+        <UpcomingCard
+          upcoming={upcoming}
+          when={whenOf(upcoming)}
+          due={!trainedToday || upcoming.timing === 'picked'}
+          onStart={() => void start(upcoming.request)}
+          onWholeDay={wanted => void setWholeDays(wanted)}
+        />
+      ) : (
+        <Card className="rounded-lg">
+          <EmptyState
+            icon={ClipboardList}
+            title="No active program"
+            message="Follow one and its next session waits here. Lifts in an empty workout progress too."
+            className="px-0 py-4"
+          />
+          <Button
+            label="Choose a program"
+            size="lg"
+            onPress={() => router.navigate('/plan')}
+          />
+        </Card>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Another day"
+          icon={CalendarDays}
+          variant="secondary"
+          className="grow px-3"
+          onPress={() => setPicking(true)}
+        />
+        <Button
+          label="Empty workout"
+          icon={Plus}
+          variant="secondary"
+          className="grow px-3"
+          onPress={() => void start(EMPTY_WORKOUT)}
+        />
+      </View>
+      <DayPickerSheet
+        open={picking}
+        onClose={() => setPicking(false)}
+        onPick={(program, day) =>
+          pick({ programId: program.id, dayId: day.id })
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { liveLift } from '@/engine/live-sets';
+import type { Prescription } from '@/engine/prescription.types';
+import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
+import { describeTarget, topSetIndex } from '@/features/today/target-format';
+import type { Tone } from '@/theme/palette';
+
+interface TargetRowProps {
+  target: Prescription & { exercise: Exercise };
+  tone?: Tone;
+  warning?: string | false;
+}
+
+/** What a lift asks for and why. Tapping it opens the Explanation. */
+export function TargetRow({ target, tone, warning }: TargetRowProps) {
+  const [explaining, setExplaining] = useState(false);
+  const { exercise, plan, explanation } = target;
+  const { figure, scheme, eachSet } = describeTarget(plan);
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Shows the rule behind this target"
+        className="min-h-16 flex-row items-center gap-3 py-2.5"
+        onPress={() => setExplaining(true)}
+      >
+        <ExerciseThumbnail exercise={exercise} size={44} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong" numberOfLines={2}>
+            {exercise.name}
+          </Text>
+          {eachSet && (
+            <Text variant="label" tone="secondary">
+              {eachSet}
+            </Text>
+          )}
+          <Text variant="label" tone="muted">
+            {explanation.reason}
+          </Text>
+          {warning && (
+            <Text variant="label" tone="warning">
+              {warning}
+            </Text>
+          )}
+        </View>
+        <View className="items-end gap-0.5">
+          <Text tone={tone} className="font-semibold">
+            {figure}
+          </Text>
+          {scheme && (
+            <Text variant="label" tone="muted">
+              {scheme}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <ExplanationSheet
+        open={explaining}
+        onClose={() => setExplaining(false)}
+        title={`Why ${figure}?`}
+        subtitle={exercise.name}
+        steps={
+          explaining
+            ? (liveLift(target, []).sets[topSetIndex(plan)]?.steps ?? [])
+            : []
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card, Divider } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { TargetRow } from '@/features/today/components/target-row';
+import type { UpcomingSession } from '@/features/today/upcoming-session.repository';
+import { plural } from '@/lib/plural';
+
+interface UpcomingCardProps {
+  upcoming: UpcomingSession;
+  /** Such as "Next session" or "Friday". */
+  when: string;
+  /** False once today's training is done, when Start steps back. */
+  due: boolean;
+  onStart: () => void;
+  onWholeDay: (wanted: boolean) => void;
+}
+
+export function UpcomingCard({
+  upcoming,
+  when,
+  due,
+  onStart,
+  onWholeDay
+}: UpcomingCardProps) {
+  const { request, programName, targets, spareLifts, isShort } = upcoming;
+  const setCount = targets.reduce((sum, { plan }) => sum + plan.sets.length, 0);
+
+  return (
+    <Card className="gap-3 rounded-lg pb-1">
+      <View className="gap-0.5">
+        <Text variant="overline" tone={due ? 'primary' : 'muted'}>
+          {when}
+        </Text>
+        <Text variant="section" numberOfLines={2}>
+          {request.name}
+        </Text>
+        <Text variant="label" tone="muted">
+          {[
+            programName !== request.name && programName,
+            plural(targets.length, 'lift'),
+            plural(setCount, 'set')
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </View>
+      <Button
+        label="Start session"
+        icon={Play}
+        size="lg"
+        variant={due ? 'primary' : 'secondary'}
+        haptic="tap"
+        onPress={onStart}
+      />
+      <View>
+        {targets.map((target, index) => (
+          <View key={index}>
+            {index > 0 && <Divider />}
+            <TargetRow
+              target={target}
+              warning={
+                !target.available && 'Not in this gym. Swap it once you start.'
+              }
+            />
+          </View>
+        ))}
+        {spareLifts > 0 && (
+          <View className="flex-row items-center gap-2 border-t border-border pt-1">
+            <Text variant="label" tone="muted" className="flex-1">
+              {isShort
+                ? `A short start: ${plural(spareLifts, 'more lift')} later`
+                : 'Every lift of the day'}
+            </Text>
+            <Button
+              label={isShort ? 'Do the whole day' : 'Keep it short'}
+              variant="ghost"
+              size="sm"
+              className="-mr-3"
+              onPress={() => onWholeDay(isShort)}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

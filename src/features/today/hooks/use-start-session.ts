@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import {
+  startSession,
+  type SessionRequest
+} from '@/features/session/session.commands';
+import { loadOpenSessionRow } from '@/features/session/session.repository';
+
+export const EMPTY_WORKOUT: SessionRequest = { name: 'Workout', lifts: [] };
+
+export function openSessionScreen(): void {
+  router.navigate('/session');
+}
+
+/** Every way of starting a session. The function that it gives says whether one began. */
+export function useStartSession(): (
+  request: SessionRequest
+) => Promise<boolean> {
+  const store = useStore();
+  const busy = useRef(false);
+
+  return async request => {
+    if (busy.current) return false;
+    busy.current = true;
+    let started = false;
+    await attempt(async () => {
+      if (await store.read(loadOpenSessionRow)) {
+        showSnackbar({
+          message: 'Finish or discard the open session first.',
+          action: { label: 'Resume', onPress: openSessionScreen }
+        });
+        return;
+      }
+      await startSession(store, request);
+      started = true;
+      openSessionScreen();
+    }, 'Couldn’t start the session. Try again.');
+    busy.current = false;
+    return started;
+  };
+}

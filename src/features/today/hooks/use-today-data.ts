@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { attempt } from '@/components/ui/snackbar';
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import { loadGym } from '@/features/gyms/gym.repository';
+import { loadRecentSessions } from '@/features/history/history.repository';
+import { loadOpenSession } from '@/features/session/session.repository';
+import { updateSettings } from '@/features/settings/settings.store';
+import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { wantsWholeDays } from '@/features/today/first-sessions';
+import {
+  loadUpcomingSession,
+  type PickedDay
+} from '@/features/today/upcoming-session.repository';
+import { useToday } from '@/lib/use-now';
+
+const RECENT_SESSIONS = 3;
+
+export function useOpenSession() {
+  return useQuery(loadOpenSession);
+}
+
+export function useRecentSessions() {
+  return useQuery(loadRecentSessions, useFirstVisibleDay(), RECENT_SESSIONS);
+}
+
+export function useUpcomingSession() {
+  const store = useStore();
+  const [picked, pick] = useState<PickedDay | null>(null);
+  return {
+    query: useQuery(loadUpcomingSession, useToday(), picked),
+    pick,
+    setWholeDays: (wanted: boolean) =>
+      attempt(() => wantsWholeDays.write(store, wanted))
+  };
+}
+
+export function useCurrentGym() {
+  const store = useStore();
+  return {
+    gym: useQuery(loadGym).data,
+    switchTo: (gymId: string) => attempt(() => updateSettings(store, { gymId }))
+  };
+}

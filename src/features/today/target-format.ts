@@ -1,0 +1,29 @@
+import type { LiftPlan } from '@/engine/prescription.types';
+import {
+  formatLoad,
+  formatSets,
+  hasWeight
+} from '@/features/session/set-format';
+
+export function topSetIndex({ sets }: LiftPlan): number {
+  return Math.max(
+    0,
+    sets.findIndex(set => !set.step)
+  );
+}
+
+/** A plan as its top weight over "3 × 5", with each set spelled out where they differ. */
+export function describeTarget(plan: LiftPlan) {
+  const { sets, loading, unit, slot } = plan;
+  const top = sets[topSetIndex(plan)] ?? { weight: 0, reps: 0 };
+  const straight = sets.every(
+    set => set.weight === top.weight && set.reps === top.reps
+  );
+  const count = `${top.reps}${slot.lastSetAmrap ? '+' : ''}${loading === 'timed' ? ' s' : ''}`;
+  const scheme = straight ? `${sets.length} × ${count}` : `${sets.length} sets`;
+  return {
+    figure: hasWeight(loading) ? formatLoad(top.weight, loading, unit) : scheme,
+    scheme: hasWeight(loading) ? scheme : null,
+    eachSet: straight ? null : formatSets(sets, loading)
+  };
+}
