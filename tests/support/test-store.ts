@@ -89,3 +89,13 @@ export function nextWeight(store, { exerciseId, slot }) {
     return prescribe(exerciseId, slot).plan.sets[0].weight;
   });
 }
+
+/** Clean sessions two days apart, as prescribed. The clock ends two days after the last. */
+export async function trainTimes({ store, passDays }, lifts, times) {
+  const sessions = [];
+  for (let turn = 0; turn < times; turn++) {
+    sessions.push(await train(store, lifts));
+    passDays(2);
+  }
+  return sessions;
+}

@@ -1,0 +1,20 @@
+import { gymFromPreset } from '@/catalog/gym-presets';
+import type { Answers } from '@/features/onboarding/onboarding.schema';
+import { loadUpcomingSession } from '@/features/today/upcoming-session.repository';
+import { calendarDay } from '@/lib/calendar-day';
+
+export function answers(changes: Partial<Answers> = {}): Answers {
+  return {
+    goal: 'strength',
+    experience: 'beginner',
+    unit: 'kg',
+    weeklyTarget: 3,
+    gym: gymFromPreset('commercial', 'kg'),
+    weights: {},
+    ...changes
+  };
+}
+
+export function loadUpcoming(store, picked = null) {
+  return store.read(reader => loadUpcomingSession(reader, calendarDay(reader.now()), picked));
+}
