@@ -3,7 +3,10 @@ import { test } from 'node:test';
 
 import { exerciseBySlug } from '@/catalog/exercises';
 import { openPlace } from '@/features/history/forgotten-set';
-import { changeSessionDetails, setSessionDeleted } from '@/features/history/history.commands';
+import {
+  changeSessionDetails,
+  setSessionDeleted
+} from '@/features/history/history.commands';
 import { loadRecentSessions } from '@/features/history/history.repository';
 import { logPastSession } from '@/features/history/past-session.commands';
 import { requestToRepeat } from '@/features/history/repeat-request';
@@ -13,13 +16,30 @@ import { finishSession } from '@/features/session/session.commands';
 import { loadSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
 import { calendarDay } from '@/lib/calendar-day';
-import { begin, DAY_MS, linearLift, logPlanned, nextWeight, openTestStore, SQUAT, train, trainTimes } from '@tests/support/test-store';
+import {
+  begin,
+  DAY_MS,
+  linearLift,
+  logPlanned,
+  nextWeight,
+  openTestStore,
+  SQUAT,
+  train,
+  trainTimes
+} from '@tests/support/test-store';
 
 const squat = linearLift(60);
 const bench = linearLift(40, exerciseBySlug('barbell-bench-press'));
 const reload = (store, { id }) => store.read(reader => loadSession(reader, id));
 const setByHand = (store, session, weight) =>
-  chooseForLift(store, { type: 'set-weight', exerciseId: SQUAT.id, scheme: session.lifts[0].plan.scheme, weight, unit: 'kg', sessionId: session.id });
+  chooseForLift(store, {
+    type: 'set-weight',
+    exerciseId: SQUAT.id,
+    scheme: session.lifts[0].plan.scheme,
+    weight,
+    unit: 'kg',
+    sessionId: session.id
+  });
 
 test('deleting the last of 60, 62.5 and 65 gives 65, and Undo gives 67.5', async () => {
   const app = await openTestStore();
@@ -56,7 +76,10 @@ test('back-dating reorders history, with the session’s day, end and choices', 
   assert.equal(moved.day, first.day - 1);
   assert.equal(moved.endedAt - startedAt, before.endedAt - before.startedAt);
   const listed = await store.read(reader => loadRecentSessions(reader, 0, 5));
-  assert.deepEqual(listed.map(({ id }) => id), [first.id, second.id]);
+  assert.deepEqual(
+    listed.map(({ id }) => id),
+    [first.id, second.id]
+  );
   assert.equal(await nextWeight(store, squat), 62.5);
 });
 
@@ -76,10 +99,15 @@ test('moving a session forward keeps its choices in order and out of the future'
   passDays(3);
   await setByHand(store, session, 80);
   await setByHand(store, session, 70);
-  await changeSessionDetails(store, session.id, { startedAt: clock.now - 60_000, minutes: 45 });
+  await changeSessionDetails(store, session.id, {
+    startedAt: clock.now - 60_000,
+    minutes: 45
+  });
 
   const times = (await store.read(loadLiftEvents)).map(({ at }) => at);
-  assert.ok(Math.max(...times, (await reload(store, session)).endedAt) <= clock.now);
+  assert.ok(
+    Math.max(...times, (await reload(store, session)).endedAt) <= clock.now
+  );
   assert.equal(await nextWeight(store, squat), 70);
 });
 
@@ -95,7 +123,10 @@ test('bad details are refused and change nothing', async () => {
     [{ minutes: 1.5 }, /Duration/],
     [{ notes: 'x'.repeat(2001) }, /notes/]
   ] as const) {
-    await assert.rejects(changeSessionDetails(store, session.id, changes), message);
+    await assert.rejects(
+      changeSessionDetails(store, session.id, changes),
+      message
+    );
   }
   assert.deepEqual(await reload(store, session), before);
 });
@@ -120,10 +151,19 @@ test('a forgotten workout gets the targets of its own day', async () => {
   const { store, clock } = app;
   const [first] = await trainTimes(app, [squat], 3);
   const log = async startedAt =>
-    reload(store, { id: await logPastSession(store, { name: 'Late', lifts: [squat] }, { startedAt, minutes: 50 }) });
+    reload(store, {
+      id: await logPastSession(
+        store,
+        { name: 'Late', lifts: [squat] },
+        { startedAt, minutes: 50 }
+      )
+    });
 
   const between = await log(first.startedAt + DAY_MS);
-  assert.deepEqual(between.lifts[0].sets.map(set => `${set.weight}x${set.reps}`), ['62.5x5', '62.5x5', '62.5x5']);
+  assert.deepEqual(
+    between.lifts[0].sets.map(set => `${set.weight}x${set.reps}`),
+    ['62.5x5', '62.5x5', '62.5x5']
+  );
   assert.equal(await nextWeight(store, squat), 67.5);
 
   const yesterday = await log(clock.now - DAY_MS);
@@ -134,10 +174,20 @@ test('a forgotten workout gets the targets of its own day', async () => {
 
 test('a repeat has the lifts that were done, at today’s targets', async () => {
   const { store } = await openTestStore();
-  const session = await begin(store, [{ ...squat, supersetWithNext: true }, bench]);
-  for (const index of [0, 1, 2]) await logPlanned(store, session.lifts[0], index);
+  const session = await begin(store, [
+    { ...squat, supersetWithNext: true },
+    bench
+  ]);
+  for (const index of [0, 1, 2])
+    await logPlanned(store, session.lifts[0], index);
   await finishSession(store, session.id);
 
-  const { lifts } = await begin(store, requestToRepeat(await reload(store, session)).lifts);
-  assert.deepEqual(lifts.map(lift => [lift.plan.sets[0].weight, lift.supersetWithNext]), [[62.5, false]]);
+  const { lifts } = await begin(
+    store,
+    requestToRepeat(await reload(store, session)).lifts
+  );
+  assert.deepEqual(
+    lifts.map(lift => [lift.plan.sets[0].weight, lift.supersetWithNext]),
+    [[62.5, false]]
+  );
 });

@@ -7,7 +7,12 @@ import { firstPlan } from '@/features/onboarding/first-plan';
 import { completeOnboarding } from '@/features/onboarding/onboarding.commands';
 import { answersSchema } from '@/features/onboarding/onboarding.schema';
 import { loadPrograms } from '@/features/programs/program.repository';
-import { EXPERIENCE_LEVELS, GOALS, readSettings, updateSettings } from '@/features/settings/settings.store';
+import {
+  EXPERIENCE_LEVELS,
+  GOALS,
+  readSettings,
+  updateSettings
+} from '@/features/settings/settings.store';
 import { topSetIndex } from '@/features/today/target-format';
 import { answers, loadUpcoming } from '@tests/support/onboarded-store';
 import { SQUAT } from '@tests/support/test-store';
@@ -15,7 +20,10 @@ import { openNodeStore } from '@tools/node/node-store';
 
 test('completing it twice, at once or after a crash, leaves one gym and one program', async () => {
   const store = await openNodeStore();
-  await Promise.all([completeOnboarding(store, answers()), completeOnboarding(store, answers())]);
+  await Promise.all([
+    completeOnboarding(store, answers()),
+    completeOnboarding(store, answers())
+  ]);
   updateSettings(store, { onboarded: false });
   await completeOnboarding(store, answers());
 
@@ -29,13 +37,19 @@ test('a typed weight, with a comma too, is the first prescription', async () => 
   await completeOnboarding(store, answers({ weights: { [SQUAT.id]: '62,5' } }));
   const [{ exercise, plan }] = (await loadUpcoming(store)).targets;
   assert.equal(exercise.id, SQUAT.id);
-  assert.deepEqual(plan.sets.map(set => `${set.weight}x${set.reps}`), ['62.5x5', '62.5x5', '62.5x5']);
+  assert.deepEqual(
+    plan.sets.map(set => `${set.weight}x${set.reps}`),
+    ['62.5x5', '62.5x5', '62.5x5']
+  );
 });
 
 test('a weight that is empty, not a number or out of range is refused', () => {
   for (const text of ['', 'heavy', '-5', '1001', '1e2']) {
     const draft = answers({ weights: { [SQUAT.id]: text } });
-    assert.throws(() => answersSchema(draft).validateSync(draft), /Weight must be/);
+    assert.throws(
+      () => answersSchema(draft).validateSync(draft),
+      /Weight must be/
+    );
   }
 });
 
@@ -44,7 +58,13 @@ test('every first session is 3 or 4 lifts at the weights that were shown', async
     for (const experience of EXPERIENCE_LEVELS) {
       for (const [index, { id }] of GYM_PRESETS.entries()) {
         const unit = index % 2 ? 'lb' : 'kg';
-        const given = answers({ goal, experience, unit, weeklyTarget: 2 + ((index + goal.length) % 5), gym: gymFromPreset(id, unit) });
+        const given = answers({
+          goal,
+          experience,
+          unit,
+          weeklyTarget: 2 + ((index + goal.length) % 5),
+          gym: gymFromPreset(id, unit)
+        });
         const store = await openNodeStore();
         await completeOnboarding(store, given);
 
@@ -52,8 +72,14 @@ test('every first session is 3 or 4 lifts at the weights that were shown', async
         const which = `${goal}, ${experience}, ${id}`;
         assert.ok([3, 4].includes(targets.length), which);
         assert.deepEqual(
-          targets.map(({ plan, available }) => [plan.sets[topSetIndex(plan)].weight, plan.needsWeight, available]),
-          firstPlan(given).lifts.slice(0, targets.length).map(({ suggestion }) => [suggestion ?? 0, undefined, true]),
+          targets.map(({ plan, available }) => [
+            plan.sets[topSetIndex(plan)].weight,
+            plan.needsWeight,
+            available
+          ]),
+          firstPlan(given)
+            .lifts.slice(0, targets.length)
+            .map(({ suggestion }) => [suggestion ?? 0, undefined, true]),
           which
         );
       }

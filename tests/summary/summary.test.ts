@@ -3,15 +3,26 @@ import { test } from 'node:test';
 
 import { exerciseBySlug } from '@/catalog/exercises';
 import { defaultSlot } from '@/engine/slot-defaults';
-import { chooseForLift, undoLiftChoice } from '@/features/progression/lift-event.repository';
+import {
+  chooseForLift,
+  undoLiftChoice
+} from '@/features/progression/lift-event.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { loadSummary } from '@/features/summary/summary.repository';
 import { describeTarget } from '@/features/today/target-format';
 import { calendarDay } from '@/lib/calendar-day';
-import { begin, linearLift, logPlanned, openTestStore, train, trainTimes } from '@tests/support/test-store';
+import {
+  begin,
+  linearLift,
+  logPlanned,
+  openTestStore,
+  train,
+  trainTimes
+} from '@tests/support/test-store';
 
 const squat = linearLift(60);
-const summaryOf = (store, { id }) => store.read(reader => loadSummary(reader, id, calendarDay(reader.now())));
+const summaryOf = (store, { id }) =>
+  store.read(reader => loadSummary(reader, id, calendarDay(reader.now())));
 const figure = ({ target }) => describeTarget(target.plan).figure;
 
 test('a first session has no record, and a heavier one does', async () => {
@@ -21,20 +32,32 @@ test('a first session has no record, and a heavier one does', async () => {
   assert.deepEqual([older.records, older.isLatest], [[], false]);
 
   const { records, targets } = await summaryOf(app.store, second);
-  assert.ok(records[0].records.some(({ text }) => text === 'Heaviest weight: 62.5 kg'));
-  assert.deepEqual([figure(targets[0]), targets[0].change], ['65 kg', 'progression']);
+  assert.ok(
+    records[0].records.some(({ text }) => text === 'Heaviest weight: 62.5 kg')
+  );
+  assert.deepEqual(
+    [figure(targets[0]), targets[0].change],
+    ['65 kg', 'progression']
+  );
 });
 
 test('an offer that is taken up gives way to Undo, which brings it back', async () => {
   const { store } = await openTestStore();
   const session = await begin(store, [linearLift(100)]);
-  for (const index of [0, 1, 2]) await logPlanned(store, session.lifts[0], index, { weight: 80 });
+  for (const index of [0, 1, 2])
+    await logPlanned(store, session.lifts[0], index, { weight: 80 });
   await finishSession(store, session.id);
   const lift = async () => (await summaryOf(store, session)).targets[0];
 
   const offered = await lift();
-  assert.deepEqual([figure(offered), offered.offers[0].label], ['82.5 kg', 'One-off, keep 100']);
-  await chooseForLift(store, { ...offered.offers[0].event, sessionId: session.id });
+  assert.deepEqual(
+    [figure(offered), offered.offers[0].label],
+    ['82.5 kg', 'One-off, keep 100']
+  );
+  await chooseForLift(store, {
+    ...offered.offers[0].event,
+    sessionId: session.id
+  });
   const kept = await lift();
   assert.deepEqual([figure(kept), kept.offers], ['100 kg', []]);
   await undoLiftChoice(store, kept.choiceId);
@@ -43,7 +66,11 @@ test('an offer that is taken up gives way to Undo, which brings it back', async 
 
 test('a lift that was not done keeps its target and says so', async () => {
   const { store } = await openTestStore();
-  const lifts = [squat, linearLift(40, exerciseBySlug('barbell-bench-press')), squat];
+  const lifts = [
+    squat,
+    linearLift(40, exerciseBySlug('barbell-bench-press')),
+    squat
+  ];
   await train(store, lifts.slice(0, 2));
   const session = await begin(store, lifts);
   await logPlanned(store, session.lifts[2], 0);
@@ -58,7 +85,11 @@ test('topping out a bodyweight lift names the harder variation', async () => {
   const app = await openTestStore();
   const exercise = exerciseBySlug('push-up');
   const slot = defaultSlot(exercise, 'kg', { repMin: 8, repMax: 9 });
-  const [, last] = await trainTimes(app, [{ exerciseId: exercise.id, slot }], 2);
+  const [, last] = await trainTimes(
+    app,
+    [{ exerciseId: exercise.id, slot }],
+    2
+  );
   const [{ advice }] = (await summaryOf(app.store, last)).targets;
   assert.equal(advice.exerciseId, exercise.harderId);
   assert.match(advice.message, /Try .*Push-Up/);

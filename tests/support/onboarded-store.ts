@@ -16,5 +16,7 @@ export function answers(changes: Partial<Answers> = {}): Answers {
 }
 
 export function loadUpcoming(store, picked = null) {
-  return store.read(reader => loadUpcomingSession(reader, calendarDay(reader.now()), picked));
+  return store.read(reader =>
+    loadUpcomingSession(reader, calendarDay(reader.now()), picked)
+  );
 }

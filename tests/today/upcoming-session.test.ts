@@ -8,17 +8,29 @@ import { loadPrograms } from '@/features/programs/program.repository';
 import { updateSettings } from '@/features/settings/settings.store';
 import { shortened, wantsWholeDays } from '@/features/today/first-sessions';
 import { answers, loadUpcoming } from '@tests/support/onboarded-store';
-import { linearLift, openTestStore, trainTimes } from '@tests/support/test-store';
+import {
+  linearLift,
+  openTestStore,
+  trainTimes
+} from '@tests/support/test-store';
 
 async function openWithLongDays() {
   const app = await openTestStore();
-  await completeOnboarding(app.store, answers({ goal: 'hypertrophy', experience: 'intermediate', weeklyTarget: 4 }));
+  await completeOnboarding(
+    app.store,
+    answers({
+      goal: 'hypertrophy',
+      experience: 'intermediate',
+      weeklyTarget: 4
+    })
+  );
   return app;
 }
 
 test('sessions are short until four are finished, unless the whole day is asked for', async () => {
   const app = await openWithLongDays();
-  const liftCount = async () => (await loadUpcoming(app.store)).request.lifts.length;
+  const liftCount = async () =>
+    (await loadUpcoming(app.store)).request.lifts.length;
   wantsWholeDays.write(app.store, true);
   const whole = await liftCount();
   assert.ok(whole > 4);
@@ -32,16 +44,25 @@ test('sessions are short until four are finished, unless the whole day is asked 
 
 test('a short session never ends in half a superset', () => {
   const lifts = Array(6).fill({ ...linearLift(60), supersetWithNext: true });
-  assert.deepEqual(shortened({ name: 'Day', lifts }).lifts.map(lift => lift.supersetWithNext), [true, true, true, false]);
+  assert.deepEqual(
+    shortened({ name: 'Day', lifts }).lifts.map(lift => lift.supersetWithNext),
+    [true, true, true, false]
+  );
 });
 
 test('a picked day takes the next one’s place while it exists', async () => {
   const { store } = await openWithLongDays();
   const [{ id: programId, days }] = await store.read(loadPrograms);
   const picked = await loadUpcoming(store, { programId, dayId: days[1].id });
-  assert.deepEqual([picked.request.name, picked.timing], [days[1].name, 'picked']);
+  assert.deepEqual(
+    [picked.request.name, picked.timing],
+    [days[1].name, 'picked']
+  );
   const gone = await loadUpcoming(store, { programId, dayId: 'removed' });
-  assert.deepEqual([gone.request.name, gone.timing], [days[0].name, 'rotation']);
+  assert.deepEqual(
+    [gone.request.name, gone.timing],
+    [days[0].name, 'rotation']
+  );
 
   updateSettings(store, { activeProgramId: null });
   assert.equal(await loadUpcoming(store), null);
