@@ -6,8 +6,9 @@ import {
   type SessionLiftRow,
   type SessionRow
 } from '@/db/schema/history.schema';
-import type { Writer } from '@/db/store.types';
+import type { Reader, Writer } from '@/db/store.types';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { loadOpenSession } from '@/features/session/session.repository';
 import { UserError } from '@/lib/user-error';
 
 /** Call before changing a lift or its sets: if its session is over, the targets must follow. */
@@ -23,4 +24,13 @@ export async function beginLiftChange(
   if (!row) throw new UserError('That lift is no longer in the session.');
   if (row.sessionState === 'finished') await reviseHistory(writer);
   return { ...row.lift, sessionState: row.sessionState };
+}
+
+/** A lift with the open session that it is in, for changes that only make sense mid-session. */
+export async function loadOpenLift(reader: Reader, liftId: string) {
+  const session = await loadOpenSession(reader);
+  const lift = session?.lifts.find(({ id }) => id === liftId);
+  if (!session || !lift)
+    throw new UserError('That lift is no longer in the session.');
+  return { session, lift };
 }

@@ -101,3 +101,58 @@ export function reorderLifts(
     }
   });
 }
+
+/** Passes over one planned set, or brings it back. */
+export function skipSet(
+  store: Store,
+  liftId: string,
+  plannedIndex: number,
+  skipped: boolean
+): Promise<void> {
+  return store.write(async writer => {
+    const { skippedSets } = await beginLiftChange(writer, liftId);
+    const others = (skippedSets ?? []).filter(index => index !== plannedIndex);
+    await writer.patch(sessionLifts, liftId, {
+      skippedSets: skipped ? [...others, plannedIndex] : others
+    });
+  });
+}
+
+interface Removal {
+  liftId: string;
+  /** The superset partner that was let go, or it would pair with whatever comes next. */
+  partnerId: string | null;
+}
+
+async function markRemoved(
+  writer: Writer,
+  { liftId, partnerId }: Removal,
+  deleted: boolean
+) {
+  await writer.patch(sessionLifts, liftId, { deleted });
+  if (partnerId)
+    await writer.patch(sessionLifts, partnerId, { supersetWithNext: !deleted });
+}
+
+/** Gives what `restoreLift` needs to undo it. */
+export function removeLift(store: Store, liftId: string): Promise<Removal> {
+  return store.write(async writer => {
+    const lift = await beginLiftChange(writer, liftId);
+    const lifts = await loadLifts(writer, lift.sessionId);
+    const before = lifts[lifts.findIndex(({ id }) => id === liftId) - 1];
+    const removal = {
+      liftId,
+      partnerId:
+        before?.supersetWithNext && !lift.supersetWithNext ? before.id : null
+    };
+    await markRemoved(writer, removal, true);
+    return removal;
+  });
+}
+
+export function restoreLift(store: Store, removal: Removal): Promise<void> {
+  return store.write(async writer => {
+    await beginLiftChange(writer, removal.liftId);
+    await markRemoved(writer, removal, false);
+  });
+}

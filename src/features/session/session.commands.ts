@@ -4,6 +4,7 @@ import type { Easing } from '@/engine/prescription.types';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
+import { stopRest } from '@/features/rest-timer/rest-timer.store';
 import {
   insertLifts,
   type LiftRequest
@@ -68,6 +69,7 @@ export function finishSession(store: Store, sessionId: string): Promise<void> {
     if (lifts.every(lift => lift.sets.length === 0)) {
       throw new UserError('Log a set first, or discard this session.');
     }
+    writer.afterCommit(() => stopRest(writer));
     const endedAt = Math.max(writer.now(), session.startedAt);
     await advanceBySession(writer, session, () =>
       writer.patch(sessions, sessionId, { state: 'finished', endedAt })
@@ -79,6 +81,7 @@ export function discardSession(store: Store, sessionId: string): Promise<void> {
   return store.write(async writer => {
     if ((await loadSessionRow(writer, sessionId)).state !== 'active') return;
     await writer.patch(sessions, sessionId, { state: 'abandoned' });
+    writer.afterCommit(() => stopRest(writer));
     // The choices made in the session, such as skipping a ramp, go with it.
     await reviseHistory(writer);
   });

@@ -1,5 +1,6 @@
 import type { SetKind } from '@/engine/history.types';
 import type { Loading, Unit } from '@/engine/lift.types';
+import { formatWeight } from '@/engine/units';
 
 /** A logged set, or a planned one, which has no unit and keeps its seconds in `reps`. */
 interface ShownSet {
@@ -39,8 +40,7 @@ export function formatLoad(
   unit?: Unit
 ): string {
   if (weight === 0 && loading !== 'loaded') return 'BW';
-  const figure = `${SIGNS[loading] ?? ''}${Number(weight.toFixed(3))}`;
-  return unit ? `${figure} ${unit}` : figure;
+  return `${SIGNS[loading] ?? ''}${formatWeight(weight, unit)}`;
 }
 
 function formatRun(

@@ -1,9 +1,13 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { setEntries, type SetEntry } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
-import { liveLift } from '@/engine/live-sets';
+import { stopRest, storedRest } from '@/features/rest-timer/rest-timer.store';
 import { beginLiftChange } from '@/features/session/lift-change.repository';
+import { latestSet } from '@/features/session/next-set';
+import { restAfter } from '@/features/session/rest.commands';
+import { loadLifts } from '@/features/session/session.repository';
+import { liveOf } from '@/features/session/set-rows';
 import { checkSetValues } from '@/features/session/set-values.schema';
 import { childId } from '@/lib/ids';
 import { UserError } from '@/lib/user-error';
@@ -24,15 +28,7 @@ async function findSet(
   return row;
 }
 
-function loadLoggedSets({ db }: Writer, liftId: string): Promise<SetEntry[]> {
-  return db
-    .select()
-    .from(setEntries)
-    .where(and(eq(setEntries.liftId, liftId), eq(setEntries.deleted, false)))
-    .orderBy(asc(setEntries.position));
-}
-
-/** Gives the set's id once it is on disk. Logging the same set again changes nothing. */
+/** Gives the set's id once it is on disk, and starts the rest. Logging the same set again changes nothing. */
 export function logSet(store: Store, set: SetToLog): Promise<string> {
   const { liftId, weight, unit, reps, seconds } = set;
   const identity =
@@ -46,18 +42,20 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
 
   return store.write(async writer => {
     checkSetValues(set);
-    const logged = await loadLoggedSets(writer, liftId);
-    if (logged.some(({ id }) => id === identity.id)) return identity.id;
+    const { sessionId, sessionState } = await beginLiftChange(writer, liftId);
+    const lifts = await loadLifts(writer, sessionId);
+    const lift = lifts.find(({ id }) => id === liftId);
+    if (!lift) throw new UserError('That lift is no longer in the session.');
+    if (lift.sets.some(({ id }) => id === identity.id)) return identity.id;
 
-    const { plan, explanation } = await beginLiftChange(writer, liftId);
     const asked =
-      plan && explanation && identity.plannedIndex !== null
-        ? liveLift({ plan, explanation }, logged).sets[identity.plannedIndex]
-        : undefined;
-    await writer.put(setEntries, {
+      identity.plannedIndex === null
+        ? undefined
+        : liveOf(lift).sets[identity.plannedIndex];
+    const entry = {
       ...identity,
       liftId,
-      position: (logged.at(-1)?.position ?? -1) + 1,
+      position: (latestSet(lifts)?.set.position ?? -1) + 1,
       prescribedWeight: asked?.weight ?? null,
       prescribedReps: asked?.reps ?? null,
       weight,
@@ -66,7 +64,9 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
       seconds,
       rpe: null,
       adjustmentUndone: false
-    });
+    };
+    await writer.put(setEntries, entry);
+    if (sessionState === 'active') restAfter(writer, lifts, lift, entry);
     return identity.id;
   });
 }
@@ -87,6 +87,8 @@ export function changeSet(
     checkSetValues({ ...set, ...changes });
     await beginLiftChange(writer, set.liftId);
     await writer.patch(setEntries, setId, changes);
+    if (changes.deleted && storedRest.read(writer)?.setId === setId)
+      writer.afterCommit(() => stopRest(writer));
   });
 }
 

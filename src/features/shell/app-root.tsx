@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
@@ -14,6 +15,7 @@ function App() {
     <UiProvider preference={useSettings().theme}>
       <Stack screenOptions={{ headerShown: false }} />
       <UpgradeSheet />
+      <RestAlerts />
     </UiProvider>
   );
 }

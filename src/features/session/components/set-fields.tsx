@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { NumberField } from '@/components/ui/number-field';
 import type { Exercise } from '@/catalog/exercise.types';
 import type { Unit } from '@/engine/lift.types';
+import { stepWeight } from '@/engine/loads';
 import type { Loads } from '@/engine/prescription.types';
 import {
   countLabel,
@@ -19,7 +20,7 @@ interface SetFieldsProps {
   /** An empty field is no mistake until the lifter tries to save. */
   submitted: boolean;
   onChange: (typed: Partial<SetText>) => void;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 }
 
 const FIGURE = 'min-h-[50px] font-semibold text-[20px]';
@@ -48,7 +49,11 @@ export function SetFields({
           inputClassName={FIGURE}
           value={text.weight}
           error={error('weight')}
-          step={exercise.increment[unit]}
+          step={
+            loads && hasWeight(loading)
+              ? (value, direction) => stepWeight(loads, value, direction)
+              : exercise.increment[unit] || 1
+          }
           max={1000}
           returnKeyType="done"
           onChangeText={weight => onChange({ weight })}

@@ -1,5 +1,7 @@
 import { attempt, showSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
+import type { SetEntry } from '@/db/schema/history.schema';
+import { forgetSetDraft } from '@/features/session/drafts.store';
 import {
   changeSet,
   rateSet,
@@ -17,9 +19,10 @@ export function useSetChanges() {
       attempt(() => rateSet(store, setId, rpe)),
     undoAdjustment: (setId: string) =>
       attempt(() => undoAdjustment(store, setId)),
-    remove: (setId: string) =>
+    remove: ({ id: setId, liftId }: Pick<SetEntry, 'id' | 'liftId'>) =>
       attempt(async () => {
         await changeSet(store, setId, { deleted: true });
+        forgetSetDraft(liftId, setId);
         showSnackbar({
           message: 'Set deleted',
           action: {

@@ -1,0 +1,20 @@
+import { attempt } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import { useStoredValue } from '@/db/hooks/use-stored-value';
+import {
+  shiftRest,
+  startRest,
+  stopRest,
+  storedRest
+} from '@/features/rest-timer/rest-timer.store';
+
+/** The rest under way, if any. It changes when the timer is set, not as it counts. */
+export function useRest() {
+  const store = useStore();
+  return {
+    rest: useStoredValue(storedRest),
+    start: (seconds: number) => attempt(() => startRest(store, seconds)),
+    shift: (seconds: number) => attempt(() => shiftRest(store, seconds)),
+    stop: () => attempt(() => stopRest(store))
+  };
+}

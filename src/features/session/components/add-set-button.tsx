@@ -1,0 +1,55 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Button } from '@/components/ui/button';
+import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import { openSheet } from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+import { haptic } from '@/lib/haptics';
+
+const HOLD_MS = 400;
+
+/** A tap adds a working set. A long press, or the button beside it, offers the other kinds. */
+export function AddSetButton({ lift }: { lift: SessionLift }) {
+  const rows = useSetRows(lift);
+  const held = useRef(false);
+  const chooseKind = () => openSheet({ kind: 'set-kind', liftId: lift.id });
+  const longPress = Gesture.LongPress()
+    .minDuration(HOLD_MS)
+    .runOnJS(true)
+    .onStart(() => {
+      held.current = true;
+      haptic('tap');
+      chooseKind();
+    });
+
+  return (
+    <View className="flex-row gap-1">
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <View collapsable={false} className="flex-1">
+          <Button
+            label="Add set"
+            icon={Plus}
+            variant="ghost"
+            size="sm"
+            onPressIn={() => (held.current = false)}
+            // A browser still sends the click that ends a long press.
+            onPress={() => !held.current && rows.add('working')}
+          />
+        </View>
+      </GestureDetector>
+      <Button
+        label="Other kinds"
+        aria-label="Other kinds of set"
+        icon={ChevronDown}
+        variant="ghost"
+        tone="secondary"
+        size="sm"
+        className="flex-1"
+        onPress={chooseKind}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import type { SetEntry } from '@/db/schema/history.schema';
+import type { LiveAdjustment } from '@/engine/live.types';
+import { EffortChips } from '@/features/session/components/effort-chips';
+import { useSetChanges } from '@/features/session/hooks/use-set-changes';
+
+/** Asks about the set just logged. Answering is optional. */
+export function EffortPrompt({ set, name }: { set: SetEntry; name: string }) {
+  const sets = useSetChanges();
+  const question = `How hard was ${name.toLowerCase()}?`;
+  return (
+    <View className="gap-1.5 py-1.5">
+      <View className="flex-row flex-wrap justify-between gap-x-2 px-1">
+        <Text variant="label" tone="secondary" className="font-medium">
+          {question}
+        </Text>
+        <Text variant="label" tone="muted">
+          RPE, and reps left
+        </Text>
+      </View>
+      <EffortChips
+        label={question}
+        value={set.rpe}
+        onChange={rpe => sets.rate(set.id, rpe)}
+      />
+    </View>
+  );
+}
+
+export function AdjustmentBanner({
+  adjustment: { cause, direction, text }
+}: {
+  adjustment: LiveAdjustment<SetEntry>;
+}) {
+  const sets = useSetChanges();
+  return (
+    <Banner
+      tone={direction === 'down' ? 'warning' : 'success'}
+      icon={direction === 'down' ? TrendingDown : TrendingUp}
+      message={text}
+      action={{ label: 'Undo', onPress: () => sets.undoAdjustment(cause.id) }}
+    />
+  );
+}

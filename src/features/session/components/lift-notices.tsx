@@ -1,0 +1,71 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { Banner } from '@/components/ui/banner';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useExerciseNote } from '@/features/session/hooks/use-exercise-note';
+import { useLiftActions } from '@/features/session/hooks/use-lift-actions';
+import { hasBegun } from '@/features/session/next-set';
+import { openSheet } from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+import { hasWeight } from '@/features/session/set-format';
+
+/** What to read before lifting: the lifter's own note, and any choice that the plan leaves open. */
+export function LiftNotices({ lift }: { lift: SessionLift }) {
+  const { id: liftId, plan, exercise } = lift;
+  const { note } = useExerciseNote(exercise.id);
+  const actions = useLiftActions(lift);
+  const fresh = !hasBegun(lift) && !lift.skipped;
+
+  return (
+    <>
+      {note ? (
+        <Touchable
+          aria-label={`Note: ${note}. Edit`}
+          className="min-h-11 flex-row items-center gap-3 rounded-md bg-background px-3 py-2"
+          onPress={() => openSheet({ kind: 'note', liftId })}
+        >
+          <Icon as={StickyNote} size={18} tone="muted" />
+          <Text
+            variant="label"
+            tone="secondary"
+            numberOfLines={4}
+            className="flex-1"
+          >
+            {note}
+          </Text>
+        </Touchable>
+      ) : null}
+      {lift.skipped && (
+        <Banner
+          tone="secondary"
+          message="Skipped today. Its target stays as it is."
+          action={{ label: 'Do it', onPress: () => actions.setSkipped(false) }}
+        />
+      )}
+      {fresh && plan?.ramp && (
+        <Banner
+          message={`Back after a break, so today is ${plan.ramp}% of your weight.`}
+          action={{ label: 'Skip ramp', onPress: actions.skipRamp }}
+        />
+      )}
+      {fresh && plan?.needsWeight && hasWeight(exercise.loading) && (
+        <Banner
+          message={
+            lift.slot
+              ? 'A new lift, so this weight is only a light suggestion.'
+              : 'A new lift. Enter a weight that you can lift well, and the other sets follow.'
+          }
+          action={
+            lift.slot
+              ? {
+                  label: 'Set weight',
+                  onPress: () => openSheet({ kind: 'starting-weight', liftId })
+                }
+              : undefined
+          }
+        />
+      )}
+    </>
+  );
+}

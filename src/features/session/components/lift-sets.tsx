@@ -1,0 +1,119 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import type { Gym } from '@/catalog/gym.types';
+import { Text } from '@/components/ui/text';
+import type { PerformedSet } from '@/engine/training-state';
+import { AddSetButton } from '@/features/session/components/add-set-button';
+import {
+  AdjustmentBanner,
+  EffortPrompt
+} from '@/features/session/components/effort-prompt';
+import { LiftNotices } from '@/features/session/components/lift-notices';
+import { SetEditor } from '@/features/session/components/set-editor';
+import { SetLine } from '@/features/session/components/set-line';
+import { WarmupTiles } from '@/features/session/components/warmup-tiles';
+import { draftsOf, useDrafts } from '@/features/session/drafts.store';
+import { useSessionView } from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+import {
+  countLabel,
+  formatSets,
+  hasWeight
+} from '@/features/session/set-format';
+import { liveOf, setRows, type SetRow } from '@/features/session/set-rows';
+
+interface LiftSetsProps {
+  lift: SessionLift;
+  gym: Gym;
+  lastTime: readonly PerformedSet[];
+  records: ReadonlyMap<string, string>;
+  /** The session's latest set, if it is this lift's. */
+  latestSetId: string | null;
+}
+
+function ColumnNames({ lift: { exercise, plan } }: { lift: SessionLift }) {
+  const name = (text: string, className: string) => (
+    <Text
+      variant="overline"
+      tone="muted"
+      maxFontSizeMultiplier={1.2}
+      className={className}
+    >
+      {text}
+    </Text>
+  );
+  return (
+    <View aria-hidden className="flex-row gap-1 pt-1 pr-14">
+      {name('Set', 'w-9 text-center')}
+      {name('Target', 'flex-1')}
+      {hasWeight(exercise.loading) &&
+        name(plan?.unit ?? '', 'w-15 text-center')}
+      {name(
+        exercise.loading === 'timed' ? 'Secs' : countLabel(exercise.loading),
+        hasWeight(exercise.loading) ? 'w-11 text-center' : 'w-15 text-center'
+      )}
+    </View>
+  );
+}
+
+/** The inside of the open card. */
+export function LiftSets({
+  lift,
+  gym,
+  lastTime,
+  records,
+  latestSetId
+}: LiftSetsProps) {
+  const extras = useDrafts(all => draftsOf(all, lift.id).extras);
+  const focusId = useSessionView(({ focus }) => focus?.setId);
+  const live = liveOf(lift);
+  const rows = setRows(lift, extras, live);
+  const waiting = lift.skipped ? [] : rows.filter(row => !row.logged);
+  const inHand = waiting.find(row => row.id === focusId) ?? waiting[0];
+  const firstLine = rows.find(row => row !== inHand);
+
+  function lastOf({ kind, number }: SetRow) {
+    const set = kind === 'working' && lastTime[number - 1];
+    return set
+      ? formatSets([set], lift.exercise.loading, lift.plan?.unit)
+      : null;
+  }
+
+  return (
+    <View className="gap-1 px-2 pb-1">
+      <LiftNotices lift={lift} />
+      <WarmupTiles
+        lift={lift}
+        gym={gym}
+        firstSet={rows.find(row => row.target)}
+      />
+      {rows.map(row => (
+        <Fragment key={row.id}>
+          {row === firstLine && <ColumnNames lift={lift} />}
+          {row === inHand ? (
+            <SetEditor lift={lift} row={row} last={lastOf(row)} gym={gym} />
+          ) : (
+            <SetLine
+              lift={lift}
+              row={row}
+              last={lastOf(row)}
+              record={records.get(row.id)}
+            />
+          )}
+          {row.logged?.id === latestSetId && row.kind === 'working' && (
+            <EffortPrompt set={row.logged} name={row.name} />
+          )}
+          {live.adjustments
+            .filter(
+              ({ cause }) =>
+                cause.id === row.id && waiting.some(({ target }) => target)
+            )
+            .map(adjustment => (
+              <AdjustmentBanner key={row.id} adjustment={adjustment} />
+            ))}
+        </Fragment>
+      ))}
+      {!lift.skipped && <AddSetButton lift={lift} />}
+    </View>
+  );
+}

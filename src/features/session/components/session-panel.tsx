@@ -1,0 +1,109 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { RestBar } from '@/features/rest-timer/components/rest-bar';
+import { RestPill } from '@/features/rest-timer/components/rest-pill';
+import { LiftList } from '@/features/session/components/lift-list';
+import { SessionSheets } from '@/features/session/components/session-sheets';
+import { TapShield } from '@/features/session/components/tap-shield';
+import { useOpenLift } from '@/features/session/hooks/use-open-lift';
+import { useSessionGym } from '@/features/session/hooks/use-open-session';
+import { useScreenAwake } from '@/features/session/hooks/use-screen-awake';
+import { useSessionActions } from '@/features/session/hooks/use-session-actions';
+import { countSets } from '@/features/session/next-set';
+import { closeSheet, openSheet } from '@/features/session/session-view.store';
+import type { Session } from '@/features/session/session.repository';
+import { useNow } from '@/lib/use-now';
+
+function formatElapsed(ms: number): string {
+  const minutes = Math.max(0, Math.floor(ms / 60_000));
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+const openPicker = () => openSheet({ kind: 'picker' });
+
+/** The open session, from header to footer. It fills a screen, or a column without `back`. */
+export function SessionPanel({
+  session,
+  back
+}: {
+  session: Session;
+  back?: boolean;
+}) {
+  const gym = useSessionGym(session.gymId);
+  const openLift = useOpenLift(session);
+  const { finish } = useSessionActions(session);
+  const elapsed = useNow(now => formatElapsed(now - session.startedAt));
+  const { done, total } = countSets(session.lifts);
+  const restLiftId = (openLift ?? session.lifts[0])?.id;
+  const complete = total > 0 && done === total;
+  useScreenAwake();
+  useEffect(() => closeSheet, []);
+
+  return (
+    <Screen
+      back={back}
+      scroll={false}
+      contentClassName="px-0 pt-0"
+      title={session.name}
+      subtitle={`${elapsed} · ${done} of ${total} ${total === 1 ? 'set' : 'sets'}`}
+      actions={
+        <>
+          {restLiftId && (
+            <RestPill
+              always
+              onPress={() => openSheet({ kind: 'rest', liftId: restLiftId })}
+            />
+          )}
+          <IconButton
+            icon={Ellipsis}
+            label="Session options"
+            className="-mr-2"
+            onPress={() => openSheet({ kind: 'session-menu' })}
+          />
+        </>
+      }
+      footer={
+        <>
+          <RestBar />
+          <View className="flex-row gap-2">
+            <Button
+              label="Add exercise"
+              icon={Plus}
+              variant={session.lifts.length === 0 ? 'primary' : 'secondary'}
+              className="flex-[3] px-2"
+              onPress={openPicker}
+            />
+            <Button
+              label="Finish"
+              variant={complete ? 'primary' : 'secondary'}
+              className="flex-[2]"
+              onPress={finish}
+            />
+          </View>
+        </>
+      }
+    >
+      {session.lifts.length === 0 ? (
+        <EmptyState
+          icon={Dumbbell}
+          title="What are you lifting?"
+          message="Add an exercise below. Each one gets a target from your history, and progresses from today."
+        />
+      ) : (
+        gym && (
+          <LiftList session={session} gym={gym} openLiftId={openLift?.id} />
+        )
+      )}
+      {gym && <SessionSheets session={session} gym={gym} />}
+      <TapShield />
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { Gym } from '@/catalog/gym.types';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { GymSwitcherSheet } from '@/features/gyms/components/gym-switcher-sheet';
+import { LiftSheets } from '@/features/session/components/lift-sheets';
+import { NoteSheet } from '@/features/session/components/note-sheet';
+import { ReorderSheet } from '@/features/session/components/reorder-sheet';
+import { useSessionActions } from '@/features/session/hooks/use-session-actions';
+import {
+  closeSheet,
+  openSheet,
+  useSessionView,
+  type SessionSheet
+} from '@/features/session/session-view.store';
+import type { Session } from '@/features/session/session.repository';
+
+/** Only the sheet last asked for is rendered, so the others cost a logged set nothing. */
+export function SessionSheets({
+  session,
+  gym
+}: {
+  session: Session;
+  gym: Gym;
+}) {
+  const sheet = useSessionView(view => view.sheet);
+  const open = useSessionView(view => view.sheetOpen);
+  const actions = useSessionActions(session);
+  const shown = { open, onClose: closeSheet };
+  const opens = (next: SessionSheet) => () => openSheet(next);
+  if (!sheet) return null;
+
+  if ('liftId' in sheet) {
+    const lift = session.lifts.find(({ id }) => id === sheet.liftId);
+    const next = lift && session.lifts[session.lifts.indexOf(lift) + 1];
+    return lift ? (
+      <LiftSheets
+        key={lift.id}
+        sheet={sheet}
+        open={open}
+        lift={lift}
+        nextLift={next}
+        gym={gym}
+      />
+    ) : null;
+  }
+
+  switch (sheet.kind) {
+    case 'picker':
+      return (
+        <ExercisePickerSheet {...shown} gymId={gym.id} onPick={actions.add} />
+      );
+    case 'gym':
+      return (
+        <GymSwitcherSheet {...shown} gymId={gym.id} onPick={actions.switchTo} />
+      );
+    case 'reorder':
+      return (
+        <ReorderSheet
+          {...shown}
+          lifts={session.lifts}
+          onReorder={actions.reorder}
+        />
+      );
+    case 'details':
+      return (
+        <NoteSheet
+          {...shown}
+          title="Name and notes"
+          name={session.name}
+          notes={session.notes}
+          onSave={actions.describe}
+        />
+      );
+    case 'session-menu':
+      return (
+        <ActionSheet
+          {...shown}
+          title={session.name}
+          actions={[
+            {
+              label: 'Name and notes',
+              icon: Pencil,
+              onPress: opens({ kind: 'details' })
+            },
+            session.lifts.length > 1 && {
+              label: 'Reorder lifts',
+              icon: ArrowUpDown,
+              onPress: opens({ kind: 'reorder' })
+            },
+            {
+              label: 'Switch gym',
+              description: gym.name,
+              icon: MapPin,
+              onPress: opens({ kind: 'gym' })
+            },
+            {
+              label: 'Discard session',
+              icon: Trash,
+              destructive: true,
+              onPress: actions.askToDiscard
+            }
+          ]}
+        />
+      );
+  }
+}

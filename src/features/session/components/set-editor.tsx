@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import { use } from 'react';
+import { View } from 'react-native';
+import type { Gym } from '@/catalog/gym.types';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { PlatesLine } from '@/features/session/components/plates-line';
+import { SetFields } from '@/features/session/components/set-fields';
+import { SetHeading } from '@/features/session/components/set-heading';
+import { shieldTap } from '@/features/session/components/tap-shield';
+import {
+  draftsOf,
+  typeInSet,
+  useDrafts
+} from '@/features/session/drafts.store';
+import { KeepInViewContext } from '@/features/session/hooks/use-keep-in-view';
+import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import type { SessionLift } from '@/features/session/session.repository';
+import type { SetRow } from '@/features/session/set-rows';
+import { textOfSet } from '@/features/session/set-text';
+import { parseDecimal } from '@/lib/parse-decimal';
+
+interface SetEditorProps {
+  lift: SessionLift;
+  row: SetRow;
+  last: string | null;
+  gym: Gym;
+}
+
+/** The set in hand: steppers, its plates, and one wide button for either thumb. */
+export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
+  const rows = useSetRows(lift);
+  const { exercise, plan } = lift;
+  const typed = useDrafts(all => draftsOf(all, lift.id).typed[row.id]);
+  const text = { ...textOfSet(row, exercise.loading), ...typed };
+  const unit = plan?.unit ?? gym.unit;
+
+  return (
+    <View
+      ref={use(KeepInViewContext)}
+      collapsable={false}
+      className="rounded-md border border-primary-border bg-raised pt-1 pb-2"
+    >
+      <View className="-ml-px flex-row items-center gap-1 pr-1">
+        <SetHeading large lift={lift} row={row} last={last} />
+      </View>
+      <View className="gap-2 px-2">
+        {row.target?.amrap && (
+          <Text variant="label" tone="primary" className="font-medium">
+            {exercise.loading === 'timed'
+              ? 'Hold as long as you can'
+              : 'As many reps as possible'}
+            : {row.target.reps} or more
+          </Text>
+        )}
+        <SetFields
+          exercise={exercise}
+          unit={unit}
+          loads={plan?.loads}
+          text={text}
+          submitted={text.submitted ?? false}
+          onChange={change => typeInSet(lift.id, row.id, change)}
+        />
+        {unit === gym.unit && (
+          <PlatesLine
+            exercise={exercise}
+            gym={gym}
+            weight={parseDecimal(text.weight)}
+          />
+        )}
+        <Button
+          testID="log-set"
+          size="lg"
+          icon={Check}
+          label={`Log ${row.name.toLowerCase()}`}
+          onPress={event => {
+            shieldTap(event);
+            void rows.log(row);
+          }}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,169 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash-2';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { SwipeRow } from '@/components/ui/swipe-row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SetHeading } from '@/features/session/components/set-heading';
+import { shieldTap } from '@/features/session/components/tap-shield';
+import { draftsOf, useDrafts } from '@/features/session/drafts.store';
+import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import { focusOn, openSheet } from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+import { formatLoad, hasWeight } from '@/features/session/set-format';
+import type { SetRow } from '@/features/session/set-rows';
+import { cn } from '@/lib/cn';
+import { parseDecimal } from '@/lib/parse-decimal';
+
+interface SetLineProps {
+  lift: SessionLift;
+  row: SetRow;
+  last: string | null;
+  /** The record that this set broke, in words. */
+  record?: string;
+}
+
+function Figure({
+  children,
+  logged,
+  className
+}: {
+  children: string;
+  logged: boolean;
+  className: string;
+}) {
+  return (
+    <View
+      className={cn(
+        'min-h-11 items-center justify-center rounded-sm px-1',
+        !logged && 'bg-background',
+        className
+      )}
+    >
+      <Text tone={logged ? 'default' : 'secondary'} className="font-semibold">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** A set that is logged or waiting its turn, on one line. */
+export function SetLine({ lift, row, last, record }: SetLineProps) {
+  const rows = useSetRows(lift);
+  const { logged } = row;
+  const { loading } = lift.exercise;
+  const typed = useDrafts(all =>
+    logged ? undefined : draftsOf(all, lift.id).typed[row.id]
+  );
+  const weight =
+    typed?.weight === undefined ? row.weight : parseDecimal(typed.weight);
+  const otherUnit =
+    logged && logged.unit !== lift.plan?.unit ? logged.unit : undefined;
+  const load = weight === null ? '?' : formatLoad(weight, loading, otherUnit);
+  const count = typed?.count ?? String(row.reps);
+  const showsLoad = hasWeight(loading) || weight !== 0;
+
+  return (
+    <SwipeRow
+      actions={[
+        { label: 'Copy', icon: Copy, onPress: () => rows.copy(row) },
+        {
+          label: 'Delete',
+          icon: Trash,
+          destructive: true,
+          onPress: () => rows.remove(row)
+        }
+      ]}
+    >
+      <View
+        className={cn('rounded-md p-1 pl-0', logged && 'bg-success-subtle')}
+      >
+        <View className="flex-row items-center gap-1">
+          <SetHeading lift={lift} row={row} last={last} />
+          <Touchable
+            aria-label={`Edit ${row.name.toLowerCase()}, ${showsLoad ? `${load} × ` : ''}${count}${logged?.rpe ? ` at RPE ${logged.rpe}` : ''}`}
+            className="flex-row gap-1"
+            onPress={() =>
+              logged
+                ? openSheet({
+                    kind: 'logged-set',
+                    liftId: lift.id,
+                    setId: row.id
+                  })
+                : focusOn(lift.id, row.id)
+            }
+          >
+            {showsLoad && (
+              <Figure logged={logged !== null} className="min-w-15">
+                {load}
+              </Figure>
+            )}
+            <Figure
+              logged={logged !== null}
+              className={showsLoad ? 'min-w-11' : 'min-w-15'}
+            >
+              {count}
+            </Figure>
+          </Touchable>
+          <Touchable
+            role="checkbox"
+            aria-checked={logged !== null}
+            aria-label={
+              logged ? `${row.name} logged` : `Log ${row.name.toLowerCase()}`
+            }
+            className={cn(
+              'min-h-11 w-12 items-center justify-center rounded-sm',
+              !logged && 'border border-border'
+            )}
+            onPress={event => {
+              shieldTap(event);
+              void (logged ? rows.unlog(row) : rows.log(row));
+            }}
+          >
+            <Icon
+              as={Check}
+              tone={logged ? 'success' : 'muted'}
+              strokeWidth={logged ? 3 : 2}
+            />
+            {logged?.rpe ? (
+              <Text
+                variant="caption"
+                tone="success"
+                maxFontSizeMultiplier={1.3}
+                className="-mt-0.5"
+              >
+                @{logged.rpe}
+              </Text>
+            ) : null}
+          </Touchable>
+        </View>
+        {record && <RecordNote text={record} className="pb-1 pl-10" />}
+        {logged?.notes ? (
+          <Text variant="label" tone="secondary" className="pb-1 pl-10">
+            {logged.notes}
+          </Text>
+        ) : null}
+      </View>
+    </SwipeRow>
+  );
+}
+
+export function RecordNote({
+  text,
+  className
+}: {
+  text: string;
+  className?: string;
+}) {
+  return (
+    <View className={cn('flex-row items-center gap-1', className)}>
+      <Icon as={TrendingUp} size={14} tone="primary" />
+      <Text variant="caption" tone="primary" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
+import { LoggedSetSheet } from '@/features/session/components/logged-set-sheet';
+import { draftsOf, useDrafts } from '@/features/session/drafts.store';
+import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import type { SessionLift } from '@/features/session/session.repository';
+import { formatSet, SET_KIND_LABELS } from '@/features/session/set-format';
+import { setRows } from '@/features/session/set-rows';
+
+interface LiftSheetProps {
+  lift: SessionLift;
+  open: boolean;
+  onClose: () => void;
+}
+
+const OTHER_KINDS = [
+  { kind: 'drop', description: 'Take weight off and go again with no rest' },
+  { kind: 'myo', description: 'A few breaths, then a few more reps' },
+  { kind: 'partial', description: 'Reps through part of the range' },
+  { kind: 'warmup', description: 'A light set before the work' }
+] as const;
+
+export function SetKindMenu({ lift, ...sheet }: LiftSheetProps) {
+  const rows = useSetRows(lift);
+  return (
+    <ActionSheet
+      {...sheet}
+      title="Add a set"
+      subtitle="These stay in history and never change your targets."
+      actions={OTHER_KINDS.map(({ kind, description }) => ({
+        label: SET_KIND_LABELS[kind],
+        description,
+        onPress: () => rows.add(kind)
+      }))}
+    />
+  );
+}
+
+interface SetSheetsProps extends LiftSheetProps {
+  kind: 'explanation' | 'logged-set' | 'set-menu';
+  setId: string;
+}
+
+/** The sheets about one set. */
+export function SetSheets({ lift, kind, setId, ...sheet }: SetSheetsProps) {
+  const rows = useSetRows(lift);
+  const extras = useDrafts(all => draftsOf(all, lift.id).extras);
+  const row = setRows(lift, extras).find(({ id }) => id === setId);
+  const { name, loading } = lift.exercise;
+
+  if (kind === 'logged-set') {
+    const set = lift.sets.find(({ id }) => id === setId);
+    return (
+      set && (
+        <LoggedSetSheet
+          {...sheet}
+          lift={lift}
+          set={set}
+          onCopy={row && (() => rows.copy(row))}
+        />
+      )
+    );
+  }
+  if (kind === 'explanation') {
+    return (
+      row?.target && (
+        <ExplanationSheet
+          {...sheet}
+          title={`Why ${formatSet(row.target, loading, lift.plan?.unit)}?`}
+          subtitle={`${name}, ${row.name.toLowerCase()}`}
+          steps={row.target.steps}
+        />
+      )
+    );
+  }
+  return (
+    row && (
+      <ActionSheet
+        {...sheet}
+        title={row.name}
+        subtitle={name}
+        actions={[
+          { label: 'Copy', icon: Copy, onPress: () => rows.copy(row) },
+          {
+            label: 'Delete',
+            icon: Trash,
+            destructive: true,
+            onPress: () => rows.remove(row)
+          }
+        ]}
+      />
+    )
+  );
+}

@@ -1,0 +1,16 @@
+import { attempt } from '@/components/ui/snackbar';
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import {
+  loadExerciseNote,
+  saveExerciseNote
+} from '@/features/session/notes.repository';
+
+export function useExerciseNote(exerciseId: string) {
+  const store = useStore();
+  return {
+    note: useQuery(loadExerciseNote, exerciseId).data ?? '',
+    save: (text: string) =>
+      attempt(() => saveExerciseNote(store, exerciseId, text))
+  };
+}

@@ -1,0 +1,61 @@
+import { createContext, useEffect, useRef, useState } from 'react';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const MARGIN = 12;
+const SETTLE_MS = 60;
+
+/** A `ref` for the one view that the list keeps in sight. */
+export const KeepInViewContext = createContext<
+  ((view: View | null) => void) | undefined
+>(undefined);
+
+/** Scrolls no further than it must, as rows come and go and the keyboard opens. */
+export function useKeepInView() {
+  const animated = !useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const port = useRef({ offset: 0, height: 0 });
+  const [watched, watch] = useState<View | null>(null);
+  const [layouts, setLayouts] = useState(0);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (!contentRef.current) return;
+      watched?.measureLayout(contentRef.current, (_x, top, _width, height) => {
+        const { offset, height: room } = port.current;
+        const y = Math.min(
+          top - MARGIN,
+          Math.max(offset, top + height + MARGIN - room)
+        );
+        if (Math.abs(y - offset) > 1)
+          scrollRef.current?.scrollTo({ y, animated });
+      });
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [watched, layouts, animated]);
+
+  const laidOut = () => setLayouts(count => count + 1);
+  return {
+    watch,
+    scrollRef,
+    contentRef,
+    scrollProps: {
+      scrollEventThrottle: 32,
+      onContentSizeChange: laidOut,
+      onLayout({ nativeEvent }: LayoutChangeEvent) {
+        port.current.height = nativeEvent.layout.height;
+        laidOut();
+      },
+      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+        port.current.offset = nativeEvent.contentOffset.y;
+      }
+    }
+  };
+}

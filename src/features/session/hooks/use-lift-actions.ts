@@ -1,0 +1,74 @@
+import type { Exercise } from '@/catalog/exercise.types';
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import { useStoredValue } from '@/db/hooks/use-stored-value';
+import { forgetLiftDrafts } from '@/features/session/drafts.store';
+import {
+  changeLift,
+  removeLift,
+  restoreLift
+} from '@/features/session/lift.commands';
+import {
+  setStartingWeight,
+  skipRamp,
+  swapLift,
+  undoSkipRamp
+} from '@/features/session/prescribe-again.commands';
+import {
+  chosenRests,
+  restLength,
+  shiftRestLength
+} from '@/features/session/rest.commands';
+import {
+  closeSheet,
+  focusOn,
+  releaseFocus
+} from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+
+const offerUndo = (message: string, onPress: () => unknown) =>
+  showSnackbar({ message, action: { label: 'Undo', onPress } });
+
+export function useLiftActions(lift: SessionLift) {
+  const store = useStore();
+  const { id, exercise } = lift;
+
+  return {
+    restSeconds: restLength(lift, useStoredValue(chosenRests)),
+    shiftRest: (seconds: number) =>
+      attempt(() => shiftRestLength(store, id, seconds)),
+    pairWithNext: (supersetWithNext: boolean) =>
+      attempt(() => changeLift(store, id, { supersetWithNext })),
+    setSkipped: (skipped: boolean) =>
+      attempt(async () => {
+        await changeLift(store, id, { skipped });
+        if (skipped) releaseFocus();
+        else focusOn(id);
+      }),
+    remove: () =>
+      attempt(async () => {
+        const removal = await removeLift(store, id);
+        offerUndo(`${exercise.name} removed`, () =>
+          restoreLift(store, removal)
+        );
+      }),
+    swap: (other: Exercise) =>
+      attempt(async () => {
+        closeSheet();
+        focusOn(await swapLift(store, id, other.id));
+        forgetLiftDrafts(id);
+      }),
+    skipRamp: () =>
+      attempt(async () => {
+        const eventId = await skipRamp(store, id);
+        forgetLiftDrafts(id);
+        if (eventId)
+          offerUndo('Ramp skipped', () => undoSkipRamp(store, id, eventId));
+      }),
+    startAt: (weight: number) =>
+      attempt(async () => {
+        await setStartingWeight(store, id, weight);
+        forgetLiftDrafts(id);
+      })
+  };
+}

@@ -1,0 +1,27 @@
+import { useQuery } from '@/db/hooks/use-query';
+import { lastPerformedSets, recordsBrokenBy } from '@/engine/records';
+import { loadTrainingState } from '@/features/progression/training-state.repository';
+import type { SessionLift } from '@/features/session/session.repository';
+
+/** Last time's sets, and by set id the record that each of today's broke. Both come from the cache. */
+export function useLiftPast({ exerciseId, plan, sets }: SessionLift) {
+  const { data: state } = useQuery(loadTrainingState);
+  const records = new Map<string, string>();
+  if (!state) return { lastTime: [], records };
+
+  sets.forEach((set, index) => {
+    if (set.kind !== 'working') return;
+    const broken = recordsBrokenBy(
+      state,
+      exerciseId,
+      set,
+      sets.slice(0, index)
+    );
+    const shown = broken.find(({ kind }) => kind === 'weight') ?? broken[0];
+    if (shown) records.set(set.id, shown.text);
+  });
+  return {
+    lastTime: lastPerformedSets(state, exerciseId, plan?.scheme),
+    records
+  };
+}

@@ -1,0 +1,124 @@
+import { Keyboard } from 'react-native';
+
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import type { SetKind } from '@/engine/history.types';
+import {
+  addExtraSet,
+  draftsOf,
+  forgetSetDraft,
+  typeInSet,
+  useDrafts
+} from '@/features/session/drafts.store';
+import { suggestExtraSet } from '@/features/session/extra-set';
+import { useSetChanges } from '@/features/session/hooks/use-set-changes';
+import { skipSet } from '@/features/session/lift.commands';
+import { focusOn } from '@/features/session/session-view.store';
+import type { SessionLift } from '@/features/session/session.repository';
+import type { SetRow } from '@/features/session/set-rows';
+import { readSetText, textOfSet } from '@/features/session/set-text';
+import { changeSet, logSet } from '@/features/session/set.commands';
+import { haptic } from '@/lib/haptics';
+import { randomId } from '@/lib/random-id';
+
+export type RowToLog = Pick<
+  SetRow,
+  'id' | 'kind' | 'target' | 'weight' | 'reps'
+>;
+
+/** What the lifter can do to the rows of one lift. */
+export function useSetRows(lift: SessionLift) {
+  const store = useStore();
+  const sets = useSetChanges();
+  const {
+    id: liftId,
+    exercise: { loading }
+  } = lift;
+
+  // Read at the tap, not at the last render, so that nothing typed is missed.
+  function valuesOf(row: RowToLog) {
+    const typed = draftsOf(useDrafts.getState(), liftId).typed[row.id];
+    return readSetText({ ...textOfSet(row, loading), ...typed }, loading)
+      .values;
+  }
+
+  async function log(row: RowToLog) {
+    const values = valuesOf(row);
+    if (!values || !lift.plan) {
+      typeInSet(liftId, row.id, { submitted: true });
+      focusOn(liftId, row.id);
+      return haptic('error');
+    }
+    const identity = row.target
+      ? { plannedIndex: row.target.index }
+      : { id: row.id, kind: row.kind };
+    const set = { ...identity, ...values, liftId, unit: lift.plan.unit };
+    if (
+      !(await attempt(
+        () => logSet(store, set),
+        'Couldn’t save the set. It’s still here, so try again.'
+      ))
+    )
+      return;
+
+    haptic('tap');
+    Keyboard.dismiss();
+    const typedSince = valuesOf(row);
+    if (typedSince && JSON.stringify(typedSince) !== JSON.stringify(values)) {
+      await sets.change(row.id, typedSince);
+    }
+  }
+
+  function add(kind: SetKind) {
+    const extra = suggestExtraSet(lift, kind);
+    addExtraSet(liftId, extra);
+    focusOn(liftId, kind === 'working' ? null : extra.id);
+  }
+
+  function copy(row: SetRow) {
+    const values = row.logged ? null : valuesOf(row);
+    const reps = values ? (values.seconds ?? values.reps) : row.reps;
+    addExtraSet(liftId, {
+      id: randomId(),
+      kind: row.kind,
+      weight: (values ?? row).weight,
+      reps
+    });
+    focusOn(liftId);
+  }
+
+  /** Takes the tick off, and leaves the row as it was logged. */
+  function unlog(row: SetRow) {
+    const { id, kind, weight, reps } = row;
+    if (!row.target) addExtraSet(liftId, { id, kind, weight, reps });
+    typeInSet(liftId, id, textOfSet(row, loading));
+    focusOn(liftId, id);
+    return attempt(async () => {
+      await changeSet(store, id, { deleted: true });
+      showSnackbar({
+        message: `${row.name} is no longer logged`,
+        action: {
+          label: 'Undo',
+          onPress: () => changeSet(store, id, { deleted: false })
+        }
+      });
+    });
+  }
+
+  function remove({ id, name, logged, target }: SetRow) {
+    if (logged) return sets.remove(logged);
+    if (!target) return forgetSetDraft(liftId, id);
+    return attempt(async () => {
+      await skipSet(store, liftId, target.index, true);
+      showSnackbar({
+        message: `${name} deleted`,
+        action: {
+          label: 'Undo',
+          onPress: () => skipSet(store, liftId, target.index, false)
+        }
+      });
+    });
+  }
+
+  return { log, add, copy, unlog, remove };
+}

@@ -1,0 +1,77 @@
+import { sessionLifts } from '@/db/schema/history.schema';
+import type { Store, Writer } from '@/db/store.types';
+import { storedValue } from '@/db/values';
+import {
+  MAX_REST_SECONDS,
+  startRest
+} from '@/features/rest-timer/rest-timer.store';
+import { loadOpenLift } from '@/features/session/lift-change.repository';
+import { nextSet, type SetPlace } from '@/features/session/next-set';
+import type { SessionLift } from '@/features/session/session.repository';
+
+const WARMUP_REST_SECONDS = 60;
+
+/** The rests that the lifter set in a session, by exercise. */
+export const chosenRests = storedValue<Record<string, number>>(
+  'rest-lengths',
+  {}
+);
+
+/** The program's rest for the lift, or else the lifter's own, or else the exercise's. */
+export function restLength(
+  { slot, exercise }: SessionLift,
+  chosen: Record<string, number>
+): number {
+  return slot?.restSeconds ?? chosen[exercise.id] ?? exercise.restSeconds;
+}
+
+export function shiftRestLength(
+  store: Store,
+  liftId: string,
+  seconds: number
+): Promise<void> {
+  return store.write(async writer => {
+    const { lift } = await loadOpenLift(writer, liftId);
+    const chosen = chosenRests.read(writer);
+    const restSeconds = Math.min(
+      MAX_REST_SECONDS,
+      Math.max(0, restLength(lift, chosen) + seconds)
+    );
+    if (lift.slot && lift.slot.restSeconds !== null) {
+      await writer.patch(sessionLifts, liftId, {
+        slot: { ...lift.slot, restSeconds }
+      });
+    }
+    writer.afterCommit(() =>
+      chosenRests.write(writer, { ...chosen, [lift.exerciseId]: restSeconds })
+    );
+  });
+}
+
+/** Starts the rest that follows a set once it is on disk. `lifts` are as they were before it. */
+export function restAfter(
+  writer: Writer,
+  lifts: readonly SessionLift[],
+  lift: SessionLift,
+  set: SetPlace
+): void {
+  const next = nextSet({
+    lifts: lifts.map(other =>
+      other === lift ? { ...lift, sets: [...lift.sets, set] } : other
+    )
+  });
+  const length =
+    next?.restFirst === false ? 0 : restLength(lift, chosenRests.read(writer));
+  const seconds =
+    set.kind === 'warmup' ? Math.min(length, WARMUP_REST_SECONDS) : length;
+  writer.afterCommit(() => {
+    try {
+      startRest(writer, seconds, {
+        setId: set.id,
+        upNext: next?.lift.exercise.name
+      });
+    } catch {
+      // The set is saved, so a timer that can't be must not report it as lost.
+    }
+  });
+}

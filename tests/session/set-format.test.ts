@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { formatSets } from '@/features/session/set-format';
+import { readSetText } from '@/features/session/set-text';
+
+const sets = (weight, ...counts) => counts.map(reps => ({ weight, reps }));
+
+test('sets read compactly under every loading', () => {
+  assert.equal(
+    formatSets([...sets(60, 8, 8), ...sets(55, 7)], 'loaded'),
+    '60 × 8, 8 · 55 × 7'
+  );
+  assert.equal(formatSets(sets(0, 12, 10), 'bodyweight'), '12, 10 reps');
+  assert.equal(
+    formatSets([...sets(10, 5), ...sets(0, 8)], 'weighted'),
+    '+10 × 5 · BW × 8'
+  );
+  assert.equal(formatSets(sets(20, 8), 'assisted'), '−20 × 8');
+  assert.equal(
+    formatSets([{ weight: 0, reps: 0, seconds: 45 }], 'timed'),
+    '45 s'
+  );
+  assert.equal(
+    formatSets(
+      [{ weight: 135, reps: 5, unit: 'lb', amrap: true }],
+      'loaded',
+      'kg'
+    ),
+    '135 lb × 5+'
+  );
+});
+
+test('typed values take a comma or a point, and each problem is named at its field', () => {
+  for (const weight of ['65,5', '65.5', ' 65.5 ']) {
+    assert.equal(
+      readSetText({ weight, count: '5' }, 'loaded').values.weight,
+      65.5
+    );
+  }
+  for (const [weight, count] of [
+    ['', ''],
+    ['-1', '101'],
+    ['1e2', '5.5'],
+    ['1000.5', 'five']
+  ]) {
+    const { values, problems } = readSetText({ weight, count }, 'loaded');
+    assert.equal(values, null);
+    assert.match(problems.weight, /0 to 1000/);
+    assert.match(problems.count, /0 to 100/);
+  }
+  assert.deepEqual(readSetText({ weight: '0', count: '120' }, 'timed').values, {
+    weight: 0,
+    reps: 0,
+    seconds: 120
+  });
+});
