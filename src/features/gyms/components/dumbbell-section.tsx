@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Disclosure } from '@/components/ui/disclosure';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { showSnackbar } from '@/components/ui/snackbar';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { WeightsSheet } from '@/features/gyms/components/weights-sheet';
 import {
@@ -36,12 +37,20 @@ export function DumbbellSection({ form }: { form: GymFormState }) {
   const change = (...racks: (readonly number[])[]) =>
     void form.setFieldValue('dumbbells', mergeDumbbells(...racks));
 
+  function removeAll() {
+    change();
+    showSnackbar({
+      message: 'Removed the dumbbells',
+      action: { label: 'Undo', onPress: () => change(dumbbells) }
+    });
+  }
+
   return (
     <Section
       title="Dumbbells"
       action={
         dumbbells.length > 0
-          ? { label: 'Remove all', onPress: () => change() }
+          ? { label: 'Remove all', onPress: removeAll }
           : undefined
       }
     >

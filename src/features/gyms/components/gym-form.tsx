@@ -14,6 +14,15 @@ import { draftGym } from '@/features/gyms/gym-form.values';
 import { fieldProps, useGymForm } from '@/features/gyms/hooks/use-gym-form';
 import { useLeaveGuard } from '@/features/gyms/hooks/use-leave-guard';
 
+/** The footer names a wrong field, since it may be scrolled out of sight. */
+const FIELD_NAMES = {
+  name: 'the name',
+  barWeight: 'the bar weight',
+  plates: 'the pairs of plates',
+  stackStep: 'the stack step',
+  overrides: 'the own bar or step'
+};
+
 interface GymFormProps {
   /** What the editor starts from, such as a preset. */
   gym: Gym;
@@ -38,6 +47,9 @@ export function GymForm({
   });
   const leave = useLeaveGuard(form.dirty && !form.isSubmitting, onClose);
   const draft = draftGym(form.values);
+  const wrongField = Object.entries(FIELD_NAMES).find(
+    ([key]) => key in form.errors
+  );
 
   return (
     <Screen
@@ -45,9 +57,9 @@ export function GymForm({
       back={leave.ask}
       footer={
         <>
-          {form.submitCount > 0 && !form.isValid && (
+          {form.submitCount > 0 && wrongField && (
             <Text variant="label" tone="danger" className="text-center">
-              Fix the marked fields to save.
+              Fix {wrongField[1]} to save.
             </Text>
           )}
           <Button

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { useState } from 'react';
 
 import { Card, ListCard } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
@@ -9,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { UNITS } from '@/engine/lift.types';
+import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 
@@ -26,6 +28,7 @@ const THEME_OPTIONS = [
 export function SettingsScreen() {
   const settings = useSettings();
   const change = useChangeSettings();
+  const [offeringGym, setOfferingGym] = useState(false);
 
   return (
     <Screen title="Settings">
@@ -36,7 +39,10 @@ export function SettingsScreen() {
               label="Unit"
               options={UNIT_OPTIONS}
               value={settings.unit}
-              onChange={unit => change({ unit })}
+              onChange={unit => {
+                change({ unit });
+                setOfferingGym(unit !== settings.unit);
+              }}
             />
           </Field>
           <Field label="Weekly target">
@@ -75,6 +81,11 @@ export function SettingsScreen() {
           onChange={theme => change({ theme })}
         />
       </Section>
+      <UnitChangeSheet
+        unit={settings.unit}
+        open={offeringGym}
+        onClose={() => setOfferingGym(false)}
+      />
     </Screen>
   );
 }
