@@ -1,5 +1,5 @@
 import type { LoggedSet } from '@/engine/history.types';
-import { noteBestSet, recordsAgainst } from '@/engine/history/best-sets';
+import { noteBestSets, recordsAgainst } from '@/engine/history/best-sets';
 import { epleyFactor } from '@/engine/one-rep-max';
 import type { BrokenRecord } from '@/engine/outcome.types';
 import type {
@@ -32,9 +32,10 @@ export function recordsBrokenBy(
   if (!lift || lift.bestSets.length === 0) return [];
   const { loading, bestSets, bestEpleySet } = lift;
   const bests = { loading, bestSets, bestEpleySet };
-  for (const earlier of earlierSetsThisSession) {
-    if (earlier.kind === 'working') noteBestSet(bests, earlier, 0);
-  }
+  const earlier = earlierSetsThisSession.filter(
+    ({ kind }) => kind === 'working'
+  );
+  noteBestSets(bests, earlier, 0);
   return recordsAgainst(bests, set);
 }
 

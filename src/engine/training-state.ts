@@ -130,7 +130,8 @@ export interface LiftState {
   loneEpleys: DatedEpley[];
   /** Every set that no other matches in both weight and reps, heaviest first. */
   bestSets: readonly RecordSet[];
-  bestEpleySet: RecordSet | null;
+  /** `epley` is in kg. */
+  bestEpleySet: (RecordSet & { epley: number }) | null;
 }
 
 /** Plain JSON, whose size follows the number of lifts and not of sessions. */

@@ -41,6 +41,17 @@ describe('live effort', () => {
     );
   });
 
+  it('stays on the lighter load when the cap stops a second drop', () => {
+    assert.equal(
+      open('47.5x5@10, 45x5@10', { startWeight: 47.5 }).remaining(),
+      '45x5'
+    );
+    assert.equal(
+      open('22.5x5@10, 22.5x4@10', { startWeight: 22.5 }).remaining(),
+      '22.5x4'
+    );
+  });
+
   it('changes reps, once, when the weight cannot move', () => {
     assert.equal(
       open('10x10@10', lightDumbbell, DUMBBELL).remaining(),

@@ -1,5 +1,5 @@
 import type { LoggedSet, PerformedLift } from '@/engine/history.types';
-import { countOf, noteBestSet } from '@/engine/history/best-sets';
+import { countOf, noteBestSets } from '@/engine/history/best-sets';
 import { newScheme, schemeInUnit } from '@/engine/history/drafts';
 import { noteEpleys } from '@/engine/history/recent-epleys';
 import { planAsPerformed } from '@/engine/judging/first-plan';
@@ -8,7 +8,11 @@ import { readPerformance } from '@/engine/judging/performance';
 import type { Turn } from '@/engine/judging/turn';
 import { isHarder } from '@/engine/loading/difficulty';
 import type { LiftPlan } from '@/engine/prescription.types';
-import type { LiftState, PerformedSet } from '@/engine/training-state';
+import type {
+  LatestWork,
+  LiftState,
+  PerformedSet
+} from '@/engine/training-state';
 import { convertWeight } from '@/engine/units';
 
 const isWorking = (set: LoggedSet) => set.kind === 'working';
@@ -18,17 +22,26 @@ export function workingSets({ sets }: PerformedLift): readonly LoggedSet[] {
   return sets.every(isWorking) ? sets : sets.filter(isWorking);
 }
 
+/** Positive when `set` is the harder of the two, and zero when they match. */
+function compareLoads(lift: LiftState, set: PerformedSet, work: LatestWork) {
+  if (set.weight === work.weight && set.unit === work.unit) return 0;
+  const weight = convertWeight(set.weight, set.unit, work.unit);
+  if (isHarder(lift.loading, work.weight, weight)) return -1;
+  return isHarder(lift.loading, weight, work.weight) ? 1 : 0;
+}
+
 function noteLatestWork(
   lift: LiftState,
   gymId: string | null,
   breaks: number
 ): void {
-  let work: LiftState['latestWork'] = null;
-  for (const { weight, unit, reps } of lift.lastSets) {
+  const asOf = lift.sessions;
+  let work: LatestWork | null = null;
+  for (const set of lift.lastSets) {
+    const { weight, unit, reps } = set;
     if (reps < 1) continue;
-    const compared = convertWeight(weight, unit, work?.unit ?? unit);
-    if (!work || isHarder(lift.loading, compared, work.weight)) {
-      const asOf = lift.sessions;
+    const order = work ? compareLoads(lift, set, work) : 1;
+    if (order > 0) {
       work = {
         weight,
         unit,
@@ -38,7 +51,7 @@ function noteLatestWork(
         breaks,
         asOf
       };
-    } else if (!isHarder(lift.loading, work.weight, compared)) {
+    } else if (work && order === 0) {
       work.bestReps = Math.max(work.bestReps, reps);
       work.weakestReps = Math.min(work.weakestReps, reps);
     }
@@ -65,10 +78,11 @@ function judge(
   if (!done || known?.asOf === lift.sessions) {
     return null;
   }
+  if (known?.unit === plan.unit) return judgeLift(known, plan, done);
   const scheme = known
     ? schemeInUnit(known, plan.unit)
     : newScheme(plan.unit, plan.base, plan.aim);
-  if (scheme !== known) lift.schemes[plan.scheme] = scheme;
+  lift.schemes[plan.scheme] = scheme;
   return judgeLift(scheme, plan, done);
 }
 
@@ -86,12 +100,17 @@ export function applyLift(
   if (firstTurn) lift.sessions += 1;
   lift.lastSessionId = when.sessionId;
 
-  const performed: PerformedSet[] = [];
-  for (const set of sets) {
-    noteBestSet(lift, set, when.day);
+  const timed = lift.loading === 'timed';
+  const performed = sets.map((set): PerformedSet => {
     const { weight, unit, rpe } = set;
-    performed.push({ weight, unit, reps: countOf(set, lift.loading), rpe });
-  }
+    return {
+      weight,
+      unit,
+      reps: timed ? countOf(set, 'timed') : set.reps,
+      rpe
+    };
+  });
+  noteBestSets(lift, sets, when.day);
   if (lift.loading !== 'assisted') noteEpleys(lift, sets, when.day);
 
   if (!plan) {

@@ -7,7 +7,7 @@ import type { LiftState, RecordSet } from '@/engine/training-state';
 import { convertWeight, tidy } from '@/engine/units';
 import { recordText } from '@/engine/wording/record-text';
 
-export type Bests = Pick<LiftState, 'loading' | 'bestSets' | 'bestEpleySet'>;
+type Bests = Pick<LiftState, 'loading' | 'bestSets' | 'bestEpleySet'>;
 
 /** In kg. Wide enough that 220.46 lb does not beat 100 kg. */
 const MARGIN = 0.01;
@@ -15,6 +15,17 @@ const MARGIN = 0.01;
 /** Reps, or seconds on a timed lift. */
 export function countOf(set: LoggedSet, loading: Loading): number {
   return loading === 'timed' ? (set.seconds ?? set.reps) : set.reps;
+}
+
+/** Straight sets mostly repeat, and a replay does its sums once for each run of them. */
+function repeats(set: LoggedSet, before: LoggedSet | undefined): boolean {
+  return (
+    before !== undefined &&
+    set.weight === before.weight &&
+    set.reps === before.reps &&
+    set.unit === before.unit &&
+    set.seconds === before.seconds
+  );
 }
 
 function loadOf(set: LoggedSet, loading: Loading): number {
@@ -35,15 +46,17 @@ function mostRepsAt(bestSets: readonly RecordSet[], load: number): number {
 
 function beatsEpley(bests: Bests, set: LoggedSet, load: number): boolean {
   const best = bests.bestEpleySet;
-  const toBeat = best ? best.load * epleyFactor(best.reps) : 0;
-  return (
-    load * epleyFactor(set.reps) > toBeat + MARGIN &&
-    estimateOneRepMax(set) !== null
-  );
+  if (best && load <= best.load && set.reps <= best.reps) return false;
+  const epley = estimateOneRepMax({
+    kind: set.kind,
+    weight: load,
+    reps: set.reps
+  });
+  return epley !== null && epley > (best?.epley ?? 0) + MARGIN;
 }
 
 /** Replaces the fields of `bests` that a working set improves. */
-export function noteBestSet(bests: Bests, set: LoggedSet, day: number): void {
+function noteBestSet(bests: Bests, set: LoggedSet, day: number): void {
   const load = loadOf(set, bests.loading);
   const reps = countOf(set, bests.loading);
   const isBest = reps > mostRepsAt(bests.bestSets, load);
@@ -51,12 +64,26 @@ export function noteBestSet(bests: Bests, set: LoggedSet, day: number): void {
   if (!isBest && !isBestEpley) return;
 
   const entry = { weight: set.weight, unit: set.unit, reps, day, load };
-  if (isBestEpley) bests.bestEpleySet = entry;
+  if (isBestEpley) {
+    bests.bestEpleySet = { ...entry, epley: tidy(load * epleyFactor(reps)) };
+  }
   if (!isBest) return;
   const kept = bests.bestSets.filter(best => best.load > load + MARGIN);
   kept.push(entry);
   for (const best of bests.bestSets) if (best.reps > reps) kept.push(best);
   bests.bestSets = kept;
+}
+
+export function noteBestSets(
+  bests: Bests,
+  sets: readonly LoggedSet[],
+  day: number
+): void {
+  let before: LoggedSet | undefined;
+  for (const set of sets) {
+    if (!repeats(set, before)) noteBestSet(bests, set, day);
+    before = set;
+  }
 }
 
 export function recordsAgainst(bests: Bests, set: LoggedSet): BrokenRecord[] {

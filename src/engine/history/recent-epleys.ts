@@ -8,15 +8,25 @@ const WINDOW_DAYS = 56;
 
 export const LONE_SET_SHARE = 0.9;
 
-/** The best Epley of any set, and the best that two sets reached; zero for none. */
+/** Of some working sets: the best Epley, and the best that two sets reached; zero for none. */
 export function topEpleys(
   sets: readonly LoggedSet[],
   unit: Unit
 ): { best: number; repeated: number } {
   let best = 0;
   let repeated = 0;
+  let epley = 0;
+  let before: LoggedSet | undefined;
   for (const set of sets) {
-    const epley = convertWeight(estimateOneRepMax(set) ?? 0, set.unit, unit);
+    if (
+      set.weight !== before?.weight ||
+      set.reps !== before.reps ||
+      set.unit !== before.unit
+    ) {
+      epley = estimateOneRepMax(set) ?? 0;
+      if (set.unit !== unit) epley = convertWeight(epley, set.unit, unit);
+    }
+    before = set;
     repeated = Math.max(repeated, Math.min(best, epley));
     best = Math.max(best, epley);
   }
@@ -24,9 +34,11 @@ export function topEpleys(
 }
 
 function push(window: DatedEpley[], day: number, kg: number): void {
-  while ((window[window.length - 1]?.kg ?? Infinity) <= kg) window.pop();
+  let last = window.length;
+  while (last > 0 && (window[last - 1]?.kg ?? 0) <= kg) last -= 1;
+  window[last] = { day, kg };
+  while (window.length > last + 1) window.pop();
   while ((window[0]?.day ?? day) < day - WINDOW_DAYS) window.shift();
-  window.push({ day, kg });
 }
 
 export function noteEpleys(

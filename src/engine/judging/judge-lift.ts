@@ -54,7 +54,7 @@ export function judgeLift(
 ): Turn {
   const verdict = verdictOf(plan, done);
   const turn = { plan, done, verdict, scheme };
-  const sameAnchor = isSameWeight(scheme.anchor ?? -1, plan.base);
+  const sameAnchor = plan.ramp && isSameWeight(scheme.anchor ?? -1, plan.base);
   const nextTarget = sameAnchor ? scheme.weight : plan.base;
   const anchorsOnLifted =
     verdict === 'hit' && !plan.eased && !plan.ramp && plan.dupDay === undefined;

@@ -52,7 +52,7 @@ export function readPerformance(
     if (!planned) continue;
     sets.push(set);
 
-    const reps = countOf(set, loading);
+    const reps = set.seconds === null ? set.reps : countOf(set, loading);
     const start = entry.followed ?? planned.weight;
     weakest = Math.min(weakest, reps);
     madeReps &&= reps >= planned.reps;
@@ -70,9 +70,11 @@ export function readPerformance(
 
     if (planned.step) continue;
     const own = entry.typed ? weight : start;
-    lifted = easierOf(loading, lifted ?? weight, weight);
-    chosen = easierOf(loading, chosen ?? own, own);
-    allChosen &&= !isSameWeight(own, planned.weight);
+    if (weight !== lifted) {
+      lifted = lifted === null ? weight : easierOf(loading, lifted, weight);
+    }
+    allChosen &&= own !== planned.weight && !isSameWeight(own, planned.weight);
+    if (allChosen) chosen = easierOf(loading, chosen ?? own, own);
   }
   if (sets.length === 0) return null;
 

@@ -4,6 +4,7 @@ import {
   easierWay,
   harderOf,
   hardestLoad,
+  isHarder,
   scaleLoad
 } from '@/engine/loading/difficulty';
 import { nearestLoad, stepWeight } from '@/engine/loads';
@@ -33,11 +34,9 @@ export function holdCause({ plan, done, verdict }: Turn): CauseKind {
 /** Stops a rise at the gym's heaviest load, without lowering a plan already past it. */
 export function withinGym(plan: LiftPlan, weight: number, share = 1): number {
   const { loading } = plan;
-  const ceiling = scaleLoad(
-    loading,
-    hardestLoad(loading, plan.loads),
-    1 / share
-  );
+  const hardest = hardestLoad(loading, plan.loads);
+  if (!isHarder(loading, weight, hardest)) return weight;
+  const ceiling = scaleLoad(loading, hardest, 1 / share);
   return easierOf(loading, weight, harderOf(loading, plan.base, ceiling));
 }
 

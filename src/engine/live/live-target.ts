@@ -7,7 +7,7 @@ import {
 } from '@/engine/loading/reps-instead';
 import { nearestLoad } from '@/engine/loads';
 import type { LiftPlan, PlannedSet } from '@/engine/prescription.types';
-import { TOLERANCE } from '@/engine/units';
+import { isSameWeight, TOLERANCE } from '@/engine/units';
 
 export const CAP_PERCENT = 10;
 
@@ -21,8 +21,7 @@ export function capped(percent: number): number {
 }
 
 /** The step, in percent, that a rating asks for. */
-export function stepForRating(rpe: number | null, targetRpe: number): number {
-  if (rpe === null) return 0;
+export function stepForRating(rpe: number, targetRpe: number): number {
   if (rpe >= 10 || rpe >= targetRpe + 1.5) return -5;
   return rpe <= targetRpe - 1.5 ? 2.5 : 0;
 }
@@ -36,12 +35,14 @@ function liveWeight(
   const wanted = scaleLoad(loading, start, 1 + percent / 100);
   const reach = (start * CAP_PERCENT) / 100;
   let weight = nearestLoad(loads, wanted);
+  // Judged before the cap, or a second hard set could put weight back on.
+  if (!changeLanded(start, wanted, weight)) return null;
   if (weight < start - reach) weight = loadAtOrAbove(loads, start - reach);
   if (weight > start + reach) weight = loadAtOrBelow(loads, start + reach);
   const usable =
     Math.abs(weight - start) <= reach + TOLERANCE &&
     isHarder(loading, weight, start) === percent > 0 &&
-    changeLanded(start, wanted, weight);
+    !isSameWeight(weight, start);
   return usable ? weight : null;
 }
 

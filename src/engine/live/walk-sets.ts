@@ -52,6 +52,25 @@ function plannedFor(
   return plan.sets[plannedIndex] ?? null;
 }
 
+function askedOf(
+  plan: LiftPlan,
+  planned: PlannedSet,
+  { prescribedWeight: weight, prescribedReps: reps }: LoggedSet,
+  followed: number | null,
+  percent: number
+): SetTarget {
+  if (typeof weight === 'number' && typeof reps === 'number') {
+    return { weight, reps };
+  }
+  const derived = liveTarget(
+    plan,
+    planned,
+    followed ?? planned.weight,
+    percent
+  );
+  return { weight: weight ?? derived.weight, reps: derived.reps };
+}
+
 /**
  * Goes through a lift's working sets in the order they were logged, working out
  * what each was asked. The live screen and the judging both read this.
@@ -61,6 +80,7 @@ export function walkSets<Logged extends LoggedSet>(
   loggedSets: readonly Logged[]
 ): Walk<Logged> {
   const sets: WalkedSet<Logged>[] = [];
+  const unloaded = isUnloaded(plan.loading);
   let followed: number | null = null;
   // The cap is per lift, so the total runs on when a typed weight resets `percent`.
   let total = 0;
@@ -69,20 +89,17 @@ export function walkSets<Logged extends LoggedSet>(
   for (const set of loggedSets) {
     if (set.kind !== 'working') continue;
     const planned = plannedFor(plan, set, sets);
-    const weight = isUnloaded(plan.loading)
-      ? 0
-      : convertWeight(set.weight, set.unit, plan.unit);
-
-    let asked: SetTarget = { weight, reps: set.reps };
-    if (planned) {
-      const start: number = followed ?? planned.weight;
-      asked = liveTarget(plan, planned, start, percent);
-      asked.weight = set.prescribedWeight ?? asked.weight;
-      asked.reps = set.prescribedReps ?? asked.reps;
+    let weight = unloaded ? 0 : set.weight;
+    if (set.unit !== plan.unit) {
+      weight = convertWeight(weight, set.unit, plan.unit);
     }
-    const typed = !isSameWeight(weight, asked.weight);
+    const asked: SetTarget = planned
+      ? askedOf(plan, planned, set, followed, percent)
+      : { weight, reps: set.reps };
+    const typed: boolean =
+      weight !== asked.weight && !isSameWeight(weight, asked.weight);
     const targetRpe = planned?.targetRpe ?? plan.slot.targetRpe;
-    const step = stepForRating(set.rpe, targetRpe);
+    const step = set.rpe === null ? 0 : stepForRating(set.rpe, targetRpe);
     sets.push({ set, planned, weight, asked, typed, step, followed, percent });
 
     if (typed && isStraight(plan)) {
