@@ -6,7 +6,7 @@ import { emptyTrainingState } from '@/engine/training-state';
 import { AS_PRESCRIBED, parseSet } from '@tools/rules/case-file';
 import { logSets } from '@tools/rules/run-case';
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 
 export const GYM = {
   id: 'home',
