@@ -16,7 +16,3 @@ export function exerciseSummary(exercise: Exercise): string {
     .filter(Boolean)
     .join(' · ');
 }
-
-export function exerciseCount(count: number): string {
-  return `${count} ${count === 1 ? 'exercise' : 'exercises'}`;
-}

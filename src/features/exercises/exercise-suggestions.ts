@@ -22,3 +22,16 @@ export function swapGroups(
     }
   ];
 }
+
+/** The exercises most like this one, whatever the gym has. */
+export function similarGroups(
+  exercise: Exercise,
+  exercises: readonly Exercise[]
+): ExerciseGroup[] {
+  return [
+    {
+      title: 'Most alike',
+      exercises: rankAlternatives(exercise, exercises, () => true)
+    }
+  ];
+}

@@ -13,7 +13,7 @@ export interface ExerciseLookup {
   get(id: string): Exercise;
 }
 
-function toExercise(row: typeof customExercises.$inferSelect): Exercise {
+export function toExercise(row: typeof customExercises.$inferSelect): Exercise {
   return { ...row.definition, id: row.id, custom: true };
 }
 

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { Button } from '@/components/ui/button';
@@ -13,7 +13,6 @@ import {
   ExerciseGroups,
   type RowBehaviour
 } from '@/features/exercises/components/exercise-groups';
-import { exerciseCount } from '@/features/exercises/exercise-format';
 import {
   NO_FILTERS,
   type ExerciseFilters,
@@ -21,8 +20,9 @@ import {
 } from '@/features/exercises/exercise-list';
 import { useExerciseFinder } from '@/features/exercises/hooks/use-exercise-finder';
 import type { Library } from '@/features/exercises/library.repository';
+import { plural } from '@/lib/plural';
 
-interface ExerciseBrowserProps extends RowBehaviour {
+export interface BrowserOptions {
   /** The gym that "At my gym" means. Otherwise the one in Settings. */
   gymId?: string | null;
   /** Leaves out the exercises that can't be chosen. */
@@ -40,7 +40,7 @@ export function ExerciseBrowser({
   suggest,
   onCreate,
   ...rows
-}: ExerciseBrowserProps) {
+}: BrowserOptions & RowBehaviour) {
   const { library, finder, error, retry } = useExerciseFinder(gymId);
   const [filters, setFilters] = useState(NO_FILTERS);
   const change = (changes: Partial<ExerciseFilters>) =>
@@ -50,14 +50,18 @@ export function ExerciseBrowser({
   const narrowed = Boolean(
     filters.muscle || filters.equipment || filters.atGym || filters.customOnly
   );
-  const suggested = library && suggest?.(library);
+  const suggested = library && name === '' ? suggest?.(library) : undefined;
   const groups = finder?.find(filters, { allows, suggested }) ?? [];
   const count = groups.reduce((sum, group) => sum + group.exercises.length, 0);
+
+  const exists = library?.exercises.some(
+    each => each.name.toLowerCase() === name.toLowerCase()
+  );
 
   const header =
     count > 0 ? (
       <Text variant="caption" tone="muted" aria-live="polite">
-        {exerciseCount(count)}
+        {plural(count, 'exercise')}
         {filters.atGym && library?.gym ? ` at ${library.gym.name}` : ''}
       </Text>
     ) : (
@@ -82,13 +86,16 @@ export function ExerciseBrowser({
       />
     );
   const footer =
-    onCreate && name !== '' ? (
+    onCreate && name !== '' && !exists ? (
       <Button
         variant={count === 0 && !narrowed ? 'primary' : 'secondary'}
         icon={Plus}
         label={`Create “${name}”`}
         className="mt-3"
-        onPress={() => onCreate(name)}
+        onPress={() => {
+          Keyboard.dismiss();
+          onCreate(name);
+        }}
       />
     ) : null;
 

@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { ExerciseBrowser } from '@/features/exercises/components/exercise-browser';
-import { exerciseCount } from '@/features/exercises/exercise-format';
+import { CustomExerciseSheet } from '@/features/exercises/custom/components/custom-exercise-sheet';
+import { plural } from '@/lib/plural';
 
 interface ExercisePickerSheetProps {
   open: boolean;
@@ -28,6 +29,7 @@ export function ExercisePickerSheet({
   gymId
 }: ExercisePickerSheetProps) {
   const [ticked, setTicked] = useState<Exercise[]>([]);
+  const [newName, setNewName] = useState<string | null>(null);
   if (!open && ticked.length > 0) setTicked([]);
 
   function pick(exercises: Exercise[]) {
@@ -45,33 +47,42 @@ export function ExercisePickerSheet({
   }
 
   return (
-    <Sheet
-      open={open}
-      onClose={onClose}
-      title={title}
-      size="tall"
-      scroll={false}
-      footer={
-        ticked.length > 0 && (
-          <>
-            <Text variant="label" tone="muted" numberOfLines={1}>
-              {ticked.map(({ name }) => name).join(', ')}
-            </Text>
-            <Button
-              size="lg"
-              label={`Add ${exerciseCount(ticked.length)}`}
-              onPress={() => pick(ticked)}
-            />
-          </>
-        )
-      }
-    >
-      <ExerciseBrowser
-        previews
-        gymId={gymId}
-        checkedIds={single ? undefined : ticked.map(({ id }) => id)}
-        onPress={choose}
+    <>
+      <Sheet
+        open={open}
+        onClose={onClose}
+        title={title}
+        size="tall"
+        scroll={false}
+        footer={
+          ticked.length > 0 && (
+            <>
+              <Text variant="label" tone="muted" numberOfLines={1}>
+                {ticked.map(({ name }) => name).join(', ')}
+              </Text>
+              <Button
+                size="lg"
+                label={`Add ${plural(ticked.length, 'exercise')}`}
+                onPress={() => pick(ticked)}
+              />
+            </>
+          )
+        }
+      >
+        <ExerciseBrowser
+          previews
+          gymId={gymId}
+          checkedIds={single ? undefined : ticked.map(({ id }) => id)}
+          onPress={choose}
+          onCreate={setNewName}
+        />
+      </Sheet>
+      <CustomExerciseSheet
+        open={newName !== null}
+        name={newName ?? ''}
+        onClose={() => setNewName(null)}
+        onSaved={choose}
       />
-    </Sheet>
+    </>
   );
 }

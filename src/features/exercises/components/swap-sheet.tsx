@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import type { Exercise } from '@/catalog/exercise.types';
-import { Sheet } from '@/components/ui/sheet';
-import { ExerciseBrowser } from '@/features/exercises/components/exercise-browser';
+import { ExerciseChoiceSheet } from '@/features/exercises/components/exercise-choice-sheet';
+import { CustomExerciseSheet } from '@/features/exercises/custom/components/custom-exercise-sheet';
 import { swapGroups } from '@/features/exercises/exercise-suggestions';
 
 interface SwapSheetProps {
@@ -20,27 +22,29 @@ export function SwapSheet({
   onPick,
   gymId
 }: SwapSheetProps) {
+  const [newName, setNewName] = useState<string | null>(null);
   return (
-    <Sheet
-      open={open}
-      onClose={onClose}
-      title="Swap exercise"
-      subtitle={exercise ? `Instead of ${exercise.name}` : undefined}
-      size="tall"
-      scroll={false}
-    >
-      {exercise && (
-        <ExerciseBrowser
-          previews
-          gymId={gymId}
-          allows={({ id }) => id !== exercise.id}
-          suggest={library => swapGroups(exercise, library)}
-          onPress={picked => {
-            onClose();
-            onPick(picked);
-          }}
-        />
-      )}
-    </Sheet>
+    <>
+      <ExerciseChoiceSheet
+        open={open}
+        onClose={onClose}
+        title="Swap exercise"
+        subtitle={exercise ? `Instead of ${exercise.name}` : undefined}
+        gymId={gymId}
+        allows={({ id }) => id !== exercise?.id}
+        suggest={library => (exercise ? swapGroups(exercise, library) : [])}
+        onCreate={setNewName}
+        onPick={onPick}
+      />
+      <CustomExerciseSheet
+        open={newName !== null}
+        name={newName ?? ''}
+        onClose={() => setNewName(null)}
+        onSaved={created => {
+          onClose();
+          onPick(created);
+        }}
+      />
+    </>
   );
 }

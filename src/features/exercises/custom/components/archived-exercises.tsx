@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import {
+  useArchivedExercises,
+  useCustomExerciseActions
+} from '@/features/exercises/custom/use-custom-exercise-actions';
+import { exerciseSummary } from '@/features/exercises/exercise-format';
+
+/** A header button and its sheet, there only while something is archived. */
+export function ArchivedExercises() {
+  const archived = useArchivedExercises();
+  const { restore } = useCustomExerciseActions();
+  const [open, setOpen] = useState(false);
+  if (open && archived.length === 0) setOpen(false);
+
+  return (
+    <>
+      {archived.length > 0 && (
+        <IconButton
+          icon={Archive}
+          label="Archived exercises"
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Archived exercises"
+        contentClassName="gap-0"
+      >
+        {archived.map(exercise => (
+          <View key={exercise.id} className="flex-row items-center gap-2">
+            <ListRow
+              title={exercise.name}
+              subtitle={exerciseSummary(exercise)}
+              leading={<ExerciseThumbnail exercise={exercise} size={48} />}
+              trailing={null}
+              className="flex-1"
+              onPress={() => {
+                setOpen(false);
+                router.push(`/exercises/${exercise.id}`);
+              }}
+            />
+            <Button
+              variant="secondary"
+              size="sm"
+              label="Restore"
+              aria-label={`Restore ${exercise.name}`}
+              onPress={() => restore(exercise)}
+            />
+          </View>
+        ))}
+      </Sheet>
+    </>
+  );
+}

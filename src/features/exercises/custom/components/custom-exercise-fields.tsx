@@ -1,0 +1,142 @@
+import { View } from 'react-native';
+
+import {
+  EQUIPMENT_LABELS,
+  LOADING_LABELS,
+  MUSCLE_LABELS
+} from '@/catalog/labels';
+import {
+  MOVEMENT_PATTERN_LABELS,
+  MOVEMENT_PATTERNS
+} from '@/catalog/movement-patterns';
+import { STATION_LABELS, STATIONS } from '@/catalog/stations';
+import { Disclosure } from '@/components/ui/disclosure';
+import { Field, TextField } from '@/components/ui/field';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { EQUIPMENT, LOADINGS, type Equipment } from '@/engine/lift.types';
+import { MUSCLES } from '@/engine/muscle.types';
+import { BorrowedDemoField } from '@/features/exercises/custom/components/borrowed-demo-field';
+import {
+  AnyOfChips,
+  OneOfChips
+} from '@/features/exercises/custom/components/choice-chips';
+import { LOADING_IS_FIXED } from '@/features/exercises/custom/custom-exercise.commands';
+import { MAX_NAME_LENGTH } from '@/features/exercises/custom/custom-exercise.schema';
+import type { CustomExerciseForm } from '@/features/exercises/custom/use-custom-exercise-form';
+import { muscleList } from '@/features/exercises/exercise-format';
+
+const usualLoading = (equipment: Equipment) =>
+  equipment === 'bodyweight' ? 'bodyweight' : 'loaded';
+
+export function CustomExerciseFields({ form }: { form: CustomExerciseForm }) {
+  const { values, loadings, change, errorOf } = form;
+  const loadingIsFree = loadings.length === LOADINGS.length;
+
+  function chooseEquipment(equipment: Equipment) {
+    const follows =
+      loadingIsFree && values.loading === usualLoading(values.equipment);
+    change({ equipment, ...(follows && { loading: usualLoading(equipment) }) });
+  }
+
+  return (
+    <>
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        value={values.name}
+        error={errorOf('name')}
+        onChangeText={name => change({ name })}
+      />
+      <Field label="Primary muscles" error={errorOf('primaryMuscles')}>
+        <AnyOfChips
+          label="Primary muscles"
+          choices={MUSCLES}
+          labels={MUSCLE_LABELS}
+          value={values.primaryMuscles}
+          onChange={primaryMuscles =>
+            change({
+              primaryMuscles,
+              secondaryMuscles: values.secondaryMuscles.filter(
+                muscle => !primaryMuscles.includes(muscle)
+              )
+            })
+          }
+        />
+      </Field>
+      <Field label="Equipment">
+        <OneOfChips
+          label="Equipment"
+          choices={EQUIPMENT}
+          labels={EQUIPMENT_LABELS}
+          value={values.equipment}
+          onChange={chooseEquipment}
+        />
+      </Field>
+      <Field
+        label="Logged as"
+        hint={loadingIsFree ? undefined : LOADING_IS_FIXED}
+      >
+        <OneOfChips
+          label="Logged as"
+          choices={loadings}
+          labels={LOADING_LABELS}
+          value={values.loading}
+          onChange={loading => change({ loading })}
+        />
+      </Field>
+
+      <View>
+        <BorrowedDemoField values={values} onChange={change} />
+        <Disclosure
+          title="Secondary muscles"
+          subtitle={muscleList(values.secondaryMuscles) || 'None'}
+        >
+          <AnyOfChips
+            label="Secondary muscles"
+            choices={MUSCLES.filter(
+              muscle => !values.primaryMuscles.includes(muscle)
+            )}
+            labels={MUSCLE_LABELS}
+            value={values.secondaryMuscles}
+            onChange={secondaryMuscles => change({ secondaryMuscles })}
+          />
+        </Disclosure>
+        <Disclosure
+          title="Movement"
+          subtitle={MOVEMENT_PATTERN_LABELS[values.pattern]}
+        >
+          <OneOfChips
+            label="Movement"
+            choices={MOVEMENT_PATTERNS}
+            labels={MOVEMENT_PATTERN_LABELS}
+            value={values.pattern}
+            onChange={pattern => change({ pattern })}
+          />
+        </Disclosure>
+        <Disclosure
+          title="Bars, benches and machines"
+          subtitle={
+            values.stations
+              .map(station => STATION_LABELS[station])
+              .join(', ') || 'None needed'
+          }
+        >
+          <AnyOfChips
+            label="Bars, benches and machines"
+            choices={STATIONS}
+            labels={STATION_LABELS}
+            value={values.stations}
+            onChange={stations => change({ stations })}
+          />
+        </Disclosure>
+        <SwitchRow
+          title="One side at a time"
+          subtitle="Reps are counted for each side"
+          value={values.perSide}
+          onChange={perSide => change({ perSide })}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { ValidationError } from 'yup';
+
+import { exerciseDefaults } from '@/catalog/exercise-defaults';
+import type { Exercise } from '@/catalog/exercise.types';
+import { customExercises } from '@/db/schema/planning.schema';
+import type { Store, Writer } from '@/db/store.types';
+import {
+  isInUse,
+  loadCustomRow,
+  loadTakenNames
+} from '@/features/exercises/custom/custom-exercise.repository';
+import {
+  BLANK_EXERCISE,
+  customExerciseSchema,
+  keepsMeaning,
+  tidyName,
+  type CustomExerciseValues
+} from '@/features/exercises/custom/custom-exercise.schema';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { randomId } from '@/lib/random-id';
+import { UserError } from '@/lib/user-error';
+
+export const LOADING_IS_FIXED =
+  'It is in your sessions or programs, so a change can’t alter what their numbers mean.';
+
+type NewExercise = Partial<CustomExerciseValues & Pick<Exercise, 'aliases'>> &
+  Pick<Exercise, 'name'>;
+
+/** Checks and writes an exercise inside a transaction. Only the name is needed. */
+export async function putCustomExercise(
+  writer: Writer,
+  given: NewExercise,
+  id: string = randomId()
+): Promise<Exercise> {
+  const values = { ...BLANK_EXERCISE, aliases: [], ...given };
+  const schema = customExerciseSchema(await loadTakenNames(writer, id));
+  await schema.validate(values).catch((error: unknown) => {
+    throw error instanceof ValidationError
+      ? new UserError(error.message)
+      : error;
+  });
+
+  const {
+    aliases,
+    equipment,
+    loading,
+    pattern,
+    stations,
+    perSide,
+    demo,
+    primaryMuscles
+  } = values;
+  const setup = { equipment, loading, pattern, stations };
+  const definition = {
+    name: tidyName(values.name),
+    aliases,
+    primaryMuscles,
+    secondaryMuscles: values.secondaryMuscles.filter(
+      muscle => !primaryMuscles.includes(muscle)
+    ),
+    perSide,
+    demo,
+    ...setup,
+    ...exerciseDefaults(setup)
+  };
+  await writer.put(customExercises, { id, definition });
+  return { ...definition, id, custom: true };
+}
+
+export function createCustomExercise(
+  store: Store,
+  values: NewExercise
+): Promise<Exercise> {
+  return store.write(writer => putCustomExercise(writer, values));
+}
+
+export function editCustomExercise(
+  store: Store,
+  id: string,
+  changes: Partial<CustomExerciseValues>
+): Promise<Exercise> {
+  return store.write(async writer => {
+    const { definition } = await loadCustomRow(writer, id);
+    const { loading = definition.loading } = changes;
+    if (
+      !keepsMeaning(definition.loading, loading) &&
+      (await isInUse(writer, id))
+    ) {
+      throw new UserError(LOADING_IS_FIXED);
+    }
+    // Imported sets have no plan of their own, and are read by the exercise's loading.
+    if (loading !== definition.loading) await reviseHistory(writer);
+    return putCustomExercise(writer, { ...definition, ...changes }, id);
+  });
+}
+
+/** An archived exercise leaves the lists. Its history and program slots stay. */
+export function setArchived(
+  store: Store,
+  id: string,
+  archived: boolean
+): Promise<void> {
+  return store.write(async writer => {
+    await loadCustomRow(writer, id);
+    await writer.patch(customExercises, id, { archived });
+  });
+}

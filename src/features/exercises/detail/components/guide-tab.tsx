@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
+import { Card, ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { ExerciseGuide } from '@/features/exercises/components/exercise-guide';
+import { ExerciseRow } from '@/features/exercises/components/exercise-row';
+import { ExerciseDemo } from '@/features/exercises/demo/exercise-demo';
+import { EquipmentSection } from '@/features/exercises/detail/components/equipment-section';
+import type { ExerciseDetail } from '@/features/exercises/detail/exercise-detail.repository';
+
+const open = ({ id }: Exercise) => router.push(`/exercises/${id}`);
+
+export function GuideTab({ detail }: { detail: ExerciseDetail }) {
+  const { exercise, gym, easier, harder, similar } = detail;
+  const [demoHeight, setDemoHeight] = useState(Infinity);
+  const [scrolledPast, setScrolledPast] = useState(false);
+  const covered = useAnyOverlayOpen();
+
+  return (
+    <ScrollView
+      className="-mx-4 flex-1"
+      contentContainerClassName="gap-4 px-4 pb-6"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) =>
+        setScrolledPast(nativeEvent.contentOffset.y > demoHeight)
+      }
+    >
+      <Card
+        className="rounded-lg"
+        onLayout={({ nativeEvent }) => setDemoHeight(nativeEvent.layout.height)}
+      >
+        <ExerciseDemo exercise={exercise} visible={!scrolledPast && !covered} />
+      </Card>
+      <ExerciseGuide exercise={exercise} />
+      <EquipmentSection exercise={exercise} gym={gym} />
+      {(easier || harder) && (
+        <Section title="Variations">
+          <ListCard>
+            {easier && (
+              <ExerciseRow exercise={easier} subtitle="Easier" onPress={open} />
+            )}
+            {harder && (
+              <ExerciseRow exercise={harder} subtitle="Harder" onPress={open} />
+            )}
+          </ListCard>
+        </Section>
+      )}
+      {similar.length > 0 && (
+        <Section title="Similar exercises">
+          <ListCard>
+            {similar.map(other => (
+              <ExerciseRow key={other.id} exercise={other} onPress={open} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </ScrollView>
+  );
+}

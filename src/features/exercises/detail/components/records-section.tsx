@@ -1,0 +1,77 @@
+import { format } from 'date-fns';
+import { View } from 'react-native';
+
+import { ListCard } from '@/components/ui/card';
+import { Disclosure } from '@/components/ui/disclosure';
+import { Section } from '@/components/ui/section';
+import { StatTile } from '@/components/ui/stat-tile';
+import { Text } from '@/components/ui/text';
+import type { Loading } from '@/engine/lift.types';
+import type { LiftRecords } from '@/engine/records';
+import type { RecordSet } from '@/engine/training-state';
+import { convertWeight, formatWeight } from '@/engine/units';
+import { formatSet } from '@/features/session/set-format';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { dateOfDay } from '@/lib/calendar-day';
+
+const BEST_SET_LABELS: Record<Loading, string> = {
+  loaded: 'Heaviest set',
+  weighted: 'Heaviest set',
+  assisted: 'Least assistance',
+  bodyweight: 'Most reps',
+  timed: 'Longest hold'
+};
+
+const dateOf = ({ day }: RecordSet) => format(dateOfDay(day), 'd MMM yyyy');
+
+interface RecordsSectionProps {
+  title: string;
+  records: LiftRecords;
+  loading: Loading;
+}
+
+export function RecordsSection({
+  title,
+  records: { bestE1rm, heaviest, mostReps },
+  loading
+}: RecordsSectionProps) {
+  const { unit } = useSettings();
+  const e1rm = bestE1rm && convertWeight(bestE1rm.e1rm, bestE1rm.unit, unit);
+
+  return (
+    <Section title={title} className="pt-0">
+      <View className="flex-row gap-2">
+        <StatTile
+          label={BEST_SET_LABELS[loading]}
+          value={formatSet(heaviest, loading)}
+          detail={dateOf(heaviest)}
+        />
+        {bestE1rm && e1rm !== null && (
+          <StatTile
+            label="Estimated 1RM"
+            value={formatWeight(Math.round(e1rm * 10) / 10, unit)}
+            detail={`From ${formatSet(bestE1rm, loading)}`}
+          />
+        )}
+      </View>
+      {mostReps.length > 1 && (
+        <ListCard>
+          <Disclosure title="Most reps at each weight">
+            {mostReps.map(set => (
+              <View
+                key={set.load}
+                accessible
+                className="flex-row items-center justify-between gap-3"
+              >
+                <Text tabular>{formatSet(set, loading)}</Text>
+                <Text variant="label" tone="muted">
+                  {dateOf(set)}
+                </Text>
+              </View>
+            ))}
+          </Disclosure>
+        </ListCard>
+      )}
+    </Section>
+  );
+}

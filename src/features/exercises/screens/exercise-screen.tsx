@@ -1,0 +1,84 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { CustomExerciseMenu } from '@/features/exercises/custom/components/custom-exercise-menu';
+import { useCustomExerciseActions } from '@/features/exercises/custom/use-custom-exercise-actions';
+import { GuideTab } from '@/features/exercises/detail/components/guide-tab';
+import { HistoryTab } from '@/features/exercises/detail/components/history-tab';
+import { useExerciseDetail } from '@/features/exercises/detail/use-exercise-detail';
+import { exerciseSummary } from '@/features/exercises/exercise-format';
+
+const TABS = [
+  { value: 'guide', label: 'Guide' },
+  { value: 'history', label: 'Your history' }
+] as const;
+
+export function ExerciseScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { detail, error, retry } = useExerciseDetail(id);
+  const { restore } = useCustomExerciseActions();
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('guide');
+
+  if (!detail) {
+    return (
+      <Screen back>
+        {error ? (
+          <ErrorState onRetry={retry} />
+        ) : detail === null ? (
+          <EmptyState
+            icon={SearchX}
+            title="Exercise not found"
+            message="It may have been merged into another."
+            action={{
+              label: 'Open the library',
+              onPress: () => router.replace('/exercises')
+            }}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  const { exercise, archived } = detail;
+  return (
+    <Screen
+      back
+      title={exercise.name}
+      subtitle={exerciseSummary(exercise)}
+      scroll={false}
+      contentClassName="gap-3"
+      actions={
+        exercise.custom && (
+          <CustomExerciseMenu exercise={exercise} archived={archived} />
+        )
+      }
+    >
+      {archived && (
+        <Banner
+          icon={Archive}
+          message="Archived, so it is hidden from the library."
+          action={{ label: 'Restore', onPress: () => restore(exercise) }}
+        />
+      )}
+      <SegmentedControl
+        label="Show"
+        options={TABS}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'guide' ? (
+        <GuideTab detail={detail} />
+      ) : (
+        <HistoryTab exercise={exercise} />
+      )}
+    </Screen>
+  );
+}
