@@ -1,20 +1,12 @@
-import { deadlift } from '@tools/demos/families/deadlift';
-import { splitSquat } from '@tools/demos/families/lunge';
-import { squat } from '@tools/demos/families/squat';
 import {
   add,
-  ankleOf,
   barbell,
-  beam,
   beams,
   behindPad,
   centred,
-  dumbbells,
   flatBench,
-  footPlate,
   handle,
   handleEnd,
-  HANGING_ARMS,
   holdBar,
   LEFT,
   LEFTWARD,
@@ -24,77 +16,19 @@ import {
   onFloor,
   onLimb,
   pad,
-  plyoBox,
   pointIn,
   post,
   roller,
   rollerCentre,
-  seat,
-  SIDES,
-  sled,
-  sleeve,
   stance,
-  step,
-  STRAIGHT_LEG,
   trunkAt,
   trunkPad,
   trunkPinned,
-  underFeet,
   weightStack,
-  type Body,
-  type Demos,
-  type Side,
-  type Vec
+  type Demos
 } from '@tools/demos/kit';
 
-const RAIL: Vec = [0, 1, 1];
-const railPoint = (body: Body) => pointIn(underFeet(body), [0, 14, -36]);
-
 export const DEMOS: Demos = {
-  'barbell-back-squat': squat(),
-  'barbell-deadlift': deadlift(),
-  'dumbbell-split-squat': splitSquat(),
-
-  'leg-press': {
-    view: [104, 22],
-    thumb: 0.6,
-    pose: t => ({
-      trunk: trunkAt([0, 42, 0], { lean: -58, nod: 8 }),
-      arms: side => ({
-        hand: mirror([30, 40, 2], side),
-        elbow: mirror([0.6, -1, -0.4], side),
-        thumb: [0, 0.8, 0.6]
-      }),
-      legs: side => ({
-        foot: step([side * 17, 47, -5], RAIL, mix(89, 58, t)),
-        normal: [0, -0.75, -1],
-        toes: [0, 1, -1],
-        toeOut: 12,
-        travels: true
-      })
-    }),
-    props: ({ body, start, end }) => {
-      const back = pointIn(underFeet(body), [0, 14, 0]);
-      return [
-        seat(start, 24),
-        trunkPad(start, 'back'),
-        start.arms.map(arm => [handle(arm), beams(handleEnd(arm), [0, 22, 0])]),
-        footPlate(underFeet(body)),
-        beams(pointIn(underFeet(body), [0, 5, 0]), back, railPoint(body)),
-        beam(mirror(add(back, [32, 0, 0]), -1), add(back, [32, 0, 0])),
-        SIDES.map(side =>
-          sleeve(add(back, [side * 35, 0, 0]), [side, 0, 0], 15)
-        ),
-        sled(
-          step(railPoint(end), RAIL, -45),
-          step(railPoint(start), RAIL, 18),
-          railPoint(body),
-          22
-        )
-      ];
-    }
-  },
-
   'lying-leg-curl': {
     view: [112, 24],
     thumb: 0.7,
@@ -149,22 +83,5 @@ export const DEMOS: Demos = {
       };
     },
     props: ({ body }) => [flatBench([0, 37, -56], LEFTWARD), barbell(body, 16)]
-  },
-
-  'dumbbell-calf-raise': {
-    view: [128, 8],
-    pose: t => {
-      const legs = (side: Side) => ({
-        foot: mirror([10, 12, 0], side),
-        heel: mix(-14, 38, t)
-      });
-      const [, y, z] = ankleOf(legs(LEFT));
-      return {
-        trunk: trunkAt([0, y + STRAIGHT_LEG - 0.2, z + 3]),
-        arms: HANGING_ARMS,
-        legs
-      };
-    },
-    props: ({ body }) => [dumbbells(body), plyoBox([0, 12, 24], 60, 30)]
   }
 };
