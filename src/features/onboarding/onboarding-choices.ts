@@ -12,26 +12,26 @@ export const GOAL_CHOICES: Record<Settings['goal'], Choice> = {
   },
   hypertrophy: {
     title: 'Build muscle',
-    description: 'Moderate weights, more sets and reps'
+    description: 'Moderate weights for more reps'
   },
   general: {
     title: 'General fitness',
-    description: 'Some of each, in shorter sessions'
+    description: 'Some strength, some muscle'
   }
 };
 
 export const EXPERIENCE_CHOICES: Record<Settings['experience'], Choice> = {
   beginner: {
     title: 'Beginner',
-    description: 'New to lifting, or back after a long time'
+    description: 'New to it, or starting again'
   },
   intermediate: {
     title: 'Intermediate',
-    description: 'Six months to two years of steady training'
+    description: 'Six months to two years'
   },
   advanced: {
     title: 'Advanced',
-    description: 'Years of training, and gains come slowly'
+    description: 'More than two years'
   }
 };
 

@@ -5,19 +5,19 @@ import type { SessionRequest } from '@/features/session/session.commands';
 export const FIRST_GOALS = [
   {
     title: 'Finish your first session',
-    detail: 'Tick each set when it’s done. Light is right today.'
+    detail: 'One tap logs each set.'
   },
   {
     title: 'Rate a set’s effort',
-    detail: 'Say how hard it felt, and the sets after it adjust.'
+    detail: 'The sets after it adjust to match.'
   },
   {
     title: 'Find out why',
-    detail: 'Tap any target to see the rule and the sum behind it.'
+    detail: 'Tap any target to see its rule.'
   },
   {
     title: 'Beat last time',
-    detail: 'One more rep or a little more weight is all it takes.'
+    detail: 'One more rep is all it takes.'
   }
 ] as const;
 

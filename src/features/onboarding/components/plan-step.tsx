@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
+
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -46,17 +46,14 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
         </>
       }
     >
-      <Card className="gap-2 rounded-lg">
+      <Card className="gap-1 rounded-lg border-primary-border bg-primary-subtle">
         <Text variant="heading" className="font-semibold">
           {template.name}
         </Text>
         <Text variant="label" tone="secondary">
           {template.summary}
         </Text>
-        <View className="flex-row flex-wrap gap-2 pt-1">
-          <Badge label={describeSchedule(days)} tone="primary" />
-          <Badge label="Change it any time in Plan" />
-        </View>
+        <Text variant="label" tone="muted">{describeSchedule(days)}. You can change it on the Plan tab.</Text>
       </Card>
       {takesWeights && (
         <View className="gap-1 pt-1">
@@ -78,7 +75,7 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
         const opening = lifts.filter(({ dayId }) => dayId === day.id);
         if (opening.length === 0) return null;
         const title =
-          opening.length < day.slots.length ? `${day.name} also has` : day.name;
+          opening.length < day.slots.length ? `${day.name} adds` : day.name;
         return (
           <Section key={title} title={title} className="gap-2 pt-0">
             <ListCard className="rounded-lg px-3">

@@ -6,6 +6,7 @@ import type { Unit } from '@/engine/lift.types';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import type { OpeningLift } from '@/features/onboarding/first-plan';
 import { describeSlot } from '@/features/programs/program-format';
+import { cn } from '@/lib/cn';
 
 interface StartingWeightRowProps {
   lift: OpeningLift;
@@ -54,7 +55,7 @@ export function StartingWeightRow({
             label={`${exercise.name} starting weight`}
             unit={unit}
             className="w-24"
-            inputClassName="pr-1 font-semibold"
+            inputClassName={cn('pr-1 font-semibold', error && 'text-danger')}
             aria-invalid={Boolean(error)}
             value={typed ?? String(suggestion)}
             onChangeText={onChange}

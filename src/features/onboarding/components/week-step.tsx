@@ -1,6 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SampleWeek } from '@/features/onboarding/components/sample-week';
 import { StepFrame } from '@/features/onboarding/components/step-frame';
 import type { Onboarding } from '@/features/onboarding/hooks/use-onboarding';
 import { WEEKLY_TARGETS } from '@/features/onboarding/onboarding-choices';
@@ -25,7 +26,7 @@ export function WeekStep({ onboarding }: { onboarding: Onboarding }) {
     >
       <Field
         label="Days a week"
-        hint="There are no daily streaks, and rest days count toward your week."
+        
       >
         <SegmentedControl<number>
           label="Days a week"
@@ -33,7 +34,7 @@ export function WeekStep({ onboarding }: { onboarding: Onboarding }) {
           value={form.values.weeklyTarget}
           onChange={weeklyTarget => change({ weeklyTarget })}
         />
-      </Field>
+      </Field><SampleWeek target={form.values.weeklyTarget} />
       <Field
         label="Unit"
         hint="The one that is written on your plates."

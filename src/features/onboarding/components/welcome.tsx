@@ -39,7 +39,7 @@ export function Welcome() {
         })}
       </View>
       <View className="gap-1">
-        <Text variant="title">Always know what to lift next</Text>
+        <Text variant="title">{'Always know\nwhat to lift next'}</Text>
         <Text tone="secondary">
           Fixed rules set every weight and show their working. No account, and
           it all works offline.
