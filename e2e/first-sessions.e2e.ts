@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { leaveSummary, onboard, startButton, startNextSession } from '@e2e/support/onboarding-steps';
+import {
+  leaveSummary,
+  onboard,
+  startButton,
+  startNextSession
+} from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 import { finishSession, logSet } from '@e2e/support/session-steps';
 
@@ -10,7 +15,9 @@ const button = (scope, name) => scope.getByRole('button', { name });
 test('the first set is logged within 10 taps, even with every default changed', async t => {
   const { page } = await openApp(t, { width: 360 });
   await page.getByText('What’s your goal?').waitFor();
-  await page.evaluate(`globalThis.taps = 0; addEventListener('pointerdown', () => globalThis.taps++, true)`);
+  await page.evaluate(
+    `globalThis.taps = 0; addEventListener('pointerdown', () => globalThis.taps++, true)`
+  );
   const radio = name => page.getByRole('radio', { name });
 
   await radio('Get stronger').click();
@@ -19,13 +26,20 @@ test('the first set is logged within 10 taps, even with every default changed', 
   await radio('Pounds').click();
   await button(page, 'Continue').click();
   await radio(/^Full gym/).click();
-  await page.getByText('Builds strength for a beginner, 2 days a week').waitFor();
+  await page
+    .getByText('Builds strength for a beginner, 2 days a week')
+    .waitFor();
 
-  const squat = page.getByRole('textbox', { name: 'Back squat starting weight' });
+  const squat = page.getByRole('textbox', {
+    name: 'Back squat starting weight'
+  });
   assert.equal(await squat.inputValue(), '45');
   await squat.click();
   await squat.fill('1350');
-  await page.getByRole('alert').getByText('Weight must be from 0 to 1000.').waitFor();
+  await page
+    .getByRole('alert')
+    .getByText('Weight must be from 0 to 1000.')
+    .waitFor();
   await squat.fill('135');
   await button(page, 'Start training').click();
   await button(page, /Back Squat.*135 lb/).waitFor();
@@ -49,7 +63,9 @@ test('a profiled gym gets its plan, and Summary sets the next weight by hand', a
   await button(page, 'Home barbell').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Garage');
   await button(page, 'Use this gym').click();
-  await page.getByRole('textbox', { name: 'Back squat starting weight' }).fill('60');
+  await page
+    .getByRole('textbox', { name: 'Back squat starting weight' })
+    .fill('60');
   await button(page, 'Start training').click();
   await button(page, 'Switch gym, now Garage').waitFor();
 
@@ -79,7 +95,11 @@ test('a profiled gym gets its plan, and Summary sets the next weight by hand', a
 
 test('sessions are short until the fourth is finished', async t => {
   const { page } = await openApp(t);
-  await onboard(page, { goal: 'Build muscle', experience: 'Intermediate', weeklyTarget: 4 });
+  await onboard(page, {
+    goal: 'Build muscle',
+    experience: 'Intermediate',
+    weeklyTarget: 4
+  });
   await button(page, 'Do the whole day').click();
   await page.getByText(/ · [5-9] lifts/).waitFor();
   await button(page, 'Keep it short').click();

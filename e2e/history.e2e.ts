@@ -22,7 +22,9 @@ async function expectNextSquat(page, weight) {
 }
 
 test('targets follow a past workout as it is added, corrected, deleted and back-dated', async t => {
-  const { page, advanceDays } = await openApp(t, { now: '2027-03-03T12:00:00Z' });
+  const { page, advanceDays } = await openApp(t, {
+    now: '2027-03-03T12:00:00Z'
+  });
   await onboard(page, { weights: { 'Back squat': 100 } });
   await button(page, /^History$/).click();
   await page.getByText('No sessions yet').waitFor();
@@ -42,7 +44,9 @@ test('targets follow a past workout as it is added, corrected, deleted and back-
   await button(squat, 'Add set').click();
   await button(page, 'Save set').click();
   await button(page, 'Delete session').click();
-  await page.getByRole('heading', { name: 'March 2027' }).waitFor({ state: 'detached' });
+  await page
+    .getByRole('heading', { name: 'March 2027' })
+    .waitFor({ state: 'detached' });
   await button(page, 'Undo').click();
   await page.getByRole('heading', { name: 'March 2027' }).waitFor();
   await expectNextSquat(page, 105);

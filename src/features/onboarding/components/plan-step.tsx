@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -53,7 +52,9 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
         <Text variant="label" tone="secondary">
           {template.summary}
         </Text>
-        <Text variant="label" tone="muted">{describeSchedule(days)}. You can change it on the Plan tab.</Text>
+        <Text variant="label" tone="muted">
+          {describeSchedule(days)}. You can change it on the Plan tab.
+        </Text>
       </Card>
       {takesWeights && (
         <View className="gap-1 pt-1">

@@ -23,8 +23,15 @@ export function SampleWeek({ target }: { target: number }) {
           const trains = SPREADS[target]?.includes(weekday);
           return (
             <View key={weekday} className="flex-1 items-center gap-1.5">
-              <Text variant="caption" tone="muted">{weekdayName(weekday).slice(0, 1)}</Text>
-              <View className={cn('h-10 items-center justify-center self-stretch rounded-sm', trains ? 'bg-primary' : 'bg-muted')}>
+              <Text variant="caption" tone="muted">
+                {weekdayName(weekday).slice(0, 1)}
+              </Text>
+              <View
+                className={cn(
+                  'h-10 items-center justify-center self-stretch rounded-sm',
+                  trains ? 'bg-primary' : 'bg-muted'
+                )}
+              >
                 {trains && <Icon as={Dumbbell} size={16} tone="onPrimary" />}
               </View>
             </View>
@@ -32,7 +39,8 @@ export function SampleWeek({ target }: { target: number }) {
         })}
       </View>
       <Text variant="label" tone="muted">
-        Any days will do. There are no daily streaks, and rest days count toward your week.
+        Any days will do. There are no daily streaks, and rest days count toward
+        your week.
       </Text>
     </Card>
   );

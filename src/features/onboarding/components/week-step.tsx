@@ -24,17 +24,15 @@ export function WeekStep({ onboarding }: { onboarding: Onboarding }) {
       lead="Choose what you can keep up in a busy week."
       footer={<Button label="Continue" size="lg" onPress={next} />}
     >
-      <Field
-        label="Days a week"
-        
-      >
+      <Field label="Days a week">
         <SegmentedControl<number>
           label="Days a week"
           options={TARGET_OPTIONS}
           value={form.values.weeklyTarget}
           onChange={weeklyTarget => change({ weeklyTarget })}
         />
-      </Field><SampleWeek target={form.values.weeklyTarget} />
+      </Field>
+      <SampleWeek target={form.values.weeklyTarget} />
       <Field
         label="Unit"
         hint="The one that is written on your plates."

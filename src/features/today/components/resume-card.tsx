@@ -5,6 +5,10 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatDuration } from '@/features/history/session-format';
+import { useRest } from '@/features/rest-timer/hooks/use-rest';
+import { useSecondsLeft } from '@/features/rest-timer/hooks/use-seconds-left';
+import { formatRest } from '@/features/rest-timer/rest-format';
+import { countSets, nextSet } from '@/features/session/next-set';
 import type { Session } from '@/features/session/session.repository';
 import { openSessionScreen } from '@/features/today/hooks/use-start-session';
 import { useNow } from '@/lib/use-now';
@@ -31,10 +35,24 @@ function Figure({
   );
 }
 
+function RestFigure({ endsAt }: { endsAt: number }) {
+  const left = useSecondsLeft(endsAt);
+  return (
+    left > 0 && <Figure label="Rest" value={formatRest(left)} tone="info" />
+  );
+}
+
 export function ResumeCard({ session }: { session: Session }) {
+  const { rest } = useRest();
   const elapsed = useNow(now =>
     formatDuration({ startedAt: session.startedAt, endedAt: now })
   );
+  const { done, total } = countSets(session.lifts);
+  const next = nextSet(session);
+  const idle =
+    done > 0
+      ? 'Every set is logged. Finish to get your next targets.'
+      : 'Add an exercise to begin.';
 
   return (
     <Card className="gap-4 rounded-lg border-primary-border bg-primary-subtle">
@@ -45,9 +63,14 @@ export function ResumeCard({ session }: { session: Session }) {
         <Text variant="section" numberOfLines={2}>
           {session.name}
         </Text>
+        <Text variant="label" tone="secondary">
+          {next ? `Next: ${next.lift.exercise.name}` : idle}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2">
         <Figure label="Elapsed" value={elapsed} />
+        <Figure label="Sets" value={`${done} of ${total}`} />
+        {rest && <RestFigure endsAt={rest.endsAt} />}
       </View>
       <Button
         label="Resume session"
