@@ -5,6 +5,7 @@ import { exerciseBySlug } from '@/catalog/exercises';
 import { openPlace } from '@/features/history/forgotten-set';
 import {
   changeSessionDetails,
+  refileLift,
   setSessionDeleted
 } from '@/features/history/history.commands';
 import { loadRecentSessions } from '@/features/history/history.repository';
@@ -190,4 +191,36 @@ test('a repeat has the lifts that were done, at today’s targets', async () => 
     lifts.map(lift => [lift.plan.sets[0].weight, lift.supersetWithNext]),
     [[62.5, false]]
   );
+});
+
+test('sets filed under another exercise move both targets, until that is undone', async () => {
+  const { store } = await openTestStore();
+  const [lift] = (await train(store, [squat])).lifts;
+  const targets = async () => [
+    await nextWeight(store, squat),
+    await nextWeight(store, bench)
+  ];
+
+  await assert.rejects(
+    refileLift(store, lift.id, { exerciseId: exerciseBySlug('plank').id }),
+    /another way/
+  );
+  await refileLift(store, lift.id, { exerciseId: bench.exerciseId });
+  assert.deepEqual(await targets(), [60, 60]);
+  await refileLift(store, lift.id, lift);
+  assert.deepEqual(await targets(), [62.5, 40]);
+});
+
+test('a session whose sets were all deleted does not end a break', async () => {
+  const { store, passDays } = await openTestStore();
+  const heavy = linearLift(100);
+  await train(store, [heavy]);
+  passDays(6);
+  const session = await begin(store, [bench]);
+  const setId = await logPlanned(store, session.lifts[0], 0);
+  await finishSession(store, session.id);
+  passDays(6);
+  assert.equal(await nextWeight(store, heavy), 102.5);
+  await changeSet(store, setId, { deleted: true });
+  assert.equal(await nextWeight(store, heavy), 90);
 });

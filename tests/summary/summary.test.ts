@@ -36,7 +36,7 @@ test('a first session has no record, and a heavier one does', async () => {
     records[0].records.some(({ text }) => text === 'Heaviest weight: 62.5 kg')
   );
   assert.deepEqual(
-    [figure(targets[0]), targets[0].change],
+    [figure(targets[0]), targets[0].change.type],
     ['65 kg', 'progression']
   );
 });

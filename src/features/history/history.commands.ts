@@ -2,17 +2,22 @@ import { and, asc, eq } from 'drizzle-orm';
 
 import {
   liftEvents,
+  sessionLifts,
   sessions,
+  type SessionLiftRow,
   type SessionRow
 } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   checkDetails,
   endOf,
   type SessionDetails
 } from '@/features/history/session-details.schema';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { beginLiftChange } from '@/features/session/lift-change.repository';
 import { loadSessionRow } from '@/features/session/session.repository';
+import { hasWeight } from '@/features/session/set-format';
 import { calendarDay } from '@/lib/calendar-day';
 import { UserError } from '@/lib/user-error';
 
@@ -93,5 +98,47 @@ export function setSessionDeleted(
     await loadFinishedRow(writer, sessionId);
     await writer.patch(sessions, sessionId, { deleted });
     await reviseHistory(writer);
+  });
+}
+
+type LiftIdentity = Pick<
+  SessionLiftRow,
+  'exerciseId' | 'slot' | 'plan' | 'explanation'
+>;
+
+/**
+ * Files a lift's sets under another exercise, for which nothing had been
+ * prescribed. Passing the lift as it was undoes that.
+ */
+export function refileLift(
+  store: Store,
+  liftId: string,
+  {
+    exerciseId,
+    slot = null,
+    plan = null,
+    explanation = null
+  }: Pick<LiftIdentity, 'exerciseId'> & Partial<LiftIdentity>
+): Promise<void> {
+  return store.write(async writer => {
+    const exercises = await loadExerciseLookup(writer);
+    const from = exercises.get(
+      (await beginLiftChange(writer, liftId)).exerciseId
+    );
+    const to = exercises.get(exerciseId);
+    const countedAlike = hasWeight(from.loading)
+      ? hasWeight(to.loading)
+      : from.loading === to.loading;
+    if (!countedAlike) {
+      throw new UserError(
+        `${to.name} is logged in another way. Add it as a new lift.`
+      );
+    }
+    await writer.patch(sessionLifts, liftId, {
+      exerciseId,
+      slot,
+      plan,
+      explanation
+    });
   });
 }

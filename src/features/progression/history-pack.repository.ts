@@ -99,5 +99,8 @@ export async function loadFinishedSessions(
     // With the disk full, history must still be readable. A transaction must fail whole.
     await ('changeNumber' in reader ? saving : saving.catch(() => undefined));
   }
-  return packs.flatMap(pack => unpackSessions(pack.packed));
+  // A session whose sets were all deleted is no training, so it must not end a break.
+  return packs
+    .flatMap(pack => unpackSessions(pack.packed))
+    .filter(({ lifts }) => lifts.some(({ sets }) => sets.length > 0));
 }

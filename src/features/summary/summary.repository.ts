@@ -67,7 +67,7 @@ export async function loadSummary(
         target,
         done: lift.sets.filter(({ kind }) => kind === 'working'),
         records: outcome?.records ?? [],
-        change: current?.change.type ?? 'none',
+        change: current?.change,
         offers: current?.offers ?? [],
         advice: current?.advice
           ? adviceFor(current.advice, lift.exercise, exercises.find)

@@ -50,9 +50,8 @@ export function allowsAnotherProgram(tier: Tier, owned: number): boolean {
 
 /** The first calendar day that the tier shows. Older days are hidden, never deleted. */
 export function firstVisibleDay(tier: Tier, today: number): number {
-  return allows(tier, 'history')
-    ? Number.MIN_SAFE_INTEGER
-    : today - FREE_HISTORY_DAYS;
+  // Day 0 and not a huge negative: SQLite in a browser binds a number past 64 bits as null.
+  return allows(tier, 'history') ? 0 : today - FREE_HISTORY_DAYS;
 }
 
 export class UpgradeNeeded extends UserError {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +11,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import { AddSetSheet } from '@/features/history/components/add-set-sheet';
 import { PastSetRow } from '@/features/history/components/past-set-row';
@@ -18,8 +20,9 @@ import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
 
 export function PastLiftCard({ lift }: { lift: SessionLift }) {
-  const { removeLift } = useHistoryEdits();
+  const { changeExercise, removeLift } = useHistoryEdits();
   const [menuOpen, setMenuOpen] = useState(false);
+  const [changing, setChanging] = useState(false);
   const [adding, setAdding] = useState({ open: false, turn: 0 });
   const { exercise, plan, sets, notes } = lift;
   const working = sets.filter(({ kind }) => kind === 'working');
@@ -82,6 +85,13 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
         open={adding.open}
         onClose={() => setAdding({ ...adding, open: false })}
       />
+      <ExercisePickerSheet
+        single
+        title="Change exercise"
+        open={changing}
+        onClose={() => setChanging(false)}
+        onPick={([picked]) => picked && void changeExercise(lift, picked)}
+      />
       <ActionSheet
         open={menuOpen}
         onClose={() => setMenuOpen(false)}
@@ -91,6 +101,12 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
             label: 'About this exercise',
             icon: BookOpen,
             onPress: () => router.navigate(`/exercises/${exercise.id}`)
+          },
+          {
+            label: 'Change exercise',
+            description: 'Keeps the sets',
+            icon: ArrowLeftRight,
+            onPress: () => setChanging(true)
           },
           {
             label: 'Remove from this session',

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 
+import type { Exercise } from '@/catalog/exercise.types';
 import { attempt, showSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   changeSessionDetails,
+  refileLift,
   setSessionDeleted
 } from '@/features/history/history.commands';
 import { logPastSession } from '@/features/history/past-session.commands';
@@ -26,6 +28,12 @@ export function useHistoryEdits() {
     addSet: (set: SetToLog) => attempt(() => logSet(store, set)),
     addLifts: (sessionId: string, exerciseIds: string[]) =>
       attempt(() => addLifts(store, sessionId, exerciseIds)),
+    changeExercise: (lift: SessionLift, { id, name }: Exercise) =>
+      attempt(async () => {
+        if (id === lift.exerciseId) return;
+        await refileLift(store, lift.id, { exerciseId: id });
+        offerUndo(`Changed to ${name}`, () => refileLift(store, lift.id, lift));
+      }),
     removeLift: ({ id, exercise }: SessionLift) =>
       attempt(async () => {
         await changeLift(store, id, { deleted: true });

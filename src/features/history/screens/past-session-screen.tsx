@@ -76,7 +76,7 @@ function PastSession({ session }: { session: Session }) {
           label="Records and targets"
           icon={ListChecks}
           variant="secondary"
-          onPress={() => router.navigate(`/summary/${session.id}`)}
+          onPress={() => router.navigate(`/summary/${session.id}?from=history`)}
         />
         <SaveAsRoutineButton session={session} />
         <Button

@@ -13,12 +13,6 @@ import { useTargetChoices } from '@/features/summary/hooks/use-summary';
 import type { LiftSummary } from '@/features/summary/summary.repository';
 import { TargetRow } from '@/features/today/components/target-row';
 
-const TONES = {
-  progression: 'primary',
-  deload: 'warning',
-  none: 'default'
-} as const;
-
 interface NextTargetCardProps {
   sessionId: string;
   lift: LiftSummary;
@@ -43,7 +37,7 @@ export function NextTargetCard({
       aria-label={exercise.name}
       className="rounded-lg px-3 py-0"
     >
-      <TargetRow target={target} tone={TONES[lift.change]} />
+      <TargetRow target={target} change={lift.change} />
       {offers.map(({ label, detail, event }) => (
         <View key={label} className="mb-3 gap-2 rounded-md bg-background p-3">
           <Text variant="label" tone="secondary">

@@ -5,23 +5,32 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { liveLift } from '@/engine/live-sets';
+import type { LiftChange } from '@/engine/outcome.types';
 import type { Prescription } from '@/engine/prescription.types';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
 import { describeTarget, topSetIndex } from '@/features/today/target-format';
-import type { Tone } from '@/theme/palette';
+
+const TONES = {
+  progression: 'primary',
+  deload: 'warning',
+  none: undefined
+} as const;
 
 interface TargetRowProps {
   target: Prescription & { exercise: Exercise };
-  tone?: Tone;
+  /** Colours the figure that moved. */
+  change?: LiftChange;
   warning?: string | false;
 }
 
 /** What a lift asks for and why. Tapping it opens the Explanation. */
-export function TargetRow({ target, tone, warning }: TargetRowProps) {
+export function TargetRow({ target, change, warning }: TargetRowProps) {
   const [explaining, setExplaining] = useState(false);
   const { exercise, plan, explanation } = target;
   const { figure, scheme, eachSet } = describeTarget(plan);
+  const tone = change && TONES[change.type];
+  const onlyRepsMoved = scheme !== null && change?.measure === 'reps';
 
   return (
     <>
@@ -50,11 +59,14 @@ export function TargetRow({ target, tone, warning }: TargetRowProps) {
           )}
         </View>
         <View className="items-end gap-0.5">
-          <Text tone={tone} className="font-semibold">
+          <Text
+            tone={onlyRepsMoved ? undefined : tone}
+            className="font-semibold"
+          >
             {figure}
           </Text>
           {scheme && (
-            <Text variant="label" tone="muted">
+            <Text variant="label" tone={(onlyRepsMoved && tone) || 'muted'}>
               {scheme}
             </Text>
           )}
