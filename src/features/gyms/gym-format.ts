@@ -30,11 +30,18 @@ export function formatEquipment(gym: Gym): string {
   const { unit, barWeight, plates, dumbbells, stations } = gym;
   const fullBar = plates.reduce((sum, plate) => sum + 2 * plate, barWeight);
   const parts = [
-    plates.length > 0 && `Barbell to ${formatWeight(fullBar, unit)}`,
+    plates.length > 0 &&
+      stations.includes('barbell') &&
+      `Barbell to ${formatWeight(fullBar, unit)}`,
     dumbbells.length > 0 && `Dumbbells to ${Math.max(...dumbbells)} ${unit}`
-  ].filter(Boolean);
-  return [
-    ...(parts.length > 0 ? parts : [`No free weights (${unit})`]),
-    plural(stations.length, 'station')
-  ].join(' · ');
+  ].filter(part => part !== false);
+  return (
+    [
+      ...(parts.length > 0 ? parts : [`No free weights (${unit})`]),
+      plural(stations.length, 'station')
+    ]
+      // No-break spaces, so that a line wraps only between parts.
+      .map(part => part.replace(/ /g, '\u00a0'))
+      .join(' · ')
+  );
 }

@@ -1,7 +1,7 @@
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 
-import { muscleCoverage } from '@/catalog/gym-report';
+import { muscleCoverage, type CoverageLevel } from '@/catalog/gym-report';
 import type { Gym } from '@/catalog/gym.types';
 import { ListRow } from '@/components/ui/list-row';
 import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
@@ -12,7 +12,10 @@ export function CoverageRow({ gym }: { gym: Gym | null }) {
   const [open, setOpen] = useState(false);
   const { data: exercises } = useGymExercises();
   const muscles = gym && exercises ? muscleCoverage(gym, exercises) : [];
-  const full = muscles.filter(({ level }) => level === 'full').length;
+  const count = (wanted: CoverageLevel) =>
+    muscles.filter(({ level }) => level === wanted).length;
+  const partly =
+    count('partial') > 0 ? `, ${count('partial')} partly` : ' trainable';
   return (
     <>
       <ListRow
@@ -20,7 +23,7 @@ export function CoverageRow({ gym }: { gym: Gym | null }) {
         title="Coverage report"
         subtitle={
           muscles.length > 0
-            ? `${full} of ${muscles.length} muscles fully trainable`
+            ? `${count('full')} of ${muscles.length} muscles fully${partly}`
             : 'Which muscles you can train here'
         }
         disabled={!gym}

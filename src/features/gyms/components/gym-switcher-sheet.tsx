@@ -29,7 +29,7 @@ export function GymSwitcherSheet({
       open={open}
       onClose={onClose}
       title="Switch gym"
-      subtitle="Weights round to what is there. Your progress is kept."
+      subtitle="Weights fit the gym. Progress is kept."
     >
       {error && <ErrorState onRetry={() => void refetch()} />}
       {!error && !data && <LoadingState />}

@@ -2,7 +2,7 @@ import { gymInUnit } from '@/catalog/gym-units';
 import { confirm } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
 import { UNITS, type Unit } from '@/engine/lift.types';
 import { draftGym, toGymValues } from '@/features/gyms/gym-form.values';
 import type { GymFormState } from '@/features/gyms/hooks/use-gym-form';
@@ -25,7 +25,10 @@ export function UnitField({ form }: { form: GymFormState }) {
         message: `Your bar, plates, dumbbells and steps are replaced by the nearest sizes sold in ${unit}.`,
         confirmLabel: `Change to ${unit}`
       }));
-    if (agreed) await form.setValues(toGymValues(like));
+    if (!agreed) return;
+    // An Undo still on offer would bring back weights in the old unit.
+    hideSnackbar();
+    await form.setValues(toGymValues(like));
   }
 
   return (
