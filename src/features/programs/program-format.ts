@@ -3,18 +3,15 @@ import type { Loading, SlotSettings } from '@/engine/lift.types';
 import type { ProgramDay } from '@/engine/program.types';
 import { MODEL_NAMES, PATTERN_NAMES } from '@/features/programs/slot-labels';
 import { inWeekOrder, weekdayName } from '@/features/programs/weekdays';
+import { hasWeight } from '@/features/session/set-format';
 
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function carriesWeight(loading: Loading): boolean {
-  return loading !== 'bodyweight' && loading !== 'timed';
-}
-
 /** "3 × 8–12 · Double · Lighter to heavier" */
 export function describeSlot(slot: SlotSettings, loading: Loading): string {
-  const weighted = carriesWeight(loading);
+  const weighted = hasWeight(loading);
   const fixed =
     slot.repMin === slot.repMax || (weighted && slot.model === 'linear');
   const range = fixed ? slot.repMin : `${slot.repMin}–${slot.repMax}`;

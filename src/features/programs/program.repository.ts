@@ -3,7 +3,7 @@ import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import { sessions } from '@/db/schema/history.schema';
 import { programs, type Program } from '@/db/schema/planning.schema';
 import type { Reader } from '@/db/store.types';
-import { dueDay, type DueDay } from '@/features/programs/next-day';
+import { dueDay, type DueDay, type LastTrained } from '@/features/programs/next-day';
 import { readSettings } from '@/features/settings/settings.store';
 
 export interface NextDay extends DueDay {
@@ -43,17 +43,16 @@ export async function loadCustomCount({ db }: Reader): Promise<number> {
   return row?.owned ?? 0;
 }
 
-export async function loadDueDay(
+export async function loadLastTrained(
   { db }: Reader,
-  program: Pick<Program, 'id' | 'days'>,
-  today: number
-): Promise<DueDay | null> {
+  programId: string
+): Promise<LastTrained | null> {
   const [last] = await db
     .select({ dayId: sessions.programDayId, on: sessions.day })
     .from(sessions)
     .where(
       and(
-        eq(sessions.programId, program.id),
+        eq(sessions.programId, programId),
         // The plus keeps SQLite on the program's index, not that of all history.
         sql`+${sessions.state} = 'finished'`,
         eq(sessions.deleted, false)
@@ -61,7 +60,7 @@ export async function loadDueDay(
     )
     .orderBy(desc(sessions.startedAt))
     .limit(1);
-  return dueDay(program.days, last ?? null, today);
+  return last ?? null;
 }
 
 /** What the active program asks for next, or null if there is none. */
@@ -72,6 +71,7 @@ export async function loadNextDay(
   const { activeProgramId } = readSettings(reader);
   const program = await loadProgram(reader, activeProgramId);
   if (!program || program.archived) return null;
-  const due = await loadDueDay(reader, program, today);
+  const last = await loadLastTrained(reader, program.id);
+  const due = dueDay(program.days, last, today);
   return due && { program, ...due };
 }

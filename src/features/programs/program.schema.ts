@@ -1,5 +1,6 @@
 import { array, number, object, string, ValidationError } from 'yup';
 
+import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { parseDecimal } from '@/lib/parse-decimal';
 import { UserError } from '@/lib/user-error';
@@ -7,13 +8,13 @@ import { UserError } from '@/lib/user-error';
 /** The bounds of a lift's numbers, for its fields and for saving. */
 export const SLOT_RANGES = {
   sets: { min: 1, max: PROGRAM_LIMITS.sets },
-  reps: { min: 1, max: 100 },
+  reps: { min: 1, max: ENTRY_LIMITS.reps.max },
   seconds: { min: 1, max: 600 },
-  weight: { min: 0, max: 1000 },
+  weight: { min: 0, max: ENTRY_LIMITS.weight.max },
   increment: { min: 0, max: 50 },
   patternWeightStep: { min: 1, max: 25 },
   patternRepStep: { min: 0, max: 5 },
-  targetRpe: { min: 6, max: 10 },
+  targetRpe: { min: ENTRY_LIMITS.rpe.min, max: ENTRY_LIMITS.rpe.max },
   restSeconds: { min: 0, max: 900 }
 } as const;
 

@@ -20,10 +20,11 @@ export function useNextDay() {
 /** Lets a screen offer the upgrade before any work is done. The commands still decide. */
 export function useProgramAllowance() {
   const tier = useTier();
-  const { data: owned = 0 } = useQuery(loadCustomCount);
+  const { data: owned = 0, isSuccess } = useQuery(loadCustomCount);
   const hasRoom = allowsAnotherProgram(tier, owned);
   return {
     tier,
+    known: isSuccess,
     hasRoom,
     /** Whether one that is archived now could be restored straight away. */
     canRestore: allowsAnotherProgram(tier, owned - 1),

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { Text } from '@/components/ui/text';
+import type { SlotSettings } from '@/engine/lift.types';
+import type { LiftPlan } from '@/engine/prescription.types';
+import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { describeSlot } from '@/features/programs/program-format';
+import { formatSets } from '@/features/session/set-format';
+
+export interface LiftSummaryProps {
+  exercise: Exercise;
+  slot: SlotSettings | null;
+  next?: LiftPlan;
+  /** Its place in a superset, such as "A1". */
+  tag?: string | null;
+  warning?: string | false;
+  problem?: string;
+}
+
+export function LiftSummary({
+  exercise,
+  slot,
+  next,
+  tag,
+  warning,
+  problem
+}: LiftSummaryProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <ExerciseThumbnail exercise={exercise} size={48} />
+      <View className="flex-1 gap-0.5">
+        {tag ? (
+          <Text variant="caption" tone="info">
+            Superset {tag}
+          </Text>
+        ) : null}
+        <Text variant="strong">{exercise.name}</Text>
+        {slot && (
+          <Text variant="label" tone="muted">
+            {describeSlot(slot, exercise.loading)}
+          </Text>
+        )}
+        {next && (
+          <Text variant="label" tone="secondary" tabular>
+            Next: {formatSets(next.sets, next.loading)}
+          </Text>
+        )}
+        {problem || warning ? (
+          <Text variant="label" tone={problem ? 'danger' : 'warning'}>
+            {problem ?? warning}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}

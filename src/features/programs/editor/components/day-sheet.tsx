@@ -1,0 +1,105 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Field, TextField } from '@/components/ui/field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import {
+  changeDay,
+  duplicateDay,
+  moveDay,
+  removeDay,
+  setWeekday
+} from '@/features/programs/editor/draft/day-operations';
+import { dayErrors } from '@/features/programs/editor/draft/draft-errors';
+import type { DayDraft } from '@/features/programs/editor/draft/draft.types';
+import type { ProgramForm } from '@/features/programs/editor/hooks/use-program-form';
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { weekdayName, WEEKDAYS } from '@/features/programs/weekdays';
+import { randomId } from '@/lib/random-id';
+
+const WEEKDAY_OPTIONS = WEEKDAYS.map((value: number) => ({
+  value,
+  label: weekdayName(value).slice(0, 3)
+}));
+
+interface DaySheetProps {
+  open: boolean;
+  onClose: () => void;
+  form: ProgramForm;
+  day: DayDraft;
+  onSelectDay: (dayId: string) => void;
+}
+
+export function DaySheet({
+  open,
+  onClose,
+  form: { draft, edit, errors },
+  day,
+  onSelectDay
+}: DaySheetProps) {
+  const index = draft.days.indexOf(day);
+  const count = draft.days.length;
+  const half = { variant: 'secondary', className: 'flex-1' } as const;
+  const moveBy = (places: number) =>
+    edit(current => moveDay(current, index, index + places));
+
+  function duplicate() {
+    const id = randomId();
+    onClose();
+    if (edit(current => duplicateDay(current, day, id))) onSelectDay(id);
+  }
+
+  function remove() {
+    onClose();
+    edit(current => removeDay(current, day.id), `${day.name} deleted`);
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title="Edit day"
+      subtitle={`Day ${index + 1} of ${count}`}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <TextField
+        label="Day name"
+        selectTextOnFocus
+        maxLength={PROGRAM_LIMITS.dayNameLength}
+        value={day.name}
+        error={dayErrors(errors, index).name}
+        onChangeText={name =>
+          edit(current => changeDay(current, day.id, () => ({ name })))
+        }
+        onSubmitEditing={onClose}
+      />
+      {day.weekday !== null && (
+        <Field label="Weekday" hint="If another day has it, the two trade places.">
+          <SegmentedControl
+            label="Weekday"
+            options={WEEKDAY_OPTIONS}
+            value={day.weekday}
+            onChange={weekday =>
+              edit(current => setWeekday(current, day.id, weekday))
+            }
+          />
+        </Field>
+      )}
+      <View className="gap-2">
+        <View className="flex-row gap-2">
+          <Button {...half} icon={ArrowLeft} label="Move earlier" disabled={index === 0} onPress={() => moveBy(-1)} />
+          <Button {...half} icon={ArrowRight} label="Move later" disabled={index === count - 1} onPress={() => moveBy(1)} />
+        </View>
+        <View className="flex-row gap-2">
+          <Button {...half} icon={Copy} label="Duplicate" onPress={duplicate} />
+          <Button {...half} variant="destructive" icon={Trash} label="Delete" disabled={count === 1} onPress={remove} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}

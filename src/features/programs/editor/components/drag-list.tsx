@@ -1,0 +1,54 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { motion } from '@/lib/motion';
+
+const IN_BROWSER = Platform.OS === 'web';
+const GUTTERS = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
+
+interface DragListProps<Item> {
+  items: Item[];
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  onMove: (from: number, to: number) => void;
+  header: ReactElement;
+  footer: ReactElement;
+  ref?: Ref<FlatList<Item>>;
+}
+
+export function DragList<Item extends { id: string }>({
+  items,
+  renderItem,
+  onMove,
+  header,
+  footer,
+  ref
+}: DragListProps<Item>) {
+  // Sideways movement is left to the swipe back.
+  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  // A browser reports a row's layout when it resizes, but not when it moves. So
+  // rows mount again after whatever may have moved them.
+  const [height, setHeight] = useState(0);
+
+  return (
+    <ReorderableList
+      ref={ref}
+      data={items}
+      keyExtractor={({ id }, index) =>
+        IN_BROWSER ? `${id}:${index}:${height}` : id
+      }
+      onContentSizeChange={IN_BROWSER ? (_, to) => setHeight(to) : undefined}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      onReorder={({ from, to }) => onMove(from, to)}
+      panGesture={pan}
+      shouldUpdateActiveItem
+      animationDuration={motion.changeMs}
+      initialNumToRender={items.length || 1}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={GUTTERS}
+    />
+  );
+}

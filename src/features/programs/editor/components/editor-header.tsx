@@ -1,0 +1,141 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field, TextField } from '@/components/ui/field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import {
+  addDay,
+  onWeekdays,
+  setSchedule
+} from '@/features/programs/editor/draft/day-operations';
+import { dayErrors } from '@/features/programs/editor/draft/draft-errors';
+import type { DayDraft } from '@/features/programs/editor/draft/draft.types';
+import type { ProgramForm } from '@/features/programs/editor/hooks/use-program-form';
+import { describeDay } from '@/features/programs/program-format';
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { randomId } from '@/lib/random-id';
+
+const SCHEDULES = [
+  { value: 'rotation', label: 'In rotation' },
+  { value: 'weekdays', label: 'On weekdays' }
+] as const;
+
+const SCHEDULE_HINTS = {
+  rotation: 'The days follow in order, whenever you train.',
+  weekdays: 'Each day has its place in the week.'
+};
+
+function Notice({ form }: { form: ProgramForm }) {
+  if (form.justRestored) {
+    return (
+      <Banner
+        message="Your unsaved changes are back."
+        action={{ label: 'Discard', onPress: form.startOver }}
+      />
+    );
+  }
+  if (form.fixedStructure) {
+    return (
+      <Banner message="Weights, swaps and the schedule are free to change. Other changes make a second custom program, which takes Pro." />
+    );
+  }
+  return form.becomesCustom ? (
+    <Banner message="These changes turn the template into a custom program." />
+  ) : null;
+}
+
+interface EditorHeaderProps {
+  form: ProgramForm;
+  day: DayDraft;
+  minutes: number;
+  onSelectDay: (dayId: string) => void;
+  onEditDay: () => void;
+}
+
+export function EditorHeader({
+  form,
+  day,
+  minutes,
+  onSelectDay,
+  onEditDay
+}: EditorHeaderProps) {
+  const { draft, edit, errors, triedToSave } = form;
+  const isProgram = draft.kind === 'program';
+  const schedule = onWeekdays(draft) ? 'weekdays' : 'rotation';
+  const nameError = dayErrors(errors, draft.days.indexOf(day)).name;
+
+  function add() {
+    const id = randomId();
+    if (edit(current => addDay(current, id))) onSelectDay(id);
+  }
+
+  return (
+    <View className="gap-4 pb-3">
+      <Notice form={form} />
+      <TextField
+        label={isProgram ? 'Program name' : 'Routine name'}
+        placeholder={isProgram ? 'Such as Upper and lower' : 'Such as Hotel workout'}
+        maxLength={PROGRAM_LIMITS.nameLength}
+        value={draft.name}
+        error={triedToSave && errors.name}
+        onChangeText={name => edit(current => ({ ...current, name }))}
+      />
+      {isProgram && (
+        <>
+          <Field label="Schedule" hideLabel hint={SCHEDULE_HINTS[schedule]}>
+            <SegmentedControl
+              label="Schedule"
+              options={SCHEDULES}
+              value={schedule}
+              onChange={next =>
+                edit(current => setSchedule(current, next === 'weekdays'))
+              }
+            />
+          </Field>
+          <ChipRow label="Days">
+            {draft.days.map(({ id, name }, index) => (
+              <Chip
+                key={id}
+                label={name.trim() || 'Unnamed'}
+                selected={id === day.id}
+                icon={
+                  triedToSave && dayErrors(errors, index).any
+                    ? TriangleAlert
+                    : undefined
+                }
+                onPress={() => onSelectDay(id)}
+              />
+            ))}
+            <Chip icon={Plus} label="Add day" onPress={add} />
+          </ChipRow>
+        </>
+      )}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="heading">
+            {isProgram ? day.name.trim() || 'Unnamed' : 'Lifts'}
+          </Text>
+          <Text variant="label" tone={nameError ? 'danger' : 'muted'}>
+            {nameError ?? describeDay(day, minutes)}
+          </Text>
+        </View>
+        {isProgram && (
+          <Button
+            variant="ghost"
+            size="sm"
+            icon={Pencil}
+            label="Edit day"
+            className="-mr-3"
+            onPress={onEditDay}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { REP_PATTERNS, type RepPattern } from '@/engine/lift.types';
+import {
+  PATTERN_DESCRIPTIONS,
+  PATTERN_NAMES
+} from '@/features/programs/slot-labels';
+import { cn } from '@/lib/cn';
+
+const BAR_HEIGHTS: Record<RepPattern, readonly number[]> = {
+  none: [20, 20, 20],
+  ascending: [8, 14, 20],
+  descending: [20, 14, 8],
+  undulating: [20, 12, 20]
+};
+
+interface PatternPickerProps {
+  value: RepPattern;
+  onChange: (pattern: RepPattern) => void;
+}
+
+export function PatternPicker({ value, onChange }: PatternPickerProps) {
+  return (
+    <Field label="Rep pattern" hint={PATTERN_DESCRIPTIONS[value]}>
+      <View role="radiogroup" aria-label="Rep pattern" className="flex-row gap-1.5">
+        {REP_PATTERNS.map(pattern => {
+          const chosen = pattern === value;
+          return (
+            <Touchable
+              key={pattern}
+              role="radio"
+              aria-checked={chosen}
+              haptic="select"
+              onPress={() => onChange(pattern)}
+              className={cn(
+                'flex-1 items-center gap-1.5 rounded-md border px-1 pt-2.5 pb-2',
+                chosen
+                  ? 'border-primary-border bg-primary-subtle'
+                  : 'border-border bg-card'
+              )}
+            >
+              <View className="flex-row items-end gap-[3px]">
+                {BAR_HEIGHTS[pattern].map((height, index) => (
+                  <View
+                    key={index}
+                    style={{ height }}
+                    className={cn(
+                      'w-2 rounded-t-[2px]',
+                      chosen ? 'bg-primary' : 'bg-muted-foreground'
+                    )}
+                  />
+                ))}
+              </View>
+              <Text
+                variant="caption"
+                tone={chosen ? 'primary' : 'secondary'}
+                className="text-center"
+              >
+                {PATTERN_NAMES[pattern]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

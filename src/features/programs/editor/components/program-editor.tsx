@@ -1,0 +1,136 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
+import { View, type FlatList } from 'react-native';
+
+import { gymAllows } from '@/catalog/gym-coverage';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import type { Program } from '@/db/schema/planning.schema';
+import { DragList } from '@/features/programs/editor/components/drag-list';
+import { EditorHeader } from '@/features/programs/editor/components/editor-header';
+import { EditorSheets } from '@/features/programs/editor/components/editor-sheets';
+import { LiftRow } from '@/features/programs/editor/components/lift-row';
+import { NoLifts } from '@/features/programs/editor/components/no-lifts';
+import {
+  dayErrors,
+  firstFault,
+  slotErrors
+} from '@/features/programs/editor/draft/draft-errors';
+import type { SlotDraft } from '@/features/programs/editor/draft/draft.types';
+import { moveLift } from '@/features/programs/editor/draft/lift-operations';
+import {
+  daysOfDraft,
+  weightChoicesOf
+} from '@/features/programs/editor/draft/program-draft';
+import { slotOfDraft } from '@/features/programs/editor/draft/slot-draft';
+import { useEditorSheet } from '@/features/programs/editor/hooks/use-editor-sheet';
+import { useProgramForm } from '@/features/programs/editor/hooks/use-program-form';
+import type { Planning } from '@/features/programs/hooks/use-planning';
+import { WeekOverview } from '@/features/programs/overview/week-overview';
+import { dayMinutes } from '@/features/programs/overview/week-totals';
+import { previewProgram } from '@/features/programs/preview/program-preview';
+import { supersetTags } from '@/features/programs/supersets';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { haptic } from '@/lib/haptics';
+
+interface ProgramEditorProps {
+  planning: Planning;
+  kind: Program['kind'];
+}
+
+export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
+  const form = useProgramForm(planning, kind);
+  const sheet = useEditorSheet();
+  const list = useRef<FlatList<SlotDraft>>(null);
+  const { draft, edit, errors } = form;
+  const [dayId, setDayId] = useState(draft.days[0]?.id);
+
+  const { context, program } = planning;
+  const days = daysOfDraft(draft);
+  const preview = previewProgram(days, planning, weightChoicesOf(draft));
+  const dayIndex = Math.max(0, draft.days.findIndex(({ id }) => id === dayId));
+  const day = draft.days[dayIndex];
+  const parsedDay = days[dayIndex];
+  if (!day || !parsedDay) return null;
+  const tags = supersetTags(day.slots);
+  const pickLifts = () =>
+    form.fixedStructure ? showUpgrade('programs') : sheet.show('add');
+
+  async function save() {
+    const faults = await form.save();
+    const faulty = draft.days.find((_, index) => dayErrors(faults, index).any);
+    if (!faulty && !faults.name) return;
+    haptic('error');
+    if (faulty) setDayId(faulty.id);
+    const lift = faulty?.slots.find(slot => !slotOfDraft(slot));
+    if (lift) sheet.show('lift', lift.id);
+    list.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function renderLift(slot: SlotDraft, index: number) {
+    const exercise = context.exercises.find(slot.exerciseId);
+    if (!exercise) return null;
+    return (
+      <LiftRow
+        exercise={exercise}
+        slot={slotOfDraft(slot)}
+        next={preview.get(slot.id)?.next}
+        tag={tags[index]}
+        joinsAbove={day?.slots[index - 1]?.supersetWithNext ?? false}
+        joinsBelow={slot.supersetWithNext}
+        warning={!gymAllows(context.gym, exercise) && `Not at ${context.gym.name}`}
+        problem={firstFault(slotErrors(errors, dayIndex, index))}
+        onEdit={() => sheet.show('lift', slot.id)}
+        onMenu={() => sheet.show('menu', slot.id)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      back
+      title={`${program ? 'Edit' : 'New'} ${kind}`}
+      scroll={false}
+      contentClassName="px-0 pt-0"
+      footer={
+        <View className="flex-row gap-2">
+          <Button variant="secondary" icon={Plus} label="Add lifts" className="flex-1" onPress={pickLifts} />
+          <Button label="Save" className="flex-1" loading={form.saving} onPress={save} />
+        </View>
+      }
+    >
+      <DragList
+        ref={list}
+        items={day.slots}
+        renderItem={renderLift}
+        onMove={(from, to) => edit(current => moveLift(current, day.id, from, to))}
+        header={
+          <EditorHeader
+            form={form}
+            day={day}
+            minutes={dayMinutes(parsedDay, context.exercises)}
+            onSelectDay={setDayId}
+            onEditDay={() => sheet.show('day')}
+          />
+        }
+        footer={
+          <View className="gap-2 pt-2">
+            {day.slots.length === 0 && (
+              <NoLifts
+                error={form.triedToSave && dayErrors(errors, dayIndex).empty}
+                onPress={pickLifts}
+              />
+            )}
+            <WeekOverview
+              kind={kind}
+              days={days}
+              context={context}
+              onSwap={({ slot }) => sheet.show('swap', slot.id)}
+            />
+          </View>
+        }
+      />
+      <EditorSheets form={form} sheet={sheet} day={day} context={context} preview={preview} onSelectDay={setDayId} />
+    </Screen>
+  );
+}

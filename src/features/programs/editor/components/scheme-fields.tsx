@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { Field } from '@/components/ui/field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { MODELS } from '@/engine/lift.types';
+import type { LiftForm } from '@/features/programs/editor/components/lift-form.types';
+import { SlotNumberField } from '@/features/programs/editor/components/slot-number-field';
+import { modelChange } from '@/features/programs/editor/draft/slot-draft';
+import { SLOT_RANGES } from '@/features/programs/program.schema';
+import {
+  MODEL_DESCRIPTIONS,
+  MODEL_NAMES
+} from '@/features/programs/slot-labels';
+import { hasWeight } from '@/features/session/set-format';
+
+const MODEL_OPTIONS = MODELS.map(value => ({
+  value,
+  label: MODEL_NAMES[value]
+}));
+
+/** The model, and the sets and reps that it uses. */
+export function SchemeFields({ form }: { form: LiftForm }) {
+  const { slot, exercise, change } = form;
+  const weighted = hasWeight(exercise.loading);
+  const model = weighted ? slot.model : 'double';
+  const noun = slot.timed ? 'seconds' : 'reps';
+  const count = {
+    form,
+    integer: true,
+    step: slot.timed ? 5 : 1,
+    className: 'flex-1',
+    ...SLOT_RANGES[noun]
+  };
+
+  return (
+    <>
+      {weighted ? (
+        <Field label="Progression" hint={MODEL_DESCRIPTIONS[slot.model]}>
+          <SegmentedControl
+            label="Progression"
+            options={MODEL_OPTIONS}
+            value={slot.model}
+            onChange={next =>
+              next !== slot.model && change(modelChange(slot, next))
+            }
+          />
+        </Field>
+      ) : (
+        <Text variant="label" tone="muted">
+          With no weight to add, each session that you complete adds{' '}
+          {slot.timed ? '5 seconds' : 'a rep'}, up to the max.
+        </Text>
+      )}
+      <View className="flex-row gap-3">
+        <SlotNumberField
+          form={form}
+          name="sets"
+          label="Sets"
+          integer
+          className="flex-1"
+          {...SLOT_RANGES.sets}
+        />
+        {model === 'linear' && (
+          <SlotNumberField
+            {...count}
+            name="repMin"
+            label="Reps"
+            onChangeText={reps => change({ repMin: reps, repMax: reps })}
+          />
+        )}
+      </View>
+      {model === 'double' && (
+        <View className="flex-row gap-3">
+          <SlotNumberField {...count} name="repMin" label={`Min ${noun}`} />
+          <SlotNumberField {...count} name="repMax" label={`Max ${noun}`} />
+        </View>
+      )}
+    </>
+  );
+}

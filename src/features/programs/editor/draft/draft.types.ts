@@ -1,0 +1,30 @@
+import type { Program } from '@/db/schema/planning.schema';
+import type { Unit } from '@/engine/lift.types';
+import type { ProgramDay, Slot } from '@/engine/program.types';
+
+export type TypedField =
+  | 'sets'
+  | 'repMin'
+  | 'repMax'
+  | 'increment'
+  | 'patternWeightStep'
+  | 'patternRepStep'
+  | 'targetRpe'
+  | 'restSeconds';
+
+/** A slot whose numbers are the text in their fields, which may be half typed. */
+export interface SlotDraft
+  extends Omit<Slot, TypedField>, Record<TypedField, string> {
+  timed: boolean;
+  /** The weight that the lifter asked for in this edit. Null leaves the lift where it stands. */
+  newWeight: string | null;
+  newWeightUnit: Unit;
+}
+
+export interface DayDraft extends Omit<ProgramDay, 'slots'> {
+  slots: SlotDraft[];
+}
+
+export interface ProgramDraft extends Pick<Program, 'id' | 'name' | 'kind'> {
+  days: DayDraft[];
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+
+import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { useStore } from '@/db/hooks/use-store';
+import type { Program } from '@/db/schema/planning.schema';
+import { saveDraft } from '@/features/programs/editor/draft/draft.commands';
+import type { ProgramDraft } from '@/features/programs/editor/draft/draft.types';
+import {
+  draftKey,
+  keepDraft,
+  storedDrafts
+} from '@/features/programs/editor/draft/drafts.store';
+import {
+  blankDraft,
+  draftOfProgram
+} from '@/features/programs/editor/draft/program-draft';
+import type { Planning } from '@/features/programs/hooks/use-planning';
+import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
+import { useProgramAllowance } from '@/features/programs/hooks/use-programs';
+import { restructures } from '@/features/programs/program-structure';
+import { programSchema } from '@/features/programs/program.schema';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { goBack } from '@/lib/go-back';
+import { UserError } from '@/lib/user-error';
+
+export type ProgramForm = ReturnType<typeof useProgramForm>;
+
+/** The editor's values: kept on the device as they change, and guarded until saved. */
+export function useProgramForm(
+  { program, context }: Planning,
+  kind: Program['kind']
+) {
+  const store = useStore();
+  const run = useProgramCommand();
+  const { hasRoom } = useProgramAllowance();
+  const key = draftKey(program, kind);
+  const [original] = useState(() =>
+    program ? draftOfProgram(program, context.exercises) : blankDraft(kind)
+  );
+  const [restored] = useState(() => storedDrafts.read(store)[key]);
+  const [touched, setTouched] = useState(false);
+  const forget = () => keepDraft(store, key, null);
+  const differs = (draft: ProgramDraft) =>
+    JSON.stringify(draft) !== JSON.stringify(original);
+
+  const form = useFormik({
+    initialValues: restored ?? original,
+    validationSchema: programSchema,
+    validateOnMount: true,
+    async onSubmit(draft): Promise<void> {
+      hideSnackbar();
+      if (!(await run(() => saveDraft(store, draft)))) return;
+      forget();
+      leave.now();
+    }
+  });
+  const draft: ProgramDraft = form.values;
+  const leave = useLeaveGuard(
+    differs(draft),
+    () => (program ? goBack() : router.replace(`/programs/${draft.id}`)),
+    forget
+  );
+
+  // An Undo must not outlive the form that it would change.
+  useEffect(() => hideSnackbar, []);
+
+  function replace(next: ProgramDraft) {
+    void form.setValues(next);
+    setTouched(true);
+    keepDraft(store, key, differs(next) ? next : null);
+  }
+
+  const isTemplate = Boolean(program?.templateId);
+  const fixedStructure = isTemplate && !hasRoom;
+
+  /** Says whether the change was made. With `undoable`, a snackbar offers to take it back. */
+  function edit(
+    change: (draft: ProgramDraft) => ProgramDraft,
+    undoable?: string
+  ): boolean {
+    hideSnackbar();
+    try {
+      const next = change(draft);
+      if (fixedStructure && restructures(draft.days, next.days)) {
+        showUpgrade('programs');
+        return false;
+      }
+      replace(next);
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      showSnackbar({ message: error.message, tone: 'danger' });
+      return false;
+    }
+    if (undoable) {
+      const onPress = () => replace(draft);
+      showSnackbar({ message: undoable, action: { label: 'Undo', onPress } });
+    }
+    return true;
+  }
+
+  return {
+    draft,
+    edit,
+    errors: form.errors,
+    /** A missing name or an empty day is only a fault once the lifter tries to save. */
+    triedToSave: form.submitCount > 0,
+    saving: form.isSubmitting,
+    /** Gives the faults that stopped it. */
+    async save() {
+      await form.submitForm();
+      return form.validateForm();
+    },
+    justRestored: restored !== undefined && !touched,
+    startOver: () => replace(original),
+    fixedStructure,
+    becomesCustom: isTemplate && restructures(original.days, draft.days)
+  };
+}

@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { PlanningGate } from '@/features/programs/components/planning-gate';
+import { ProgramEditor } from '@/features/programs/editor/components/program-editor';
+import { useProgramAllowance } from '@/features/programs/hooks/use-programs';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+
+export function NewProgramScreen() {
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const kind = params.kind === 'routine' ? 'routine' : 'program';
+  const { hasRoom, known } = useProgramAllowance();
+
+  // A link, or a draft from the days of full access, can lead here with no room left.
+  const warn = useEffectEvent(() => hasRoom || showUpgrade('programs'));
+  useEffect(() => {
+    if (known) warn();
+  }, [known]);
+
+  return (
+    <PlanningGate title={`New ${kind}`} programId={null}>
+      {planning => <ProgramEditor planning={planning} kind={kind} />}
+    </PlanningGate>
+  );
+}
+
+export function EditProgramScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <PlanningGate title="Edit" programId={id}>
+      {planning =>
+        planning.program && (
+          <ProgramEditor planning={planning} kind={planning.program.kind} />
+        )
+      }
+    </PlanningGate>
+  );
+}

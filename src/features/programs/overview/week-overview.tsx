@@ -1,0 +1,126 @@
+import { View } from 'react-native';
+
+import { gymAllows } from '@/catalog/gym-coverage';
+import { MUSCLE_LABELS } from '@/catalog/labels';
+import { MUSCLE_GROUPS } from '@/catalog/muscle-groups';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { Program } from '@/db/schema/planning.schema';
+import type { ProgramDay } from '@/engine/program.types';
+import {
+  dayMinutes,
+  liftsOf,
+  setsPerMuscle,
+  type Lift
+} from '@/features/programs/overview/week-totals';
+import type { PlanningContext } from '@/features/programs/planning-context.repository';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+interface Amount {
+  key: string;
+  label: string;
+  value: number;
+}
+
+function AmountsCard(props: {
+  title: string;
+  note?: string;
+  amounts: readonly Amount[];
+}) {
+  const most = Math.max(1, ...props.amounts.map(({ value }) => value));
+  return (
+    <Card role="group" aria-label={props.title} className="gap-2">
+      <Text variant="strong">{props.title}</Text>
+      {props.amounts.map(({ key, label, value }) => (
+        <View key={key} accessible className="flex-row items-center gap-3">
+          <Text variant="label" tone="secondary" className="w-[32%]">
+            {label}
+          </Text>
+          <View className="h-2 flex-1 overflow-hidden rounded-full bg-muted">
+            <View
+              className="h-2 rounded-full bg-muted-foreground"
+              style={{ width: `${(value / most) * 100}%` }}
+            />
+          </View>
+          <Text variant="label" tabular className="min-w-8 text-right">
+            {value}
+          </Text>
+        </View>
+      ))}
+      {props.note ? (
+        <Text variant="label" tone="muted" className="pt-1">
+          {props.note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+interface WeekOverviewProps {
+  kind: Program['kind'];
+  days: readonly ProgramDay[];
+  context: PlanningContext;
+  onSwap?: (lift: Lift) => void;
+}
+
+export function WeekOverview({
+  kind,
+  days,
+  context: { exercises, gym },
+  onSwap
+}: WeekOverviewProps) {
+  const { weeklyTarget } = useSettings();
+  const isRoutine = kind === 'routine';
+  const rotates = !isRoutine && days.every(({ weekday }) => weekday === null);
+  const rounds = rotates ? weeklyTarget / days.length : 1;
+  const muscles = setsPerMuscle(days, exercises, rounds);
+  if (muscles.length === 0) return null;
+
+  const untrained = MUSCLE_GROUPS.filter(group =>
+    muscles.every(({ muscle }) => !group.muscles.includes(muscle))
+  ).map(({ label }) => label.toLowerCase());
+  const note = [
+    rotates && `At your ${weeklyTarget} sessions a week.`,
+    'A helping muscle counts half a set.',
+    !isRoutine && untrained.length > 0 && `Not trained: ${untrained.join(', ')}.`
+  ];
+
+  return (
+    <Section title={isRoutine ? 'This routine' : 'Your week'}>
+      {days.flatMap(day =>
+        liftsOf(day, exercises)
+          .filter(({ exercise }) => !gymAllows(gym, exercise))
+          .map(lift => (
+            <Banner
+              key={lift.slot.id}
+              tone="warning"
+              title={lift.exercise.name}
+              message={`${isRoutine ? '' : `${day.name}. `}${gym.name} lacks the equipment.`}
+              action={onSwap && { label: 'Swap', onPress: () => onSwap(lift) }}
+            />
+          ))
+      )}
+      {!isRoutine && (
+        <AmountsCard
+          title="Minutes per day"
+          amounts={days.map(day => ({
+            key: day.id,
+            label: day.name,
+            value: dayMinutes(day, exercises)
+          }))}
+        />
+      )}
+      <AmountsCard
+        title="Sets per muscle"
+        note={note.filter(Boolean).join(' ')}
+        amounts={muscles.map(({ muscle, sets }) => ({
+          key: muscle,
+          label: MUSCLE_LABELS[muscle],
+          value: sets
+        }))}
+      />
+    </Section>
+  );
+}

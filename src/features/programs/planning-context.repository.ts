@@ -1,0 +1,28 @@
+import type { Gym } from '@/catalog/gym.types';
+import type { Reader } from '@/db/store.types';
+import type { TrainingState } from '@/engine/training-state';
+import {
+  loadExerciseLookup,
+  type ExerciseLookup
+} from '@/features/exercises/exercise.repository';
+import { loadGym } from '@/features/gyms/gym.repository';
+import { loadTrainingState } from '@/features/progression/training-state.repository';
+
+/** What a preview needs besides the program. */
+export interface PlanningContext {
+  state: TrainingState;
+  gym: Gym;
+  exercises: ExerciseLookup;
+  at: number;
+}
+
+export async function loadPlanningContext(
+  reader: Reader
+): Promise<PlanningContext> {
+  return {
+    state: await loadTrainingState(reader),
+    gym: await loadGym(reader),
+    exercises: await loadExerciseLookup(reader),
+    at: reader.now()
+  };
+}

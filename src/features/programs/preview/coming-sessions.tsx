@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { DUP_DAYS } from '@/engine/dup-days';
+import type { ComingSession } from '@/features/programs/preview/program-preview';
+import { formatSets } from '@/features/session/set-format';
+
+function noteOn({ day, plan }: ComingSession, nameDay: boolean): string {
+  return [
+    nameDay && day.name,
+    plan.dupDay !== undefined && DUP_DAYS[plan.dupDay].name,
+    plan.ramp && `Ramp ${plan.ramp}%`
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ComingSessions({ coming }: { coming: readonly ComingSession[] }) {
+  const shared = coming.some(({ day }) => day !== coming[0]?.day);
+  return (
+    <Field
+      label="Next six sessions"
+      hint={`If you make every rep.${shared ? ' Days with the same lift, model and reps progress together.' : ''}`}
+    >
+      <Card role="list" aria-label="Next six sessions" className="gap-2 p-3">
+        {coming.map((session, index) => (
+          <View
+            key={index}
+            role="listitem"
+            accessible
+            className="flex-row items-baseline gap-3"
+          >
+            <Text variant="label" tone="muted" tabular>
+              {index + 1}
+            </Text>
+            <Text variant="label" tabular className="flex-1" testID="coming-sets">
+              {formatSets(session.plan.sets, session.plan.loading)}
+            </Text>
+            <Text variant="caption" tone="muted" className="max-w-[35%] text-right">
+              {noteOn(session, shared)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Field>
+  );
+}

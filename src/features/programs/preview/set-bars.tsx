@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import type { LiftPlan } from '@/engine/prescription.types';
+import {
+  formatLoad,
+  formatSets,
+  hasWeight
+} from '@/features/session/set-format';
+import { cn } from '@/lib/cn';
+
+const TALLEST = 48;
+const PER_STEP = 11;
+
+/** A session's sets as bars, each with its loadable weight above and its reps below. */
+export function SetBars({ plan }: { plan: LiftPlan }) {
+  const { sets, loading, slot } = plan;
+  const crowded = sets.length > 6;
+
+  return (
+    <View
+      role="img"
+      aria-label={`Next session: ${formatSets(sets, loading)}`}
+      className={cn(
+        'flex-row items-end justify-center',
+        crowded ? 'gap-0.5' : 'gap-2'
+      )}
+    >
+      {sets.map(({ weight, reps, step = 0 }, index) => {
+        const plus = slot.lastSetAmrap && index === sets.length - 1 ? '+' : '';
+        return (
+          <View key={index} className="max-w-16 flex-1 items-center gap-1">
+            {hasWeight(loading) && (
+              <Text variant={crowded ? 'caption' : 'strong'} tabular>
+                {formatLoad(weight, loading)}
+              </Text>
+            )}
+            <View
+              className={cn(
+                'w-full rounded-t-sm',
+                step > 0 ? 'bg-primary-border' : 'bg-primary'
+              )}
+              style={{ height: TALLEST - step * PER_STEP }}
+            />
+            <Text variant="caption" tone="muted" tabular>
+              {loading === 'timed'
+                ? `${reps} s`
+                : `${crowded ? '' : '× '}${reps}${plus}`}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
