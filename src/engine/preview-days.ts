@@ -12,7 +12,10 @@ interface DaysRequest {
   gym: GymLoads;
   /** Today, so that a lifter back from a break sees the ramp. */
   day: number;
-  sessions: readonly (readonly { exercise: LiftTraits; slot: SlotSettings }[])[];
+  sessions: readonly (readonly {
+    exercise: LiftTraits;
+    slot: SlotSettings;
+  }[])[];
 }
 
 /**

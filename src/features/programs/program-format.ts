@@ -40,13 +40,16 @@ export function describeProgram({ kind, days, templateId }: Program): string {
   return describeSchedule(days) + (templateId === null ? '' : ' · Template');
 }
 
-/** "Monday · 4 lifts" */
-export function describeDay(day: {
-  weekday: number | null;
-  slots: readonly unknown[];
-}): string {
-  const lifts = counted(day.slots.length, 'lift');
-  return day.weekday === null
-    ? lifts
-    : `${weekdayName(day.weekday)} · ${lifts}`;
+/** "Monday · 4 lifts · about 45 min" */
+export function describeDay(
+  { weekday, slots }: { weekday: number | null; slots: readonly unknown[] },
+  minutes = 0
+): string {
+  return [
+    weekday !== null && weekdayName(weekday),
+    counted(slots.length, 'lift'),
+    minutes > 0 && `about ${minutes} min`
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

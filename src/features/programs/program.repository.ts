@@ -3,7 +3,11 @@ import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import { sessions } from '@/db/schema/history.schema';
 import { programs, type Program } from '@/db/schema/planning.schema';
 import type { Reader } from '@/db/store.types';
-import { dueDay, type DueDay, type LastTrained } from '@/features/programs/next-day';
+import {
+  dueDay,
+  type DueDay,
+  type LastTrained
+} from '@/features/programs/next-day';
 import { readSettings } from '@/features/settings/settings.store';
 
 export interface NextDay extends DueDay {

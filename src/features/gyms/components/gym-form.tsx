@@ -12,7 +12,7 @@ import { StationsSection } from '@/features/gyms/components/stations-section';
 import { UnitField } from '@/features/gyms/components/unit-field';
 import { draftGym } from '@/features/gyms/gym-form.values';
 import { fieldProps, useGymForm } from '@/features/gyms/hooks/use-gym-form';
-import { useLeaveGuard } from '@/features/gyms/hooks/use-leave-guard';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 
 /** The footer names a wrong field, since it may be scrolled out of sight. */
 const FIELD_NAMES = {

@@ -14,7 +14,11 @@ interface PlanningGateProps {
 }
 
 /** The loading, failed and missing states of a screen that previews a program. */
-export function PlanningGate({ title, programId, children }: PlanningGateProps) {
+export function PlanningGate({
+  title,
+  programId,
+  children
+}: PlanningGateProps) {
   const { data, error, refetch } = usePlanning(programId);
   if (data && (data.program || programId === null)) return children(data);
 

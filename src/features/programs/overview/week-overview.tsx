@@ -84,7 +84,9 @@ export function WeekOverview({
   const note = [
     rotates && `At your ${weeklyTarget} sessions a week.`,
     'A helping muscle counts half a set.',
-    !isRoutine && untrained.length > 0 && `Not trained: ${untrained.join(', ')}.`
+    !isRoutine &&
+      untrained.length > 0 &&
+      `Not trained: ${untrained.join(', ')}.`
   ];
 
   return (

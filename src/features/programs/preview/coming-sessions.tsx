@@ -17,7 +17,11 @@ function noteOn({ day, plan }: ComingSession, nameDay: boolean): string {
     .join(' · ');
 }
 
-export function ComingSessions({ coming }: { coming: readonly ComingSession[] }) {
+export function ComingSessions({
+  coming
+}: {
+  coming: readonly ComingSession[];
+}) {
   const shared = coming.some(({ day }) => day !== coming[0]?.day);
   return (
     <Field
@@ -35,10 +39,19 @@ export function ComingSessions({ coming }: { coming: readonly ComingSession[] })
             <Text variant="label" tone="muted" tabular>
               {index + 1}
             </Text>
-            <Text variant="label" tabular className="flex-1" testID="coming-sets">
+            <Text
+              variant="label"
+              tabular
+              className="flex-1"
+              testID="coming-sets"
+            >
               {formatSets(session.plan.sets, session.plan.loading)}
             </Text>
-            <Text variant="caption" tone="muted" className="max-w-[35%] text-right">
+            <Text
+              variant="caption"
+              tone="muted"
+              className="max-w-[35%] text-right"
+            >
               {noteOn(session, shared)}
             </Text>
           </View>

@@ -79,7 +79,10 @@ export function DaySheet({
         onSubmitEditing={onClose}
       />
       {day.weekday !== null && (
-        <Field label="Weekday" hint="If another day has it, the two trade places.">
+        <Field
+          label="Weekday"
+          hint="If another day has it, the two trade places."
+        >
           <SegmentedControl
             label="Weekday"
             options={WEEKDAY_OPTIONS}
@@ -92,12 +95,31 @@ export function DaySheet({
       )}
       <View className="gap-2">
         <View className="flex-row gap-2">
-          <Button {...half} icon={ArrowLeft} label="Move earlier" disabled={index === 0} onPress={() => moveBy(-1)} />
-          <Button {...half} icon={ArrowRight} label="Move later" disabled={index === count - 1} onPress={() => moveBy(1)} />
+          <Button
+            {...half}
+            icon={ArrowLeft}
+            label="Move earlier"
+            disabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <Button
+            {...half}
+            icon={ArrowRight}
+            label="Move later"
+            disabled={index === count - 1}
+            onPress={() => moveBy(1)}
+          />
         </View>
         <View className="flex-row gap-2">
           <Button {...half} icon={Copy} label="Duplicate" onPress={duplicate} />
-          <Button {...half} variant="destructive" icon={Trash} label="Delete" disabled={count === 1} onPress={remove} />
+          <Button
+            {...half}
+            variant="destructive"
+            icon={Trash}
+            label="Delete"
+            disabled={count === 1}
+            onPress={remove}
+          />
         </View>
       </View>
     </Sheet>

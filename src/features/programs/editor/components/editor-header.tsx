@@ -80,7 +80,9 @@ export function EditorHeader({
       <Notice form={form} />
       <TextField
         label={isProgram ? 'Program name' : 'Routine name'}
-        placeholder={isProgram ? 'Such as Upper and lower' : 'Such as Hotel workout'}
+        placeholder={
+          isProgram ? 'Such as Upper and lower' : 'Such as Hotel workout'
+        }
         maxLength={PROGRAM_LIMITS.nameLength}
         value={draft.name}
         error={triedToSave && errors.name}

@@ -50,7 +50,12 @@ export function EditorSheets({
           edit(current => addLifts(current, day.id, slots));
         }}
       />
-      <DaySheet {...sheet.props('day')} form={form} day={day} onSelectDay={onSelectDay} />
+      <DaySheet
+        {...sheet.props('day')}
+        form={form}
+        day={day}
+        onSelectDay={onSelectDay}
+      />
       {lift && <LiftMenu form={form} sheet={sheet} lift={lift} />}
       <LiftSheet
         onClose={sheet.close}
@@ -64,7 +69,9 @@ export function EditorSheets({
             change: changes =>
               edit(current => changeLift(current, editing.slot.id, changes)),
             setWeight: text =>
-              edit(current => setLiftWeight(current, editing.slot, text, gym.unit))
+              edit(current =>
+                setLiftWeight(current, editing.slot, text, gym.unit)
+              )
           }
         }
       />

@@ -31,7 +31,11 @@ interface LiftMenuProps {
 }
 
 /** What can be done with one lift, and the sheets that those actions lead to. */
-export function LiftMenu({ form: { draft, edit }, sheet, lift }: LiftMenuProps) {
+export function LiftMenu({
+  form: { draft, edit },
+  sheet,
+  lift
+}: LiftMenuProps) {
   const { day, slot, index, exercise } = lift;
   const otherDays = draft.days.filter(({ id }) => id !== day.id);
   const isLast = index === day.slots.length - 1;
@@ -45,8 +49,16 @@ export function LiftMenu({ form: { draft, edit }, sheet, lift }: LiftMenuProps) 
         {...sheet.props('menu')}
         title={exercise.name}
         actions={[
-          index > 0 && { label: 'Move up', icon: ArrowUp, onPress: () => moveBy(-1) },
-          !isLast && { label: 'Move down', icon: ArrowDown, onPress: () => moveBy(1) },
+          index > 0 && {
+            label: 'Move up',
+            icon: ArrowUp,
+            onPress: () => moveBy(-1)
+          },
+          !isLast && {
+            label: 'Move down',
+            icon: ArrowDown,
+            onPress: () => moveBy(1)
+          },
           otherDays.length > 0 && {
             label: 'Move to another day',
             icon: CalendarDays,
@@ -54,19 +66,34 @@ export function LiftMenu({ form: { draft, edit }, sheet, lift }: LiftMenuProps) 
           },
           !isLast && {
             label: linked ? 'Split the superset here' : 'Superset with next',
-            description: linked ? undefined : 'Alternate their sets, and rest after each round.',
+            description: linked
+              ? undefined
+              : 'Alternate their sets, and rest after each round.',
             icon: linked ? Unlink : Link,
             onPress: () =>
-              edit(current => changeLift(current, slot.id, { supersetWithNext: !linked }))
+              edit(current =>
+                changeLift(current, slot.id, { supersetWithNext: !linked })
+              )
           },
-          { label: 'Swap exercise', icon: ArrowLeftRight, onPress: () => sheet.show('swap', slot.id) },
-          { label: 'See the demo', icon: CirclePlay, onPress: () => sheet.show('demo', slot.id) },
+          {
+            label: 'Swap exercise',
+            icon: ArrowLeftRight,
+            onPress: () => sheet.show('swap', slot.id)
+          },
+          {
+            label: 'See the demo',
+            icon: CirclePlay,
+            onPress: () => sheet.show('demo', slot.id)
+          },
           {
             label: 'Remove',
             icon: Trash,
             destructive: true,
             onPress: () =>
-              edit(current => removeLift(current, day.id, slot.id), `${exercise.name} removed`)
+              edit(
+                current => removeLift(current, day.id, slot.id),
+                `${exercise.name} removed`
+              )
           }
         ]}
       />
@@ -78,7 +105,10 @@ export function LiftMenu({ form: { draft, edit }, sheet, lift }: LiftMenuProps) 
           label: other.name,
           description: describeDay(other),
           onPress: () =>
-            edit(current => moveLiftToDay(current, slot, day.id, other.id), `Moved to ${other.name}`)
+            edit(
+              current => moveLiftToDay(current, slot, day.id, other.id),
+              `Moved to ${other.name}`
+            )
         }))}
       />
       <SwapSheet
@@ -87,7 +117,8 @@ export function LiftMenu({ form: { draft, edit }, sheet, lift }: LiftMenuProps) 
         onPick={other => {
           sheet.close();
           edit(
-            current => changeLift(current, slot.id, swappedDraft(slot, exercise, other)),
+            current =>
+              changeLift(current, slot.id, swappedDraft(slot, exercise, other)),
             `Swapped for ${other.name}`
           );
         }}

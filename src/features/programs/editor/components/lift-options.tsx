@@ -30,7 +30,10 @@ export function LiftOptions({ form }: { form: LiftForm }) {
       subtitle={summary.filter(Boolean).join(' · ')}
       className="border-y border-border"
       defaultOpen={Boolean(
-        errors.increment ?? errors.targetRpe ?? errors.restSeconds ?? patternError
+        errors.increment ??
+        errors.targetRpe ??
+        errors.restSeconds ??
+        patternError
       )}
     >
       {((weighted && slot.repPattern !== 'none') || patternError) && (

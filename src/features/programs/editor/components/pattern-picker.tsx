@@ -25,7 +25,11 @@ interface PatternPickerProps {
 export function PatternPicker({ value, onChange }: PatternPickerProps) {
   return (
     <Field label="Rep pattern" hint={PATTERN_DESCRIPTIONS[value]}>
-      <View role="radiogroup" aria-label="Rep pattern" className="flex-row gap-1.5">
+      <View
+        role="radiogroup"
+        aria-label="Rep pattern"
+        className="flex-row gap-1.5"
+      >
         {REP_PATTERNS.map(pattern => {
           const chosen = pattern === value;
           return (

@@ -48,7 +48,10 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
   const { context, program } = planning;
   const days = daysOfDraft(draft);
   const preview = previewProgram(days, planning, weightChoicesOf(draft));
-  const dayIndex = Math.max(0, draft.days.findIndex(({ id }) => id === dayId));
+  const dayIndex = Math.max(
+    0,
+    draft.days.findIndex(({ id }) => id === dayId)
+  );
   const day = draft.days[dayIndex];
   const parsedDay = days[dayIndex];
   if (!day || !parsedDay) return null;
@@ -78,7 +81,9 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
         tag={tags[index]}
         joinsAbove={day?.slots[index - 1]?.supersetWithNext ?? false}
         joinsBelow={slot.supersetWithNext}
-        warning={!gymAllows(context.gym, exercise) && `Not at ${context.gym.name}`}
+        warning={
+          !gymAllows(context.gym, exercise) && `Not at ${context.gym.name}`
+        }
         problem={firstFault(slotErrors(errors, dayIndex, index))}
         onEdit={() => sheet.show('lift', slot.id)}
         onMenu={() => sheet.show('menu', slot.id)}
@@ -94,8 +99,19 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
       contentClassName="px-0 pt-0"
       footer={
         <View className="flex-row gap-2">
-          <Button variant="secondary" icon={Plus} label="Add lifts" className="flex-1" onPress={pickLifts} />
-          <Button label="Save" className="flex-1" loading={form.saving} onPress={save} />
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label="Add lifts"
+            className="flex-1"
+            onPress={pickLifts}
+          />
+          <Button
+            label="Save"
+            className="flex-1"
+            loading={form.saving}
+            onPress={save}
+          />
         </View>
       }
     >
@@ -103,7 +119,9 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
         ref={list}
         items={day.slots}
         renderItem={renderLift}
-        onMove={(from, to) => edit(current => moveLift(current, day.id, from, to))}
+        onMove={(from, to) =>
+          edit(current => moveLift(current, day.id, from, to))
+        }
         header={
           <EditorHeader
             form={form}
@@ -130,7 +148,14 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
           </View>
         }
       />
-      <EditorSheets form={form} sheet={sheet} day={day} context={context} preview={preview} onSelectDay={setDayId} />
+      <EditorSheets
+        form={form}
+        sheet={sheet}
+        day={day}
+        context={context}
+        preview={preview}
+        onSelectDay={setDayId}
+      />
     </Screen>
   );
 }

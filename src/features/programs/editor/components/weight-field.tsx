@@ -13,7 +13,10 @@ function hintFor({ next, coming: [first], trained }: LiftPreview): string {
   if (first?.plan.needsWeight) {
     return 'A light suggestion. Enter your own if you know it.';
   }
-  const where = first?.plan === next ? 'next time' : `on ${first?.day.name}, which comes first`;
+  const where =
+    first?.plan === next
+      ? 'next time'
+      : `on ${first?.day.name}, which comes first`;
   const source = trained ? ' Change it to override your history.' : '';
   return `Your top set ${where}.${source}`;
 }
@@ -31,7 +34,9 @@ export function WeightField({ form }: { form: LiftForm }) {
   const value = slot.newWeight ?? current;
   const { loading } = exercise;
   const noun =
-    loading === 'weighted' || loading === 'assisted' ? NOUNS[loading] : 'weight';
+    loading === 'weighted' || loading === 'assisted'
+      ? NOUNS[loading]
+      : 'weight';
 
   return (
     <NumberField

@@ -96,7 +96,8 @@ export function modelChange(slot: SlotDraft, model: Model): Partial<SlotDraft> {
     model,
     repMin: text(repMin),
     repMax: text(repMax),
-    startWeight: startWeight && tidy((startWeight * shareOf(slot.model)) / shareOf(model))
+    startWeight:
+      startWeight && tidy((startWeight * shareOf(slot.model)) / shareOf(model))
   };
 }
 

@@ -14,13 +14,22 @@ function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before unsaved changes are lost, to the header's Back or the system's. */
-export function useLeaveGuard(unsaved: boolean, onLeave: () => void) {
+export function useLeaveGuard(
+  unsaved: boolean,
+  onLeave: () => void,
+  onDiscard?: () => void
+) {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  async function discard() {
+    const agreed = await confirmDiscard();
+    if (agreed) onDiscard?.();
+    return agreed;
+  }
+
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirmDiscard()))
-      navigation.dispatch(data.action);
+    if (released.current || (await discard())) navigation.dispatch(data.action);
   });
 
   function now() {
@@ -29,7 +38,7 @@ export function useLeaveGuard(unsaved: boolean, onLeave: () => void) {
   }
 
   async function ask() {
-    if (!unsaved || (await confirmDiscard())) now();
+    if (!unsaved || (await discard())) now();
   }
 
   return { now, ask: () => void ask() };

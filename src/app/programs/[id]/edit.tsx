@@ -1,0 +1,1 @@
+export { EditProgramScreen as default } from '@/features/programs/editor/screens/editor-screens';

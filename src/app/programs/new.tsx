@@ -1,0 +1,1 @@
+export { NewProgramScreen as default } from '@/features/programs/editor/screens/editor-screens';
