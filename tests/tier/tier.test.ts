@@ -41,5 +41,5 @@ test('the free tier has no paid feature, one program and 90 days', () => {
   );
   assert.equal(allowsAnotherProgram('pro', 40), true);
   assert.equal(firstVisibleDay('free', 1000), 910);
-  assert.ok(firstVisibleDay('trial', 1000) < 0);
+  assert.equal(firstVisibleDay('trial', 1000), 0);
 });

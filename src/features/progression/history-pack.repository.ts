@@ -99,8 +99,5 @@ export async function loadFinishedSessions(
     // With the disk full, history must still be readable. A transaction must fail whole.
     await ('changeNumber' in reader ? saving : saving.catch(() => undefined));
   }
-  // A session whose sets were all deleted is no training, so it must not end a break.
-  return packs
-    .flatMap(pack => unpackSessions(pack.packed))
-    .filter(({ lifts }) => lifts.some(({ sets }) => sets.length > 0));
+  return packs.flatMap(pack => unpackSessions(pack.packed));
 }

@@ -41,8 +41,15 @@ function remember(
   }
 }
 
+/** A session whose sets were all deleted is no training, so it must not end a break. */
+async function loadTrainedSessions(reader: Reader): Promise<FinishedSession[]> {
+  return (await loadFinishedSessions(reader)).filter(({ lifts }) =>
+    lifts.some(({ sets }) => sets.length > 0)
+  );
+}
+
 async function replay(reader: Reader, outcomesOf?: string): Promise<Progress> {
-  const sessions = await loadFinishedSessions(reader);
+  const sessions = await loadTrainedSessions(reader);
   const events = await loadLiftEvents(reader);
   const exercises = await loadExerciseLookup(reader);
   const newest = sessions.at(-1);
@@ -91,7 +98,7 @@ export async function loadStateBefore(
   const { state, appliedUntil } = await loadProgress(reader);
   if (time > appliedUntil) return state;
   return replayHistory(
-    (await loadFinishedSessions(reader)).filter(
+    (await loadTrainedSessions(reader)).filter(
       ({ startedAt }) => startedAt < time
     ),
     (await loadLiftEvents(reader)).filter(({ at }) => at < time),

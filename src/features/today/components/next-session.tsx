@@ -36,6 +36,12 @@ export function NextSession({ trainedToday }: { trainedToday: boolean }) {
   const [picking, setPicking] = useState(false);
   const upcoming = query.data;
 
+  async function startUpcoming() {
+    // Just after Today comes back into sight, the card may still show the day that was finished.
+    const { data } = await query.refetch({ cancelRefetch: false });
+    if (data && (await start(data.request))) pick(null);
+  }
+
   if (query.error) return <ErrorState onRetry={() => void query.refetch()} />;
   if (upcoming === undefined) return <LoadingState />;
 
@@ -46,7 +52,7 @@ export function NextSession({ trainedToday }: { trainedToday: boolean }) {
           upcoming={upcoming}
           when={whenOf(upcoming)}
           due={!trainedToday || upcoming.timing === 'picked'}
-          onStart={() => void start(upcoming.request)}
+          onStart={() => void startUpcoming()}
           onWholeDay={wanted => void setWholeDays(wanted)}
         />
       ) : (

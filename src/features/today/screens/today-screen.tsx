@@ -30,11 +30,7 @@ function Sections({ today }: { today: number }) {
       {open.data ? (
         <ResumeCard session={open.data} />
       ) : (
-        // A day that was picked lasts until a session is finished.
-        <NextSession
-          key={recent.data[0]?.id}
-          trainedToday={Boolean(doneToday)}
-        />
+        <NextSession trainedToday={Boolean(doneToday)} />
       )}
       <RecentSessions sessions={recent.data} />
     </>
