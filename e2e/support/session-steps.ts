@@ -63,3 +63,17 @@ export async function finishSession(page: Page) {
     await page.getByRole('button', { name: 'Finish anyway' }).click();
   await page.waitForURL(/\/summary\//);
 }
+
+/** Waits until a set's target reads as given, such as "57.5 × 5". */
+export function waitForTarget(page: Page, setNumber: number, figures: string) {
+  return page
+    .getByRole('button', { name: `Set ${setNumber} target ${figures} at` })
+    .waitFor();
+}
+
+export async function longPressAddSet(page: Page) {
+  await page
+    .getByRole('button', { name: 'Add set' })
+    .last()
+    .click({ delay: 700 });
+}

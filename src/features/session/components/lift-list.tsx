@@ -18,7 +18,7 @@ function FollowingScroll({ children }: { children: ReactNode }) {
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      className="flex-1"
+      className="flex-1 web:[overflow-anchor:none]"
       {...scrollProps}
     >
       <View

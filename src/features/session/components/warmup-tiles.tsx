@@ -28,18 +28,18 @@ function Tile({
   return (
     <Touchable
       className={cn(
-        'min-h-11 min-w-16 grow items-center justify-center rounded-md border px-1.5 py-1',
+        'min-h-11 w-[23.5%] items-center justify-center rounded-md border p-1',
         done ? 'border-success-subtle bg-success-subtle' : 'border-border'
       )}
       {...press}
     >
-      <Text variant="label" className="font-semibold">
+      <Text variant="label" className="text-center font-semibold">
         {figures}
       </Text>
       <Text
         variant="caption"
         tone={done ? 'success' : 'muted'}
-        className="font-normal"
+        className="text-center font-normal"
       >
         {detail}
       </Text>

@@ -9,6 +9,9 @@ import type {
 import { useReducedMotion } from 'react-native-reanimated';
 
 const MARGIN = 12;
+/** Enough for the set just logged, its effort chips and a banner. */
+const ROOM_ABOVE = 280;
+const MOST_BELOW = 120;
 const SETTLE_MS = 60;
 
 /** A `ref` for the one view that the list keeps in sight. */
@@ -16,12 +19,13 @@ export const KeepInViewContext = createContext<
   ((view: View | null) => void) | undefined
 >(undefined);
 
-/** Scrolls no further than it must, as rows come and go and the keyboard opens. */
+/** Holds that view low, under the thumb, as rows come and go and the keyboard opens. */
 export function useKeepInView() {
   const animated = !useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const port = useRef({ offset: 0, height: 0 });
+  const placed = useRef<View>(null);
   const [watched, watch] = useState<View | null>(null);
   const [layouts, setLayouts] = useState(0);
 
@@ -30,9 +34,16 @@ export function useKeepInView() {
       if (!contentRef.current) return;
       watched?.measureLayout(contentRef.current, (_x, top, _width, height) => {
         const { offset, height: room } = port.current;
-        const y = Math.min(
-          top - MARGIN,
-          Math.max(offset, top + height + MARGIN - room)
+        const scrolledAway = top > offset + room || top + height < offset;
+        if (scrolledAway && placed.current === watched) return;
+        placed.current = watched;
+        const below = Math.min(
+          MOST_BELOW,
+          Math.max(MARGIN, room - height - ROOM_ABOVE)
+        );
+        const y = Math.max(
+          0,
+          Math.min(top - MARGIN, top + height + below - room)
         );
         if (Math.abs(y - offset) > 1)
           scrollRef.current?.scrollTo({ y, animated });
