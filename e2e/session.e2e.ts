@@ -49,7 +49,7 @@ test('known fault 10: pounds stay pounds', async t => {
   await page.getByRole('textbox', { name: 'Weight (lb)' }).waitFor();
   assert.doesNotMatch(await page.locator('body').innerText(), /\bkg\b/i);
 
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('radio', { name: 'lb', checked: true }).waitFor();
   await page.getByRole('radio', { name: 'kg' }).click();
@@ -93,7 +93,7 @@ test('known fault 13: the rest keeps time while the app sleeps, and alerts once'
     .getByText(/^0:[123]\d$/)
     .waitFor();
 
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await shows(page, 'Resume session');
   await advanceMs(60_000);
   await page.waitForFunction('alerts > 0');
@@ -114,7 +114,7 @@ test('known fault 14: a restart brings back the session, its adjustment and its 
   const after = await restLeft(page);
   assert.ok(after > 0 && after <= before, `${after} s left of ${before}`);
 
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await advanceDays(1);
   await press(page, 'Resume session');
   await waitForTarget(page, 1, '100 × 5');

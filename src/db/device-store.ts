@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { claimDatabase } from '@/db/claim-database';
@@ -27,8 +28,12 @@ function expoDriver(database: SQLiteDatabase): SqlDriver {
 
 export async function openDeviceStore(): Promise<Store> {
   await claimDatabase();
+  const database = await openDatabaseAsync('training.db');
+  // A browser has no shared memory, and without this lock SQLite falls back on its slower journal.
+  if (Platform.OS === 'web')
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   return openStore({
-    driver: expoDriver(await openDatabaseAsync('training.db')),
+    driver: expoDriver(database),
     migrations: Object.values<string>(bundled.migrations),
     storage: createMMKV({ id: 'training' }),
     now: () => Date.now()

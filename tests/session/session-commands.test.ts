@@ -15,7 +15,10 @@ import {
   startSession,
   undoDiscard
 } from '@/features/session/session.commands';
-import { loadOpenSession } from '@/features/session/session.repository';
+import {
+  loadOpenSession,
+  loadSessionRow
+} from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
 import {
   begin,
@@ -155,4 +158,14 @@ test('values outside the ranges are refused and change nothing', async () => {
     sets.map(({ weight, reps, rpe }) => [weight, reps, rpe]),
     [[60, 5, null]]
   );
+});
+
+test('a session finished the next day ended at its last set', async () => {
+  const { store, passDays } = await openTestStore();
+  const { id, startedAt, lifts } = await begin(store, [squat]);
+  await logPlanned(store, lifts[0], 0);
+  passDays(1);
+  await finishSession(store, id);
+  const { endedAt } = await store.read(reader => loadSessionRow(reader, id));
+  assert.ok(endedAt - startedAt < 1000);
 });

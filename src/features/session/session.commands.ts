@@ -19,6 +19,9 @@ import { childId } from '@/lib/ids';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 
+/** A session left open this long ended at its last set, not when Finish was pressed. */
+const FORGOTTEN_MS = 2 * 3_600_000;
+
 export interface SessionRequest {
   name: string;
   lifts: readonly LiftRequest[];
@@ -70,7 +73,14 @@ export function finishSession(store: Store, sessionId: string): Promise<void> {
       throw new UserError('Log a set first, or discard this session.');
     }
     writer.afterCommit(() => stopRest(writer));
-    const endedAt = Math.max(writer.now(), session.startedAt);
+    const lastWork = Math.max(
+      ...lifts.flatMap(lift => lift.sets.map(set => set.updatedAt))
+    );
+    const forgotten = writer.now() - lastWork > FORGOTTEN_MS;
+    const endedAt = Math.max(
+      forgotten ? lastWork : writer.now(),
+      session.startedAt
+    );
     await advanceBySession(writer, session, () =>
       writer.patch(sessions, sessionId, { state: 'finished', endedAt })
     );

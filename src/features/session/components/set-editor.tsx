@@ -3,8 +3,11 @@ import { use } from 'react';
 import { View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Button } from '@/components/ui/button';
+import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
+import { HoldStopwatch } from '@/features/session/components/hold-stopwatch';
 import { PlatesLine } from '@/features/session/components/plates-line';
+import { setActions } from '@/features/session/components/set-actions';
 import { SetFields } from '@/features/session/components/set-fields';
 import { SetHeading } from '@/features/session/components/set-heading';
 import { shieldTap } from '@/features/session/components/tap-shield';
@@ -41,9 +44,14 @@ export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
       collapsable={false}
       className="rounded-md border border-primary-border bg-raised pt-1 pb-2"
     >
-      <View className="-ml-px flex-row items-center gap-1 pr-1">
-        <SetHeading large lift={lift} row={row} last={last} />
-      </View>
+      <SwipeRow
+        actions={setActions(rows, row)}
+        className="rounded-md bg-raised"
+      >
+        <View className="-ml-px flex-row items-center gap-1 pr-1">
+          <SetHeading large lift={lift} row={row} last={last} />
+        </View>
+      </SwipeRow>
       <View className="gap-2 px-2">
         {row.target?.amrap && (
           <Text variant="label" tone="primary" className="font-medium">
@@ -66,6 +74,14 @@ export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
             exercise={exercise}
             gym={gym}
             weight={parseDecimal(text.weight)}
+          />
+        )}
+        {exercise.loading === 'timed' && (
+          <HoldStopwatch
+            targetSeconds={row.reps}
+            onStop={seconds =>
+              typeInSet(lift.id, row.id, { count: String(seconds) })
+            }
           />
         )}
         <Button

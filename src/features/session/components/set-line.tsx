@@ -1,6 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash-2';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -9,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SetHeading } from '@/features/session/components/set-heading';
 import { shieldTap } from '@/features/session/components/tap-shield';
+import { setActions } from '@/features/session/components/set-actions';
 import { draftsOf, useDrafts } from '@/features/session/drafts.store';
 import { useSetRows } from '@/features/session/hooks/use-set-rows';
 import { focusOn, openSheet } from '@/features/session/session-view.store';
@@ -67,17 +66,7 @@ export function SetLine({ lift, row, last, record }: SetLineProps) {
   const showsLoad = hasWeight(loading) || weight !== 0;
 
   return (
-    <SwipeRow
-      actions={[
-        { label: 'Copy', icon: Copy, onPress: () => rows.copy(row) },
-        {
-          label: 'Delete',
-          icon: Trash,
-          destructive: true,
-          onPress: () => rows.remove(row)
-        }
-      ]}
-    >
+    <SwipeRow actions={setActions(rows, row)}>
       <View
         className={cn('rounded-md p-1 pl-0', logged && 'bg-success-subtle')}
       >

@@ -1,8 +1,7 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
 import { LoggedSetSheet } from '@/features/session/components/logged-set-sheet';
+import { setActions } from '@/features/session/components/set-actions';
 import { draftsOf, useDrafts } from '@/features/session/drafts.store';
 import { useSetRows } from '@/features/session/hooks/use-set-rows';
 import type { SessionLift } from '@/features/session/session.repository';
@@ -81,15 +80,7 @@ export function SetSheets({ lift, kind, setId, ...sheet }: SetSheetsProps) {
         {...sheet}
         title={row.name}
         subtitle={name}
-        actions={[
-          { label: 'Copy', icon: Copy, onPress: () => rows.copy(row) },
-          {
-            label: 'Delete',
-            icon: Trash,
-            destructive: true,
-            onPress: () => rows.remove(row)
-          }
-        ]}
+        actions={setActions(rows, row)}
       />
     )
   );
