@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -26,6 +26,16 @@ interface SwipeRowProps {
 export function SwipeRow({ actions, children, className }: SwipeRowProps) {
   const row = useRef<SwipeableMethods>(null);
   const [revealed, setRevealed] = useState(false);
+  const content = useRef<View>(null);
+
+  // A swipe with a mouse ends in a click, which must not press what was dragged.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !revealed) return;
+    const element = content.current as unknown as HTMLElement;
+    const swallow = (event: Event) => event.stopPropagation();
+    element.addEventListener('click', swallow, true);
+    return () => element.removeEventListener('click', swallow, true);
+  }, [revealed]);
 
   // Until a swipe starts, the buttons' places are kept empty: rows stay light and Tab skips them.
   const renderActions = () => (
@@ -71,7 +81,9 @@ export function SwipeRow({ actions, children, className }: SwipeRowProps) {
       onSwipeableOpenStartDrag={() => setRevealed(true)}
       onSwipeableClose={() => setRevealed(false)}
     >
-      <View className={cn('bg-card', className)}>{children}</View>
+      <View ref={content} className={cn('bg-card', className)}>
+        {children}
+      </View>
     </Swipeable>
   );
 }

@@ -18,6 +18,8 @@ export interface SetRow {
   name: string;
   logged: SetEntry | null;
   target: LiveSet | null;
+  /** Which way a rating last moved a set that is still to do. */
+  moved?: 'down' | 'up';
   /** As logged, or else what one tap would log. Seconds for a hold. */
   weight: number;
   reps: number;
@@ -58,6 +60,7 @@ export function setRows(
         kind: 'working',
         logged,
         target,
+        moved: target.adjusted ? live.adjustments.at(-1)?.direction : undefined,
         weight,
         reps
       });

@@ -19,7 +19,7 @@ export function EffortPrompt({ set, name }: { set: SetEntry; name: string }) {
           {question}
         </Text>
         <Text variant="label" tone="muted">
-          RPE, and reps left
+          RPE · reps left
         </Text>
       </View>
       <EffortChips

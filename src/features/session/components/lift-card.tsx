@@ -64,14 +64,13 @@ function AfterSet({
   if (!row?.logged || lift.skipped) return null;
   return (
     <View className="gap-1 px-2 pb-1">
+      {setsLeft(lift).length === 0 && <AddSetButton lift={lift} />}
       {record && <RecordNote text={record} className="px-1" />}
       {row.kind === 'working' && (
         <EffortPrompt set={row.logged} name={row.name} />
       )}
-      {setsLeft(lift).length === 0 ? (
-        <AddSetButton lift={lift} />
-      ) : (
-        adjustment && <AdjustmentBanner adjustment={adjustment} />
+      {adjustment && setsLeft(lift).length > 0 && (
+        <AdjustmentBanner adjustment={adjustment} />
       )}
     </View>
   );

@@ -48,7 +48,7 @@ export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
         actions={setActions(rows, row)}
         className="rounded-md bg-raised"
       >
-        <View className="-ml-px flex-row items-center gap-1 pr-1">
+        <View className="flex-row items-center gap-1 px-1">
           <SetHeading large lift={lift} row={row} last={last} />
         </View>
       </SwipeRow>

@@ -9,6 +9,8 @@ import { formatSets, SET_KIND_LABELS } from '@/features/session/set-format';
 import type { SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
 
+const MOVED_TONES = { down: 'warning', up: 'success' } as const;
+
 interface SetHeadingProps {
   lift: SessionLift;
   row: SetRow;
@@ -75,8 +77,8 @@ export function SetHeading({ lift, row, last, large }: SetHeadingProps) {
             <Text
               variant={large ? 'body' : 'label'}
               tone={
-                target.adjusted && !row.logged
-                  ? 'warning'
+                row.moved
+                  ? MOVED_TONES[row.moved]
                   : large
                     ? 'default'
                     : 'secondary'

@@ -13,6 +13,7 @@ const MARGIN = 12;
 const ROOM_ABOVE = 280;
 const MOST_BELOW = 120;
 const SETTLE_MS = 60;
+const ARRIVE_MS = 1000;
 
 /** A `ref` for the one view that the list keeps in sight. */
 export const KeepInViewContext = createContext<
@@ -25,7 +26,7 @@ export function useKeepInView() {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const port = useRef({ offset: 0, height: 0 });
-  const placed = useRef<View>(null);
+  const placed = useRef({ view: null as View | null, at: 0 });
   const [watched, watch] = useState<View | null>(null);
   const [layouts, setLayouts] = useState(0);
 
@@ -35,8 +36,10 @@ export function useKeepInView() {
       watched?.measureLayout(contentRef.current, (_x, top, _width, height) => {
         const { offset, height: room } = port.current;
         const scrolledAway = top > offset + room || top + height < offset;
-        if (scrolledAway && placed.current === watched) return;
-        placed.current = watched;
+        if (placed.current.view !== watched)
+          placed.current = { view: watched, at: Date.now() };
+        // The lifter is looking at something else.
+        if (scrolledAway && Date.now() - placed.current.at > ARRIVE_MS) return;
         const below = Math.min(
           MOST_BELOW,
           Math.max(MARGIN, room - height - ROOM_ABOVE)
