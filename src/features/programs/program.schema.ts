@@ -39,21 +39,20 @@ function decimal(range: Range) {
 const whole = (range: Range) => decimal(range).integer('Use a whole number.');
 const required = (range: Range) => whole(range).required(between(range));
 
-const REPS = required(SLOT_RANGES.reps);
-const SECONDS = required(SLOT_RANGES.seconds);
 // A saved slot doesn't say whether it is timed, so only a draft is held to reps.
-const count = SECONDS.when('timed', ([timed]) =>
-  timed === false ? REPS : SECONDS
-);
+const count = (timed: unknown) =>
+  required(timed === false ? SLOT_RANGES.reps : SLOT_RANGES.seconds);
 
 export const slotSchema = object({
   sets: required(SLOT_RANGES.sets),
-  repMin: count.test(
-    'in-order',
-    'Can’t be over the max.',
-    (min, { parent }) => !(min > parent.repMax)
+  repMin: number().when(['timed', 'repMax'], ([timed, repMax]) =>
+    count(timed).test(
+      'in-order',
+      'Can’t be over the max.',
+      min => !(repMax && min > repMax)
+    )
   ),
-  repMax: count,
+  repMax: number().when('timed', ([timed]) => count(timed)),
   increment: decimal(SLOT_RANGES.increment),
   newWeight: decimal(SLOT_RANGES.weight),
   patternWeightStep: decimal(SLOT_RANGES.patternWeightStep).required(

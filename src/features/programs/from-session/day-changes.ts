@@ -33,6 +33,18 @@ function inOrder(slots: readonly Slot[], ids: readonly string[]): Slot[] {
   return slots.map(slot => (ids.includes(slot.id) && queue.shift()) || slot);
 }
 
+/** Never splits a superset: the lift goes after its last member. */
+function insertAfter(
+  slots: readonly Slot[],
+  id: string | undefined,
+  added: Slot
+): Slot[] {
+  const after = slots.findIndex(slot => slot.id === id);
+  let at = id && after < 0 ? slots.length : after + 1;
+  while (slots[at - 1]?.supersetWithNext && at < slots.length) at++;
+  return [...slots.slice(0, at), added, ...slots.slice(at)];
+}
+
 /** How a session departed from its day, as changes that can each be taken or left. */
 export function dayChanges(
   day: ProgramDay,
@@ -55,11 +67,7 @@ export function dayChanges(
       offer({
         id: `add:${id}`,
         label: `Add ${name}, ${counted(done.sets, 'set')}`,
-        apply(slots) {
-          const after = slots.findIndex(slot => slot.id === previousId);
-          const at = previousId && after < 0 ? slots.length : after + 1;
-          return [...slots.slice(0, at), lift.slot, ...slots.slice(at)];
-        }
+        apply: slots => insertAfter(slots, previousId, lift.slot)
       });
       continue;
     }

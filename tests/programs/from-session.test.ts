@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { exerciseBySlug } from '@/catalog/exercises';
+import { dayChanges } from '@/features/programs/from-session/day-changes';
+import {
+  saveAsRoutine,
+  updateDayFromSession
+} from '@/features/programs/from-session/session-day.commands';
+import { loadUpdateOffer } from '@/features/programs/from-session/session-day.repository';
+import { addLifts, changeLift } from '@/features/session/lift.commands';
+import { finishSession } from '@/features/session/session.commands';
+import { loadSession } from '@/features/session/session.repository';
+import { formatSets } from '@/features/session/set-format';
+import {
+  beginDay,
+  createProgram,
+  dayOf,
+  logAll,
+  readProgram,
+  slotOf,
+  trainDay
+} from '@tests/programs/program-fixtures';
+import { logPlanned, openTestStore } from '@tests/support/test-store';
+
+const ROW = exerciseBySlug('lat-pulldown');
+
+/** Squats as planned, skips the bench press, and adds two sets of pulldowns. */
+async function departedSession() {
+  const { store } = await openTestStore();
+  const day = dayOf('A', [
+    slotOf('barbell-back-squat', { startWeight: 60, supersetWithNext: true }),
+    slotOf('barbell-bench-press')
+  ]);
+  const program = await createProgram(store, [day]);
+  const { id } = await beginDay(store, program, day);
+  await addLifts(store, id, [ROW.id]);
+  const [squat, bench, added] = (await store.read(reader =>
+    loadSession(reader, id)
+  ))!.lifts;
+  await logAll(store, [squat]);
+  await changeLift(store, bench.id, { skipped: true });
+  for (const index of [0, 1])
+    await logPlanned(store, added, index, { weight: 40, reps: 10 });
+  await finishSession(store, id);
+  return { store, program, id };
+}
+
+test('a routine repeats what was done, and its lifts keep progressing', async () => {
+  const { store, id } = await departedSession();
+  const routine = await readProgram(
+    store,
+    await saveAsRoutine(store, id, ' Quick ')
+  );
+  const { name, lifts } = await beginDay(store, routine, routine.days[0]);
+
+  assert.equal(name, 'Quick');
+  assert.deepEqual(
+    lifts.map(({ plan }) => formatSets(plan.sets, plan.loading)),
+    ['62.5 × 5, 5, 5', '40 × 11, 11']
+  );
+  assert.equal(lifts[0].supersetWithNext, false);
+});
+
+test('only the ticked departures reach the program, and then the offer goes', async () => {
+  const { store, program, id } = await departedSession();
+  const offer = () => store.read(reader => loadUpdateOffer(reader, id));
+  const { changes } = (await offer())!;
+  assert.deepEqual(
+    changes.map(({ label, suggested }) => [label, suggested]),
+    [
+      ['Add Lat Pulldown, 2 sets', true],
+      ['Remove Barbell Bench Press', false]
+    ]
+  );
+
+  await updateDayFromSession(store, id, [changes[0].id]);
+  const { slots } = (await readProgram(store, program.id)).days[0];
+  assert.deepEqual(slots.slice(0, 2), program.days[0].slots);
+  assert.equal(slots[2].exerciseId, ROW.id);
+  assert.equal(await offer(), null);
+});
+
+test('a session as planned offers no update', async () => {
+  const { store } = await openTestStore();
+  const program = await createProgram(store);
+  const { id } = await trainDay(store, program, program.days[0]);
+  assert.equal(await store.read(reader => loadUpdateOffer(reader, id)), null);
+});
+
+test('a swap, extra sets and a new order are each a change', () => {
+  const [a, b, c] = [...'abc'].map(id =>
+    slotOf('plank', { id, exerciseId: id })
+  );
+  const day = dayOf('A', [a, b, c]);
+  const lifts = [
+    { slotId: 'c', slot: { ...c, sets: 4 } },
+    { slotId: 'a', slot: { ...a, sets: 1 } },
+    { slotId: 'a', slot: { ...a, exerciseId: 'x', sets: 2 } }
+  ];
+  const changes = dayChanges(day, { lifts, droppedSlotIds: [] }, id => id);
+  const slots = changes.reduce((before, { apply }) => apply(before), day.slots);
+
+  assert.deepEqual(
+    changes.map(({ label }) => label),
+    ['c: 4 sets instead of 3', 'Swap a for x', 'Keep this order of lifts']
+  );
+  assert.deepEqual(
+    slots.map(({ exerciseId, sets }) => exerciseId + sets),
+    ['c4', 'b3', 'x3']
+  );
+});
