@@ -59,6 +59,10 @@ export function keepsMeaning(from: Loading, to: Loading): boolean {
 }
 
 const muscles = array(string().oneOf(MUSCLES).required()).required();
+const primaryMuscles = muscles.max(
+      MAX_PRIMARY_MUSCLES,
+      `Choose up to ${MAX_PRIMARY_MUSCLES}. The rest can be secondary.`
+    );
 
 /** What every saved exercise must satisfy, given the names of the others. */
 export function customExerciseSchema(others: readonly TakenName[]) {
@@ -82,10 +86,7 @@ export function customExerciseSchema(others: readonly TakenName[]) {
       }),
     equipment: string().oneOf(EQUIPMENT).required(),
     loading: string().oneOf(LOADINGS).required(),
-    primaryMuscles: muscles.max(
-      MAX_PRIMARY_MUSCLES,
-      `Choose up to ${MAX_PRIMARY_MUSCLES}. The rest can be secondary.`
-    ),
+    primaryMuscles,
     secondaryMuscles: muscles,
     pattern: string().oneOf(MOVEMENT_PATTERNS).required(),
     stations: array(string().oneOf(STATIONS).required()).required(),
@@ -97,6 +98,6 @@ export function customExerciseSchema(others: readonly TakenName[]) {
 /** An import may not know the muscles, but a lifter does. */
 export function customExerciseFormSchema(others: readonly TakenName[]) {
   return customExerciseSchema(others).concat(
-    object({ primaryMuscles: muscles.min(1, 'Choose at least one muscle.') })
+    object({ primaryMuscles: primaryMuscles.min(1, 'Choose at least one muscle.') })
   );
 }
