@@ -7,13 +7,24 @@ import {
   putCustomExercise,
   setArchived
 } from '@/features/exercises/custom/custom-exercise.commands';
-import { BLANK_EXERCISE, customExerciseFormSchema } from '@/features/exercises/custom/custom-exercise.schema';
+import {
+  BLANK_EXERCISE,
+  customExerciseFormSchema
+} from '@/features/exercises/custom/custom-exercise.schema';
 import { loadExerciseDetail } from '@/features/exercises/detail/exercise-detail.repository';
 import { loadExercises } from '@/features/exercises/exercise.repository';
-import { linearLift, nextWeight, openTestStore, SQUAT, train } from '@tests/support/test-store';
+import {
+  linearLift,
+  nextWeight,
+  openTestStore,
+  SQUAT,
+  train
+} from '@tests/support/test-store';
 
 const customNames = async store =>
-  (await store.read(loadExercises)).filter(each => each.custom).map(each => each.name);
+  (await store.read(loadExercises))
+    .filter(each => each.custom)
+    .map(each => each.name);
 
 test('a custom exercise gets its defaults and progresses like any other', async () => {
   const { store } = await openTestStore();
@@ -34,10 +45,16 @@ test('a custom exercise gets its defaults and progresses like any other', async 
 
 test('a name is refused if it is taken in any case or spacing, empty or too long', async () => {
   const { store } = await openTestStore();
-  const { id } = await createCustomExercise(store, { name: 'Zottman ${path} Row' });
-  const refuses = (name, message) => assert.rejects(createCustomExercise(store, { name }), message);
+  const { id } = await createCustomExercise(store, {
+    name: 'Zottman ${path} Row'
+  });
+  const refuses = (name, message) =>
+    assert.rejects(createCustomExercise(store, { name }), message);
 
-  await refuses(' barbell  BACK squat', /“Barbell Back Squat” is already in the library/);
+  await refuses(
+    ' barbell  BACK squat',
+    /“Barbell Back Squat” is already in the library/
+  );
   await refuses('pullup', /“Pull-Up” is already/i);
   await refuses('zottman${path}row', /“Zottman \$\{path\} Row” is already/);
   await refuses(' \n', /Enter a name/);
@@ -48,7 +65,11 @@ test('a name is refused if it is taken in any case or spacing, empty or too long
 
 test('the form asks for one to four primary muscles', () => {
   const check = primaryMuscles => () =>
-    customExerciseFormSchema([]).validateSync({ ...BLANK_EXERCISE, name: 'Carry', primaryMuscles });
+    customExerciseFormSchema([]).validateSync({
+      ...BLANK_EXERCISE,
+      name: 'Carry',
+      primaryMuscles
+    });
   assert.throws(check([]), /at least one/);
   assert.throws(check(['abs', 'lats', 'traps', 'quads', 'calves']), /up to 4/);
   assert.doesNotThrow(check(['traps']));
@@ -68,13 +89,25 @@ test('a transaction that makes a twin saves none of its exercises', async () => 
 
 test('an edit may keep the name, but not change what logged numbers mean', async () => {
   const { store } = await openTestStore();
-  const { id } = await createCustomExercise(store, { name: 'Sled Push', loading: 'timed' });
-  const exercise = await editCustomExercise(store, id, { name: 'SLED PUSH', loading: 'loaded' });
+  const { id } = await createCustomExercise(store, {
+    name: 'Sled Push',
+    loading: 'timed'
+  });
+  const exercise = await editCustomExercise(store, id, {
+    name: 'SLED PUSH',
+    loading: 'loaded'
+  });
   assert.deepEqual(exercise.increment, { kg: 2.5, lb: 5 });
 
   await train(store, [linearLift(60, exercise)]);
-  await assert.rejects(editCustomExercise(store, id, { loading: 'assisted' }), /in your sessions/);
-  await assert.rejects(editCustomExercise(store, SQUAT.id, { name: 'Mine' }), /your own/);
+  await assert.rejects(
+    editCustomExercise(store, id, { loading: 'assisted' }),
+    /in your sessions/
+  );
+  await assert.rejects(
+    editCustomExercise(store, SQUAT.id, { name: 'Mine' }),
+    /your own/
+  );
 });
 
 test('archiving hides an exercise, through edits, and keeps its progress', async () => {
@@ -86,7 +119,11 @@ test('archiving hides an exercise, through edits, and keeps its progress', async
   await setArchived(store, exercise.id, true);
   await editCustomExercise(store, exercise.id, { name: 'Sled Drive' });
   assert.deepEqual(await customNames(store), []);
-  assert.equal((await store.read(reader => loadExerciseDetail(reader, exercise.id))).archived, true);
+  assert.equal(
+    (await store.read(reader => loadExerciseDetail(reader, exercise.id)))
+      .archived,
+    true
+  );
   assert.equal(await nextWeight(store, lift), 62.5);
 
   await setArchived(store, exercise.id, false);

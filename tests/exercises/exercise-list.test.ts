@@ -4,29 +4,49 @@ import { test } from 'node:test';
 import { exerciseBySlug } from '@/catalog/exercises';
 import { gymAllows } from '@/catalog/gym-coverage';
 import { MUSCLE_GROUPS } from '@/catalog/muscle-groups';
-import { createCustomExercise, editCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import {
+  createCustomExercise,
+  editCustomExercise
+} from '@/features/exercises/custom/custom-exercise.commands';
 import { equipmentNeeds } from '@/features/exercises/detail/equipment-needs';
-import { createExerciseFinder, NO_FILTERS } from '@/features/exercises/exercise-list';
+import {
+  createExerciseFinder,
+  NO_FILTERS
+} from '@/features/exercises/exercise-list';
 import { swapGroups } from '@/features/exercises/exercise-suggestions';
 import { loadLibrary } from '@/features/exercises/library.repository';
 import { discardSession } from '@/features/session/session.commands';
-import { begin, linearLift, openTestStore, SQUAT, train } from '@tests/support/test-store';
+import {
+  begin,
+  linearLift,
+  openTestStore,
+  SQUAT,
+  train
+} from '@tests/support/test-store';
 
 const BENCH = exerciseBySlug('barbell-bench-press');
 const CURL = exerciseBySlug('dumbbell-curl');
-const GARAGE = { name: 'Garage', stations: ['flat-bench'], plates: [], dumbbells: [10, 20] };
+const GARAGE = {
+  name: 'Garage',
+  stations: ['flat-bench'],
+  plates: [],
+  dumbbells: [10, 20]
+};
 
 const libraryOf = store => store.read(reader => loadLibrary(reader, null));
 const find = (library, filters = {}, options = undefined) =>
   createExerciseFinder(library).find({ ...NO_FILTERS, ...filters }, options);
-const names = groups => groups.flatMap(group => group.exercises.map(({ name }) => name));
+const names = groups =>
+  groups.flatMap(group => group.exercises.map(({ name }) => name));
 
 test('recent exercises come first, and every exercise is listed once', async () => {
   const { store, passDays } = await openTestStore();
   await train(store, [linearLift(60), linearLift(40, BENCH)]);
   passDays(2);
   await train(store, [linearLift(10, CURL), linearLift(60)]);
-  const dropped = await begin(store, [linearLift(60, exerciseBySlug('barbell-row'))]);
+  const dropped = await begin(store, [
+    linearLift(60, exerciseBySlug('barbell-row'))
+  ]);
   await discardSession(store, dropped.id);
 
   const library = await libraryOf(store);
@@ -67,7 +87,9 @@ test('the search follows a custom exercise as it is made and renamed', async () 
   assert.deepEqual(await search('sandbag'), ['Sandbag Carry']);
   await editCustomExercise(store, id, { name: 'Keg Carry' });
   assert.deepEqual(await search('sandbag'), []);
-  assert.deepEqual(names(find(await libraryOf(store), { customOnly: true })), ['Keg Carry']);
+  assert.deepEqual(names(find(await libraryOf(store), { customOnly: true })), [
+    'Keg Carry'
+  ]);
 });
 
 test('a swap puts what the gym allows first, and a search reaches past it', async () => {
@@ -79,7 +101,10 @@ test('a swap puts what the gym allows first, and a search reaches past it', asyn
   assert.equal(here.title, 'Closest at Garage');
   assert.equal(here.exercises[0].name, 'Dumbbell Bench Press');
   assert.ok(elsewhere.exercises.every(each => !gymAllows(GARAGE, each)));
-  assert.equal(names(find(library, { query: 'back squat' }, { suggested }))[0], SQUAT.name);
+  assert.equal(
+    names(find(library, { query: 'back squat' }, { suggested }))[0],
+    SQUAT.name
+  );
 });
 
 test('the equipment said to be missing agrees with the gym filter', async () => {
@@ -87,7 +112,9 @@ test('the equipment said to be missing agrees with the gym filter', async () => 
   const { exercises, gym } = await libraryOf(store);
   for (const place of [gym, GARAGE, { ...gym, plates: [], dumbbells: [] }]) {
     for (const exercise of exercises) {
-      const lacking = equipmentNeeds(exercise, place).some(need => need.missing);
+      const lacking = equipmentNeeds(exercise, place).some(
+        need => need.missing
+      );
       assert.equal(lacking, !gymAllows(place, exercise), exercise.name);
     }
   }

@@ -16,15 +16,28 @@ import { loadExercises } from '@/features/exercises/exercise.repository';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import { loadOpenSession } from '@/features/session/session.repository';
-import { begin, linearLift, logPlanned, nextWeight, openTestStore, SQUAT, train } from '@tests/support/test-store';
+import {
+  begin,
+  linearLift,
+  logPlanned,
+  nextWeight,
+  openTestStore,
+  SQUAT,
+  train
+} from '@tests/support/test-store';
 
 const liveRows = async (store, table) =>
-  (await store.read(({ db }) => db.select().from(table))).filter(row => !row.deleted);
+  (await store.read(({ db }) => db.select().from(table))).filter(
+    row => !row.deleted
+  );
 const usageOf = (store, { id }) => store.read(reader => loadUsage(reader, id));
 
 async function withTwin(values = {}) {
   const opened = await openTestStore();
-  const twin = await createCustomExercise(opened.store, { name: 'Kniebeuge', ...values });
+  const twin = await createCustomExercise(opened.store, {
+    name: 'Kniebeuge',
+    ...values
+  });
   return { ...opened, twin };
 }
 
@@ -45,7 +58,10 @@ test('two histories become one, and progression carries on from the later', asyn
   assert.equal(await nextWeight(store, linearLift(60)), 102.5);
   const [lift] = (await store.read(loadOpenSession)).lifts;
   assert.deepEqual([lift.exercise.id, lift.sets.length], [SQUAT.id, 1]);
-  assert.equal(await store.read(reader => loadExerciseDetail(reader, twin.id)), null);
+  assert.equal(
+    await store.read(reader => loadExerciseDetail(reader, twin.id)),
+    null
+  );
   await createCustomExercise(store, { name: twin.name });
 });
 
@@ -54,17 +70,39 @@ test('choices, slots, notes, goals and gym settings follow', async () => {
   const { slot } = linearLift(60, twin);
   const gym = await store.read(loadGym);
   await store.write(async writer => {
-    const slots = [{ ...slot, id: 'slot', exerciseId: twin.id, supersetWithNext: false }];
+    const slots = [
+      { ...slot, id: 'slot', exerciseId: twin.id, supersetWithNext: false }
+    ];
     const days = [{ id: 'day', name: 'A', weekday: null, slots }];
-    await writer.put(programs, { id: 'plan', name: 'Plan', kind: 'program', createdAt: 0, days });
+    await writer.put(programs, {
+      id: 'plan',
+      name: 'Plan',
+      kind: 'program',
+      createdAt: 0,
+      days
+    });
     await writer.put(liftEvents, {
-      id: 'event', at: writer.now(), type: 'set-weight', exerciseId: twin.id, scheme: 'linear:5-5', weight: 80, unit: 'kg'
+      id: 'event',
+      at: writer.now(),
+      type: 'set-weight',
+      exerciseId: twin.id,
+      scheme: 'linear:5-5',
+      weight: 80,
+      unit: 'kg'
     });
     await writer.put(exerciseNotes, { id: twin.id, text: 'Pin 7' });
     await writer.put(exerciseNotes, { id: SQUAT.id, text: 'Belt' });
-    await writer.put(goalLifts, { id: 'goal', exerciseId: twin.id, target: 140, unit: 'kg' });
+    await writer.put(goalLifts, {
+      id: 'goal',
+      exerciseId: twin.id,
+      target: 140,
+      unit: 'kg'
+    });
     await writer.patch(gyms, gym.id, {
-      overrides: { [twin.id]: { barWeight: 15, step: 5 }, [SQUAT.id]: { barWeight: 25 } }
+      overrides: {
+        [twin.id]: { barWeight: 15, step: 5 },
+        [SQUAT.id]: { barWeight: 25 }
+      }
     });
   });
 
@@ -73,44 +111,83 @@ test('choices, slots, notes, goals and gym settings follow', async () => {
   assert.deepEqual(await usageOf(store, SQUAT), { sessions: 0, programs: 1 });
   assert.equal(await nextWeight(store, linearLift(60)), 80);
   const notes = await liveRows(store, exerciseNotes);
-  assert.deepEqual(notes.map(({ id, text }) => [id, text]), [[SQUAT.id, 'Belt\nPin 7']]);
+  assert.deepEqual(
+    notes.map(({ id, text }) => [id, text]),
+    [[SQUAT.id, 'Belt\nPin 7']]
+  );
   assert.equal((await liveRows(store, goalLifts))[0].exerciseId, SQUAT.id);
-  assert.deepEqual((await store.read(loadGym)).overrides, { [SQUAT.id]: { barWeight: 25, step: 5 } });
+  assert.deepEqual((await store.read(loadGym)).overrides, {
+    [SQUAT.id]: { barWeight: 25, step: 5 }
+  });
 });
 
 test('a custom exercise that stays keeps its goal and answers to the merged name', async () => {
   const { store, twin } = await withTwin();
   const kept = await createCustomExercise(store, { name: 'Pin Squat Low' });
   await store.write(async writer => {
-    await writer.put(goalLifts, { id: 'old', exerciseId: twin.id, target: 100, unit: 'kg' });
-    await writer.put(goalLifts, { id: 'own', exerciseId: kept.id, target: 150, unit: 'kg' });
+    await writer.put(goalLifts, {
+      id: 'old',
+      exerciseId: twin.id,
+      target: 100,
+      unit: 'kg'
+    });
+    await writer.put(goalLifts, {
+      id: 'own',
+      exerciseId: kept.id,
+      target: 150,
+      unit: 'kg'
+    });
   });
 
   await mergeExercise(store, twin.id, kept.id);
 
-  assert.deepEqual((await liveRows(store, goalLifts)).map(goal => goal.target), [150]);
-  assert.equal(createExerciseMatcher(await store.read(loadExercises))('Kniebeuge').id, kept.id);
+  assert.deepEqual(
+    (await liveRows(store, goalLifts)).map(goal => goal.target),
+    [150]
+  );
+  assert.equal(
+    createExerciseMatcher(await store.read(loadExercises))('Kniebeuge').id,
+    kept.id
+  );
 });
 
 test('bodyweight sets join a weighted lift as sets with nothing added', async () => {
-  const { store, twin } = await withTwin({ equipment: 'bodyweight', loading: 'bodyweight' });
-  const weighted = BUNDLED_EXERCISES.find(({ loading }) => loading === 'weighted');
+  const { store, twin } = await withTwin({
+    equipment: 'bodyweight',
+    loading: 'bodyweight'
+  });
+  const weighted = BUNDLED_EXERCISES.find(
+    ({ loading }) => loading === 'weighted'
+  );
   const slot = defaultSlot(twin, 'kg');
   await train(store, [{ exerciseId: twin.id, slot }]);
 
   await mergeExercise(store, twin.id, weighted.id);
 
   assert.equal(await nextWeight(store, { exerciseId: weighted.id, slot }), 0);
-  assert.equal(liftRecords(await store.read(loadTrainingState), weighted.id).heaviest.weight, 0);
+  assert.equal(
+    liftRecords(await store.read(loadTrainingState), weighted.id).heaviest
+      .weight,
+    0
+  );
 });
 
 test('a refused merge changes nothing', async () => {
   const { store, twin } = await withTwin();
   await train(store, [linearLift(100, twin)]);
 
-  await assert.rejects(mergeExercise(store, twin.id, exerciseBySlug('plank').id), /can’t be merged/);
-  await assert.rejects(mergeExercise(store, twin.id, twin.id), /another exercise/);
-  await assert.rejects(mergeExercise(store, twin.id, 'unknown'), /another exercise/);
+  await assert.rejects(
+    mergeExercise(store, twin.id, exerciseBySlug('plank').id),
+    /can’t be merged/
+  );
+  await assert.rejects(
+    mergeExercise(store, twin.id, twin.id),
+    /another exercise/
+  );
+  await assert.rejects(
+    mergeExercise(store, twin.id, 'unknown'),
+    /another exercise/
+  );
   await assert.rejects(mergeExercise(store, SQUAT.id, twin.id), /your own/);
   assert.deepEqual(await usageOf(store, twin), { sessions: 1, programs: 0 });
 });

@@ -6,13 +6,14 @@ export function muscleList(muscles: readonly Muscle[]): string {
   return muscles.map(muscle => MUSCLE_LABELS[muscle]).join(', ');
 }
 
+/** "Barbell", or "Barbell · Custom" */
+export function exerciseKind({ equipment, custom }: Exercise): string {
+  return `${EQUIPMENT_LABELS[equipment]}${custom ? ' · Custom' : ''}`;
+}
+
 /** "Quads, Glutes · Barbell" */
 export function exerciseSummary(exercise: Exercise): string {
-  return [
-    muscleList(exercise.primaryMuscles),
-    EQUIPMENT_LABELS[exercise.equipment],
-    exercise.custom && 'Custom'
-  ]
+  return [muscleList(exercise.primaryMuscles), exerciseKind(exercise)]
     .filter(Boolean)
     .join(' · ');
 }

@@ -7,7 +7,6 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { Button } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { ExerciseFilterBar } from '@/features/exercises/components/exercise-filter-bar';
 import {
   ExerciseGroups,
@@ -58,33 +57,28 @@ export function ExerciseBrowser({
     each => each.name.toLowerCase() === name.toLowerCase()
   );
 
-  const header =
-    count > 0 ? (
-      <Text variant="caption" tone="muted" aria-live="polite">
-        {plural(count, 'exercise')}
-        {filters.atGym && library?.gym ? ` at ${library.gym.name}` : ''}
-      </Text>
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        title="No exercises found"
-        message={
-          narrowed
-            ? 'Nothing fits these filters.'
-            : 'Try another name, or a muscle.'
-        }
-        action={
-          narrowed
-            ? {
-                label: 'Clear filters',
-                onPress: () =>
-                  setFilters({ ...NO_FILTERS, query: filters.query })
-              }
-            : undefined
-        }
-        className="py-6"
-      />
-    );
+  const place = filters.atGym && library?.gym ? ` at ${library.gym.name}` : '';
+
+  const empty = (
+    <EmptyState
+      icon={SearchX}
+      title="No exercises found"
+      message={
+        narrowed
+          ? 'Nothing fits these filters.'
+          : 'Try another name, or a muscle.'
+      }
+      action={
+        narrowed
+          ? {
+              label: 'Clear filters',
+              onPress: () => setFilters({ ...NO_FILTERS, query: filters.query })
+            }
+          : undefined
+      }
+      className="py-6"
+    />
+  );
   const footer =
     onCreate && name !== '' && !exists ? (
       <Button
@@ -116,7 +110,8 @@ export function ExerciseBrowser({
         <ExerciseGroups
           groups={groups}
           filterKey={filters}
-          header={header}
+          caption={plural(count, 'exercise') + place}
+          empty={empty}
           footer={footer}
           {...rows}
         />

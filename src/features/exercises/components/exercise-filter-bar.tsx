@@ -8,6 +8,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
 import { EQUIPMENT } from '@/engine/lift.types';
 import type { ExerciseFilters } from '@/features/exercises/exercise-list';
+import { cn } from '@/lib/cn';
 
 /** The group itself, then each muscle that it could be narrowed to. */
 function choicesIn(group: MuscleGroup): MuscleGroup[] {
@@ -101,18 +102,17 @@ export function ExerciseFilterBar({
           <ChipRow
             key={group.id}
             label={group.label}
-            className="border-t border-border pt-2"
+            className="gap-1.5 border-t border-border pt-2"
           >
             {choicesIn(group).map(choice => (
               <Chip
                 key={choice.id}
                 label={choice.label}
                 selected={choice.id === muscle?.id}
-                className={
-                  choice === group && choice.id !== muscle?.id
-                    ? 'bg-muted'
-                    : undefined
-                }
+                className={cn(
+                  'px-3',
+                  choice === group && choice.id !== muscle?.id && 'bg-muted'
+                )}
                 onPress={() => choose({ muscle: choice })}
               />
             ))}

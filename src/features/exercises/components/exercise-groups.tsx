@@ -1,13 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { FlashList } from '@/components/styled/flash-list';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { DemoSheet } from '@/features/exercises/components/demo-sheet';
 import { ExerciseRow } from '@/features/exercises/components/exercise-row';
 import type { ExerciseGroup } from '@/features/exercises/exercise-list';
+import { cn } from '@/lib/cn';
 
 type Item = Exercise | string;
 
@@ -23,7 +25,9 @@ interface ExerciseGroupsProps extends RowBehaviour {
   groups: readonly ExerciseGroup[];
   /** The list returns to its top when this changes. */
   filterKey: unknown;
-  header?: ReactElement | null;
+  /** Beside the first title. */
+  caption: string;
+  empty: ReactElement;
   footer?: ReactElement | null;
 }
 
@@ -31,7 +35,8 @@ interface ExerciseGroupsProps extends RowBehaviour {
 export function ExerciseGroups({
   groups,
   filterKey,
-  header,
+  caption,
+  empty,
   footer,
   onPress,
   checkedIds,
@@ -60,11 +65,29 @@ export function ExerciseGroups({
         getItemType={item => typeof item}
         // A browser takes any scroll for a drag, even the return to the top after a keystroke.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
         ListFooterComponent={footer}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           typeof item === 'string' ? (
-            <Section title={item} className="pt-3 pb-1" />
+            <View
+              className={cn(
+                'flex-row items-center gap-3 pb-1',
+                index > 0 ? 'pt-4' : 'pt-1'
+              )}
+            >
+              <Section title={item} className="flex-1 pt-0" />
+              {index === 0 && (
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  aria-live="polite"
+                  numberOfLines={1}
+                  className="max-w-[65%]"
+                >
+                  {caption}
+                </Text>
+              )}
+            </View>
           ) : (
             <ExerciseRow
               exercise={item}

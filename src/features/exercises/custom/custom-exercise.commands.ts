@@ -14,6 +14,7 @@ import {
   customExerciseSchema,
   keepsMeaning,
   tidyName,
+  USUAL_SETUPS,
   type CustomExerciseValues
 } from '@/features/exercises/custom/custom-exercise.schema';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
@@ -32,7 +33,8 @@ export async function putCustomExercise(
   given: NewExercise,
   id: string = randomId()
 ): Promise<Exercise> {
-  const values = { ...BLANK_EXERCISE, aliases: [], ...given };
+  const usual = USUAL_SETUPS[given.equipment ?? BLANK_EXERCISE.equipment];
+  const values = { ...BLANK_EXERCISE, ...usual, aliases: [], ...given };
   const schema = customExerciseSchema(await loadTakenNames(writer, id));
   await schema.validate(values).catch((error: unknown) => {
     throw error instanceof ValidationError

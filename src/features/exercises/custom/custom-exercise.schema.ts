@@ -3,7 +3,12 @@ import { array, boolean, object, string } from 'yup';
 import type { Exercise } from '@/catalog/exercise.types';
 import { MOVEMENT_PATTERNS } from '@/catalog/movement-patterns';
 import { STATIONS } from '@/catalog/stations';
-import { EQUIPMENT, LOADINGS, type Loading } from '@/engine/lift.types';
+import {
+  EQUIPMENT,
+  LOADINGS,
+  type Equipment,
+  type Loading
+} from '@/engine/lift.types';
 import { MUSCLES } from '@/engine/muscle.types';
 
 export const MAX_NAME_LENGTH = 80;
@@ -23,14 +28,25 @@ export type CustomExerciseValues = Pick<
   | 'demo'
 >;
 
+/** How an exercise with this equipment is set up, until the lifter says otherwise. */
+export const USUAL_SETUPS: Record<
+  Equipment,
+  Pick<Exercise, 'loading' | 'stations'>
+> = {
+  barbell: { loading: 'loaded', stations: ['barbell'] },
+  dumbbell: { loading: 'loaded', stations: [] },
+  machine: { loading: 'loaded', stations: [] },
+  cable: { loading: 'loaded', stations: ['cable-tower'] },
+  bodyweight: { loading: 'bodyweight', stations: [] }
+};
+
 export const BLANK_EXERCISE: CustomExerciseValues = {
   name: '',
   equipment: 'barbell',
-  loading: 'loaded',
+  ...USUAL_SETUPS.barbell,
   primaryMuscles: [],
   secondaryMuscles: [],
   pattern: 'other',
-  stations: [],
   perSide: false,
   demo: null
 };
@@ -60,9 +76,9 @@ export function keepsMeaning(from: Loading, to: Loading): boolean {
 
 const muscles = array(string().oneOf(MUSCLES).required()).required();
 const primaryMuscles = muscles.max(
-      MAX_PRIMARY_MUSCLES,
-      `Choose up to ${MAX_PRIMARY_MUSCLES}. The rest can be secondary.`
-    );
+  MAX_PRIMARY_MUSCLES,
+  `Choose up to ${MAX_PRIMARY_MUSCLES}. The rest can be secondary.`
+);
 
 /** What every saved exercise must satisfy, given the names of the others. */
 export function customExerciseSchema(others: readonly TakenName[]) {
@@ -98,6 +114,8 @@ export function customExerciseSchema(others: readonly TakenName[]) {
 /** An import may not know the muscles, but a lifter does. */
 export function customExerciseFormSchema(others: readonly TakenName[]) {
   return customExerciseSchema(others).concat(
-    object({ primaryMuscles: primaryMuscles.min(1, 'Choose at least one muscle.') })
+    object({
+      primaryMuscles: primaryMuscles.min(1, 'Choose at least one muscle.')
+    })
   );
 }

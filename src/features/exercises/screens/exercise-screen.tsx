@@ -12,7 +12,7 @@ import { useCustomExerciseActions } from '@/features/exercises/custom/use-custom
 import { GuideTab } from '@/features/exercises/detail/components/guide-tab';
 import { HistoryTab } from '@/features/exercises/detail/components/history-tab';
 import { useExerciseDetail } from '@/features/exercises/detail/use-exercise-detail';
-import { exerciseSummary } from '@/features/exercises/exercise-format';
+import { exerciseKind } from '@/features/exercises/exercise-format';
 
 const TABS = [
   { value: 'guide', label: 'Guide' },
@@ -52,7 +52,7 @@ export function ExerciseScreen() {
     <Screen
       back
       title={exercise.name}
-      subtitle={exerciseSummary(exercise)}
+      subtitle={exerciseKind(exercise)}
       scroll={false}
       contentClassName="gap-3"
       actions={

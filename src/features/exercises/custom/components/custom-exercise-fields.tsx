@@ -21,21 +21,31 @@ import {
   OneOfChips
 } from '@/features/exercises/custom/components/choice-chips';
 import { LOADING_IS_FIXED } from '@/features/exercises/custom/custom-exercise.commands';
-import { MAX_NAME_LENGTH } from '@/features/exercises/custom/custom-exercise.schema';
+import {
+  MAX_NAME_LENGTH,
+  USUAL_SETUPS
+} from '@/features/exercises/custom/custom-exercise.schema';
 import type { CustomExerciseForm } from '@/features/exercises/custom/use-custom-exercise-form';
 import { muscleList } from '@/features/exercises/exercise-format';
-
-const usualLoading = (equipment: Equipment) =>
-  equipment === 'bodyweight' ? 'bodyweight' : 'loaded';
 
 export function CustomExerciseFields({ form }: { form: CustomExerciseForm }) {
   const { values, loadings, change, errorOf } = form;
   const loadingIsFree = loadings.length === LOADINGS.length;
 
+  /** What the lifter has left as it was follows the equipment. */
   function chooseEquipment(equipment: Equipment) {
-    const follows =
-      loadingIsFree && values.loading === usualLoading(values.equipment);
-    change({ equipment, ...(follows && { loading: usualLoading(equipment) }) });
+    const [before, after] = [
+      USUAL_SETUPS[values.equipment],
+      USUAL_SETUPS[equipment]
+    ];
+    change({
+      equipment,
+      ...(loadingIsFree &&
+        values.loading === before.loading && { loading: after.loading }),
+      ...(values.stations.join() === before.stations.join() && {
+        stations: after.stations
+      })
+    });
   }
 
   return (

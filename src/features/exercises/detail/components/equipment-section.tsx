@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import type { Gym } from '@/catalog/gym.types';
-import { LOADING_LABELS } from '@/catalog/labels';
+import { EQUIPMENT_LABELS, LOADING_LABELS } from '@/catalog/labels';
 import { MOVEMENT_PATTERN_LABELS } from '@/catalog/movement-patterns';
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
@@ -35,7 +35,7 @@ export function EquipmentSection({
       <ListCard>
         <View className="gap-2 py-4">
           <Text variant="strong">
-            {listOf(needs) || 'Nothing special needed'}
+            {listOf(needs) || EQUIPMENT_LABELS[exercise.equipment]}
           </Text>
           {gym &&
             (missing.length > 0 ? (
