@@ -1,90 +1,94 @@
+import { lyingBack, type Posture } from '@tools/demos/families/press-postures';
 import {
   barbell,
   benchUnder,
-  curve,
   directionIn,
   dumbbells,
   holdBar,
-  lerp,
   mix,
   pointIn,
   reach,
-  seated,
-  standing,
+  SHOULDERS,
+  sin,
+  smithMachine,
+  supine,
   UP,
+  type Body,
   type Demo,
+  type Parts,
   type Vec
 } from '@tools/demos/kit';
+import { declineBench } from '@tools/demos/props/press-stations';
 
 interface BenchPress {
-  /** Of the bench, from flat. */
+  /** Of the bench, from flat. Negative is a decline. */
   incline?: number;
-  /** From the midline to each hand, at the chest. */
+  /** From the midline to each hand, at the chest and at lockout. */
   grip?: number;
-  implement?: 'barbell' | 'dumbbells';
+  topGrip?: number;
+  implement?: 'barbell' | 'dumbbells' | 'smith';
+  /** Where the hands turn round, and the way the left elbow points, in the chest frame. */
+  touch?: Vec;
+  elbow?: Vec;
+  thumbs?: 'in' | Vec;
+  posture?: Posture;
+  support?: (start: Body) => Parts;
+  view?: Demo['view'];
 }
 
 export function benchPress({
   incline = 0,
   grip = 36,
-  implement = 'barbell'
+  implement = 'barbell',
+  topGrip = implement === 'dumbbells' ? 20 : grip,
+  touch = [0, 39 + incline * 0.18, 14],
+  elbow = [1, -0.7, -0.6],
+  thumbs = 'in',
+  posture = lyingBack(incline),
+  support = incline < 0 ? declineBench : benchUnder,
+  view = [38, 30 - incline * 0.4]
 }: BenchPress = {}): Demo {
-  const bar = implement === 'barbell';
-  const topGrip = bar ? grip : 20;
+  const { trunk } = posture;
+  const bottom = pointIn(trunk.chest, touch);
+  const onRails = implement === 'smith';
+  const ahead = bottom[2] - pointIn(trunk.chest, SHOULDERS)[2];
+  const top = reach(trunk, {
+    width: topGrip,
+    toward: onRails ? [0, 57, ahead] : UP,
+    bend: 12
+  });
   return {
-    view: [38, 30 - incline * 0.4],
+    view,
     thumb: 0.3,
-    pose: t => {
-      const { trunk, legs } = seated({
-        lean: incline - 85,
-        bend: -9,
-        nod: 2,
-        protract: -1.5,
-        width: 27
-      });
-      const top = reach(trunk, { width: topGrip, toward: UP, bend: 12 });
-      const touch = pointIn(trunk.chest, [0, 39 + incline * 0.18, 14]);
-      const [, y] = lerp(top, touch, t);
-      const hands: Vec = [0, y, mix(top[2], touch[2], t ** 1.3)];
-      return {
-        trunk,
-        legs,
-        arms: holdBar(
-          hands,
-          mix(topGrip, grip, Math.sin((t * Math.PI) / 2)),
-          directionIn(trunk.chest, [1, -0.7, -0.6])
-        )
-      };
-    },
+    pose: t => ({
+      ...posture,
+      arms: holdBar(
+        [
+          0,
+          mix(top[1], bottom[1], t),
+          onRails ? bottom[2] : mix(top[2], bottom[2], t ** 1.3)
+        ],
+        mix(topGrip, grip, sin(t * 90)),
+        directionIn(trunk.chest, elbow),
+        thumbs
+      )
+    }),
     props: ({ body, start }) => [
-      benchUnder(start),
-      bar ? barbell(body) : dumbbells(body)
+      support(start),
+      implement === 'barbell' && barbell(body),
+      implement === 'dumbbells' && dumbbells(body),
+      onRails && smithMachine(body.hands)
     ]
   };
 }
 
-/** A standing barbell press. The head moves back to let the bar pass, then comes through. */
-export function overheadPress({ grip = 27 } = {}): Demo {
-  const lockout = reach(standing().trunk, {
-    width: grip,
-    toward: [0, 1, 0.03],
-    bend: 10
+/** The floor stops the upper arms, with the weight still well above the chest. */
+export const floorPress = (options: BenchPress = {}) =>
+  benchPress({
+    posture: supine({ protract: -1 }),
+    touch: [0, 36, 26],
+    elbow: [1, -0.75, -0.3],
+    support: () => [],
+    view: [56, 28],
+    ...options
   });
-  return {
-    view: [34, 12],
-    focus: 'upper',
-    pose: t => {
-      const arch = curve(t, [0, -7], [0.35, -8], [0.75, -1], [1, 0]);
-      const bar: Vec = [
-        0,
-        mix(146, lockout[1], t),
-        curve(t, [0, 11], [0.35, 9.5], [1, lockout[2]])
-      ];
-      return {
-        ...standing({ bend: arch, nod: arch * 0.6 }),
-        arms: holdBar(bar, grip, [mix(0.45, 1, t), -0.8, mix(0.8, 0.45, t)])
-      };
-    },
-    props: ({ body }) => barbell(body, 16)
-  };
-}

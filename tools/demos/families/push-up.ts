@@ -1,10 +1,32 @@
+import type { Posture } from '@tools/demos/families/press-postures';
 import {
+  add,
+  ankleOf,
+  distance,
+  FORWARD,
+  LEFT,
+  lerp,
+  mirror,
   mix,
   palmsDown,
   plank,
+  plyoBox,
   pointIn,
   SHOULDERS,
-  type Demo
+  solveBody,
+  solveFor,
+  step,
+  STRAIGHT_LEG,
+  sub,
+  swing,
+  trunkAt,
+  UP,
+  type Demo,
+  type Pose,
+  type Rep,
+  type Side,
+  type TrunkShape,
+  type Vec
 } from '@tools/demos/kit';
 
 interface PushUp {
@@ -12,29 +34,103 @@ interface PushUp {
   width?: number;
   handsHeight?: number;
   feetHeight?: number;
+  /** Of the shoulders above the hands, at the bottom. */
+  clearance?: number;
+  /** How far up the trunk the hands are at the bottom; the shoulders are at 50. */
+  handsAt?: number;
+  elbow?: Vec;
+  fingers?: Vec;
+  /** The rigid body, given the height of its shoulders. */
+  body?: (height: number, shape: TrunkShape) => Posture;
+  view?: Demo['view'];
   props?: Demo['props'];
+}
+
+const shapeAt = (t: number) => ({ nod: -10, protract: mix(1.5, -2, t) });
+
+/** Lowers a rigid body from straight arms until its shoulders are at `bottom`. */
+export function pressAway(
+  body: NonNullable<PushUp['body']>,
+  arms: Pose['arms'],
+  bottom: number
+): Demo['pose'] {
+  const at = (height: number, t: number) => ({
+    ...body(height, shapeAt(t)),
+    arms
+  });
+  const top = solveFor(
+    height => solveBody(at(height, 0)).arm(LEFT).bend,
+    12,
+    bottom,
+    bottom + 45
+  );
+  return t => at(mix(top, bottom, t), t);
 }
 
 export function pushUp({
   width = 28,
   handsHeight = 0,
   feetHeight = 0,
+  clearance = 19,
+  handsAt = 41,
+  elbow = [0.7, 0.4, -1],
+  fingers = FORWARD,
+  body = (height, shape) => plank(height, { feetHeight, ...shape }),
+  view = [48, 12],
   props
 }: PushUp = {}): Demo {
-  const top = handsHeight + 55.5;
-  const hands =
-    pointIn(plank(top, { feetHeight }).trunk.chest, SHOULDERS)[2] + 1;
+  const bottom = handsHeight + clearance;
+  const [, , z] = pointIn(body(bottom, {}).trunk.chest, [0, handsAt, 14]);
+  const arms = palmsDown([width, handsHeight, z], elbow, fingers);
+  return { view, thumb: 0, pose: pressAway(body, arms, bottom), props };
+}
+
+/** A box whose near edge is under the heels of the hands. */
+export const boxUnderHands = ({ start }: Rep) =>
+  plyoBox(add(start.hands, [0, 0, 13]), 72, 40);
+
+interface PikePushUp {
+  feetHeight?: number;
+  /** The shoulders, from the point between the hands. */
+  top: Vec;
+  bottom: Vec;
+  heel: readonly [top: number, bottom: number];
+}
+
+const PIKE_HANDS: Vec = [0, 0, 106];
+
+/** Straight legs and a straight back, folded at the hips. */
+export function pikePushUp({
+  feetHeight = 0,
+  top,
+  bottom,
+  heel
+}: PikePushUp): Demo {
+  const back = SHOULDERS[1];
   return {
-    view: [42, 12],
-    thumb: 0,
-    pose: t => ({
-      ...plank(mix(top, handsHeight + 21, t), {
-        feetHeight,
-        nod: -10,
-        protract: mix(1.5, -2, t)
-      }),
-      arms: palmsDown([width, handsHeight, hands], [0.7, 0.4, -1])
-    }),
-    props
+    view: [112, 6],
+    thumb: 0.7,
+    pose: t => {
+      const legs = (side: Side) => ({
+        foot: mirror([9, feetHeight, -13], side),
+        heel: mix(...heel, t)
+      });
+      const ankles = sub(ankleOf(legs(LEFT)), [9, 0, 0]);
+      const shoulders = add(PIKE_HANDS, lerp(top, bottom, t));
+      const hipsAt = (lean: number) =>
+        step(shoulders, swing(UP, FORWARD, lean), -back);
+      const lean = solveFor(
+        angle => distance(hipsAt(angle), ankles),
+        STRAIGHT_LEG,
+        110,
+        190
+      );
+      return {
+        trunk: trunkAt(hipsAt(lean), { lean, nod: -6 }),
+        legs,
+        arms: palmsDown(add(PIKE_HANDS, [26, 0, 0]), [0.55, 0, -1])
+      };
+    },
+    props: () => feetHeight > 0 && plyoBox([0, feetHeight, -8])
   };
 }

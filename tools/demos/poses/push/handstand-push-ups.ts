@@ -1,0 +1,47 @@
+import { pikePushUp } from '@tools/demos/families/push-up';
+import {
+  asin,
+  box,
+  mix,
+  palmsDown,
+  SHOULDERS,
+  trunkPinned,
+  upright,
+  wall,
+  type Demos,
+  type Vec
+} from '@tools/demos/kit';
+
+const WALL = 30;
+
+export const DEMOS: Demos = {
+  'pike-push-up': pikePushUp({
+    top: [0, 50, -36],
+    bottom: [0, 33, -3],
+    heel: [28, 56]
+  }),
+  'elevated-pike-push-up': pikePushUp({
+    feetHeight: 48,
+    top: [0, 58.5, -18],
+    bottom: [0, 37, -1],
+    heel: [62, 84]
+  }),
+  'handstand-push-up': {
+    view: [140, 6],
+    thumb: 0.7,
+    pose: t => {
+      const shoulders: Vec = [0, mix(60, 38, t), mix(-3, 7, t)];
+      // The heels slide on the wall.
+      const lean = 180 + asin((WALL - 7 - shoulders[2]) / 135);
+      return {
+        trunk: trunkPinned(SHOULDERS, shoulders, { lean }),
+        legs: { raise: 0, spread: -1, point: 30 },
+        arms: palmsDown([28, 0, 0], [0.6, 0, -1])
+      };
+    },
+    props: () => [
+      wall(WALL, 1, 215),
+      box(upright([0, 1.5, 10]), [34, 3, 36], 'pad')
+    ]
+  }
+};
