@@ -211,5 +211,32 @@ test('a superset alternates, and a note stays with its lift', async t => {
   await logSet(page);
   await squat.getByRole('button', { name: 'Log set 2' }).waitFor();
   await squat.getByText('Pins on 7').waitFor();
+  await squat.getByRole('radiogroup', { name: /Bench Press/ }).waitFor();
   assert.ok((await restLeft(page)) > 0);
+});
+
+test('quick taps log every row, and a swipe copies and deletes', async t => {
+  const { page } = await startSquats(t);
+  await page.getByRole('checkbox', { name: 'Log set 3' }).waitFor();
+  await page.evaluate(
+    `for (const n of [3, 2]) document.querySelector('[aria-label="Log set ' + n + '"]').click()`
+  );
+  await loggedSets(page).nth(1).waitFor();
+
+  async function swipe(name) {
+    const row = page.getByRole('button', { name });
+    await row.hover();
+    const { x, y } = await row.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x - 120, y + 22, { steps: 8 });
+    await page.mouse.up();
+  }
+  await swipe(/^Edit set 3/);
+  await press(page, 'Copy');
+  await shows(page, 'Edit set 4, 100 × 5');
+  await swipe(/^Edit set 2/);
+  await page.getByRole('button', { name: 'Delete' }).first().click();
+  await page.getByRole('checkbox', { name: 'Log set 2' }).waitFor();
+  await press(page, 'Undo');
+  await loggedSets(page).nth(1).waitFor();
 });

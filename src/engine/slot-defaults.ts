@@ -44,3 +44,17 @@ export function defaultSlot(
     ...overrides
   };
 }
+
+const measureOf = ({ loading }: LiftTraits) =>
+  loading === 'timed' || loading === 'bodyweight' ? loading : 'weight';
+
+/** Keeps the scheme where the new exercise is measured the same way, and never the weights. */
+export function swappedSlot(
+  slot: SlotSettings,
+  from: LiftTraits,
+  to: LiftTraits
+): SlotSettings {
+  return measureOf(from) === measureOf(to)
+    ? { ...slot, startWeight: null, increment: null }
+    : defaultSlot(to, slot.unit, { sets: slot.sets });
+}

@@ -1,9 +1,7 @@
-import type { Exercise } from '@/catalog/exercise.types';
 import { liftEvents, sessionLifts, sessions } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
-import type { SlotSettings } from '@/engine/lift.types';
 import { nearestLoad } from '@/engine/loads';
-import { defaultSlot } from '@/engine/slot-defaults';
+import { swappedSlot } from '@/engine/slot-defaults';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { saveLiftEvent } from '@/features/progression/lift-event.repository';
@@ -76,18 +74,6 @@ async function handOver(
   return id;
 }
 
-function slotFor(
-  other: Exercise,
-  { slot, exercise }: SessionLift
-): SlotSettings | null {
-  if (!slot) return null;
-  // Seconds and reps don't convert.
-  if ((other.loading === 'timed') !== (exercise.loading === 'timed')) {
-    return defaultSlot(other, slot.unit, { sets: slot.sets });
-  }
-  return { ...slot, startWeight: null, increment: null };
-}
-
 /** Gives the id of the lift to do now. Sets already logged stay with the exercise they were done on. */
 export function swapLift(
   store: Store,
@@ -97,10 +83,8 @@ export function swapLift(
   return store.write(async writer => {
     const { session, lift } = await loadOpenLift(writer, liftId);
     if (lift.exerciseId === exerciseId) return liftId;
-    const slot = slotFor(
-      (await loadExerciseLookup(writer)).get(exerciseId),
-      lift
-    );
+    const other = (await loadExerciseLookup(writer)).get(exerciseId);
+    const slot = lift.slot && swappedSlot(lift.slot, lift.exercise, other);
     const swapped = given(await loadPrescriber(writer, session), {
       exerciseId,
       slot

@@ -11,7 +11,7 @@ import { useSetChanges } from '@/features/session/hooks/use-set-changes';
 /** Asks about the set just logged. Answering is optional. */
 export function EffortPrompt({ set, name }: { set: SetEntry; name: string }) {
   const sets = useSetChanges();
-  const question = `How hard was ${name.toLowerCase()}?`;
+  const question = `How hard was ${name}?`;
   return (
     <View className="gap-1.5 py-1.5">
       <View className="flex-row flex-wrap justify-between gap-x-2 px-1">

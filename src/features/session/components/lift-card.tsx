@@ -8,19 +8,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
-import { AddSetButton } from '@/features/session/components/add-set-button';
-import {
-  AdjustmentBanner,
-  EffortPrompt
-} from '@/features/session/components/effort-prompt';
+import { AfterSet } from '@/features/session/components/after-set';
 import { LiftSets } from '@/features/session/components/lift-sets';
-import { RecordNote } from '@/features/session/components/set-line';
-import { useLiftPast } from '@/features/session/hooks/use-lift-past';
-import { countSets, setsLeft } from '@/features/session/next-set';
+import { countSets } from '@/features/session/next-set';
 import { focusOn, openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
-import { liveOf, setRows } from '@/features/session/set-rows';
+import { setRows } from '@/features/session/set-rows';
 
 interface LiftCardProps {
   lift: SessionLift;
@@ -28,6 +22,8 @@ interface LiftCardProps {
   open: boolean;
   /** The session's latest set, if it is this lift's. */
   latestSetId: string | null;
+  /** The superset partner whose set was the latest. It is rated here, where the lifter is looking. */
+  partner?: SessionLift;
 }
 
 function summaryOf(lift: SessionLift, unit: Gym['unit']): string {
@@ -48,42 +44,14 @@ function summaryOf(lift: SessionLift, unit: Gym['unit']): string {
   return done < total ? `${logged} · ${total - done} to go` : logged;
 }
 
-/** A card folds as its set is logged, but that set can still be rated or followed by a drop set. */
-function AfterSet({
-  lift,
-  setId,
-  record
-}: {
-  lift: SessionLift;
-  setId: string;
-  record?: string;
-}) {
-  const live = liveOf(lift);
-  const row = setRows(lift, [], live).find(({ id }) => id === setId);
-  const adjustment = live.adjustments.find(({ cause }) => cause.id === setId);
-  if (!row?.logged || lift.skipped) return null;
-  return (
-    <View className="gap-1 px-2 pb-1">
-      {setsLeft(lift).length === 0 && <AddSetButton lift={lift} />}
-      {record && <RecordNote text={record} className="px-1" />}
-      {row.kind === 'working' && (
-        <EffortPrompt set={row.logged} name={row.name} />
-      )}
-      {adjustment && setsLeft(lift).length > 0 && (
-        <AdjustmentBanner adjustment={adjustment} />
-      )}
-    </View>
-  );
-}
-
 export const LiftCard = memo(function LiftCard({
   lift,
   gym,
   open,
-  latestSetId
+  latestSetId,
+  partner
 }: LiftCardProps) {
   const { id: liftId, exercise } = lift;
-  const { lastTime, records } = useLiftPast(lift);
   const { done, total } = countSets([lift]);
 
   return (
@@ -132,18 +100,11 @@ export const LiftCard = memo(function LiftCard({
         <LiftSets
           lift={lift}
           gym={gym}
-          lastTime={lastTime}
-          records={records}
           latestSetId={latestSetId}
+          partner={partner}
         />
       )}
-      {!open && latestSetId && (
-        <AfterSet
-          lift={lift}
-          setId={latestSetId}
-          record={records.get(latestSetId)}
-        />
-      )}
+      {!open && latestSetId && <AfterSet lift={lift} />}
     </View>
   );
 });

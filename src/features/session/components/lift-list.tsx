@@ -9,7 +9,11 @@ import {
   KeepInViewContext,
   useKeepInView
 } from '@/features/session/hooks/use-keep-in-view';
-import { latestSet, supersetGroups } from '@/features/session/next-set';
+import {
+  latestSet,
+  setsLeft,
+  supersetGroups
+} from '@/features/session/next-set';
 import type { Session } from '@/features/session/session.repository';
 
 function FollowingScroll({ children }: { children: ReactNode }) {
@@ -44,6 +48,14 @@ export function LiftList({
   openLiftId
 }: LiftListProps) {
   const latest = latestSet(lifts);
+  const groups = supersetGroups(lifts);
+  const alternating = groups.some(
+    group =>
+      latest &&
+      latest.lift.id !== openLiftId &&
+      group.includes(latest.lift) &&
+      group.some(lift => lift.id === openLiftId && setsLeft(lift).length > 0)
+  );
   return (
     <FollowingScroll>
       {notes ? (
@@ -51,7 +63,7 @@ export function LiftList({
           {notes}
         </Text>
       ) : null}
-      {supersetGroups(lifts).map(group => (
+      {groups.map(group => (
         <View key={group[0]?.id} className="gap-1">
           {group.length > 1 && (
             <>
@@ -70,7 +82,12 @@ export function LiftList({
               lift={lift}
               gym={gym}
               open={lift.id === openLiftId}
-              latestSetId={latest?.lift === lift ? latest.set.id : null}
+              latestSetId={
+                latest?.lift === lift && !alternating ? latest.set.id : null
+              }
+              partner={
+                alternating && lift.id === openLiftId ? latest?.lift : undefined
+              }
             />
           ))}
         </View>

@@ -49,23 +49,18 @@ export function LiftNotices({ lift }: { lift: SessionLift }) {
           action={{ label: 'Skip ramp', onPress: actions.skipRamp }}
         />
       )}
-      {fresh && plan?.needsWeight && hasWeight(exercise.loading) && (
-        <Banner
-          message={
-            lift.slot
-              ? 'A new lift, so this weight is only a light suggestion.'
-              : 'A new lift. Enter a weight that you can lift well, and the other sets follow.'
-          }
-          action={
-            lift.slot
-              ? {
-                  label: 'Set weight',
-                  onPress: () => openSheet({ kind: 'starting-weight', liftId })
-                }
-              : undefined
-          }
-        />
-      )}
+      {fresh &&
+        plan?.needsWeight &&
+        lift.slot &&
+        hasWeight(exercise.loading) && (
+          <Banner
+            message="A new lift, so this weight is only a light suggestion."
+            action={{
+              label: 'Set weight',
+              onPress: () => openSheet({ kind: 'starting-weight', liftId })
+            }}
+          />
+        )}
     </>
   );
 }

@@ -2,8 +2,8 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Text } from '@/components/ui/text';
-import type { PerformedSet } from '@/engine/training-state';
 import { AddSetButton } from '@/features/session/components/add-set-button';
+import { AfterSet } from '@/features/session/components/after-set';
 import {
   AdjustmentBanner,
   EffortPrompt
@@ -13,6 +13,7 @@ import { SetEditor } from '@/features/session/components/set-editor';
 import { SetLine } from '@/features/session/components/set-line';
 import { WarmupTiles } from '@/features/session/components/warmup-tiles';
 import { draftsOf, useDrafts } from '@/features/session/drafts.store';
+import { useLiftPast } from '@/features/session/hooks/use-lift-past';
 import { useSessionView } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import {
@@ -25,10 +26,9 @@ import { liveOf, setRows, type SetRow } from '@/features/session/set-rows';
 interface LiftSetsProps {
   lift: SessionLift;
   gym: Gym;
-  lastTime: readonly PerformedSet[];
-  records: ReadonlyMap<string, string>;
   /** The session's latest set, if it is this lift's. */
   latestSetId: string | null;
+  partner?: SessionLift;
 }
 
 function ColumnNames({ lift: { exercise, plan } }: { lift: SessionLift }) {
@@ -57,13 +57,8 @@ function ColumnNames({ lift: { exercise, plan } }: { lift: SessionLift }) {
 }
 
 /** The inside of the open card. */
-export function LiftSets({
-  lift,
-  gym,
-  lastTime,
-  records,
-  latestSetId
-}: LiftSetsProps) {
+export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
+  const { lastTime, records } = useLiftPast(lift);
   const extras = useDrafts(all => draftsOf(all, lift.id).extras);
   const focusId = useSessionView(({ focus }) => focus?.setId);
   const live = liveOf(lift);
@@ -90,6 +85,7 @@ export function LiftSets({
       {rows.map(row => (
         <Fragment key={row.id}>
           {row === firstLine && <ColumnNames lift={lift} />}
+          {row === inHand && partner && <AfterSet away lift={partner} />}
           {row === inHand ? (
             <SetEditor lift={lift} row={row} last={lastOf(row)} gym={gym} />
           ) : (
@@ -101,7 +97,7 @@ export function LiftSets({
             />
           )}
           {row.logged?.id === latestSetId && row.kind === 'working' && (
-            <EffortPrompt set={row.logged} name={row.name} />
+            <EffortPrompt set={row.logged} name={row.name.toLowerCase()} />
           )}
           {live.adjustments
             .filter(

@@ -18,6 +18,7 @@ import { useSessionActions } from '@/features/session/hooks/use-session-actions'
 import { countSets } from '@/features/session/next-set';
 import { closeSheet, openSheet } from '@/features/session/session-view.store';
 import type { Session } from '@/features/session/session.repository';
+import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/use-now';
 
 function formatElapsed(ms: number): string {
@@ -53,7 +54,7 @@ export function SessionPanel({
       scroll={false}
       contentClassName="px-0 pt-0"
       title={session.name}
-      subtitle={`${elapsed} · ${done} of ${total} ${total === 1 ? 'set' : 'sets'}`}
+      subtitle={`${elapsed} · ${done} of ${plural(total, 'set')}`}
       actions={
         <>
           {restLiftId && (

@@ -22,6 +22,7 @@ import {
 } from '@/features/session/session.commands';
 import type { Session } from '@/features/session/session.repository';
 import { haptic } from '@/lib/haptics';
+import { plural } from '@/lib/plural';
 
 export function useSessionActions({ id, lifts }: Session) {
   const store = useStore();
@@ -67,7 +68,7 @@ export function useSessionActions({ id, lifts }: Session) {
     if (lifts.every(lift => lift.sets.length === 0)) return askToDiscard();
     const left = setsToDo();
     const question = {
-      title: `Finish with ${left} ${left === 1 ? 'set' : 'sets'} left?`,
+      title: `Finish with ${plural(left, 'set')} left?`,
       message:
         'Only logged sets are saved. A set that you leave out never counts as a miss.',
       confirmLabel: 'Finish anyway',
