@@ -48,7 +48,7 @@ CREATE TABLE `session_lifts` (
 );
 --> statement-breakpoint
 CREATE INDEX `lifts_by_session` ON `session_lifts` (`session_id`,`position`);--> statement-breakpoint
-CREATE INDEX `lifts_by_exercise` ON `session_lifts` (`exercise_id`);--> statement-breakpoint
+CREATE INDEX `lifts_by_exercise` ON `session_lifts` (`exercise_id`,`session_id`);--> statement-breakpoint
 CREATE INDEX `lifts_by_change` ON `session_lifts` (`change_number`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,

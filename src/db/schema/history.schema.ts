@@ -59,7 +59,7 @@ export const sessionLifts = sqliteTable(
   },
   table => [
     index('lifts_by_session').on(table.sessionId, table.position),
-    index('lifts_by_exercise').on(table.exerciseId),
+    index('lifts_by_exercise').on(table.exerciseId, table.sessionId),
     index('lifts_by_change').on(table.changeNumber)
   ]
 );

@@ -39,9 +39,9 @@ const finished = and(
 );
 
 // The index is on the time, which no time zone puts a whole day from its calendar day.
-const fromDay = (day: number) =>
+export const fromDay = (day: number) =>
   and(gte(sessions.startedAt, (day - 1) * DAY_MS), gte(sessions.day, day));
-const beforeDay = (day: number) =>
+export const beforeDay = (day: number) =>
   and(lt(sessions.startedAt, (day + 1) * DAY_MS), lt(sessions.day, day));
 
 async function loadStartTimes(

@@ -21,6 +21,7 @@ import type { Reader } from '@/db/store.types';
 import { liftRecords, type LiftRecords } from '@/engine/records';
 import { replayHistory } from '@/engine/replay';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { beforeDay, fromDay } from '@/features/history/history.repository';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 
 const PAGE_LIFTS = 20;
@@ -45,7 +46,7 @@ export interface VisibleRecords {
   someHidden: boolean;
 }
 
-// The queries use cross joins, which make SQLite start from the exercise's own lifts.
+// The queries use cross joins, which make SQLite walk back in time and stop at a full page.
 function finishedLiftsOf(exerciseId: string) {
   return and(
     eq(sessionLifts.exerciseId, exerciseId),
@@ -69,8 +70,8 @@ async function loadStartTimes(
 ): Promise<number[]> {
   const rows = await db
     .select({ startedAt: sessions.startedAt })
-    .from(sessionLifts)
-    .crossJoin(sessions)
+    .from(sessions)
+    .crossJoin(sessionLifts)
     .where(
       and(
         finishedLiftsOf(exerciseId),
@@ -96,8 +97,8 @@ async function loadEntries(
       session: { id, name, day, startedAt },
       set: getTableColumns(setEntries)
     })
-    .from(sessionLifts)
-    .crossJoin(sessions)
+    .from(sessions)
+    .crossJoin(sessionLifts)
     .crossJoin(setEntries)
     .where(and(finishedLiftsOf(exerciseId), within, setsOfLift))
     .orderBy(
@@ -123,10 +124,8 @@ export async function loadExerciseHistory(
   exerciseId: string,
   firstVisibleDay: number
 ): Promise<ExerciseHistoryPage> {
-  const within = and(
-    gte(sessions.day, firstVisibleDay),
-    before === null ? undefined : lt(sessions.startedAt, before)
-  );
+  const upTo = before === null ? undefined : lt(sessions.startedAt, before);
+  const within = and(fromDay(firstVisibleDay), upTo);
   const times = await loadStartTimes(reader, exerciseId, within, PAGE_LIFTS);
   const oldest = times.at(-1);
   if (oldest === undefined) return { entries: [], next: null };
@@ -134,7 +133,11 @@ export async function loadExerciseHistory(
     entries: await loadEntries(
       reader,
       exerciseId,
-      and(within, gte(sessions.startedAt, oldest))
+      and(
+        gte(sessions.startedAt, oldest),
+        upTo,
+        gte(sessions.day, firstVisibleDay)
+      )
     ),
     next: times.length === PAGE_LIFTS ? oldest : null
   };
@@ -148,7 +151,7 @@ export async function loadVisibleRecords(
   const hidden = await loadStartTimes(
     reader,
     exerciseId,
-    lt(sessions.day, firstVisibleDay),
+    beforeDay(firstVisibleDay),
     1
   );
   if (hidden.length === 0) {
@@ -161,7 +164,7 @@ export async function loadVisibleRecords(
   const entries = await loadEntries(
     reader,
     exerciseId,
-    gte(sessions.day, firstVisibleDay)
+    fromDay(firstVisibleDay)
   );
   const { find } = await loadExerciseLookup(reader);
   const visible = entries.map(({ sets, ...session }) => ({
