@@ -59,7 +59,7 @@ export function pushdown(
   const single = attachment === 'd-handle';
   const posture = standing({ lean: 13, sit: 2 });
   return {
-    view: [single ? 98 : 114, 8],
+    view: [single ? 144 : 114, 8],
     thumb: 0.35,
     focus: 'upper',
     working: single ? LEFT : undefined,
