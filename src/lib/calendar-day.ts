@@ -10,3 +10,11 @@ export function calendarDay(time: number | Date): number {
 export function dateOfDay(day: number): Date {
   return new Date(1970, 0, 1 + day);
 }
+
+/** "18:00" or "6:00 PM", as the device's language has it. */
+export function clockTime(time: number): string {
+  return new Date(time).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit'
+  });
+}

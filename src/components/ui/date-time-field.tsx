@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { DateTimeFieldProps } from '@/components/ui/date-time-field.types';
 import { Field } from '@/components/ui/field';
+import { clockTime } from '@/lib/calendar-day';
 import { useTheme } from '@/theme/theme-provider';
 
 /** The platform's own pickers: inline on iOS, two dialogs on Android. */
@@ -39,10 +40,11 @@ export function DateTimeField({
           (['date', 'time'] as const).map(mode => (
             <Button
               key={mode}
-              label={format(
-                value,
-                mode === 'date' ? 'EEE d MMM yyyy' : 'HH:mm'
-              )}
+              label={
+                mode === 'date'
+                  ? format(value, 'EEE d MMM yyyy')
+                  : clockTime(value)
+              }
               accessibilityHint={`Changes the ${mode}`}
               variant="secondary"
               className="grow"

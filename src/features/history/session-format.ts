@@ -4,7 +4,7 @@ import type { SessionRow } from '@/db/schema/history.schema';
 import type { Unit } from '@/engine/lift.types';
 import { minutesOf } from '@/features/history/session-details.schema';
 import type { SessionTotals } from '@/features/history/session-totals';
-import { dateOfDay } from '@/lib/calendar-day';
+import { clockTime, dateOfDay } from '@/lib/calendar-day';
 import { plural } from '@/lib/plural';
 
 type Times = Pick<SessionRow, 'startedAt' | 'endedAt'>;
@@ -38,5 +38,5 @@ export function formatStart({
   day,
   startedAt
 }: Pick<SessionRow, 'day' | 'startedAt'>): string {
-  return `${format(dateOfDay(day), 'EEE d MMM yyyy')} · ${format(startedAt, 'HH:mm')}`;
+  return `${format(dateOfDay(day), 'EEE d MMM yyyy')} · ${clockTime(startedAt)}`;
 }

@@ -9,7 +9,7 @@ import { loadOutcomes } from '@/features/progression/training-state.repository';
 import { loadSession } from '@/features/session/session.repository';
 import { adviceFor } from '@/features/summary/advice';
 
-const UNJUDGED_REASON = 'No working set: the target stays';
+const UNJUDGED_REASON = 'No working set: same target';
 
 function loadChoices({ db }: Reader, sessionId: string) {
   return db

@@ -12,7 +12,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
-import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { DemoButton } from '@/features/exercises/components/demo-button';
 import { AddSetSheet } from '@/features/history/components/add-set-sheet';
 import { PastSetRow } from '@/features/history/components/past-set-row';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
@@ -40,7 +40,7 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
       className="rounded-lg px-3 py-0"
     >
       <View className="flex-row items-center gap-3 py-3">
-        <ExerciseThumbnail exercise={exercise} size={44} />
+        <DemoButton exercise={exercise} />
         <View className="flex-1 gap-0.5">
           <Text role="heading" aria-level={2} className="font-semibold">
             {exercise.name}

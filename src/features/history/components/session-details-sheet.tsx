@@ -1,11 +1,11 @@
 import { Button } from '@/components/ui/button';
-import { confirm } from '@/components/ui/confirm';
 import { TextField } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { WhenFields } from '@/features/history/components/when-fields';
 import { useDetailsForm } from '@/features/history/hooks/use-details-form';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
 import { minutesOf } from '@/features/history/session-details.schema';
+import { mayDiscardEdits } from '@/features/session/may-discard-edits';
 import type { Session } from '@/features/session/session.repository';
 
 interface SessionDetailsSheetProps {
@@ -29,13 +29,7 @@ export function SessionDetailsSheet({
   );
 
   async function askToClose() {
-    const question = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true
-    };
-    if (form.dirty && !(await confirm(question))) return;
+    if (form.dirty && !(await mayDiscardEdits())) return;
     onClose();
     form.resetForm();
   }

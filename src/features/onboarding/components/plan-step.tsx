@@ -53,7 +53,7 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
           {template.summary}
         </Text>
         <Text variant="label" tone="muted">
-          {describeSchedule(days)}. You can change it on the Plan tab.
+          {describeSchedule(days)}. Change it any time.
         </Text>
       </Card>
       {takesWeights && (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { NumberField } from '@/components/ui/number-field';
 import { Text } from '@/components/ui/text';
 import type { Unit } from '@/engine/lift.types';
-import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { DemoButton } from '@/features/exercises/components/demo-button';
 import type { OpeningLift } from '@/features/onboarding/first-plan';
 import { describeSlot } from '@/features/programs/program-format';
 import { cn } from '@/lib/cn';
@@ -36,7 +36,7 @@ export function StartingWeightRow({
   return (
     <View className="gap-1 py-2.5">
       <View className="flex-row items-center gap-3">
-        <ExerciseThumbnail exercise={exercise} size={44} />
+        <DemoButton exercise={exercise} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="label" tone="muted">

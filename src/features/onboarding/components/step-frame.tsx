@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { StepBar } from '@/components/ui/step-bar';
 import { Text } from '@/components/ui/text';
+import { useHardwareBack } from '@/features/onboarding/hooks/use-hardware-back';
 import {
   STEPS,
   type Onboarding
@@ -29,6 +30,7 @@ export function StepFrame({
   footer,
   children
 }: StepFrameProps) {
+  useHardwareBack(back);
   return (
     <Screen footer={footer} contentClassName="pt-2">
       <View className="min-h-12 flex-row items-center gap-3">

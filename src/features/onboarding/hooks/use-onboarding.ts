@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import { lazy } from 'yup';
 
 import { attempt } from '@/components/ui/snackbar';
@@ -47,15 +46,6 @@ export function useOnboarding() {
         await attempt(() => completeOnboarding(store, draft));
     }
   });
-
-  useEffect(() => {
-    if (position === 0 || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPosition(position - 1);
-      return true;
-    });
-    return () => listener.remove();
-  }, [position]);
 
   const change = (changes: Partial<Draft>) =>
     void form.setValues(draft => ({ ...draft, ...changes }));

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { liveLift } from '@/engine/live-sets';
 import type { LiftChange } from '@/engine/outcome.types';
 import type { Prescription } from '@/engine/prescription.types';
-import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
+import { DemoButton } from '@/features/exercises/components/demo-button';
 import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
 import { describeTarget, topSetIndex } from '@/features/today/target-format';
 
@@ -33,13 +33,13 @@ export function TargetRow({ target, change, warning }: TargetRowProps) {
   const onlyRepsMoved = scheme !== null && change?.measure === 'reps';
 
   return (
-    <>
+    <View className="flex-row items-center gap-3">
+      <DemoButton exercise={exercise} />
       <Touchable
         accessibilityHint="Shows the rule behind this target"
-        className="min-h-16 flex-row items-center gap-3 py-2.5"
+        className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5"
         onPress={() => setExplaining(true)}
       >
-        <ExerciseThumbnail exercise={exercise} size={44} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={2}>
             {exercise.name}
@@ -83,6 +83,6 @@ export function TargetRow({ target, change, warning }: TargetRowProps) {
             : []
         }
       />
-    </>
+    </View>
   );
 }
