@@ -18,9 +18,11 @@ import { PastSetRow } from '@/features/history/components/past-set-row';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
 import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
+import { useSettings } from '@/features/settings/hooks/use-settings';
 
 export function PastLiftCard({ lift }: { lift: SessionLift }) {
   const { changeExercise, removeLift } = useHistoryEdits();
+  const { unit } = useSettings();
   const [menuOpen, setMenuOpen] = useState(false);
   const [changing, setChanging] = useState(false);
   const [adding, setAdding] = useState({ open: false, turn: 0 });
@@ -28,7 +30,13 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
   const working = sets.filter(({ kind }) => kind === 'working');
   const subtitle = [
     sets.length === 0 && (plan ? 'Not done' : 'No sets yet'),
-    plan && !plan.added && `Target ${formatSets(plan.sets, plan.loading)}`
+    plan &&
+      !plan.added &&
+      `Target ${formatSets(
+        plan.sets.map(set => ({ ...set, unit: plan.unit })),
+        plan.loading,
+        unit
+      )}`
   ]
     .filter(Boolean)
     .join(' · ');

@@ -10,7 +10,13 @@ import type { SessionDigest } from '@/features/history/history.repository';
 import { formatTotals } from '@/features/history/session-format';
 import { dateOfDay } from '@/lib/calendar-day';
 
-export function SessionCard({ session }: { session: SessionDigest }) {
+interface SessionCardProps {
+  session: SessionDigest;
+  /** In place of the weekday, where no heading gives the month. */
+  showMonth?: boolean;
+}
+
+export function SessionCard({ session, showMonth }: SessionCardProps) {
   const date = dateOfDay(session.day);
   const totals = formatTotals(session);
   return (
@@ -21,7 +27,7 @@ export function SessionCard({ session }: { session: SessionDigest }) {
     >
       <View className="min-h-14 min-w-12 items-center justify-center rounded-sm bg-muted px-1">
         <Text variant="overline" tone="muted">
-          {format(date, 'EEE')}
+          {format(date, showMonth ? 'MMM' : 'EEE')}
         </Text>
         <Text variant="heading" className="font-semibold">
           {format(date, 'd')}

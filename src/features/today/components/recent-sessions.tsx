@@ -5,12 +5,14 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { SessionCard } from '@/features/history/components/session-card';
 import type { SessionDigest } from '@/features/history/history.repository';
+import { useToday } from '@/lib/use-now';
 
 export function RecentSessions({
   sessions
 }: {
   sessions: readonly SessionDigest[];
 }) {
+  const today = useToday();
   return (
     <Section
       title="Recent sessions"
@@ -18,7 +20,11 @@ export function RecentSessions({
     >
       <View className="gap-2">
         {sessions.map(session => (
-          <SessionCard key={session.id} session={session} />
+          <SessionCard
+            key={session.id}
+            session={session}
+            showMonth={today - session.day >= 7}
+          />
         ))}
         {sessions.length === 0 && (
           <View className="rounded-md border border-dashed border-border p-4">

@@ -69,7 +69,7 @@ export function ResumeCard({ session }: { session: Session }) {
       </View>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2">
         <Figure label="Elapsed" value={elapsed} />
-        <Figure label="Sets" value={`${done} of ${total}`} />
+        {total > 0 && <Figure label="Sets" value={`${done} of ${total}`} />}
         {rest && <RestFigure endsAt={rest.endsAt} />}
       </View>
       <Button
