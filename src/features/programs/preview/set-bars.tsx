@@ -10,12 +10,15 @@ import {
 import { cn } from '@/lib/cn';
 
 const TALLEST = 48;
-const PER_STEP = 11;
+const PER_LEVEL = 11;
 
 /** A session's sets as bars, each with its loadable weight above and its reps below. */
 export function SetBars({ plan }: { plan: LiftPlan }) {
   const { sets, loading, slot } = plan;
   const crowded = sets.length > 6;
+  // Steps that round to the same weight are drawn the same height.
+  const byStep = [...sets].sort((a, b) => (a.step ?? 0) - (b.step ?? 0));
+  const levels = [...new Set(byStep.map(({ weight }) => weight))];
 
   return (
     <View
@@ -26,7 +29,8 @@ export function SetBars({ plan }: { plan: LiftPlan }) {
         crowded ? 'gap-0.5' : 'gap-2'
       )}
     >
-      {sets.map(({ weight, reps, step = 0 }, index) => {
+      {sets.map(({ weight, reps }, index) => {
+        const level = levels.indexOf(weight);
         const plus = slot.lastSetAmrap && index === sets.length - 1 ? '+' : '';
         return (
           <View key={index} className="max-w-16 flex-1 items-center gap-1">
@@ -38,9 +42,9 @@ export function SetBars({ plan }: { plan: LiftPlan }) {
             <View
               className={cn(
                 'w-full rounded-t-sm',
-                step > 0 ? 'bg-primary-border' : 'bg-primary'
+                level > 0 ? 'bg-primary-border' : 'bg-primary'
               )}
-              style={{ height: TALLEST - step * PER_STEP }}
+              style={{ height: TALLEST - level * PER_LEVEL }}
             />
             <Text variant="caption" tone="muted" tabular>
               {loading === 'timed'

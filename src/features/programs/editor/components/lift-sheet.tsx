@@ -3,15 +3,20 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import type { LiftPlan } from '@/engine/prescription.types';
 import type { LiftForm } from '@/features/programs/editor/components/lift-form.types';
 import { LiftOptions } from '@/features/programs/editor/components/lift-options';
 import { PatternPicker } from '@/features/programs/editor/components/pattern-picker';
 import { SchemeFields } from '@/features/programs/editor/components/scheme-fields';
-import { WeightField } from '@/features/programs/editor/components/weight-field';
 import { ComingSessions } from '@/features/programs/preview/coming-sessions';
 import { SetBars } from '@/features/programs/preview/set-bars';
 import { hasWeight } from '@/features/session/set-format';
 import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+
+function isFlattened({ slot, sets }: LiftPlan): boolean {
+  const weights = new Set(sets.map(({ weight }) => weight));
+  return slot.repPattern !== 'none' && sets.length > 1 && weights.size === 1;
+}
 
 function LiftFields({ form }: { form: LiftForm }) {
   const keyboardOpen = useKeyboardHeight() > 0;
@@ -37,13 +42,11 @@ function LiftFields({ form }: { form: LiftForm }) {
       >
         <SchemeFields form={form} />
         {hasWeight(form.exercise.loading) && (
-          <>
-            <PatternPicker
-              value={form.slot.repPattern}
-              onChange={repPattern => form.change({ repPattern })}
-            />
-            <WeightField form={form} />
-          </>
+          <PatternPicker
+            value={form.slot.repPattern}
+            flattened={preview !== undefined && isFlattened(preview.next)}
+            onChange={repPattern => form.change({ repPattern })}
+          />
         )}
         <LiftOptions form={form} />
         {preview && <ComingSessions coming={preview.coming} />}

@@ -19,12 +19,26 @@ const BAR_HEIGHTS: Record<RepPattern, readonly number[]> = {
 
 interface PatternPickerProps {
   value: RepPattern;
+  /** Every step rounds to the top weight. */
+  flattened: boolean;
   onChange: (pattern: RepPattern) => void;
 }
 
-export function PatternPicker({ value, onChange }: PatternPickerProps) {
+export function PatternPicker({
+  value,
+  flattened,
+  onChange
+}: PatternPickerProps) {
   return (
-    <Field label="Rep pattern" hint={PATTERN_DESCRIPTIONS[value]}>
+    <Field
+      label="Rep pattern"
+      hint={
+        PATTERN_DESCRIPTIONS[value] +
+        (flattened
+          ? ' At this weight the gym has no lighter step, so the sets stay level for now.'
+          : '')
+      }
+    >
       <View
         role="radiogroup"
         aria-label="Rep pattern"

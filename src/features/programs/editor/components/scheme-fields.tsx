@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { MODELS } from '@/engine/lift.types';
 import type { LiftForm } from '@/features/programs/editor/components/lift-form.types';
 import { SlotNumberField } from '@/features/programs/editor/components/slot-number-field';
+import { WeightField } from '@/features/programs/editor/components/weight-field';
 import { modelChange } from '@/features/programs/editor/draft/slot-draft';
 import { SLOT_RANGES } from '@/features/programs/program.schema';
 import {
@@ -19,7 +20,7 @@ const MODEL_OPTIONS = MODELS.map(value => ({
   label: MODEL_NAMES[value]
 }));
 
-/** The model, and the sets and reps that it uses. */
+/** The model, and the sets, weight and reps that it starts from. */
 export function SchemeFields({ form }: { form: LiftForm }) {
   const { slot, exercise, change } = form;
   const weighted = hasWeight(exercise.loading);
@@ -29,9 +30,17 @@ export function SchemeFields({ form }: { form: LiftForm }) {
     form,
     integer: true,
     step: slot.timed ? 5 : 1,
-    className: 'flex-1',
     ...SLOT_RANGES[noun]
   };
+  const sets = (
+    <SlotNumberField
+      form={form}
+      name="sets"
+      label="Sets"
+      integer
+      {...SLOT_RANGES.sets}
+    />
+  );
 
   return (
     <>
@@ -52,28 +61,29 @@ export function SchemeFields({ form }: { form: LiftForm }) {
           {slot.timed ? '5 seconds' : 'a rep'}, up to the max.
         </Text>
       )}
-      <View className="flex-row gap-3">
+      {weighted ? <WeightField form={form} beside={sets} /> : sets}
+      {model === 'linear' && (
         <SlotNumberField
-          form={form}
-          name="sets"
-          label="Sets"
-          integer
-          className="flex-1"
-          {...SLOT_RANGES.sets}
+          {...count}
+          name="repMin"
+          label="Reps"
+          onChangeText={reps => change({ repMin: reps, repMax: reps })}
         />
-        {model === 'linear' && (
+      )}
+      {model === 'double' && (
+        <View className="flex-row gap-3">
           <SlotNumberField
             {...count}
             name="repMin"
-            label="Reps"
-            onChangeText={reps => change({ repMin: reps, repMax: reps })}
+            label={`Min ${noun}`}
+            className="flex-1"
           />
-        )}
-      </View>
-      {model === 'double' && (
-        <View className="flex-row gap-3">
-          <SlotNumberField {...count} name="repMin" label={`Min ${noun}`} />
-          <SlotNumberField {...count} name="repMax" label={`Max ${noun}`} />
+          <SlotNumberField
+            {...count}
+            name="repMax"
+            label={`Max ${noun}`}
+            className="flex-1"
+          />
         </View>
       )}
     </>

@@ -1,58 +1,87 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { Field } from '@/components/ui/field';
 import { NumberField } from '@/components/ui/number-field';
+import type { Loading } from '@/engine/lift.types';
 import { stepWeight } from '@/engine/loads';
-import { formatWeight } from '@/engine/units';
+import { formatWeight, isSameWeight } from '@/engine/units';
 import type { LiftForm } from '@/features/programs/editor/components/lift-form.types';
+import { chosenWeight } from '@/features/programs/editor/draft/slot-draft';
 import type { LiftPreview } from '@/features/programs/preview/program-preview';
 import { SLOT_RANGES } from '@/features/programs/program.schema';
 
-const NOUNS = { weighted: 'added weight', assisted: 'assistance' } as const;
+const NOUNS: Partial<Record<Loading, string>> = {
+  weighted: 'added weight',
+  assisted: 'assistance'
+};
 
-function hintFor({ next, coming: [first], trained }: LiftPreview): string {
+function topOf({ coming }: LiftPreview): number {
+  return coming[0]?.plan.sets.find(({ step }) => !step)?.weight ?? 0;
+}
+
+function hintFor(preview: LiftPreview, chosen: number | null): string {
+  const { next, coming, trained } = preview;
+  const [first] = coming;
   if (first?.plan.needsWeight) {
-    return 'A light suggestion. Enter your own if you know it.';
+    return 'The weight is a light guess. Enter your own.';
   }
-  const where =
+  if (chosen !== null && !isSameWeight(chosen, topOf(preview))) {
+    return `The nearest that this gym can load is ${formatWeight(topOf(preview), next.unit)}.`;
+  }
+  const when =
     first?.plan === next
       ? 'next time'
       : `on ${first?.day.name}, which comes first`;
-  const source = trained ? ' Change it to override your history.' : '';
-  return `Your top set ${where}.${source}`;
+  const source = trained && chosen === null ? ', from your history' : '';
+  return `The weight is your top set ${when}${source}.`;
+}
+
+interface WeightFieldProps {
+  form: LiftForm;
+  /** Shares the row, above the hint. */
+  beside: ReactNode;
 }
 
 /** Shows where the lift stands until the lifter types another weight. */
-export function WeightField({ form }: { form: LiftForm }) {
+export function WeightField({ form, beside }: WeightFieldProps) {
   const { slot, exercise, gymUnit, errors } = form;
   // The field holds still while another one is half typed.
   const [preview, setPreview] = useState(form.preview);
   if (form.preview && form.preview !== preview) setPreview(form.preview);
 
-  const plan = preview?.coming[0]?.plan;
-  const top = plan?.sets.find(({ step }) => !step)?.weight;
-  const current = top === undefined ? '' : formatWeight(top);
+  const current = preview ? formatWeight(topOf(preview)) : '';
   const value = slot.newWeight ?? current;
-  const { loading } = exercise;
-  const noun =
-    loading === 'weighted' || loading === 'assisted'
-      ? NOUNS[loading]
-      : 'weight';
+  const label = `${preview?.trained ? 'Next' : 'Starting'} ${NOUNS[exercise.loading] ?? 'weight'}`;
 
   return (
-    <NumberField
-      label={`${preview?.trained ? 'Next' : 'Starting'} ${noun}`}
-      hint={preview && hintFor(preview)}
-      unit={slot.newWeight === null ? gymUnit : slot.newWeightUnit}
-      value={value}
-      placeholder={current}
-      error={errors.newWeight}
-      onChangeText={form.setWeight}
-      step={(typed, direction) =>
-        plan
-          ? stepWeight(plan.loads, value === '' ? (top ?? 0) : typed, direction)
-          : typed
-      }
-      {...SLOT_RANGES.weight}
-    />
+    <Field
+      label={label}
+      hideLabel
+      hint={form.preview && hintFor(form.preview, chosenWeight(slot))}
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-[5]">{beside}</View>
+        <NumberField
+          label={label}
+          className="flex-[7]"
+          unit={slot.newWeight === null ? gymUnit : slot.newWeightUnit}
+          value={value}
+          placeholder={current}
+          error={errors.newWeight}
+          onChangeText={form.setWeight}
+          step={(typed, direction) =>
+            preview
+              ? stepWeight(
+                  preview.next.loads,
+                  value === '' ? topOf(preview) : typed,
+                  direction
+                )
+              : typed
+          }
+          {...SLOT_RANGES.weight}
+        />
+      </View>
+    </Field>
   );
 }
