@@ -43,16 +43,10 @@ export async function logSet(
 }
 
 /** Rates the set just logged. */
-export async function rateSet(page: Page, rpe: number) {
+async function rateSet(page: Page, rpe: number) {
   const name = `RPE ${rpe},`;
   await page.getByRole('radio', { name }).click();
   await page.getByRole('radio', { name, checked: true }).waitFor();
-}
-
-export async function logAllSets(page: Page) {
-  await page.getByTestId('log-set').waitFor();
-  const { done, all } = await setsDone(page);
-  for (let set = done; set < all; set++) await logSet(page);
 }
 
 /** Finishes, agreeing to leave any sets undone, and waits for Summary. */

@@ -37,8 +37,11 @@ export function focusOn(liftId: string, setId: string | null = null): void {
   useSessionView.setState({ focus: { liftId, setId } });
 }
 
-export function releaseFocus(): void {
-  useSessionView.setState({ focus: null });
+/** Lets go of any lift, or only of this one. */
+export function releaseFocus(liftId?: string): void {
+  const { focus } = useSessionView.getState();
+  if (focus && (!liftId || focus.liftId === liftId))
+    useSessionView.setState({ focus: null });
 }
 
 export function openSheet(sheet: SessionSheet): void {

@@ -23,7 +23,7 @@ function limited(
 export const weightSchema = limited('weight', 'Weight must be');
 export const repsSchema = limited('reps', 'Reps must be a whole number');
 export const secondsSchema = limited('seconds', 'Time must be whole seconds');
-export const rpeSchema = limited('rpe', 'RPE goes', ', in halves');
+const rpeSchema = limited('rpe', 'RPE goes', ', in halves');
 
 const setValuesSchema = object({
   weight: weightSchema,

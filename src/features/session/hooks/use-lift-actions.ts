@@ -42,7 +42,7 @@ export function useLiftActions(lift: SessionLift) {
     setSkipped: (skipped: boolean) =>
       attempt(async () => {
         await changeLift(store, id, { skipped });
-        if (skipped) releaseFocus();
+        if (skipped) releaseFocus(id);
         else focusOn(id);
       }),
     remove: () =>
