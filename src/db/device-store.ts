@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
 import { claimDatabase } from '@/db/claim-database';
+import { openHealthStorage } from '@/db/health-storage';
 import bundled from '@/db/migrations/migrations';
 import { openStore } from '@/db/open-store';
 import type { SqlDriver, Store } from '@/db/store.types';
@@ -36,6 +37,7 @@ export async function openDeviceStore(): Promise<Store> {
     driver: expoDriver(database),
     migrations: Object.values<string>(bundled.migrations),
     storage: createMMKV({ id: 'training' }),
+    healthStorage: openHealthStorage(),
     now: () => Date.now()
   });
 }

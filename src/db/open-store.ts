@@ -8,7 +8,8 @@ import type {
   Reader,
   SqlDriver,
   Store,
-  Topics
+  Topics,
+  Values
 } from '@/db/store.types';
 import { SYNCED_TABLES } from '@/db/synced-tables';
 import { inTransaction } from '@/db/transaction';
@@ -22,6 +23,7 @@ interface StoreParts {
   driver: SqlDriver;
   migrations: readonly string[];
   storage: KeyValueStorage;
+  healthStorage: KeyValueStorage;
   now: () => number;
 }
 
@@ -30,6 +32,7 @@ export async function openStore({
   driver,
   migrations,
   storage,
+  healthStorage,
   now
 }: StoreParts): Promise<Store> {
   // A set must be on disk before its tick shows.
@@ -40,6 +43,7 @@ export async function openStore({
   const announce = (changed: Topics) =>
     listeners.forEach(listener => listener(changed));
   const values = createValues(storage, key => announce(new Set([key])));
+  const health = createValues(healthStorage, key => announce(new Set([key])));
 
   let topicsRead: Set<string> | undefined;
   let tablesWritten = new Set<string>();
@@ -58,16 +62,18 @@ export async function openStore({
     { casing: 'snake_case' }
   );
 
+  const watched = (source: Values): Values => ({
+    ...source,
+    get(key) {
+      topicsRead?.add(key);
+      return source.get(key);
+    }
+  });
   const reader: Reader = {
     db,
     now,
-    values: {
-      ...values,
-      get(key) {
-        topicsRead?.add(key);
-        return values.get(key);
-      }
-    }
+    values: watched(values),
+    health: watched(health)
   };
 
   let queue: Promise<unknown> = Promise.resolve();
@@ -86,6 +92,7 @@ export async function openStore({
 
   return {
     values,
+    health,
     now,
     read: (work, topics) => takeTurn(() => work(reader), topics),
     write: work =>

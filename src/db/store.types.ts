@@ -31,6 +31,7 @@ export interface Values {
 export interface Reader {
   db: SqliteRemoteDatabase;
   values: Values;
+  health: Values;
   now(): number;
 }
 
@@ -61,6 +62,8 @@ export type Topics = ReadonlySet<string>;
 
 export interface Store {
   values: Values;
+  /** Health readings, in a store of their own that is never synced, exported or backed up. */
+  health: Values;
   now(): number;
   /** Never call the store from inside `work`: it would wait for itself. */
   read<T>(

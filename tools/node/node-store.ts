@@ -45,8 +45,9 @@ export function memoryStorage(
 export function openNodeStore({
   driver = nodeDriver(),
   storage = memoryStorage(),
+  healthStorage = memoryStorage(),
   now = Date.now,
   migrations = MIGRATIONS
 } = {}): Promise<Store> {
-  return openStore({ driver, migrations, storage, now });
+  return openStore({ driver, migrations, storage, healthStorage, now });
 }

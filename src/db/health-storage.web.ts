@@ -1,0 +1,7 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import type { KeyValueStorage } from '@/db/store.types';
+
+export function openHealthStorage(): KeyValueStorage {
+  return createMMKV({ id: 'health' });
+}
