@@ -8,3 +8,6 @@ onlyBuiltDependencies:
   - '@shopify/react-native-skia'
 ignoredBuiltDependencies:
   - sharp
+patchedDependencies:
+  # Filtering a list could throw for a row that had just left it.
+  '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch
