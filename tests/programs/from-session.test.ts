@@ -81,11 +81,16 @@ test('only the ticked departures reach the program, and then the offer goes', as
   assert.equal(await offer(), null);
 });
 
-test('a session as planned offers no update', async () => {
+test('a session as planned, or cut short, offers no update', async () => {
   const { store } = await openTestStore();
   const program = await createProgram(store);
-  const { id } = await trainDay(store, program, program.days[0]);
-  assert.equal(await store.read(reader => loadUpdateOffer(reader, id)), null);
+  const whole = await trainDay(store, program, program.days[0]);
+  const short = await beginDay(store, program, program.days[0]);
+  await logPlanned(store, short.lifts[0], 0);
+  await finishSession(store, short.id);
+  for (const { id } of [whole, short]) {
+    assert.equal(await store.read(reader => loadUpdateOffer(reader, id)), null);
+  }
 });
 
 test('a swap, extra sets and a new order are each a change', () => {

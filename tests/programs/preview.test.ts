@@ -105,7 +105,7 @@ test('sessions prescribe what was previewed, whatever lifts the days share', () 
           passDays(1);
         }
         for (const [slotId, { lift, plan }] of firsts) {
-          const { next, coming } = preview.get(slotId)!;
+          const { next, coming } = preview.ahead(slotId)!;
           assert.equal(shown(next), shown(plan));
           assert.deepEqual(
             coming.map(each => shown(each.plan)),
@@ -127,7 +127,7 @@ test('a weight typed for a lift with history is its next top set, under every mo
     const preview = await edit(store, program, draft =>
       setLiftWeight(draft, draft.days[0].slots[0], '70', 'kg')
     );
-    assert.equal(preview.get(squat.id)!.next.sets[0].weight, 70, model);
+    assert.equal(preview.ahead(squat.id)!.next.sets[0].weight, 70, model);
     assert.equal(
       (await trainNext(store)).lifts[0].plan.sets[0].weight,
       70,
@@ -147,7 +147,7 @@ test('a new rep range starts from the same effort, and the old one is where it w
         await edit(store, program, draft =>
           changeLift(draft, squat.id, change(draft.days[0].slots[0]))
         )
-      ).get(squat.id)!.next
+      ).ahead(squat.id)!.next
     );
 
   assert.equal(

@@ -63,7 +63,7 @@ export function DayCards({ kind, days, planning, actionFor }: DayCardsProps) {
                   <LiftSummary
                     exercise={exercise}
                     slot={slot}
-                    next={preview.get(slot.id)?.next}
+                    next={preview.next.get(slot.id)}
                     tag={tags[index]}
                     warning={!gymAllows(gym, exercise) && `Not at ${gym.name}`}
                   />

@@ -78,7 +78,11 @@ export async function loadDeparture(reader: Reader, sessionId: string) {
     },
     id => exercises.get(id).name
   );
-  return changes.length > 0 ? { program, day, changes } : null;
+  // Stopping a few sets early is no departure on its own.
+  const departed = changes.some(
+    ({ id, suggested }) => suggested || !id.startsWith('sets:')
+  );
+  return departed ? { program, day, changes } : null;
 }
 
 export async function loadUpdateOffer(reader: Reader, sessionId: string) {

@@ -99,7 +99,7 @@ export function WeekOverview({
               key={lift.slot.id}
               tone="warning"
               title={lift.exercise.name}
-              message={`${isRoutine ? '' : `${day.name}. `}${gym.name} lacks the equipment.`}
+              message={`${isRoutine ? '' : `${day.name} · `}Not at ${gym.name}`}
               action={onSwap && { label: 'Swap', onPress: () => onSwap(lift) }}
             />
           ))

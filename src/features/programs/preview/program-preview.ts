@@ -21,13 +21,18 @@ export interface ComingSession {
 export interface LiftPreview {
   /** This slot, the next time that its day comes up. */
   next: LiftPlan;
+  day: ProgramDay;
   /** The lift's next sessions, on every day that has the same exercise and scheme. */
   coming: ComingSession[];
   trained: boolean;
 }
 
-/** By slot id. */
-export type ProgramPreview = ReadonlyMap<string, LiftPreview>;
+export interface ProgramPreview {
+  /** Every slot's next sets, by its id. */
+  next: ReadonlyMap<string, LiftPlan>;
+  /** Looks further ahead for one slot, which needs only its own exercise run. */
+  ahead(slotId: string): LiftPreview | undefined;
+}
 
 interface Outset {
   context: PlanningContext;
@@ -53,26 +58,41 @@ export function previewProgram(
     day,
     lifts: liftsOf(day, exercises)
   }));
-  const turns = Array.from({ length: PREVIEWED_SESSIONS }, () => round).flat();
-  const sessions = turns.map(({ lifts }) => lifts);
-  const plans = previewDays({ state, gym, day: today, sessions });
 
-  const previews = new Map<string, LiftPreview>();
-  const byLift = new Map<string, (ComingSession & { turn: number })[]>();
-  turns.forEach(({ day, lifts }, turn) =>
-    lifts.forEach(({ slot }, index) => {
-      const plan = plans[turn]?.[index];
-      if (!plan) return;
-      const key = slot.exerciseId + plan.scheme;
-      const coming = byLift.get(key) ?? [];
-      byLift.set(key, coming);
-      if (coming.length < PREVIEWED_SESSIONS && coming.at(-1)?.turn !== turn) {
-        coming.push({ day, plan, turn });
-      }
-      if (previews.has(slot.id)) return;
-      const trained = (state.lifts[slot.exerciseId]?.sessions ?? 0) > 0;
-      previews.set(slot.id, { next: plan, coming, trained });
-    })
-  );
-  return previews;
+  function run(turns: typeof round) {
+    const sessions = turns.map(({ lifts }) => lifts);
+    const plans = previewDays({ state, gym, day: today, sessions });
+    return turns.map(({ day, lifts }, turn) =>
+      lifts.flatMap(({ slot }, index) => {
+        const plan = plans[turn]?.[index];
+        return plan ? { day, slot, plan } : [];
+      })
+    );
+  }
+  const firstRound = run(round).flat();
+
+  function ahead(slotId: string): LiftPreview | undefined {
+    const own = firstRound.find(({ slot }) => slot.id === slotId);
+    if (!own) return undefined;
+    const { exerciseId } = own.slot;
+    const alone = round.map(({ day, lifts }) => ({
+      day,
+      lifts: lifts.filter(({ slot }) => slot.exerciseId === exerciseId)
+    }));
+    const coming = run(
+      Array.from({ length: PREVIEWED_SESSIONS }, () => alone).flat()
+    )
+      .flatMap(
+        session =>
+          session.find(({ plan }) => plan.scheme === own.plan.scheme) ?? []
+      )
+      .slice(0, PREVIEWED_SESSIONS);
+    const trained = (state.lifts[exerciseId]?.sessions ?? 0) > 0;
+    return { next: own.plan, day: own.day, coming, trained };
+  }
+
+  return {
+    next: new Map(firstRound.map(({ slot, plan }) => [slot.id, plan])),
+    ahead
+  };
 }

@@ -6,6 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { motion } from '@/lib/motion';
 
 const IN_BROWSER = Platform.OS === 'web';
+const OPAQUE = { opacity: 1 };
 const GUTTERS = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 
 interface DragListProps<Item> {
@@ -43,6 +44,7 @@ export function DragList<Item extends { id: string }>({
       onReorder={({ from, to }) => onMove(from, to)}
       panGesture={pan}
       shouldUpdateActiveItem
+      cellAnimations={OPAQUE}
       animationDuration={motion.changeMs}
       initialNumToRender={items.length || 1}
       keyboardShouldPersistTaps="handled"

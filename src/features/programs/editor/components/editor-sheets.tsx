@@ -65,7 +65,7 @@ export function EditorSheets({
             exercise: editing.exercise,
             gymUnit: gym.unit,
             errors: slotErrors(errors, editing.dayIndex, editing.index),
-            preview: preview.get(editing.slot.id),
+            preview: preview.ahead(editing.slot.id),
             change: changes =>
               edit(current => changeLift(current, editing.slot.id, changes)),
             setWeight: text =>

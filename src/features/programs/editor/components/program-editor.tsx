@@ -77,7 +77,7 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
       <LiftRow
         exercise={exercise}
         slot={slotOfDraft(slot)}
-        next={preview.get(slot.id)?.next}
+        next={preview.next.get(slot.id)}
         tag={tags[index]}
         joinsAbove={day?.slots[index - 1]?.supersetWithNext ?? false}
         joinsBelow={slot.supersetWithNext}

@@ -21,7 +21,7 @@ function topOf({ coming }: LiftPreview): number {
 }
 
 function hintFor(preview: LiftPreview, chosen: number | null): string {
-  const { next, coming, trained } = preview;
+  const { next, day, coming, trained } = preview;
   const [first] = coming;
   if (first?.plan.needsWeight) {
     return 'The weight is a light guess. Enter your own.';
@@ -30,7 +30,7 @@ function hintFor(preview: LiftPreview, chosen: number | null): string {
     return `The nearest that this gym can load is ${formatWeight(topOf(preview), next.unit)}.`;
   }
   const when =
-    first?.plan === next
+    first?.day === day
       ? 'next time'
       : `on ${first?.day.name}, which comes first`;
   const source = trained && chosen === null ? ', from your history' : '';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { PlanningGate } from '@/features/programs/components/planning-gate';
 import { ProgramEditor } from '@/features/programs/editor/components/program-editor';
@@ -12,10 +12,12 @@ export function NewProgramScreen() {
   const { hasRoom, known } = useProgramAllowance();
 
   // A link, or a draft from the days of full access, can lead here with no room left.
-  const warn = useEffectEvent(() => hasRoom || showUpgrade('programs'));
+  const checked = useRef(false);
   useEffect(() => {
-    if (known) warn();
-  }, [known]);
+    if (!known || checked.current) return;
+    checked.current = true;
+    if (!hasRoom) showUpgrade('programs');
+  }, [known, hasRoom]);
 
   return (
     <PlanningGate title={`New ${kind}`} programId={null}>
