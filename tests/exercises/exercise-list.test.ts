@@ -15,10 +15,14 @@ import {
 } from '@/features/exercises/exercise-list';
 import { swapGroups } from '@/features/exercises/exercise-suggestions';
 import { loadLibrary } from '@/features/exercises/library.repository';
-import { discardSession } from '@/features/session/session.commands';
+import {
+  discardSession,
+  finishSession
+} from '@/features/session/session.commands';
 import {
   begin,
   linearLift,
+  logPlanned,
   openTestStore,
   SQUAT,
   train
@@ -63,6 +67,14 @@ test('only the last few sessions count as recent', async () => {
   await train(store, [linearLift(40, BENCH)]);
   for (let count = 0; count < 12; count++) await train(store, [linearLift(60)]);
   assert.deepEqual((await libraryOf(store)).recentIds, [SQUAT.id]);
+});
+
+test('a lift that was planned but never logged is not recent', async () => {
+  const { store } = await openTestStore();
+  const session = await begin(store, [linearLift(60), linearLift(40, BENCH)]);
+  await logPlanned(store, session.lifts[1], 0);
+  await finishSession(store, session.id);
+  assert.deepEqual((await libraryOf(store)).recentIds, [BENCH.id]);
 });
 
 test('filters narrow one another and the search', async () => {

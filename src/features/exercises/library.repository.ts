@@ -1,8 +1,8 @@
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, desc, eq, exists } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import type { Gym } from '@/catalog/gym.types';
-import { sessionLifts, sessions } from '@/db/schema/history.schema';
+import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import { loadExercises } from '@/features/exercises/exercise.repository';
 import { loadGym, loadGyms } from '@/features/gyms/gym.repository';
@@ -15,7 +15,7 @@ export interface Library {
   gym: Gym | null;
 }
 
-/** The exercises of the last few sessions, the latest first, however long the history. */
+/** The exercises logged in the last few sessions, the latest first, however long the history. */
 async function loadRecentIds({ db }: Reader): Promise<string[]> {
   const latest = db
     .select({ id: sessions.id, startedAt: sessions.startedAt })
@@ -29,7 +29,20 @@ async function loadRecentIds({ db }: Reader): Promise<string[]> {
     .from(latest)
     .innerJoin(sessionLifts, eq(sessionLifts.sessionId, latest.id))
     .where(
-      and(eq(sessionLifts.deleted, false), eq(sessionLifts.skipped, false))
+      and(
+        eq(sessionLifts.deleted, false),
+        exists(
+          db
+            .select({ id: setEntries.id })
+            .from(setEntries)
+            .where(
+              and(
+                eq(setEntries.liftId, sessionLifts.id),
+                eq(setEntries.deleted, false)
+              )
+            )
+        )
+      )
     )
     .orderBy(desc(latest.startedAt), asc(sessionLifts.position));
   return [...new Set(lifts.map(({ exerciseId }) => exerciseId))];

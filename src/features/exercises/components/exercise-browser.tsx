@@ -57,6 +57,8 @@ export function ExerciseBrowser({
     each => each.name.toLowerCase() === name.toLowerCase()
   );
 
+  const total =
+    groups.length > 1 ? `${count} in all` : plural(count, 'exercise');
   const place = filters.atGym && library?.gym ? ` at ${library.gym.name}` : '';
 
   const empty = (
@@ -110,7 +112,7 @@ export function ExerciseBrowser({
         <ExerciseGroups
           groups={groups}
           filterKey={filters}
-          caption={plural(count, 'exercise') + place}
+          caption={total + place}
           empty={empty}
           footer={footer}
           {...rows}
