@@ -1,11 +1,20 @@
 import type { LoggedSet } from '@/engine/history.types';
 import { applyLift } from '@/engine/history/apply-lift';
 import { breaksByDay } from '@/engine/history/breaks';
-import { copyLift, liftIn } from '@/engine/history/drafts';
+import { draftOf, liftIn } from '@/engine/history/drafts';
+import type { GymLoads } from '@/engine/lift.types';
 import { planLift } from '@/engine/planning/plan-lift';
 import type { LiftRequest } from '@/engine/planning/planning.types';
 import type { LiftPlan } from '@/engine/prescription.types';
 import type { TrainingState } from '@/engine/training-state';
+
+interface DaysRequest {
+  state: TrainingState;
+  gym: GymLoads;
+  /** Today, so that a lifter back from a break sees the ramp. */
+  day: number;
+  sessions: readonly (readonly Pick<LiftRequest, 'exercise' | 'slot'>[])[];
+}
 
 interface PreviewRequest extends Omit<LiftRequest, 'day' | 'easing'> {
   count: number;
@@ -28,23 +37,35 @@ export function setsAsPlanned(plan: LiftPlan): LoggedSet[] {
   }));
 }
 
-/** The plans of a lift's next `count` sessions, if every rep is made. */
-export function previewSessions(request: PreviewRequest): LiftPlan[] {
-  const { state, exercise, gym, slot, count } = request;
-  const day = request.day ?? state.lastSession?.day ?? 0;
+/**
+ * The plans of whole sessions done in turn, if every rep is made. An exercise
+ * that is in several of them carries its state from one to the next.
+ */
+export function previewDays(request: DaysRequest): LiftPlan[][] {
+  const { state, gym, day, sessions } = request;
   const breaks = breaksByDay(state, day);
-  const known = state.lifts[exercise.id];
-  const draft: TrainingState = { lastSession: null, breaks, lifts: {} };
-  if (known) draft.lifts[exercise.id] = copyLift(known);
-  const lift = liftIn(draft, exercise.id);
-  lift.loading = exercise.loading;
+  const ids = new Set(sessions.flat().map(({ exercise }) => exercise.id));
+  const draft = { ...draftOf(state, [...ids]), lastSession: null, breaks };
 
-  const plans: LiftPlan[] = [];
-  for (let index = 0; index < count; index++) {
-    const { plan } = planLift({ state: draft, exercise, gym, slot, day });
-    plans.push(plan);
+  return sessions.map((lifts, index) => {
     const when = { sessionId: `preview ${index}`, day, breaks };
-    applyLift(lift, plan, setsAsPlanned(plan), when);
-  }
-  return plans;
+    const planned = lifts.map(({ exercise, slot }) => ({
+      id: exercise.id,
+      plan: planLift({ state: draft, exercise, gym, slot, day }).plan
+    }));
+    return planned.map(({ id, plan }) => {
+      const lift = liftIn(draft, id);
+      lift.loading = plan.loading;
+      applyLift(lift, plan, setsAsPlanned(plan), when);
+      return plan;
+    });
+  });
+}
+
+/** The plans of one lift's next `count` sessions. */
+export function previewSessions(request: PreviewRequest): LiftPlan[] {
+  const { state, gym, count } = request;
+  const day = request.day ?? state.lastSession?.day ?? 0;
+  const sessions = Array.from({ length: count }, () => [request]);
+  return previewDays({ state, gym, day, sessions }).flat();
 }

@@ -3,7 +3,7 @@ import type { SlotSettings } from '@/engine/lift.types';
 import type { ProgramDay, Slot } from '@/engine/program.types';
 import type { SessionRequest } from '@/features/session/session.commands';
 
-export function settingsOf(slot: Slot): SlotSettings {
+function settingsOf(slot: Slot): SlotSettings {
   const { id, exerciseId, supersetWithNext, ...settings } = slot;
   return settings;
 }

@@ -31,10 +31,7 @@ async function claimCustomSlot(reader: Reader): Promise<void> {
   }
 }
 
-export async function requireProgram(
-  reader: Reader,
-  id: string
-): Promise<Program> {
+async function requireProgram(reader: Reader, id: string): Promise<Program> {
   const program = await loadProgram(reader, id);
   if (!program) throw new UserError('That program has been deleted.');
   return program;

@@ -1,5 +1,5 @@
 import type { LiftPlan } from '@/engine/prescription.types';
-import { previewDays } from '@/engine/preview-days';
+import { previewDays } from '@/engine/preview';
 import type { ProgramDay } from '@/engine/program.types';
 import { applyEvent } from '@/engine/replay';
 import { dueDay, type LastTrained } from '@/features/programs/next-day';
