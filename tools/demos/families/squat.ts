@@ -1,72 +1,84 @@
+import { barOnBack, type Load } from '@tools/demos/families/loads';
 import {
-  barbell,
-  directionIn,
-  holdBar,
+  clamp,
   mix,
   ORIGIN,
+  plyoBox,
   pointIn,
-  stance,
   standingHeight,
   trunkAt,
   type Demo,
-  type Pose,
-  type Trunk,
   type Vec
 } from '@tools/demos/kit';
 
-/** Where a high bar rests, in the chest frame. */
-export const HIGH_BAR: Vec = [0, 56, -8.6];
-
-export const barOnBack = (trunk: Trunk, rest = HIGH_BAR) =>
-  holdBar(
-    pointIn(trunk.chest, rest),
-    42,
-    directionIn(trunk.chest, [0.3, -1, -0.4])
-  );
-
 interface Squat {
-  /** The point of the chest frame that stays over the middle of the foot. */
-  balance?: Vec;
+  load?: Load;
   /** Of the trunk, at the bottom. */
   lean?: number;
   /** Of the hips, at the bottom. */
   depth?: number;
   width?: number;
   toeOut?: number;
-  arms?: (trunk: Trunk, t: number) => Pose['arms'];
-  props?: Demo['props'];
+  /** How far ahead of the ankles the load's balance point ends up. */
+  over?: number;
+  /** The height of what the lifter stands on. */
+  floor?: number;
+  view?: Demo['view'];
+  /** Equipment besides the load. */
+  station?: Demo['props'];
 }
 
+const CENTRE_OF_MASS: Vec = [0, 38, 2];
+
+/** From standing to the bottom, with the heels down and the load over the middle of the foot. */
 export function squat({
-  balance = HIGH_BAR,
+  load = barOnBack(),
   lean = 40,
   depth = 44,
   width = 20,
   toeOut = 22,
-  arms = trunk => barOnBack(trunk, balance),
-  props = ({ body }) => barbell(body)
+  over = 5,
+  floor = 0,
+  view = [46, 10],
+  station
 }: Squat = {}): Demo {
+  const balance = load.balance ?? CENTRE_OF_MASS;
+  // A load behind the spine tips the lifter forward even at the top.
+  const atTop = clamp(1 - balance[2] * 0.6, 0, 9);
   return {
-    view: [46, 10],
+    view,
     pose: t => {
-      const tipped = mix(5, lean, t ** 0.8);
+      const tipped = mix(atTop, lean, t ** 0.8);
       const shape = {
         lean: tipped,
         bend: -4,
         nod: -tipped * 0.45,
-        protract: -1.5
+        ...load.shoulders
       };
       const ahead = pointIn(trunkAt(ORIGIN, shape).chest, balance)[2];
+      const height = mix(standingHeight(width) - 0.2, depth, t);
       const trunk = trunkAt(
-        [
-          0,
-          mix(standingHeight(width) - 0.2, depth, t),
-          mix(0, 5 - ahead, t ** 0.7)
-        ],
+        [0, floor + height, mix(0, over - ahead, t ** 0.7)],
         shape
       );
-      return { trunk, arms: arms(trunk, t), legs: stance(width, toeOut) };
+      return {
+        trunk,
+        arms: load.arms(trunk, t),
+        legs: side => ({ foot: [side * width, floor, 0], toeOut })
+      };
     },
-    props
+    props: rep => [load.props?.(rep), station?.(rep)]
   };
 }
+
+/** Sitting back on to a box, with the shins nearly upright. */
+export const boxSquat = (load: Load, lean: number) =>
+  squat({
+    load,
+    lean,
+    depth: 49,
+    width: 23,
+    over: -5,
+    view: [52, 10],
+    station: () => plyoBox([0, 39, -45], 46, 38)
+  });

@@ -1,60 +1,105 @@
+import { hipSnap } from '@tools/demos/families/deadlift';
+import { racked } from '@tools/demos/families/loads';
+import { barbellClean, olympicLift } from '@tools/demos/families/olympic-lift';
 import {
-  barbell,
+  add,
   curve,
+  DOWN,
+  dumbbells,
+  ease,
+  FORWARD,
   holdBar,
-  PLATE_RADIUS,
-  stance,
-  trunkAt,
-  type Demos,
-  type Vec
+  kettlebell,
+  LEFT,
+  lerp,
+  mix,
+  pointIn,
+  reach,
+  sin,
+  swing,
+  type Demos
 } from '@tools/demos/kit';
 
+const SNATCH_GRIP = 47;
+
+/** From the backswing, how far the bell has come round the hand into the rack. */
+const wrapped = (t: number) => ease(0.45, 1, t);
+
 export const DEMOS: Demos = {
-  // Floor, knees, full extension, high pull and catch.
-  'power-clean': {
-    view: [56, 8],
-    thumb: 0.55,
+  'power-clean': barbellClean(false),
+  'hang-power-clean': barbellClean(true),
+
+  'power-snatch': olympicLift({
+    grip: SNATCH_GRIP,
+    catchAt: trunk =>
+      reach(trunk, { width: SNATCH_GRIP, toward: [0, 1, 0.06] }),
+    loop: 14,
+    view: [136, 8],
+    arms: (bar, turnover) =>
+      holdBar(bar, SNATCH_GRIP, [
+        1,
+        curve(turnover, [0, 0.4], [0.3, 0.8], [0.6, -0.8], [1, -0.6]),
+        curve(turnover, [0.5, -0.9], [1, -0.3])
+      ])
+  }),
+
+  'dumbbell-hang-clean': olympicLift({
+    hang: true,
+    grip: 28,
+    ahead: 5,
+    catchAt: ({ chest }) => pointIn(chest, [0, 55, 16]),
+    loop: 14,
+    view: [108, 8],
+    arms: (bar, turnover) => side => ({
+      hand: add(bar, [side * 28, 0, 0]),
+      elbow: [
+        side * 0.3,
+        curve(turnover, [0.3, 0], [0.8, -1]),
+        curve(turnover, [0.4, -1], [1, 0.6])
+      ]
+    }),
+    props: ({ body }) => dumbbells(body)
+  }),
+
+  'kettlebell-clean': {
+    view: [102, 8],
     pose: t => {
-      const lean = curve(t, [0, 66], [0.25, 56], [0.5, -4], [0.7, -5], [1, 8]);
-      const hips: Vec = [
-        0,
-        curve(t, [0, 59], [0.25, 81], [0.5, 97], [0.7, 94], [1, 78]),
-        curve(t, [0, -33], [0.25, -28], [0.5, 3], [0.7, 1], [1, -10])
-      ];
-      const trunk = trunkAt(hips, {
-        lean,
-        nod: -lean * 0.25,
-        shrug: curve(t, [0.3, 0], [0.55, 5], [1, 1.5]),
-        protract: 2
+      const posture = hipSnap(t);
+      const swung = reach(posture.trunk, {
+        width: 2,
+        toward: swing(DOWN, FORWARD, curve(t, [0, -32], [0.5, 22], [1, 46]))
       });
-      const bar: Vec = [
-        0,
-        curve(
-          t,
-          [0, PLATE_RADIUS],
-          [0.25, 51],
-          [0.4, 83],
-          [0.5, 97],
-          [0.72, 124],
-          [1, 131]
-        ),
-        curve(t, [0, 11], [0.25, 11], [0.5, 16], [0.72, 24], [1, 9])
-      ];
-      const elbow: Vec = [
-        curve(t, [0.7, 1], [1, 0.35]),
-        curve(t, [0.5, 0.3], [0.7, 0.1], [0.9, -0.8], [1, -0.6]),
-        curve(t, [0.7, -0.5], [1, 1])
-      ];
-      const heel = curve(t, [0.3, 0], [0.52, 26], [0.7, 18], [0.85, 0]);
+      const { hand, elbow } = racked(posture.trunk, LEFT);
+      const turned = wrapped(t);
       return {
-        trunk,
-        arms: side => ({
-          ...holdBar(bar, 30, elbow)(side),
-          wrist: curve(t, [0.8, 0], [1, -60])
-        }),
-        legs: side => ({ ...stance(14, 10)(side), heel })
+        ...posture,
+        arms: side =>
+          side === LEFT
+            ? {
+                hand: add(lerp(add(swung, [2, 0, 0]), hand, turned), [
+                  6 * sin(180 * turned),
+                  0,
+                  0
+                ]),
+                elbow: lerp([0.7, -0.2, -1], elbow, turned),
+                roll: mix(-50, 0, turned)
+              }
+            : {
+                raise: mix(-25, 5, t),
+                spread: 26,
+                bend: 14,
+                open: true,
+                plumb: true
+              }
       };
     },
-    props: ({ body }) => barbell(body, PLATE_RADIUS)
+    props: ({ t, body }) => {
+      const arm = body.arm(LEFT);
+      const trailing = lerp(arm.hand.y, [0.3, -1, 0.7], ease(0.4, 0.7, t));
+      return kettlebell(
+        arm,
+        lerp(trailing, racked(body, LEFT).hang, ease(0.65, 1, t))
+      );
+    }
   }
 };
