@@ -18,3 +18,8 @@ export function clockTime(time: number): string {
     minute: '2-digit'
   });
 }
+
+/** The Monday on or before a calendar day. Day 0 was a Thursday. */
+export function weekStart(day: number): number {
+  return day - ((day + 3) % 7);
+}
