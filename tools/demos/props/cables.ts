@@ -65,6 +65,32 @@ function handleEnds(body: Body, pulley: Vec, side: Side): [Vec, Vec] {
   return [step(grip, hand.z, way), step(grip, hand.z, -way)];
 }
 
+/** The rope leaves each fist at the thumb (1) or the little finger (-1), and its knob sits at the other end. */
+const rope =
+  (leaves: 1 | -1): Attachment =>
+  (body, pulley) => {
+    const apart = distance(body.hands, body.arm(LEFT).grip);
+    const hook = step(
+      body.hands,
+      sub(pulley, body.hands),
+      Math.sqrt(Math.max(100, 34 ** 2 - apart ** 2))
+    );
+    return {
+      hook,
+      parts: body.arms.map(({ grip, hand }) => {
+        const [top, knob] = [
+          step(grip, hand.z, 5 * leaves),
+          step(grip, hand.z, -6 * leaves)
+        ];
+        return [
+          strap(hook, top, 1.3),
+          strap(top, knob, 1.3),
+          cylinder(knob, hand.z, 2.6, 3, 'plate', 1.2)
+        ];
+      })
+    };
+  };
+
 const ATTACHMENTS = {
   bar: straightBar(24, 0),
   'lat-bar': straightBar(43, 6),
@@ -86,26 +112,8 @@ const ATTACHMENTS = {
         .map(([a, b]) => [rod(a, b), rods([a, hook, b], 0.9)])
     };
   },
-  // The rope leaves each fist at the thumb, and its knob sits under the little finger.
-  rope: (body, pulley) => {
-    const apart = distance(body.hands, body.arm(LEFT).grip);
-    const hook = step(
-      body.hands,
-      sub(pulley, body.hands),
-      Math.sqrt(Math.max(100, 34 ** 2 - apart ** 2))
-    );
-    return {
-      hook,
-      parts: body.arms.map(({ grip, hand }) => {
-        const [top, knob] = [step(grip, hand.z, 5), step(grip, hand.z, -6)];
-        return [
-          strap(hook, top, 1.3),
-          strap(top, knob, 1.3),
-          cylinder(knob, hand.z, 2.6, 3, 'plate', 1.2)
-        ];
-      })
-    };
-  },
+  rope: rope(1),
+  'low-rope': rope(-1),
   'ankle-cuff': (body, pulley, side) => {
     const { ankle, shin } = body.leg(side);
     const centre = step(ankle, shin.y, -6);
