@@ -1,0 +1,167 @@
+import {
+  ARMS_ON_FLOOR,
+  curledUp,
+  turnOf
+} from '@tools/demos/families/mat-postures';
+import {
+  BENCH_HEIGHT,
+  ease,
+  flatBench,
+  holdBar,
+  mix,
+  palmsDown,
+  pullUpBar,
+  SHOULDERS,
+  SITTING,
+  supine,
+  trunkAt,
+  trunkPinned,
+  trunkReaching,
+  type Demo,
+  type Demos,
+  type LegPose,
+  type Vec
+} from '@tools/demos/kit';
+import { captainsChair } from '@tools/demos/props/trunk-stations';
+
+const BAR: Vec = [0, 224, 0];
+
+interface Hang {
+  /** The pelvis rolls back by `tuck` degrees, and the shoulders swing `behind` the bar by this slope. */
+  tuck: number;
+  bend: number;
+  behind: number;
+  legs: (t: number) => LegPose;
+}
+
+function hangingRaise({ tuck, bend, behind, legs }: Hang): Demo {
+  return {
+    view: [48, 6],
+    thumb: 0.8,
+    pose: t => {
+      const curl = ease(0.15, 1, t);
+      return {
+        trunk: trunkReaching(
+          BAR,
+          { width: 28, toward: [0, 1, mix(0.05, behind, curl)], bend: 10 },
+          { lean: -tuck * curl, bend: bend * curl }
+        ),
+        arms: holdBar(BAR, 28, [1, -0.3, 0.5]),
+        legs: legs(t)
+      };
+    },
+    props: () => pullUpBar(BAR, 56)
+  };
+}
+
+const kneesUp = (t: number): LegPose => ({
+  raise: mix(4, 96, t),
+  bend: mix(8, 108, t),
+  point: 25
+});
+
+export const DEMOS: Demos = {
+  'hanging-leg-raise': hangingRaise({
+    tuck: 26,
+    bend: 18,
+    behind: 0.24,
+    legs: t => ({ raise: mix(3, 72, t), bend: 3, spread: -1, point: 30 })
+  }),
+
+  'hanging-knee-raise': hangingRaise({
+    tuck: 26,
+    bend: 20,
+    behind: 0.18,
+    legs: kneesUp
+  }),
+
+  'toes-to-bar': hangingRaise({
+    tuck: 76,
+    bend: 40,
+    behind: 0.5,
+    legs: t => ({
+      raise: mix(3, 106, t),
+      bend: 6,
+      spread: -1,
+      point: mix(30, 5, t)
+    })
+  }),
+
+  'captains-chair-knee-raise': {
+    view: [34, 12],
+    thumb: 0.7,
+    pose: t => ({
+      trunk: trunkPinned(SHOULDERS, [0, 164, 0], {
+        lean: -14 * t,
+        bend: 14 * t
+      }),
+      arms: { raise: 0, spread: 14, bend: 90 },
+      legs: kneesUp(t)
+    }),
+    props: ({ start }) => captainsChair(start)
+  },
+
+  'lying-leg-raise': {
+    view: [84, 30],
+    thumb: 0.6,
+    pose: t => ({
+      trunk: supine().trunk,
+      arms: ARMS_ON_FLOOR,
+      legs: { raise: mix(6, 88, t), bend: 3, spread: -1, point: 25 }
+    })
+  },
+
+  'reverse-crunch': {
+    view: [98, 24],
+    pose: t => ({
+      trunk: trunkPinned([0, 48, -10.5], [0, 1, -48], {
+        lean: mix(-90, -142, t),
+        bend: 42 * t,
+        nod: 14 * t
+      }),
+      arms: ARMS_ON_FLOOR,
+      legs: { raise: mix(84, 96, t), bend: mix(92, 104, t), point: 20 }
+    })
+  },
+
+  'seated-knee-tuck': {
+    view: [70, 12],
+    thumb: 0.6,
+    pose: t => ({
+      trunk: trunkAt([0, SITTING + 1, 0], {
+        lean: mix(-58, -44, t),
+        bend: mix(8, 16, t),
+        nod: 16
+      }),
+      arms: palmsDown([27, 0, -34], [0.3, 0, -1]),
+      legs: { raise: mix(48, 112, t), bend: mix(6, 104, t), point: 25 }
+    })
+  },
+
+  'flutter-kick': {
+    view: [74, 24],
+    pose: t => ({
+      trunk: curledUp(0.2).trunk,
+      arms: ARMS_ON_FLOOR,
+      legs: side => ({ raise: mix(7, 28, turnOf(side, t)), bend: 3, point: 40 })
+    })
+  },
+
+  'dragon-flag': {
+    view: [92, 18],
+    thumb: 0.7,
+    pose: t => ({
+      trunk: trunkPinned([0, 50, -10], [0, BENCH_HEIGHT + 0.5, -40], {
+        lean: mix(-154, -110, t),
+        bend: mix(32, 8, t),
+        nod: mix(50, 20, t)
+      }),
+      arms: side => ({
+        hand: [side * 13.5, BENCH_HEIGHT - 1, -72],
+        elbow: [side * 0.4, 1, 0.3]
+      }),
+      legs: { raise: mix(-5, 0, t), spread: -1, point: 40 }
+    }),
+    props: () => flatBench([0, BENCH_HEIGHT, -24])
+  }
+};
