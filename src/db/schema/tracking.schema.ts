@@ -9,8 +9,7 @@ import {
 import { syncedColumns } from '@/db/schema/synced-columns';
 import { UNITS } from '@/engine/lift.types';
 import { MUSCLES } from '@/engine/muscle.types';
-
-const SORENESS_LEVELS = ['none', 'mild', 'sore'] as const;
+import { SORENESS_LEVELS } from '@/engine/recovery/soreness';
 
 export const sorenessCheckins = sqliteTable(
   'soreness_checkins',

@@ -1,9 +1,9 @@
 import { sessions } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
-import type { Easing } from '@/engine/prescription.types';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
+import { easeSession } from '@/features/readiness/easing/ease-session.commands';
 import { stopRest } from '@/features/rest-timer/rest-timer.store';
 import {
   insertLifts,
@@ -27,7 +27,6 @@ export interface SessionRequest {
   lifts: readonly LiftRequest[];
   programId?: string;
   programDayId?: string;
-  easing?: Easing | null;
 }
 
 /** Gives the new session's id, or that of the one already open. */
@@ -48,8 +47,7 @@ export function startSession(
       day: calendarDay(startedAt),
       gymId: (await loadGym(writer)).id
     };
-    await writer.put(sessions, session);
-    await insertLifts(
+    const { easing, lifts: eased } = await easeSession(
       writer,
       session,
       lifts.map((lift, position) => ({
@@ -58,6 +56,8 @@ export function startSession(
         id: childId(session.id, 'lift', position)
       }))
     );
+    await writer.put(sessions, { ...session, easing });
+    await insertLifts(writer, { ...session, easing }, eased);
     return session.id;
   });
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
@@ -10,6 +11,7 @@ import { UiProvider } from '@/providers/ui-provider';
 /** The screens, and whatever must run on all of them. */
 function App() {
   useTrialClock();
+  useFreshReadings();
 
   return (
     <UiProvider preference={useSettings().theme}>

@@ -31,7 +31,7 @@ export async function loadDoneLifts(
     const settings = lift.slot ?? prescribe(lift.exerciseId, null).plan.slot;
     // Sets that readiness took off that day are still part of the lift.
     const trimmed =
-      session.easing && lift.slot && lift.plan
+      lift.slot && lift.plan?.eased
         ? lift.slot.sets - lift.plan.sets.length
         : 0;
     return {

@@ -1,5 +1,10 @@
 import { Screen } from '@/components/ui/screen';
+import { RecoveryPanel } from '@/features/recovery/components/recovery-panel';
 
 export function RecoveryScreen() {
-  return <Screen title="Recovery" />;
+  return (
+    <Screen title="Recovery">
+      <RecoveryPanel />
+    </Screen>
+  );
 }

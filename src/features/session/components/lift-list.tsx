@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { EasingNotice } from '@/features/readiness/components/easing-notice';
 import { LiftCard } from '@/features/session/components/lift-card';
 import {
   KeepInViewContext,
@@ -43,7 +44,7 @@ interface LiftListProps {
 }
 
 export function LiftList({
-  session: { lifts, notes },
+  session: { id, lifts, notes, easing },
   gym,
   openLiftId
 }: LiftListProps) {
@@ -58,6 +59,7 @@ export function LiftList({
   );
   return (
     <FollowingScroll>
+      {easing && <EasingNotice sessionId={id} />}
       {notes ? (
         <Text variant="label" tone="secondary" numberOfLines={3}>
           {notes}

@@ -1,4 +1,5 @@
 import { ActionSheet } from '@/components/ui/action-sheet';
+import { useStepsWithScore } from '@/features/readiness/hooks/use-readiness';
 import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
 import { LoggedSetSheet } from '@/features/session/components/logged-set-sheet';
 import { setActions } from '@/features/session/components/set-actions';
@@ -47,6 +48,7 @@ export function SetSheets({ lift, kind, setId, ...sheet }: SetSheetsProps) {
   const rows = useSetRows(lift);
   const extras = useDrafts(all => draftsOf(all, lift.id).extras);
   const row = setRows(lift, extras).find(({ id }) => id === setId);
+  const steps = useStepsWithScore(lift.sessionId, row?.target?.steps ?? []);
   const { name, loading } = lift.exercise;
 
   if (kind === 'logged-set') {
@@ -69,7 +71,7 @@ export function SetSheets({ lift, kind, setId, ...sheet }: SetSheetsProps) {
           {...sheet}
           title={`Why ${formatSet(row.target, loading, lift.plan?.unit)}?`}
           subtitle={`${name}, ${row.name.toLowerCase()}`}
-          steps={row.target.steps}
+          steps={steps}
         />
       )
     );

@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { UNITS } from '@/engine/lift.types';
 import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
+import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 
@@ -61,6 +62,7 @@ export function SettingsScreen() {
             icon={Dumbbell}
             onPress={() => router.push('/gyms')}
           />
+          <HealthSettingsRow />
         </ListCard>
       </Section>
       <Section title="Notifications">

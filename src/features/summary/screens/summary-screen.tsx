@@ -10,6 +10,7 @@ import { SessionStats } from '@/features/history/components/session-stats';
 import { formatStart } from '@/features/history/session-format';
 import { SaveAsRoutineButton } from '@/features/programs/components/save-as-routine-button';
 import { UpdateProgramOffer } from '@/features/programs/components/update-program-offer';
+import { CheckinCard } from '@/features/recovery/components/checkin-card';
 import type { Session } from '@/features/session/session.repository';
 import { NextTargetsSection } from '@/features/summary/components/next-targets-section';
 import { RecordsSection } from '@/features/summary/components/records-section';
@@ -23,6 +24,7 @@ function SessionSummary({ session }: { session: Session }) {
     <>
       <NextTargetsSection sessionId={session.id} summary={summary} />
       <RecordsSection lifts={summary.records} />
+      <CheckinCard sessionId={session.id} />
     </>
   ) : error ? (
     <ErrorState onRetry={() => void refetch()} />

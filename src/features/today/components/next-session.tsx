@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { GenerateButton } from '@/features/generate/components/generate-button';
 import { DayPickerSheet } from '@/features/programs/components/day-picker-sheet';
 import { weekdayName } from '@/features/programs/weekdays';
 import { UpcomingCard } from '@/features/today/components/upcoming-card';
@@ -86,6 +87,7 @@ export function NextSession({ trainedToday }: { trainedToday: boolean }) {
           onPress={() => void start(EMPTY_WORKOUT)}
         />
       </View>
+      <GenerateButton />
       <DayPickerSheet
         open={picking}
         onClose={() => setPicking(false)}

@@ -16,9 +16,9 @@ export function openSessionScreen(): void {
 }
 
 /** Every way of starting a session. The function that it gives says whether one began. */
-export function useStartSession(): (
-  request: SessionRequest
-) => Promise<boolean> {
+export function useStartSession(
+  open = openSessionScreen
+): (request: SessionRequest) => Promise<boolean> {
   const store = useStore();
   const busy = useRef(false);
 
@@ -36,7 +36,7 @@ export function useStartSession(): (
       }
       await startSession(store, request);
       started = true;
-      openSessionScreen();
+      open();
     }, 'Couldn’t start the session. Try again.');
     busy.current = false;
     return started;

@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
+import { ReadinessCard } from '@/features/readiness/components/readiness-card';
 import { DoneTodayCard } from '@/features/today/components/done-today-card';
 import { FirstGoalCard } from '@/features/today/components/first-goal-card';
 import { GymSwitch } from '@/features/today/components/gym-switch';
@@ -32,6 +33,7 @@ function Sections({ today }: { today: number }) {
       ) : (
         <NextSession trainedToday={Boolean(doneToday)} />
       )}
+      <ReadinessCard />
       <RecentSessions sessions={recent.data} />
     </>
   );

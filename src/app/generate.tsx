@@ -1,0 +1,1 @@
+export { GenerateScreen as default } from '@/features/generate/screens/generate-screen';

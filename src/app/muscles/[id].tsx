@@ -1,0 +1,1 @@
+export { MuscleScreen as default } from '@/features/recovery/screens/muscle-screen';

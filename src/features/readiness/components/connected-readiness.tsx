@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { ReadinessFrame } from '@/features/readiness/components/readiness-frame';
+import { ReadinessSummary } from '@/features/readiness/components/readiness-summary';
+import {
+  ReadingsTable,
+  scoredDays
+} from '@/features/readiness/components/readings-table';
+import type { HealthSource } from '@/features/readiness/health/health-source.types';
+import { useHealthAccess } from '@/features/readiness/hooks/use-health-access';
+import { useReadings } from '@/features/readiness/hooks/use-readiness';
+import {
+  formatReading,
+  listInputs
+} from '@/features/readiness/readiness-format';
+import { useToday } from '@/lib/use-now';
+
+/** The health permission, and what has been read with it. */
+export function ConnectedReadiness({ source }: { source: HealthSource }) {
+  const { state, refused, connect, openSettings } = useHealthAccess();
+  const [connecting, setConnecting] = useState(false);
+  const readings = useReadings();
+  const days = scoredDays(useToday());
+
+  async function ask() {
+    setConnecting(true);
+    await connect();
+    setConnecting(false);
+  }
+
+  return (
+    <ReadinessFrame
+      footer={
+        <Button
+          label={state === 'unasked' ? `Connect ${source.name}` : 'Check again'}
+          variant={state === 'unasked' ? 'primary' : 'secondary'}
+          loading={connecting}
+          onPress={() => void ask()}
+        />
+      }
+    >
+      {state === 'unavailable' && (
+        <Banner
+          tone="warning"
+          title={`${source.name} isn’t available`}
+          message="It is missing from this device, or needs an update. Without it there is no score, and sessions stay as planned."
+        />
+      )}
+      {refused.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`Can’t read your ${listInputs(refused)}`}
+          message={`A score needs all three readings, so sessions stay as planned. ${source.accessHelp}`}
+          action={{ label: 'Open', onPress: () => void openSettings() }}
+        />
+      )}
+      {state === 'granted' && (
+        <>
+          <Card className="flex-row">
+            <ReadinessSummary />
+          </Card>
+          <ReadingsTable
+            days={days}
+            cell={(input, day) => (
+              <Text tabular className="text-center">
+                {formatReading(input, readings[day]?.[input])}
+              </Text>
+            )}
+          />
+        </>
+      )}
+    </ReadinessFrame>
+  );
+}

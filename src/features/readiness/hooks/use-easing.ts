@@ -1,0 +1,22 @@
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import {
+  acceptEasing,
+  declineEasing
+} from '@/features/readiness/easing/answer-easing.commands';
+import { loadEasingDiff } from '@/features/readiness/easing/easing-diff.repository';
+import { forgetLiftDrafts } from '@/features/session/drafts.store';
+
+export function useEasing(sessionId: string) {
+  const store = useStore();
+  return {
+    diff: useQuery(loadEasingDiff, sessionId).data,
+    accept: () => attempt(() => acceptEasing(store, sessionId)),
+    decline: () =>
+      attempt(async () => {
+        (await declineEasing(store, sessionId)).forEach(forgetLiftDrafts);
+        showSnackbar({ message: 'Back to your plan.' });
+      })
+  };
+}

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { attempt } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import { useStoredValue } from '@/db/hooks/use-stored-value';
+import {
+  denialExplained,
+  eraseHealthData,
+  healthAccess
+} from '@/features/readiness/health-data.store';
+import {
+  connectHealth,
+  refreshReadings
+} from '@/features/readiness/health.commands';
+import { healthSource } from '@/features/readiness/health/health-source';
+
+export function useHealthAccess() {
+  const store = useStore();
+  const failure = `Couldn’t reach ${healthSource?.name}. Try again.`;
+  return {
+    ...useStoredValue(healthAccess),
+    explained: useStoredValue(denialExplained),
+    dismissExplanation: () => denialExplained.write(store, true),
+    connect: () =>
+      attempt(
+        async () => healthSource && connectHealth(store, healthSource),
+        failure
+      ),
+    openSettings: () => attempt(() => healthSource?.openSettings(), failure),
+    erase: () => attempt(() => eraseHealthData(store))
+  };
+}
+
+/** Reads the health store at launch, and whenever the app comes back to the front. */
+export function useFreshReadings(): void {
+  const store = useStore();
+  useEffect(() => {
+    function refresh() {
+      if (!healthSource || AppState.currentState === 'background') return;
+      // A locked phone refuses. The last readings stand, and a missing day has no score.
+      refreshReadings(store, healthSource).catch(() => undefined);
+    }
+    refresh();
+    const listener = AppState.addEventListener('change', state => {
+      if (state === 'active') refresh();
+    });
+    return () => listener.remove();
+  }, [store]);
+}

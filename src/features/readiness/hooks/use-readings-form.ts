@@ -1,0 +1,28 @@
+import { useFormik } from 'formik';
+
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useStore } from '@/db/hooks/use-store';
+import { storedReadings } from '@/features/readiness/health-data.store';
+import { useReadings } from '@/features/readiness/hooks/use-readiness';
+import {
+  readTypedDays,
+  typedDay
+} from '@/features/readiness/typed-readings.schema';
+
+export function useReadingsForm(days: readonly number[]) {
+  const store = useStore();
+  const saved = useReadings();
+  const form = useFormik({
+    initialValues: { days: days.map(day => typedDay(saved, day)) },
+    enableReinitialize: true,
+    async onSubmit(typed, { resetForm }) {
+      const { readings, valid } = readTypedDays(typed.days);
+      if (!valid) {
+        showSnackbar({ message: 'Correct the readings marked in red first.' });
+      } else if (await attempt(() => storedReadings.write(store, readings))) {
+        resetForm({ values: typed });
+      }
+    }
+  });
+  return { ...form, problems: readTypedDays(form.values.days).problems };
+}
