@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { gymAllows } from '@/catalog/gym-coverage';
+import { defaultSlot } from '@/engine/slot-defaults';
 import { loadGym } from '@/features/gyms/gym.repository';
 import {
   acceptEasing,
@@ -120,6 +121,15 @@ test('a reshape halves sets, and swaps only lifts with a fatigued primary muscle
     for (const muscle of exercise.primaryMuscles)
       assert.notEqual(muscles[muscle].status, 'fatigued');
   }
+});
+
+test('a stand-in keeps its own scheme', async () => {
+  const { store } = await openWithSpentLegs();
+  wakeUp(store, SCORES_5);
+  const { lifts } = await begin(store, [withSets(4), linearLift(60, BENCH)]);
+  const [{ exercise, slot }] = lifts;
+  assert.deepEqual(slot, defaultSlot(exercise, 'kg', { sets: 4 }));
+  assert.equal(slot.model, 'double');
 });
 
 test('special sets never cause a swap', async () => {

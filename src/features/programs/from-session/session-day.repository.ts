@@ -63,7 +63,8 @@ async function loadDroppedSlotIds({ db }: Reader, sessionId: string) {
 /** Null once the program has been edited since, or if the app itself reshaped the session. */
 export async function loadDeparture(reader: Reader, sessionId: string) {
   const session = await loadSession(reader, sessionId);
-  if (!session || session.easing === 'reshape') return null;
+  if (!session || session.lifts.some(({ plan }) => plan?.eased === 'reshape'))
+    return null;
   const program = await loadProgram(reader, session.programId);
   const day = program?.days.find(({ id }) => id === session.programDayId);
   if (!program || !day || program.archived) return null;

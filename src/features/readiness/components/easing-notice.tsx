@@ -12,7 +12,7 @@ import type { EasingDiff } from '@/features/readiness/easing/easing-diff.reposit
 import { useEasing } from '@/features/readiness/hooks/use-easing';
 import { useEasedBy } from '@/features/readiness/hooks/use-readiness';
 import { EASING_WORDS } from '@/features/readiness/readiness-format';
-import { formatSets } from '@/features/session/set-format';
+import { formatSets, hasWeight } from '@/features/session/set-format';
 
 interface SideProps {
   label: 'Before' | 'After';
@@ -25,7 +25,7 @@ function Side({ label, name, plan }: SideProps) {
   return (
     <View accessible className="flex-1 gap-0.5">
       <Text variant="caption" tone="muted">
-        {label}
+        {hasWeight(plan.loading) ? `${label} (${plan.unit})` : label}
       </Text>
       {name && (
         <Text variant="label" tone={tone}>
@@ -43,6 +43,10 @@ function LiftDiff({ lift }: { lift: EasingDiff['lifts'][number] }) {
   const { before, after, underWay } = lift;
   const { name } = before.exercise;
   const swapped = before.exercise.id !== after.exercise.id;
+  const repsInstead =
+    !swapped &&
+    hasWeight(after.plan.loading) &&
+    after.plan.sets.some(set => set.repsCut);
   return (
     <View role="group" aria-label={name} className="gap-1.5">
       <Divider className="mb-1.5" />
@@ -55,6 +59,11 @@ function LiftDiff({ lift }: { lift: EasingDiff['lifts'][number] }) {
           plan={after.plan}
         />
       </View>
+      {repsInstead && (
+        <Text variant="label" tone="muted">
+          This gym can’t load 5% less, so reps come off instead.
+        </Text>
+      )}
       {underWay && (
         <Text variant="label" tone="muted">
           Under way, so it stays eased.

@@ -1,10 +1,10 @@
 import type { Writer } from '@/db/store.types';
 import type { Easing } from '@/engine/prescription.types';
 import { easingForScore } from '@/engine/readiness-easing';
-import { swappedSlot } from '@/engine/slot-defaults';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { loadPickingContext } from '@/features/generate/picking-context.repository';
 import { sparingLifts } from '@/features/generate/sparing-lifts';
+import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import {
   easingOffer,
   type AskedLift,
@@ -16,7 +16,12 @@ import { readTier } from '@/features/tier/tier.store';
 
 type Lift = AskedLift & { id: string };
 
-async function reshape<L extends Lift>(writer: Writer, asked: readonly L[]) {
+async function reshape<L extends Lift>(
+  writer: Writer,
+  day: number,
+  asked: readonly L[]
+) {
+  const prescribe = await loadPrescriber(writer, { day });
   const exercises = await loadExerciseLookup(writer);
   const standIns = sparingLifts(
     asked.map(({ exerciseId }) => exercises.get(exerciseId)),
@@ -32,10 +37,12 @@ async function reshape<L extends Lift>(writer: Writer, asked: readonly L[]) {
       from: { exerciseId, slot },
       toExerciseId: other.id
     });
+    // Its own scheme, since a squat's fives don't suit a leg curl.
+    const scheme = prescribe(other.id, null).plan.slot;
     return {
       ...lift,
       exerciseId: other.id,
-      slot: slot && swappedSlot(slot, exercises.get(exerciseId), other)
+      slot: slot && { ...scheme, sets: slot.sets }
     };
   });
   return { lifts, swaps };
@@ -54,7 +61,7 @@ export async function easeSession<L extends Lift>(
 
   const { lifts, swaps } =
     easing === 'reshape'
-      ? await reshape(writer, asked)
+      ? await reshape(writer, day, asked)
       : { lifts: asked, swaps: [] };
   // Before the commit, so that no crash leaves a reshape that can't be declined.
   easingOffer.write(writer, { sessionId, swaps, accepted: false });

@@ -21,6 +21,7 @@ export function useReadingsForm(days: readonly number[]) {
         showSnackbar({ message: 'Correct the readings marked in red first.' });
       } else if (await attempt(() => storedReadings.write(store, readings))) {
         resetForm({ values: typed });
+        showSnackbar({ message: 'Readings saved.' });
       }
     }
   });
