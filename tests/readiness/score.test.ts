@@ -43,7 +43,7 @@ test('there is no score without all three inputs and 14 of the last 28 days', ()
   const stale = { ...readingsUpTo(DAY - 16, ORDINARY), [DAY]: { hrvMs: 46 } };
   assert.equal(
     whyNoScore(readinessOn(stale, DAY)),
-    'No resting heart rate or sleep for today. A score needs 14 earlier days of readings, and you have 13.'
+    'No resting heart rate or sleep for today. A score needs 14 earlier days of each reading, and you have 13.'
   );
 });
 

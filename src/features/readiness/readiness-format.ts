@@ -51,7 +51,7 @@ export function whyNoScore({ inputs, baselineDays }: Readiness): string {
     missing.length > 0 &&
       `No ${listInputs(missing.map(({ input }) => input))} for today.`,
     baselineDays < BASELINE_DAYS_NEEDED &&
-      `A score needs ${BASELINE_DAYS_NEEDED} earlier days of readings, and you have ${baselineDays}.`
+      `A score needs ${BASELINE_DAYS_NEEDED} earlier days of each reading, and you have ${baselineDays}.`
   ];
   return reasons.filter(Boolean).join(' ');
 }

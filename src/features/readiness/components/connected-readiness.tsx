@@ -1,8 +1,10 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { ReadinessFrame } from '@/features/readiness/components/readiness-frame';
 import { ReadinessSummary } from '@/features/readiness/components/readiness-summary';
@@ -36,13 +38,20 @@ export function ConnectedReadiness({ source }: { source: HealthSource }) {
     <ReadinessFrame
       footer={
         <Button
-          label={state === 'unasked' ? `Connect ${source.name}` : 'Check again'}
+          label={state === 'unasked' ? 'Allow access' : 'Check again'}
           variant={state === 'unasked' ? 'primary' : 'secondary'}
           loading={connecting}
           onPress={() => void ask()}
         />
       }
     >
+      {state === 'unasked' && (
+        <EmptyState
+          icon={HeartPulse}
+          title="Know when to ease off"
+          message={`The app reads three things from ${source.name}, and writes nothing to it.`}
+        />
+      )}
       {state === 'unavailable' && (
         <Banner
           tone="warning"

@@ -10,7 +10,7 @@ import { useHealthAccess } from '@/features/readiness/hooks/use-health-access';
 import { useFirstSessions } from '@/features/today/hooks/use-first-sessions';
 
 const INVITATION = healthSource
-  ? `Connect ${healthSource.name} for a score from your HRV, resting heart rate and sleep.`
+  ? `Get a score from your HRV, resting heart rate and sleep in ${healthSource.name}.`
   : 'Type in your HRV, resting heart rate and sleep for a score.';
 
 export function ReadinessCard() {

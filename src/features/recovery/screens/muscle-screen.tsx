@@ -44,7 +44,7 @@ function MuscleDetail({ muscle }: { muscle: Muscle }) {
         />
       </View>
       <Text variant="label" tone="muted">
-        Fatigue is {rounded(fatigue)}: the sets that you did, halved for each
+        Fatigue is {rounded(fatigue, 2)}: the sets that you did, halved for each
         half-life since. Over 2 is recovering and over 6 is fatigued.
       </Text>
       <WeeklySets muscle={muscle} />
