@@ -9,11 +9,14 @@ import { Field } from '@/components/ui/field';
 import { clockTime } from '@/lib/calendar-day';
 import { useTheme } from '@/theme/theme-provider';
 
+const MODES = ['date', 'time'] as const;
+
 /** The platform's own pickers: inline on iOS, two dialogs on Android. */
 export function DateTimeField({
   value,
   onChange,
   latest,
+  dateOnly,
   error
 }: DateTimeFieldProps) {
   const { colors, scheme } = useTheme();
@@ -26,18 +29,18 @@ export function DateTimeField({
   };
 
   return (
-    <Field label="Date and time" error={error}>
+    <Field label={dateOnly ? 'Date' : 'Date and time'} error={error}>
       <View className="flex-row gap-2">
         {Platform.OS === 'ios' ? (
           <DateTimePicker
             {...picker}
-            mode="datetime"
+            mode={dateOnly ? 'date' : 'datetime'}
             display="compact"
             accentColor={colors.primary}
             themeVariant={scheme}
           />
         ) : (
-          (['date', 'time'] as const).map(mode => (
+          MODES.slice(0, dateOnly ? 1 : 2).map(mode => (
             <Button
               key={mode}
               label={

@@ -4,5 +4,7 @@ export interface DateTimeFieldProps {
   onChange: (time: number) => void;
   /** The last day that can be picked. */
   latest: number;
+  /** Asks for no time of day. */
+  dateOnly?: boolean;
   error?: string | false;
 }

@@ -57,7 +57,9 @@ export async function loadFinishedSession(
 }
 
 /** The lifter's choices, less those about a session that has since gone. */
-export function loadLiftEvents({ db }: Reader): Promise<LiftEvent[]> {
+export function loadLiftEvents({
+  db
+}: Reader): Promise<(LiftEvent & { sessionId: string | null })[]> {
   return db
     .select(getTableColumns(liftEvents))
     .from(liftEvents)

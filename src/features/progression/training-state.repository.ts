@@ -11,6 +11,11 @@ import {
   reviseHistory
 } from '@/features/progression/history-revision.repository';
 import {
+  milestonesOf,
+  recentFrom,
+  type Milestone
+} from '@/features/progression/milestones';
+import {
   loadFinishedSession,
   loadLiftEvents
 } from '@/features/progression/replay-input.repository';
@@ -20,6 +25,8 @@ interface Progress {
   /** The time of the newest thing applied. Anything older needs a replay. */
   appliedUntil: number;
   latest: { sessionId: string; outcomes: LiftOutcome[] } | null;
+  /** From `recentFrom` the newest session's day. */
+  milestones: Milestone[];
 }
 
 const cache = storedValue<(Progress & { stamp: string }) | null>(
@@ -48,23 +55,33 @@ async function loadTrainedSessions(reader: Reader): Promise<FinishedSession[]> {
   );
 }
 
-async function replay(reader: Reader, outcomesOf?: string): Promise<Progress> {
+async function replay(
+  reader: Reader,
+  wanted: { outcomesOf?: string; milestonesFrom?: number } = {}
+): Promise<Progress> {
   const sessions = await loadTrainedSessions(reader);
   const events = await loadLiftEvents(reader);
   const exercises = await loadExerciseLookup(reader);
   const newest = sessions.at(-1);
-  const sessionId = outcomesOf ?? newest?.id;
+  const sessionId = wanted.outcomesOf ?? newest?.id;
+  const from = wanted.milestonesFrom ?? recentFrom(newest?.day ?? 0);
   const outcomes: LiftOutcome[] = [];
+  const milestones: Milestone[] = [];
 
   const state = replayHistory(
     sessions,
     events,
     exercises.find,
-    (_, outcome) => outcomes.push(outcome),
-    session => session.id === sessionId
+    (session, outcome) => {
+      if (session.id === sessionId) outcomes.push(outcome);
+      if (session.day >= from)
+        milestones.push(...milestonesOf(session, outcome));
+    },
+    session => session.id === sessionId || session.day >= from
   );
   return {
     state,
+    milestones,
     appliedUntil: events.reduce(
       (latest, { at }) => Math.max(latest, at),
       newest?.startedAt ?? 0
@@ -113,7 +130,19 @@ export async function loadOutcomes(
 ): Promise<LiftOutcome[]> {
   const { latest } = await loadProgress(reader);
   if (latest?.sessionId === sessionId) return latest.outcomes;
-  return (await replay(reader, sessionId)).latest?.outcomes ?? [];
+  const replayed = await replay(reader, { outcomesOf: sessionId });
+  return replayed.latest?.outcomes ?? [];
+}
+
+/** Every change of target and record from a day on. Only recent weeks need no replay. */
+export async function loadMilestones(
+  reader: Reader,
+  from: number
+): Promise<Milestone[]> {
+  const { state, milestones } = await loadProgress(reader);
+  return from >= recentFrom(state.lastSession?.day ?? 0)
+    ? milestones.filter(({ day }) => day >= from)
+    : (await replay(reader, { milestonesFrom: from })).milestones;
 }
 
 /** Adds one thing to history, and moves the cache on by that one step if it is the newest. */
@@ -145,7 +174,11 @@ export function advanceBySession(
       session,
       exercises.find
     );
-    return { state, latest: { sessionId: id, outcomes } };
+    const milestones = [
+      ...before.milestones.filter(({ day }) => day >= recentFrom(session.day)),
+      ...outcomes.flatMap(outcome => milestonesOf(session, outcome))
+    ];
+    return { state, latest: { sessionId: id, outcomes }, milestones };
   });
 }
 

@@ -1,5 +1,10 @@
 import { Screen } from '@/components/ui/screen';
+import { ProgressPanel } from '@/features/progress/components/progress-panel';
 
 export function ProgressScreen() {
-  return <Screen title="Progress" />;
+  return (
+    <Screen title="Progress">
+      <ProgressPanel />
+    </Screen>
+  );
 }

@@ -1,0 +1,137 @@
+// An engine fed only hits never deloads, so each lift gets a limit that sets can miss.
+import type { FinishedSession, LoggedSet } from '@/engine/history.types';
+import { workingSets } from '@/engine/history/apply-lift';
+import { countOf } from '@/engine/history/best-sets';
+import type { LiftTraits, Loading, Unit } from '@/engine/lift.types';
+import { epleyFactor } from '@/engine/one-rep-max';
+import type { LiftPlan } from '@/engine/prescription.types';
+import { convertWeight, isSameWeight, TOLERANCE } from '@/engine/units';
+
+export const SESSIONS_NEEDED = 4;
+export const DAYS_NEEDED = 14;
+const TREND_DAYS = 28;
+const UNRATED_RESERVE = 4;
+const SLOWEST_GROWTH = 0.0025;
+const FASTEST_GROWTH = 0.03;
+const WEEKLY_FADE = 0.9;
+/** Epley needs the whole load moved, and on a pull-up most of that is the lifter. */
+const BODY_KG = 75;
+const SECONDS_PER_REP = 5;
+
+export interface Ceiling {
+  /** The Epley that the lifter could reach today, in kg. */
+  kg: number;
+  /** The share that it grows by in the first week. */
+  growth: number;
+  /** The usual days from one session of the lift to the next. */
+  gap: number;
+}
+
+interface Workout {
+  day: number;
+  /** Not eased, a step of a ramp, or a lighter undulating day. */
+  inFull: boolean;
+  efforts: { kg: number; reps: number; reserve: number }[];
+}
+
+const countPerRep = (loading: Loading) =>
+  loading === 'timed' ? SECONDS_PER_REP : 1;
+
+function kgMoved(loading: Loading, weight: number, unit: Unit): number {
+  const kg = convertWeight(weight, unit, 'kg');
+  if (loading === 'loaded') return Math.max(kg, TOLERANCE);
+  return Math.max(1, loading === 'assisted' ? BODY_KG - kg : BODY_KG + kg);
+}
+
+function reserveOf(set: LoggedSet, loading: Loading): number {
+  if (set.rpe !== null) return 10 - set.rpe;
+  const fellShort = countOf(set, loading) < (set.prescribedReps ?? 0);
+  return fellShort ? 0 : UNRATED_RESERVE;
+}
+
+function workoutsOf(
+  sessions: readonly FinishedSession[],
+  { id, loading }: LiftTraits
+): Workout[] {
+  return sessions.flatMap(({ day, lifts }) => {
+    const own = lifts.filter(({ exerciseId }) => exerciseId === id);
+    if (own.length === 0) return [];
+    const efforts = own
+      .flatMap(workingSets)
+      .map(set => ({
+        kg: kgMoved(loading, set.weight, set.unit),
+        reps: countOf(set, loading) / countPerRep(loading),
+        reserve: reserveOf(set, loading)
+      }))
+      .filter(({ reps }) => reps > 0);
+    const inFull = own.some(
+      ({ plan }) => !(plan?.eased || plan?.ramp || plan?.dupDay)
+    );
+    return efforts.length > 0 ? { day, inFull, efforts } : [];
+  });
+}
+
+/** Of the heaviest sets, the one that left least in reserve. */
+function limitShownBy({ efforts }: Workout): number {
+  const heaviest = Math.max(...efforts.map(({ kg }) => kg));
+  const { reps, reserve } = efforts
+    .filter(({ kg }) => isSameWeight(kg, heaviest))
+    .sort((a, b) => a.reserve - b.reserve || b.reps - a.reps)[0]!;
+  return heaviest * epleyFactor(reps + reserve);
+}
+
+/** The least-squares slope of each session's best Epley, as a share a week. */
+function weeklyTrend(workouts: readonly Workout[]): number {
+  const mean = (of: number[]) => of.reduce((a, b) => a + b) / of.length;
+  const days = workouts.map(({ day }) => day);
+  const bests = workouts.map(({ efforts }) =>
+    Math.max(...efforts.map(({ kg, reps }) => kg * epleyFactor(reps)))
+  );
+  const middle = mean(days);
+  const spread = mean(days.map(day => (day - middle) ** 2));
+  const rise = mean(days.map((day, at) => (day - middle) * bests[at]!));
+  return spread === 0 ? 0 : (7 * rise) / spread / mean(bests);
+}
+
+/** From recent sessions, oldest first. Null until there are four of the lift over 14 days. */
+export function ceilingOf(
+  sessions: readonly FinishedSession[],
+  exercise: LiftTraits
+): Ceiling | null {
+  const all = workoutsOf(sessions, exercise);
+  const span = (all.at(-1)?.day ?? 0) - (all[0]?.day ?? 0);
+  if (all.length < SESSIONS_NEEDED || span < DAYS_NEEDED) return null;
+
+  const inFull = all.filter(workout => workout.inFull);
+  const telling = inFull.length > 0 ? inFull : all;
+  const last = telling.at(-1)!;
+  const trend = weeklyTrend(
+    telling.filter(({ day }) => day >= last.day - TREND_DAYS)
+  );
+  return {
+    kg: limitShownBy(last),
+    growth: Math.min(FASTEST_GROWTH, Math.max(SLOWEST_GROWTH, trend)),
+    gap: span / (all.length - 1)
+  };
+}
+
+/** The ceiling in kg, some days from now. */
+export function ceilingAfter({ kg, growth }: Ceiling, days: number): number {
+  let grown = kg;
+  let rate = growth;
+  for (let left = days; left > 0; left -= 7) {
+    grown *= 1 + (rate * Math.min(left, 7)) / 7;
+    rate = Math.max(SLOWEST_GROWTH, rate * WEEKLY_FADE);
+  }
+  return grown;
+}
+
+/** The most reps, or seconds of a hold, that a ceiling allows at a weight. */
+export function mostCountUnder(
+  kg: number,
+  { loading, unit }: LiftPlan,
+  weight: number
+): number {
+  const reps = 30 * (kg / kgMoved(loading, weight, unit) - 1);
+  return Math.max(0, Math.floor(reps * countPerRep(loading) + TOLERANCE));
+}

@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import Star from 'lucide-react-native/icons/star';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Disclosure } from '@/components/ui/disclosure';
+import { Icon } from '@/components/ui/icon';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useQuery } from '@/db/hooks/use-query';
+import {
+  summariseWeek,
+  type ChangelogWeek
+} from '@/features/progress/changelog/changelog';
+import { loadChangelog } from '@/features/progress/changelog/changelog.repository';
+import { formatDay } from '@/features/progress/chart/series';
+import { NoteCard } from '@/features/progress/components/note-card';
+import { QueryState } from '@/features/progress/components/query-state';
+import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { weekStart } from '@/lib/calendar-day';
+import { useToday } from '@/lib/use-now';
+
+const PAGE_WEEKS = 12;
+const MARKS = {
+  progression: { as: TrendingUp, tone: 'primary' },
+  deload: { as: TrendingDown, tone: 'warning' },
+  pr: { as: Star, tone: 'success' }
+} as const;
+
+function Week({ week, open }: { week: ChangelogWeek; open: boolean }) {
+  const weeksAgo = (weekStart(useToday()) - week.weekStart) / 7;
+  return (
+    <Disclosure
+      title={
+        ['This week', 'Last week'][weeksAgo] ??
+        `Week of ${formatDay(week.weekStart)}`
+      }
+      subtitle={summariseWeek(week)}
+      defaultOpen={open}
+    >
+      {week.lifts.map(({ exerciseId, name, entries }) => (
+        <View key={exerciseId} role="group" aria-label={name} className="gap-1">
+          <Text variant="label" className="font-semibold">
+            {name}
+          </Text>
+          {entries.map(({ type, detail }, index) => (
+            <View key={index} className="flex-row items-center gap-2">
+              <Icon size={14} {...MARKS[type]} />
+              <Text variant="label" tone="secondary" className="flex-1">
+                {detail}
+              </Text>
+            </View>
+          ))}
+        </View>
+      ))}
+    </Disclosure>
+  );
+}
+
+export function ChangelogSection() {
+  const [pages, setPages] = useState(0);
+  // Earlier weeks cost a replay, which coming back after a session must not repeat.
+  if (!useIsFocused() && pages > 0) setPages(0);
+  const query = useQuery(loadChangelog, useFirstVisibleDay(), pages > 0);
+  const { weeks, hasEarlier } = query.data ?? {};
+  const shown = weeks?.slice(0, Math.max(1, pages) * PAGE_WEEKS) ?? [];
+
+  return (
+    <Section title="Weekly changelog">
+      {!weeks ? (
+        <QueryState query={query} />
+      ) : shown.length === 0 ? (
+        <NoteCard>
+          Each week’s progressions, deloads and records are listed here.
+        </NoteCard>
+      ) : (
+        <ListCard>
+          {shown.map((week, index) => (
+            <Week key={week.weekStart} week={week} open={index === 0} />
+          ))}
+        </ListCard>
+      )}
+      {weeks && (hasEarlier || shown.length < weeks.length) && (
+        <Button
+          variant="secondary"
+          label="Show earlier weeks"
+          loading={query.isPlaceholderData}
+          onPress={() => setPages(pages + 1)}
+        />
+      )}
+    </Section>
+  );
+}

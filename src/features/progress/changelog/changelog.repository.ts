@@ -1,0 +1,59 @@
+import type { Reader } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { hasSessionsBefore } from '@/features/history/history.repository';
+import {
+  changelogWeeks,
+  type ChangelogWeek
+} from '@/features/progress/changelog/changelog';
+import { recentFrom } from '@/features/progression/milestones';
+import { loadLiftEvents } from '@/features/progression/replay-input.repository';
+import {
+  loadMilestones,
+  loadTrainingState
+} from '@/features/progression/training-state.repository';
+import { calendarDay } from '@/lib/calendar-day';
+
+export interface Changelog {
+  weeks: ChangelogWeek[];
+  /** There are earlier sessions that the tier may show. */
+  hasEarlier: boolean;
+}
+
+/** The last four weeks of training, from the cache, or with `whole` every week, by a replay. */
+export async function loadChangelog(
+  reader: Reader,
+  firstVisibleDay: number,
+  whole: boolean
+): Promise<Changelog> {
+  const { lastSession } = await loadTrainingState(reader);
+  if (!lastSession) return { weeks: [], hasEarlier: false };
+  const from = Math.max(
+    firstVisibleDay,
+    whole ? 0 : recentFrom(lastSession.day)
+  );
+
+  const events = await loadLiftEvents(reader);
+  const declined = new Set(
+    events
+      .filter(({ type }) => type === 'build-reps')
+      .map(event => `${event.sessionId} ${event.exerciseId} ${event.scheme}`)
+  );
+  // "Build reps first" turns down the jump that its session had earned.
+  const milestones = (await loadMilestones(reader, from)).map(item =>
+    declined.has(`${item.sessionId} ${item.exerciseId} ${item.scheme}`)
+      ? { ...item, change: { ...item.change, type: 'none' as const } }
+      : item
+  );
+  const deloads = events.flatMap(({ type, at, exerciseId, weight, unit }) => {
+    if (type !== 'accept-deload' || weight === null) return [];
+    const day = calendarDay(at);
+    return day >= from ? { day, exerciseId, weight, unit } : [];
+  });
+
+  const { find } = await loadExerciseLookup(reader);
+  return {
+    weeks: changelogWeeks([...milestones, ...deloads], find),
+    hasEarlier:
+      from > firstVisibleDay && (await hasSessionsBefore(reader, from))
+  };
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { lazySkia } from '@/components/styled/lazy-skia';
+import { LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import {
+  describeChange,
+  describeSeries,
+  formatDay,
+  formatValue,
+  nearestPoint,
+  type Series
+} from '@/features/progress/chart/series';
+
+const SeriesCanvas = lazySkia(
+  async () =>
+    (await import('@/features/progress/chart/series-canvas')).SeriesCanvas
+);
+
+interface SeriesChartProps {
+  series: Series;
+  band?: readonly [from: number, to: number];
+  /** Controls and notes, under the drawing. */
+  children?: ReactNode;
+}
+
+/** A line over time, with a readout of the point last touched. */
+export function SeriesChart({ series, band, children }: SeriesChartProps) {
+  const [touchedDay, setTouchedDay] = useState<number | null>(null);
+  const { points } = series;
+  const chosen = points.find(({ day }) => day === touchedDay) ?? points.at(-1);
+  if (!chosen) return children;
+  const change = describeChange(series);
+
+  return (
+    <View className="gap-3">
+      <View testID="chart-readout" aria-live="polite" className="gap-0.5">
+        <Text variant="caption" tone="muted">
+          {series.name}
+        </Text>
+        <Text variant="section" tabular>
+          {formatValue(chosen.value, series)}
+        </Text>
+        <Text variant="label" tone="secondary">
+          {[formatDay(chosen.day), chosen.detail].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={describeSeries(series)}
+        className="h-48"
+      >
+        <SeriesCanvas
+          series={series}
+          chosen={chosen}
+          band={band}
+          fallback={<LoadingState label="Loading the chart" />}
+          onTouch={day => setTouchedDay(nearestPoint(points, day).day)}
+        />
+      </View>
+      {change && (
+        <Text variant="label" tone="secondary">
+          {change}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}

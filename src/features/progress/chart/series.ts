@@ -1,0 +1,68 @@
+import { format } from 'date-fns';
+
+import { dateOfDay } from '@/lib/calendar-day';
+
+export interface SeriesPoint {
+  day: number;
+  value: number;
+  /** Where the figure came from, such as "100 kg × 5". */
+  detail?: string;
+  /** With it, the line follows the trend and the values are only dots. */
+  trend?: number;
+}
+
+export interface Series {
+  name: string;
+  unit: string;
+  decimals: number;
+  /** One a day at most, oldest first. */
+  points: readonly SeriesPoint[];
+}
+
+type Scale = Pick<Series, 'unit' | 'decimals'>;
+
+export function formatDay(day: number): string {
+  return format(dateOfDay(day), 'd MMM yyyy');
+}
+
+export function formatShortDay(day: number): string {
+  return format(dateOfDay(day), 'd MMM');
+}
+
+export function formatValue(value: number, { unit, decimals }: Scale): string {
+  const figure = Number(value.toFixed(decimals));
+  return `${figure} ${figure === 1 && unit === 'reps' ? 'rep' : unit}`;
+}
+
+/** "Up 5 kg from 4 Jan 2027", or null with nothing to compare. */
+export function describeChange(series: Series): string | null {
+  const [first, last] = [series.points[0], series.points.at(-1)];
+  if (!first || !last || first === last) return null;
+  const shown = ({ trend, value }: SeriesPoint) =>
+    Number((trend ?? value).toFixed(series.decimals));
+  const change = shown(last) - shown(first);
+  const since = `from ${formatDay(first.day)}`;
+  if (change === 0) return `No change ${since}`;
+  return `${change > 0 ? 'Up' : 'Down'} ${formatValue(Math.abs(change), series)} ${since}`;
+}
+
+/** What a screen reader hears in place of the drawing. */
+export function describeSeries(series: Series): string {
+  const { name, points } = series;
+  const say = ({ value, day }: SeriesPoint) =>
+    `${formatValue(value, series)} on ${formatDay(day)}`;
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last) return `${name} chart: empty`;
+  if (first === last) return `${name} chart: ${say(last)}`;
+  const highest = points.reduce((a, b) => (b.value > a.value ? b : a));
+  return `${name} chart: ${points.length} points, from ${say(first)} to ${say(last)}. Highest ${say(highest)}`;
+}
+
+export function nearestPoint(
+  points: readonly SeriesPoint[],
+  day: number
+): SeriesPoint {
+  return points.reduce((a, b) =>
+    Math.abs(b.day - day) < Math.abs(a.day - day) ? b : a
+  );
+}

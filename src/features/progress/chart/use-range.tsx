@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { allows, FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
+import { useFirstVisibleDay, useTier } from '@/features/tier/hooks/use-tier';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+
+const YEAR = 365;
+const RANGES = [
+  { value: FREE_HISTORY_DAYS, label: '3 months' },
+  { value: YEAR, label: '1 year' },
+  { value: Infinity, label: 'All' }
+];
+
+/** How far back a chart goes from its last day, and the control that sets it. */
+export function useRange(label: string, lastDay: number) {
+  const [wanted, setWanted] = useState(YEAR);
+  const unlimited = allows(useTier(), 'history');
+  const days = unlimited ? wanted : FREE_HISTORY_DAYS;
+
+  function choose(range: number) {
+    if (unlimited) setWanted(range);
+    else if (range !== days) showUpgrade('history');
+  }
+
+  return {
+    firstDay: Math.max(useFirstVisibleDay(), lastDay - days),
+    control: (
+      <SegmentedControl
+        label={label}
+        options={RANGES}
+        value={days}
+        onChange={choose}
+      />
+    )
+  };
+}

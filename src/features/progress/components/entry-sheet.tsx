@@ -1,0 +1,47 @@
+import type { FormikProps } from 'formik';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { mayDiscardEdits } from '@/features/session/may-discard-edits';
+
+interface EntrySheetProps {
+  title: string;
+  open: boolean;
+  form: Pick<FormikProps<unknown>, 'dirty' | 'isSubmitting' | 'submitForm'>;
+  onClose: () => void;
+  /** For an entry that is already saved. */
+  onDelete?: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which asks before it drops what was typed. */
+export function EntrySheet({
+  form,
+  onClose,
+  onDelete,
+  ...sheet
+}: EntrySheetProps) {
+  async function askToClose() {
+    if (!form.dirty || (await mayDiscardEdits())) onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      onClose={askToClose}
+      footer={
+        <>
+          <Button
+            label="Save"
+            loading={form.isSubmitting}
+            onPress={() => void form.submitForm()}
+          />
+          {onDelete && (
+            <Button variant="destructive" label="Delete" onPress={onDelete} />
+          )}
+        </>
+      }
+    />
+  );
+}

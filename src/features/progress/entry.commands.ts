@@ -1,0 +1,65 @@
+import { and, eq } from 'drizzle-orm';
+import type { Schema } from 'yup';
+
+import { bodyWeights, goalLifts } from '@/db/schema/tracking.schema';
+import type { Store } from '@/db/store.types';
+import type { Unit } from '@/engine/lift.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { bodyweightSchema, goalSchema } from '@/features/progress/entry.schema';
+import { problemWith } from '@/features/session/set-values.schema';
+import { calendarDay } from '@/lib/calendar-day';
+import { derivedId } from '@/lib/ids';
+import { UserError } from '@/lib/user-error';
+
+export type EntryTable = typeof bodyWeights | typeof goalLifts;
+
+function check(schema: Schema, value: unknown): void {
+  const problem = problemWith(schema, value);
+  if (problem) throw new UserError(problem);
+}
+
+/** A day has one weight, on every device. `replacedId` is the entry that was edited. */
+export function saveBodyweight(
+  store: Store,
+  entry: { day: number; value: number; unit: Unit },
+  replacedId?: string
+): Promise<void> {
+  return store.write(async writer => {
+    check(bodyweightSchema(calendarDay(writer.now())), entry);
+    if (replacedId) {
+      await writer.patch(bodyWeights, replacedId, { deleted: true });
+    }
+    const id = derivedId(`bodyweight ${entry.day}`);
+    await writer.put(bodyWeights, { ...entry, id });
+  });
+}
+
+/** A lift has one goal, so a second replaces the first. */
+export function saveGoal(
+  store: Store,
+  goal: { exerciseId: string; target: number; unit: Unit }
+): Promise<void> {
+  return store.write(async writer => {
+    const { exerciseId } = goal;
+    const exercise = (await loadExerciseLookup(writer)).get(exerciseId);
+    check(goalSchema, { ...goal, exercise });
+    // A merge of exercises can leave a goal under another lift's id.
+    const [saved] = await writer.db
+      .select({ id: goalLifts.id })
+      .from(goalLifts)
+      .where(
+        and(eq(goalLifts.exerciseId, exerciseId), eq(goalLifts.deleted, false))
+      );
+    const id = saved?.id ?? derivedId(`goal ${exerciseId}`);
+    await writer.put(goalLifts, { ...goal, id });
+  });
+}
+
+export function setEntryDeleted(
+  store: Store,
+  table: EntryTable,
+  id: string,
+  deleted: boolean
+): Promise<void> {
+  return store.write(writer => writer.patch(table, id, { deleted }));
+}

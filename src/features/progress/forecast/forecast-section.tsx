@@ -1,0 +1,130 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useQuery } from '@/db/hooks/use-query';
+import { NoteCard } from '@/features/progress/components/note-card';
+import { QueryState } from '@/features/progress/components/query-state';
+import {
+  DATA_NEEDED,
+  describeWeek
+} from '@/features/progress/forecast/forecast-text';
+import {
+  FORECAST_WEEKS,
+  loadForecast,
+  type Forecast
+} from '@/features/progress/forecast/forecast.repository';
+import { LiftForecastRow } from '@/features/progress/forecast/lift-forecast-row';
+import { useTier } from '@/features/tier/hooks/use-tier';
+import { allows } from '@/features/tier/tier.policy';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { cn } from '@/lib/cn';
+import { useToday } from '@/lib/use-now';
+
+const FIRST_LIFTS = 4;
+const WEEKS = Array.from({ length: FORECAST_WEEKS }, (_, index) => index + 1);
+
+function Weeks({ today, deloadWeek }: Forecast) {
+  return (
+    <View className="gap-3 py-4">
+      <Text variant="strong">
+        {deloadWeek
+          ? `Likely deload: ${describeWeek(today, deloadWeek)}`
+          : `No deload is likely in the next ${FORECAST_WEEKS} weeks`}
+      </Text>
+      <View aria-hidden className="flex-row gap-1">
+        {WEEKS.map(week => (
+          <View
+            key={week}
+            className={cn(
+              'flex-1 items-center rounded-sm border py-2',
+              week === deloadWeek
+                ? 'border-warning bg-warning-subtle'
+                : 'border-transparent bg-muted'
+            )}
+          >
+            <Text
+              variant="caption"
+              tone={week === deloadWeek ? 'warning' : 'secondary'}
+            >
+              {week}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="label" tone="muted">
+        An estimate: your program’s rules, run forward on your recent effort and
+        trend.
+      </Text>
+    </View>
+  );
+}
+
+function ForecastCard() {
+  const query = useQuery(loadForecast, useToday());
+  const [all, setAll] = useState(false);
+  const forecast = query.data;
+  if (!forecast) return <QueryState query={query} />;
+
+  const { today, waiting } = forecast;
+  if (forecast.lifts.length === 0) {
+    return (
+      <NoteCard>
+        {waiting.length > 0
+          ? `Not enough data yet. A lift’s forecast needs ${DATA_NEEDED}.`
+          : 'Follow a program in Plan, and its next weeks show here.'}
+      </NoteCard>
+    );
+  }
+
+  const lifts = [...forecast.lifts].sort(
+    (a, b) =>
+      (a.deloadWeek ?? FORECAST_WEEKS + 1) -
+      (b.deloadWeek ?? FORECAST_WEEKS + 1)
+  );
+  const shown = all ? lifts : lifts.slice(0, FIRST_LIFTS);
+  return (
+    <>
+      <ListCard>
+        <Weeks {...forecast} />
+        {shown.map(lift => (
+          <LiftForecastRow key={lift.exercise.id} lift={lift} today={today} />
+        ))}
+        {shown.length < lifts.length && (
+          <Button
+            variant="ghost"
+            label={`Show all ${lifts.length} lifts`}
+            onPress={() => setAll(true)}
+          />
+        )}
+      </ListCard>
+      {waiting.length > 0 && (
+        <Text variant="label" tone="muted">
+          {`Waiting for ${DATA_NEEDED}: ${waiting.join(', ')}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function ForecastSection() {
+  const allowed = allows(useTier(), 'forecast');
+  return (
+    <Section title={`${FORECAST_WEEKS}-week forecast`}>
+      {allowed ? (
+        <ForecastCard />
+      ) : (
+        <Banner
+          icon={Lock}
+          message="Pro runs your program forward and marks the likely deload week."
+          action={{ label: 'See Pro', onPress: () => showUpgrade('forecast') }}
+        />
+      )}
+    </Section>
+  );
+}

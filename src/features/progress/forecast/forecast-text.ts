@@ -1,0 +1,52 @@
+import { DAYS_NEEDED, SESSIONS_NEEDED } from '@/engine/forecast/ceiling';
+import type { ProjectedTurn } from '@/engine/forecast/run-ahead';
+import type { Unit } from '@/engine/lift.types';
+import { formatShortDay, type Series } from '@/features/progress/chart/series';
+import type { LiftForecast } from '@/features/progress/forecast/forecast.repository';
+import {
+  chartLift,
+  seriesOf,
+  tellingMeasure
+} from '@/features/progress/lifts/lift-series';
+
+export const DATA_NEEDED = `${SESSIONS_NEEDED} recent sessions over ${DAYS_NEEDED} days`;
+
+export function daysOfWeek(today: number, week: number): [number, number] {
+  return [today + (week - 1) * 7, today + week * 7 - 1];
+}
+
+/** "week 3, 20 Jan to 26 Jan". */
+export function describeWeek(today: number, week: number): string {
+  return `week ${week}, ${daysOfWeek(today, week).map(formatShortDay).join(' to ')}`;
+}
+
+function remarkOn(turns: readonly ProjectedTurn[]): string {
+  if (turns.some(({ deloads }) => deloads)) return ' · deload follows';
+  return turns.some(({ missed }) => missed) ? ' · reps missed' : '';
+}
+
+export function forecastSeries(
+  { exercise, run }: LiftForecast,
+  unit: Unit
+): Series {
+  const turnsOn = (on: number) => run.filter(({ day }) => day === on);
+  const days = [...new Set(run.map(({ day }) => day))].map(day => ({
+    day,
+    sets: turnsOn(day).flatMap(({ sets }) => sets)
+  }));
+  const chart = chartLift(days, exercise.loading, unit);
+  // With days missing from the estimate, the weight shows the whole run.
+  const gaps = chart.points.e1rm.length < chart.points.weight.length;
+  const telling = tellingMeasure(chart);
+  const series = seriesOf(
+    chart,
+    gaps && telling === 'e1rm' ? 'weight' : telling
+  );
+  return {
+    ...series,
+    points: series.points.map(point => ({
+      ...point,
+      detail: `${point.detail}${remarkOn(turnsOn(point.day))}`
+    }))
+  };
+}

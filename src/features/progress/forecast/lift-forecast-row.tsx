@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { formatValue } from '@/features/progress/chart/series';
+import { SeriesChart } from '@/features/progress/chart/series-chart';
+import { SeriesList } from '@/features/progress/chart/series-list';
+import {
+  daysOfWeek,
+  describeWeek,
+  forecastSeries
+} from '@/features/progress/forecast/forecast-text';
+import type { LiftForecast } from '@/features/progress/forecast/forecast.repository';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+
+/** One lift's line in the forecast, which opens its chart. */
+export function LiftForecastRow({
+  lift,
+  today
+}: {
+  lift: LiftForecast;
+  today: number;
+}) {
+  const [open, setOpen] = useState(false);
+  const series = forecastSeries(lift, useSettings().unit);
+  const { exercise, deloadWeek } = lift;
+  const ends = [series.points[0], series.points.at(-1)].flatMap(point =>
+    point ? formatValue(point.value, series) : []
+  );
+
+  return (
+    <>
+      <ListRow
+        title={exercise.name}
+        subtitle={`${series.name} ${ends.join(' to ')}`}
+        trailing={
+          deloadWeek ? (
+            <Badge tone="warning" label={`Week ${deloadWeek}`} />
+          ) : undefined
+        }
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        size="tall"
+        title={exercise.name}
+        subtitle="An estimate of the next 8 weeks"
+      >
+        {deloadWeek && (
+          <Banner
+            tone="warning"
+            message={`A deload is likely in ${describeWeek(today, deloadWeek)}.`}
+          />
+        )}
+        <SeriesChart
+          series={series}
+          band={deloadWeek ? daysOfWeek(today, deloadWeek) : undefined}
+        />
+        <SeriesList oldestFirst series={series} />
+      </Sheet>
+    </>
+  );
+}

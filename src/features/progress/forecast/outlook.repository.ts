@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+
+import type { Reader } from '@/db/store.types';
+import type { DatedSlot, Outset } from '@/engine/forecast/run-ahead';
+import type { FinishedSession } from '@/engine/history.types';
+import type { ExerciseLookup } from '@/features/exercises/exercise.repository';
+import { loadPlanningContext } from '@/features/programs/planning-context.repository';
+import { loadNextDay } from '@/features/programs/program.repository';
+import { scheduleDays } from '@/features/progress/forecast/schedule';
+import { toFinishedSession } from '@/features/progression/history-pack';
+import { loadSessionTuples } from '@/features/progression/replay-input.repository';
+import { readSettings } from '@/features/settings/settings.store';
+
+/** Long enough to hold four sessions of a lift that is done once a fortnight. */
+const EVIDENCE_MS = 56 * 86_400_000;
+
+/** What running the rules forward starts from. */
+export interface Outlook extends Outset {
+  exercises: ExerciseLookup;
+  /** The eight weeks up to the last finished session, oldest first. */
+  recent: FinishedSession[];
+  /** When the active program asks for each of its lifts, by exercise id. */
+  turns: Map<string, DatedSlot[]>;
+}
+
+export async function loadOutlook(
+  reader: Reader,
+  today: number,
+  days: number
+): Promise<Outlook> {
+  const { state, gym, exercises } = await loadPlanningContext(reader);
+  const last = state.lastSession;
+  const since = (last?.startedAt ?? reader.now()) - EVIDENCE_MS;
+  const tuples = await loadSessionTuples(
+    reader,
+    sql`s.id in (select id from sessions
+      where state = 'finished' and deleted = 0 and started_at >= ${since})`
+  );
+
+  const next = await loadNextDay(reader, today);
+  const pace = { today, lastDay: last?.day ?? 0, until: today + days };
+  const { weeklyTarget } = readSettings(reader);
+  const schedule = next
+    ? scheduleDays(next.program.days, next, weeklyTarget, pace)
+    : [];
+  const turns = new Map<string, DatedSlot[]>();
+  for (const { on, day } of schedule) {
+    for (const slot of day.slots) {
+      if (!turns.has(slot.exerciseId)) turns.set(slot.exerciseId, []);
+      turns.get(slot.exerciseId)!.push({ day: on, slot });
+    }
+  }
+  const recent = tuples.map(toFinishedSession);
+  return { state, gym, today, exercises, recent, turns };
+}

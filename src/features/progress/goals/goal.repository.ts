@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { goalLifts } from '@/db/schema/tracking.schema';
+import type { Reader } from '@/db/store.types';
+import { ceilingOf } from '@/engine/forecast/ceiling';
+import {
+  GOAL_HORIZON_DAYS,
+  goalDate,
+  type GoalDate
+} from '@/engine/forecast/goal-date';
+import { runAhead } from '@/engine/forecast/run-ahead';
+import type { Unit } from '@/engine/lift.types';
+import { TOLERANCE } from '@/engine/units';
+import {
+  loadOutlook,
+  type Outlook
+} from '@/features/progress/forecast/outlook.repository';
+import { everyFewDays } from '@/features/progress/forecast/schedule';
+import { loadLiftChart } from '@/features/progress/lifts/lift-chart.repository';
+import { calendarDay } from '@/lib/calendar-day';
+
+const CURRENT_DAYS = 28;
+
+export interface Goal {
+  id: string;
+  exercise: Exercise;
+  /** An e1RM, in `unit` like `current`. */
+  target: number;
+  unit: Unit;
+  /** The best e1RM of the last four weeks. */
+  current: number | null;
+  date:
+    GoalDate | { kind: 'reached'; day: number } | { kind: 'not-enough-data' };
+}
+
+function project(
+  outlook: Outlook,
+  exercise: Exercise,
+  goal: Pick<Goal, 'target' | 'unit'>
+): Goal['date'] {
+  const { today, recent, state } = outlook;
+  const ceiling = ceilingOf(recent, exercise);
+  if (!ceiling) return { kind: 'not-enough-data' };
+
+  const lastDay = state.lastSession?.day ?? today;
+  const pace = { today, lastDay, until: today + GOAL_HORIZON_DAYS };
+  // A lift that the program lacks carries on as often as it has been done.
+  const turns =
+    outlook.turns.get(exercise.id) ??
+    everyFewDays(ceiling.gap, pace).map(day => ({ day, slot: null }));
+  return goalDate(runAhead(outlook, { exercise, ceiling, turns }), goal);
+}
+
+export async function loadGoals(
+  reader: Reader,
+  today: number
+): Promise<Goal[]> {
+  const rows = await reader.db
+    .select()
+    .from(goalLifts)
+    .where(eq(goalLifts.deleted, false));
+  if (rows.length === 0) return [];
+  const outlook = await loadOutlook(reader, today, GOAL_HORIZON_DAYS);
+
+  const goals: Goal[] = [];
+  for (const { id, exerciseId, target, unit, updatedAt } of rows) {
+    const exercise = outlook.exercises.find(exerciseId);
+    if (!exercise) continue;
+    // A best from years ago must not meet a goal that was set to get back to it.
+    const since = Math.min(calendarDay(updatedAt), today) - CURRENT_DAYS;
+    const { points } = await loadLiftChart(reader, exerciseId, since, unit);
+    const met = points.e1rm.find(({ value }) => value >= target - TOLERANCE);
+    const lately = points.e1rm
+      .filter(({ day }) => day >= today - CURRENT_DAYS)
+      .map(({ value }) => value);
+    goals.push({
+      id,
+      exercise,
+      target,
+      unit,
+      current: lately.length > 0 ? Math.max(...lately) : null,
+      date: met
+        ? { kind: 'reached', day: met.day }
+        : project(outlook, exercise, { target, unit })
+    });
+  }
+  return goals.sort((a, b) => a.exercise.name.localeCompare(b.exercise.name));
+}

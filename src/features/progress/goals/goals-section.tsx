@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useQuery } from '@/db/hooks/use-query';
+import { goalLifts } from '@/db/schema/tracking.schema';
+import { formatWeight } from '@/engine/units';
+import { formatDay, formatValue } from '@/features/progress/chart/series';
+import { NoteCard } from '@/features/progress/components/note-card';
+import { QueryState } from '@/features/progress/components/query-state';
+import { useEntry } from '@/features/progress/components/use-entry';
+import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
+import { GoalSheet } from '@/features/progress/goals/goal-sheet';
+import {
+  loadGoals,
+  type Goal
+} from '@/features/progress/goals/goal.repository';
+import { useToday } from '@/lib/use-now';
+
+function describeDate(date: Goal['date']): string {
+  switch (date.kind) {
+    case 'reached':
+      return `Reached on ${formatDay(date.day)}`;
+    case 'projected':
+      return `Estimated for ${formatDay(date.day)}`;
+    case 'over-a-year':
+      return 'Over a year away at this rate';
+    case 'no-estimate':
+      return 'Not enough data: a date needs sets of 10 reps or fewer';
+    case 'not-enough-data':
+      return `Not enough data: a date needs ${DATA_NEEDED}`;
+  }
+}
+
+function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
+  const { exercise, target, unit, current, date } = goal;
+  const reached = date.kind === 'reached';
+  const share = reached ? 1 : Math.min(1, (current ?? 0) / target);
+  return (
+    <Card onPress={onPress} className="gap-2">
+      <View className="flex-row gap-3">
+        <Text variant="strong" className="flex-1">
+          {exercise.name}
+        </Text>
+        <Text variant="strong">{formatWeight(target, unit)}</Text>
+      </View>
+      <View className="h-1.5 overflow-hidden rounded-full bg-muted">
+        <View
+          className="h-full bg-primary"
+          style={{ width: `${share * 100}%` }}
+        />
+      </View>
+      <Text variant="label" tone={reached ? 'success' : 'secondary'}>
+        {current !== null &&
+          `Now ${formatValue(current, { unit, decimals: 1 })} · `}
+        {describeDate(date)}
+      </Text>
+    </Card>
+  );
+}
+
+export function GoalsSection() {
+  const query = useQuery(loadGoals, useToday());
+  const sheet = useEntry<Goal>(goalLifts, 'Goal deleted');
+  const goals = query.data;
+
+  return (
+    <Section
+      title="Goals"
+      action={{ label: 'Add goal', onPress: () => sheet.edit() }}
+    >
+      {!goals && <QueryState query={query} />}
+      {goals?.length === 0 && (
+        <NoteCard>
+          Set a one-rep max to aim for, and see when you could reach it.
+        </NoteCard>
+      )}
+      {goals?.map(goal => (
+        <GoalCard key={goal.id} goal={goal} onPress={() => sheet.edit(goal)} />
+      ))}
+      <GoalSheet key={sheet.key} goals={goals ?? []} {...sheet.props} />
+    </Section>
+  );
+}

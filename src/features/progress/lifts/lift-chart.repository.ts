@@ -1,0 +1,89 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import type { Exercise } from '@/catalog/exercise.types';
+import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
+import type { Reader } from '@/db/store.types';
+import type { Unit } from '@/engine/lift.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { fromDay } from '@/features/history/history.repository';
+import {
+  chartLift,
+  type ChartedSet,
+  type LiftChart
+} from '@/features/progress/lifts/lift-series';
+import { loadTrainingState } from '@/features/progression/training-state.repository';
+
+export interface TrainedLift {
+  exercise: Exercise;
+  lastDay: number;
+}
+
+type SetTuple = [number, number, Unit, number, number | null];
+
+/** The lifts done since a day: the latest first, and of one session the heaviest. */
+export async function loadTrainedLifts(
+  reader: Reader,
+  firstDay: number
+): Promise<TrainedLift[]> {
+  const { lifts } = await loadTrainingState(reader);
+  const exercises = await loadExerciseLookup(reader);
+  const lastIds = Object.values(lifts).flatMap(
+    ({ lastSessionId }) => lastSessionId ?? []
+  );
+  const rows = await reader.db
+    .select({ id: sessions.id, day: sessions.day })
+    .from(sessions)
+    .where(inArray(sessions.id, lastIds));
+  const days = new Map(rows.map(({ id, day }) => [id, day]));
+  const heaviest = ({ exercise }: TrainedLift) =>
+    lifts[exercise.id]?.bestSets[0]?.load ?? 0;
+
+  return Object.entries(lifts)
+    .flatMap(([id, { lastSessionId }]) => {
+      const exercise = exercises.find(id);
+      const lastDay = days.get(lastSessionId ?? '') ?? -1;
+      return exercise && lastDay >= firstDay ? { exercise, lastDay } : [];
+    })
+    .sort((a, b) => b.lastDay - a.lastDay || heaviest(b) - heaviest(a));
+}
+
+/** A lift's best figures on each day from `firstDay` on, in `unit`. */
+export async function loadLiftChart(
+  reader: Reader,
+  exerciseId: string,
+  firstDay: number,
+  unit: Unit
+): Promise<LiftChart> {
+  const { loading } = (await loadExerciseLookup(reader)).get(exerciseId);
+  // One JSON text, since a row per set costs far more to hand over.
+  const [row] = await reader.db
+    .select({
+      sets: sql<string>`json_group_array(json_array(${sessions.day},
+        ${setEntries.weight}, ${setEntries.unit}, ${setEntries.reps}, ${setEntries.seconds}))`
+    })
+    .from(sessions)
+    .crossJoin(sessionLifts)
+    .crossJoin(setEntries)
+    .where(
+      and(
+        eq(sessions.state, 'finished'),
+        eq(sessions.deleted, false),
+        fromDay(firstDay),
+        eq(sessionLifts.sessionId, sessions.id),
+        eq(sessionLifts.exerciseId, exerciseId),
+        eq(sessionLifts.deleted, false),
+        eq(setEntries.liftId, sessionLifts.id),
+        eq(setEntries.kind, 'working'),
+        eq(setEntries.deleted, false)
+      )
+    );
+
+  const tuples = JSON.parse(row?.sets ?? '[]') as SetTuple[];
+  const days: { day: number; sets: ChartedSet[] }[] = [];
+  for (const tuple of tuples.sort((a, b) => a[0] - b[0])) {
+    const [day, weight, setUnit, reps, seconds] = tuple;
+    if (days.at(-1)?.day !== day) days.push({ day, sets: [] });
+    days.at(-1)!.sets.push({ weight, unit: setUnit, reps, seconds });
+  }
+  return chartLift(days, loading, unit);
+}

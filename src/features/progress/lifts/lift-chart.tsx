@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Disclosure } from '@/components/ui/disclosure';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { useQuery } from '@/db/hooks/use-query';
+import { SeriesChart } from '@/features/progress/chart/series-chart';
+import { SeriesList } from '@/features/progress/chart/series-list';
+import { useRange } from '@/features/progress/chart/use-range';
+import { QueryState } from '@/features/progress/components/query-state';
+import {
+  loadLiftChart,
+  type TrainedLift
+} from '@/features/progress/lifts/lift-chart.repository';
+import {
+  hasEstimate,
+  seriesOf,
+  tellingMeasure,
+  type Measure
+} from '@/features/progress/lifts/lift-series';
+import { countLabel, weightLabel } from '@/features/session/set-format';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { plural } from '@/lib/plural';
+
+export function LiftChart({ exercise, lastDay }: TrainedLift) {
+  const range = useRange('Lift range', lastDay);
+  const { unit } = useSettings();
+  const query = useQuery(loadLiftChart, exercise.id, range.firstDay, unit);
+  const [picked, setPicked] = useState<{ of: string; measure: Measure }>();
+  const chart = query.data;
+  if (!chart) return <QueryState query={query} />;
+
+  const { loading, points } = chart;
+  const options = (
+    [
+      { value: 'e1rm', label: 'e1RM' },
+      { value: 'weight', label: weightLabel(loading) },
+      { value: 'count', label: countLabel(loading) }
+    ] as const
+  ).filter(({ value }) => points[value].length > 0);
+  const measure =
+    picked?.of === exercise.id && points[picked.measure].length > 0
+      ? picked.measure
+      : tellingMeasure(chart);
+  const series = seriesOf(chart, measure);
+  const unestimated = points.count.length - points.e1rm.length;
+  const explainsGaps =
+    hasEstimate(loading) &&
+    unestimated > 0 &&
+    (measure === 'e1rm' || points.e1rm.length === 0);
+
+  return (
+    <>
+      <SeriesChart key={exercise.id} series={series}>
+        {explainsGaps && (
+          <Text variant="label" tone="muted">
+            {`No estimated 1RM on ${plural(unestimated, 'day')}: it takes a set of 10 reps or fewer, with a weight.`}
+          </Text>
+        )}
+        {series.points.length === 0 && (
+          <Text tone="muted">No rep of this lift was completed.</Text>
+        )}
+        {options.length > 1 && (
+          <SegmentedControl
+            label="Measure"
+            options={options}
+            value={measure}
+            onChange={value => setPicked({ of: exercise.id, measure: value })}
+          />
+        )}
+        {range.control}
+      </SeriesChart>
+      <Disclosure title="As a list">
+        <SeriesList series={series} />
+      </Disclosure>
+    </>
+  );
+}

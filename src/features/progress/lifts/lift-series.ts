@@ -1,0 +1,104 @@
+import type { LoggedSet } from '@/engine/history.types';
+import type { Loading, Unit } from '@/engine/lift.types';
+import { harderWay } from '@/engine/loading/difficulty';
+import { estimateOneRepMax } from '@/engine/one-rep-max';
+import { convertWeight } from '@/engine/units';
+import type { Series } from '@/features/progress/chart/series';
+import { countOf, formatSet, hasWeight } from '@/features/session/set-format';
+
+export type Measure = 'e1rm' | 'weight' | 'count';
+export type ChartedSet = Pick<
+  LoggedSet,
+  'weight' | 'unit' | 'reps' | 'seconds'
+>;
+
+/** One day's working sets of a lift. */
+export interface LiftDay {
+  day: number;
+  sets: readonly ChartedSet[];
+}
+
+/** A day's best figure by one measure, and the set that gave it. */
+export interface LiftPoint {
+  day: number;
+  value: number;
+  set: ChartedSet;
+}
+
+export interface LiftChart {
+  loading: Loading;
+  unit: Unit;
+  /** Oldest first. A day that gives no figure has no point, rather than a zero. */
+  points: Record<Measure, LiftPoint[]>;
+}
+
+const RECENT_DAYS_TRAINED = 6;
+
+export function hasEstimate(loading: Loading): boolean {
+  return loading === 'loaded' || loading === 'weighted';
+}
+
+export function chartLift(
+  days: readonly LiftDay[],
+  loading: Loading,
+  unit: Unit
+): LiftChart {
+  const points: LiftChart['points'] = { e1rm: [], weight: [], count: [] };
+
+  for (const { day, sets } of days) {
+    let e1rm: LiftPoint | undefined;
+    let top: LiftPoint | undefined;
+    let most: LiftPoint | undefined;
+    for (const set of sets) {
+      const count = countOf(set, loading);
+      if (count < 1) continue;
+      const weight = convertWeight(set.weight, set.unit, unit);
+      const value =
+        estimateOneRepMax({ kind: 'working', weight, reps: set.reps }) ?? 0;
+      if (value > (e1rm?.value ?? 0)) e1rm = { day, value, set };
+      const lead = top
+        ? (weight - top.value) * harderWay(loading) || set.reps - top.set.reps
+        : 1;
+      if (lead > 0) top = { day, value: weight, set };
+      if (count > (most?.value ?? 0)) most = { day, value: count, set };
+    }
+    if (e1rm && hasEstimate(loading)) points.e1rm.push(e1rm);
+    if (top?.value && hasWeight(loading)) points.weight.push(top);
+    if (most) points.count.push(most);
+  }
+  return { loading, unit, points };
+}
+
+/** The estimate while recent sessions give one, and otherwise whatever is moving. */
+export function tellingMeasure({ points }: LiftChart): Measure {
+  const since = points.count.slice(-RECENT_DAYS_TRAINED)[0]?.day ?? 0;
+  const isRecent = (of: LiftPoint[]) => (of.at(-1)?.day ?? -1) >= since;
+  const moves = (of: LiftPoint[]) =>
+    of.some(({ value }) => value !== of[0]?.value);
+  if (isRecent(points.e1rm)) return 'e1rm';
+  if (!isRecent(points.weight)) return 'count';
+  return moves(points.weight) || !moves(points.count) ? 'weight' : 'count';
+}
+
+export function measureName(measure: Measure, loading: Loading): string {
+  if (measure === 'e1rm') return 'Estimated 1RM';
+  if (measure === 'count') {
+    return loading === 'timed' ? 'Longest hold' : 'Most reps';
+  }
+  return loading === 'assisted' ? 'Least assistance' : 'Top weight';
+}
+
+export function seriesOf(chart: LiftChart, measure: Measure): Series {
+  const { loading, unit } = chart;
+  const countUnit = loading === 'timed' ? 's' : 'reps';
+  return {
+    name: measureName(measure, loading),
+    unit: measure === 'count' ? countUnit : unit,
+    decimals: { e1rm: 1, weight: 2, count: 0 }[measure],
+    points: chart.points[measure].map(({ day, value, set }) => ({
+      day,
+      value,
+      detail: formatSet(set, loading)
+    }))
+  };
+}
