@@ -15,7 +15,7 @@ import { SeriesList } from '@/features/progress/chart/series-list';
 import { useRange } from '@/features/progress/chart/use-range';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
-import { useEntry } from '@/features/progress/components/use-entry';
+import { useEntry } from '@/features/progress/hooks/use-entry';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';

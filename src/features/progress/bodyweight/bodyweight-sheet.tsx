@@ -8,7 +8,7 @@ import { formatWeight } from '@/engine/units';
 import type { Bodyweight } from '@/features/progress/bodyweight/bodyweight.repository';
 import { formatDay } from '@/features/progress/chart/series';
 import { EntrySheet } from '@/features/progress/components/entry-sheet';
-import type { EntryProps } from '@/features/progress/components/use-entry';
+import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { saveBodyweight } from '@/features/progress/entry.commands';
 import { bodyweightSchema } from '@/features/progress/entry.schema';
 import { useSettings } from '@/features/settings/hooks/use-settings';

@@ -9,7 +9,7 @@ import { useStore } from '@/db/hooks/use-store';
 import { formatWeight } from '@/engine/units';
 import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
 import { EntrySheet } from '@/features/progress/components/entry-sheet';
-import type { EntryProps } from '@/features/progress/components/use-entry';
+import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { saveGoal } from '@/features/progress/entry.commands';
 import { goalSchema } from '@/features/progress/entry.schema';
 import type { Goal } from '@/features/progress/goals/goal.repository';

@@ -9,7 +9,7 @@ import { formatWeight } from '@/engine/units';
 import { formatDay, formatValue } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
-import { useEntry } from '@/features/progress/components/use-entry';
+import { useEntry } from '@/features/progress/hooks/use-entry';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
 import { GoalSheet } from '@/features/progress/goals/goal-sheet';
 import {
