@@ -80,7 +80,7 @@ export function tellingMeasure({ points }: LiftChart): Measure {
   return moves(points.weight) || !moves(points.count) ? 'weight' : 'count';
 }
 
-export function measureName(measure: Measure, loading: Loading): string {
+function measureName(measure: Measure, loading: Loading): string {
   if (measure === 'e1rm') return 'Estimated 1RM';
   if (measure === 'count') {
     return loading === 'timed' ? 'Longest hold' : 'Most reps';
