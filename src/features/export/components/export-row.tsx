@@ -1,0 +1,20 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { ListRow } from '@/components/ui/list-row';
+import { useExport } from '@/features/export/hooks/use-export';
+
+export function ExportRow() {
+  const { exporting, start } = useExport();
+  return (
+    <ListRow
+      title="Export history"
+      subtitle={
+        exporting ? 'Preparing the file…' : 'Every set as CSV, always free'
+      }
+      icon={Share}
+      disabled={exporting}
+      trailing={null}
+      onPress={() => void start()}
+    />
+  );
+}

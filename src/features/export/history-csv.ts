@@ -1,0 +1,154 @@
+import type { Reader } from '@/db/store.types';
+import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { EXPORT_COLUMNS, guardFormula } from '@/features/export/export-format';
+import {
+  loadCustomExerciseRows,
+  loadExerciseNotes,
+  loadExportedSessions,
+  loadFinishedIds,
+  type ExportedSession
+} from '@/features/export/export.repository';
+import { loadLiftEvents } from '@/features/progression/replay-input.repository';
+
+const SESSIONS_PER_QUERY = 250;
+const DAY_MS = 86_400_000;
+// Without it, Excel reads the file in the computer's own code page.
+const BYTE_ORDER_MARK = '\ufeff';
+// A spreadsheet may split on any of these, whichever the file uses.
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+const NO_SET = [[0, ',,,,,,,', '', ',,']] as const;
+
+const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+
+function textCell(text: string): string {
+  if (text === '') return text;
+  const guarded = guardFormula(text);
+  return NEEDS_QUOTES.test(guarded) ? quoted(guarded) : guarded;
+}
+
+/** The session's own calendar day, which travel never moves, and its local time. */
+function dateCell(day: number, startedAt: number): string {
+  const date = new Date(day * DAY_MS).toISOString().slice(0, 10);
+  return `${date} ${new Date(startedAt).toTimeString().slice(0, 8)}`;
+}
+
+/** A row below the sets, for what belongs to no one set. */
+function recordRow(json: string, exercise = '', notes = ''): string {
+  return `,,${textCell(exercise)},,,,,,,,,,${textCell(notes)},,,,,,${quoted(json)}`;
+}
+
+/** A session's or lift's notes and data go on its first row only. */
+function sessionRows(
+  { session, lifts }: ExportedSession,
+  nameOf: (exerciseId: string) => string,
+  planNumber: (prescription: string) => number
+): string {
+  const [id, name, notes, startedAt, endedAt, day] = session;
+  const [, , , , , , easing, gymId, programId, programDayId] = session;
+  const opening = `${dateCell(day, startedAt)},${textCell(name)}`;
+  let sessionNotes = textCell(notes);
+  let sessionData: object | undefined = {
+    id,
+    startedAt,
+    endedAt,
+    day,
+    easing,
+    gymId,
+    programId,
+    programDayId
+  };
+
+  const rows: string[] = [];
+  for (const { lift, prescription } of lifts) {
+    const [liftId, exerciseId, liftNotes, slotId] = lift;
+    const [, , , , superset, skipped, skippedSets, sets] = lift;
+    const exercise = textCell(nameOf(exerciseId));
+    let noteCells = `${textCell(liftNotes)},${sessionNotes}`;
+    let data = quoted(
+      JSON.stringify({
+        session: sessionData,
+        lift: {
+          id: liftId,
+          exerciseId,
+          slotId: slotId ?? undefined,
+          supersetWithNext: superset === 1 || undefined,
+          skipped: skipped === 1 || undefined,
+          skippedSets: skippedSets ?? undefined,
+          plan: prescription ? planNumber(prescription) : undefined
+        }
+      })
+    );
+    sessionNotes = '';
+    sessionData = undefined;
+
+    sets.sort((a, b) => a[0] - b[0]);
+    for (const set of sets.length > 0 ? sets : NO_SET) {
+      const [position, values, setNotes, bookkeeping] = set;
+      rows.push(
+        `${opening},${exercise},${values},${textCell(setNotes)},${noteCells},${position + 1},${bookkeeping},${data}`
+      );
+      noteCells = ',';
+      data = '';
+    }
+  }
+  return rows.join('\r\n');
+}
+
+async function recordRows(
+  reader: Reader,
+  nameOf: (exerciseId: string) => string
+): Promise<string[]> {
+  const exercises = (await loadCustomExerciseRows(reader)).map(
+    ({ id, archived, definition }) =>
+      recordRow(
+        JSON.stringify({ exercise: { ...definition, id, archived } }),
+        definition.name
+      )
+  );
+  const notes = (await loadExerciseNotes(reader)).map(({ id, text }) =>
+    recordRow(JSON.stringify({ note: { id } }), nameOf(id), text)
+  );
+  const choices = (await loadLiftEvents(reader)).map(choice =>
+    recordRow(
+      JSON.stringify({ choice }, (key, value: unknown) =>
+        ['updatedAt', 'changeNumber', 'deleted'].includes(key)
+          ? undefined
+          : value
+      ),
+      nameOf(choice.exerciseId)
+    )
+  );
+  return [...exercises, ...notes, ...choices];
+}
+
+/** The whole history, whatever the tier: a row per set, then what replays it. */
+export async function loadHistoryCsv(reader: Reader): Promise<string> {
+  const exercises = await loadExerciseLookup(reader);
+  const nameOf = (id: string) => exercises.find(id)?.name ?? 'Unknown exercise';
+
+  // Training repeats itself, so each distinct plan is written once.
+  const plans = new Map<string, number>();
+  function planNumber(prescription: string): number {
+    const known = plans.get(prescription);
+    if (known === undefined) plans.set(prescription, plans.size + 1);
+    return known ?? plans.size;
+  }
+
+  const parts = [BYTE_ORDER_MARK + Object.values(EXPORT_COLUMNS).join()];
+  const ids = await loadFinishedIds(reader);
+  for (let start = 0; start < ids.length; start += SESSIONS_PER_QUERY) {
+    const page = ids.slice(start, start + SESSIONS_PER_QUERY);
+    for (const session of await loadExportedSessions(reader, page)) {
+      if (session.lifts.length > 0)
+        parts.push(sessionRows(session, nameOf, planNumber));
+    }
+  }
+  for (const row of await recordRows(reader, nameOf)) parts.push(row);
+  for (const [prescription, number] of plans) {
+    parts.push(
+      recordRow(`{"prescription":{"number":${number},${prescription}}}`)
+    );
+  }
+  parts.push('');
+  return parts.join('\r\n');
+}
