@@ -14,7 +14,10 @@ const everywhere = [
     'Import each icon by path: the index adds 2 MB to the bundle.',
     true
   ),
-  ban('^@(tools|tests|e2e)/', 'The app imports no tool or test.'),
+  ban(
+    '^@(server|tools|tests|e2e)/',
+    'The app imports no server code, tool or test.'
+  ),
   ban('^\\.\\./(?!.*\\.css$)', 'Import through @/.')
 ];
 const noFeature = ban('^@/(features|app)/', 'Shared code imports no feature.');

@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+
+import { emailSchema } from '@/sync-protocol/auth.schema';
+import { setEntitled } from '@server/accounts/accounts.repository';
+import { openDatabase } from '@server/db/open-database';
+import { parse } from '@server/refusal';
+import { startServer } from '@server/start-server';
+
+const portSchema = v.message(
+  v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535)),
+  'Set PORT to a port number.'
+);
+
+async function main([command, email]: string[], env = process.env) {
+  const location = { databaseUrl: env.DATABASE_URL, dataDir: env.DATA_DIR };
+  if (!location.databaseUrl && !location.dataDir)
+    throw new Error('Set DATA_DIR or DATABASE_URL.');
+
+  if (command === 'start') {
+    const { url, close } = await startServer({
+      ...location,
+      port: parse(portSchema, env.PORT),
+      trustProxy: env.TRUST_PROXY === '1',
+      trustLocalBilling: env.DEV_TRUST_LOCAL_BILLING === '1'
+    });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, close);
+    return `Listening on ${url}`;
+  }
+  if (command !== 'grant' && command !== 'revoke')
+    throw new Error('Give start, grant <email> or revoke <email>.');
+
+  const account = parse(emailSchema, email);
+  const { db, close } = await openDatabase(location);
+  await setEntitled(db, account, command === 'grant').finally(close);
+  return `${account} is ${command === 'grant' ? 'now' : 'no longer'} entitled.`;
+}
+
+main(process.argv.slice(2)).then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,131 @@
+import cors from '@fastify/cors';
+import fastify, { type FastifyError, type FastifyRequest } from 'fastify';
+
+import {
+  loginSchema,
+  refreshSchema,
+  registerSchema
+} from '@/sync-protocol/auth.schema';
+import { SYNC_LIMITS } from '@/sync-protocol/limits';
+import { LOCAL_TIER_HEADER } from '@/sync-protocol/refusals';
+import {
+  countAttempt,
+  deleteAccount,
+  login,
+  register
+} from '@server/accounts/accounts.repository';
+import { ATTEMPTS, TRIAL_MS } from '@server/accounts/policy';
+import { accountOf, rotateTokens } from '@server/accounts/tokens.repository';
+import { openDatabase, type Location } from '@server/db/open-database';
+import { parse, Refusal } from '@server/refusal';
+import { cursorSchema, readPush } from '@server/sync/push-rules';
+import { pull, push } from '@server/sync/records.repository';
+
+export interface ServerOptions extends Location {
+  /** Left out, a free port is taken. */
+  port?: number;
+  trustProxy?: boolean;
+  trustLocalBilling?: boolean;
+  now?: () => number;
+}
+
+function asRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413)
+    return new Refusal('too_large', 'That request is too large.');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal('invalid', error.message);
+  // A failed query's own message quotes its parameters, which are users' data.
+  console.error(error.cause instanceof Error ? error.cause.message : error);
+  return new Refusal('server_error', 'The server failed. Try again later.');
+}
+
+export async function startServer(options: ServerOptions = {}) {
+  const { now = Date.now, port = 0 } = options;
+  const { db, close } = await openDatabase(options);
+  const app = fastify({
+    bodyLimit: 4096,
+    requestTimeout: 60_000,
+    trustProxy: options.trustProxy ? 'loopback' : false
+  });
+  app.addHook('onClose', close);
+  // Any origin may call: a bearer token, unlike a cookie, is never sent unasked.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    maxAge: 7200
+  });
+  app.setErrorHandler((error: FastifyError, _request, reply) => {
+    const { status, body } = asRefusal(error);
+    return reply.code(status).send(body);
+  });
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such call.');
+  });
+
+  const limited = {
+    onRequest: (request: FastifyRequest) =>
+      countAttempt(db, request.ip, ATTEMPTS.perAddress, now())
+  };
+  const caller = ({ headers }: FastifyRequest) =>
+    accountOf(
+      db,
+      /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '',
+      now()
+    );
+
+  // Runs before the body is read, so that only a paying account can send a large one.
+  async function onRequest(request: FastifyRequest) {
+    const { id, entitled, createdAt } = await caller(request);
+    const vouched =
+      options.trustLocalBilling && request.headers[LOCAL_TIER_HEADER] === 'pro';
+    if (!entitled && !vouched && now() >= createdAt + TRIAL_MS)
+      throw new Refusal('upgrade_needed', 'Cloud sync needs the paid tier.');
+    request.setDecorator('accountId', id);
+  }
+  app.decorateRequest('accountId', '');
+
+  app.post('/auth/register', limited, async ({ body }, reply) =>
+    reply.code(201).send(await register(db, parse(registerSchema, body), now()))
+  );
+  app.post('/auth/login', limited, ({ body }) =>
+    login(db, parse(loginSchema, body), now())
+  );
+  app.post('/auth/refresh', ({ body }) =>
+    rotateTokens(db, parse(refreshSchema, body).refreshToken, now())
+  );
+  app.post(
+    '/sync/push',
+    { onRequest, bodyLimit: SYNC_LIMITS.bodyBytes },
+    async (request, reply) => {
+      const result = await push(
+        db,
+        request.getDecorator('accountId'),
+        readPush(request.body),
+        now()
+      );
+      return reply.code(result.newer.length > 0 ? 409 : 200).send(result);
+    }
+  );
+  app.get<{ Querystring: { since?: unknown } }>(
+    '/sync/pull',
+    { onRequest },
+    async (request, reply) => {
+      const page = await pull(
+        db,
+        request.getDecorator('accountId'),
+        parse(cursorSchema, request.query.since)
+      );
+      return reply
+        .type('application/json')
+        .header('cache-control', 'no-store')
+        .send(page);
+    }
+  );
+  app.delete('/account', async (request, reply) => {
+    await deleteAccount(db, (await caller(request)).id);
+    return reply.code(204).send();
+  });
+
+  const url = await app.listen({ host: '127.0.0.1', port });
+  return { url, db, close: () => app.close() };
+}
