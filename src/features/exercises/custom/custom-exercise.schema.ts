@@ -62,7 +62,7 @@ export function tidyName(name: string): string {
 }
 
 /** Equal for names that differ only in case, spacing or hyphens. */
-function nameKey(name: string): string {
+export function nameKey(name: string): string {
   return name
     .normalize('NFC')
     .toLowerCase()

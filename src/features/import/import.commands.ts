@@ -1,0 +1,145 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import { insertMany } from '@/db/insert-many';
+import { liftEvents, sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
+import { customExercises, exerciseNotes } from '@/db/schema/planning.schema';
+import type { NewRow, Store, Writer } from '@/db/store.types';
+import type { SyncedTable } from '@/db/synced-tables';
+import { putCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import { isInUse } from '@/features/exercises/custom/custom-exercise.repository';
+import { UNDONE_POSITION, type ImportPlan } from '@/features/import/import-plan.repository';
+import type { FileLift, OnProgress } from '@/features/import/import.types';
+import { describeNew } from '@/features/import/match-lifts';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { randomId } from '@/lib/random-id';
+
+const SETS_PER_STEP = 5000;
+
+/** What an import added, to undo it by. */
+export type Receipt = Record<'sets' | 'lifts' | 'exercises' | 'choices' | 'notes', string[]> & { importId: string };
+
+const listed = (ids: string[]) => sql`(select value from json_each(${JSON.stringify(ids)}))`;
+const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
+
+/** Leaves rows that the device already has as they are. Gives the ids of the others. */
+async function addMissing<Table extends SyncedTable>(writer: Writer, table: Table, rows: (NewRow<Table> & { id: string })[]): Promise<string[]> {
+  const present = await writer.db.values<[string]>(sql`select id from ${table} where id in ${listed(idsOf(rows))} and not deleted`);
+  const known = new Set(present.flat());
+  const missing = rows.filter(({ id }) => !known.has(id));
+  await insertMany(writer, table, missing);
+  return idsOf(missing);
+}
+
+async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
+  const created: string[] = [];
+  const ofLift = new Map<FileLift, string>();
+  const ofFileId = new Map<string, string>();
+  for (const match of matches) {
+    const id = match.exercise?.id ?? match.newId;
+    if (!match.exercise) {
+      const own = history.records.exercises.get(id);
+      await putCustomExercise(writer, own ? { ...own, demo: own.demo ?? null } : describeNew(match), id);
+      if (own?.archived) await writer.patch(customExercises, id, { archived: true });
+      created.push(id);
+    }
+    ofFileId.set(match.newId, id);
+    for (const lift of match.lifts) ofLift.set(lift, id);
+  }
+  return { created, ofLift, localId: (id: string) => ofFileId.get(id) ?? id };
+}
+
+/** A deleted session comes back as the file has it, without what it held before. */
+async function clearRevived(writer: Writer, sessionIds: string[]) {
+  const inSessions = inArray(sessionLifts.sessionId, listed(sessionIds));
+  const liftIds = writer.db.select({ id: sessionLifts.id }).from(sessionLifts).where(inSessions);
+  await writer.patch(setEntries, inArray(setEntries.liftId, liftIds), { deleted: true });
+  await writer.patch(sessionLifts, inSessions, { deleted: true });
+}
+
+/** Writes all of a plan in one transaction, or none of it. */
+export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgress): Promise<Receipt> {
+  return store.write(async writer => {
+    const importId = randomId();
+    const { prescriptions, notes, choices } = plan.history.records;
+    const { created, ofLift, localId } = await saveExercises(writer, plan);
+    const rowsOf = (additions: ImportPlan['additions']) => ({
+      lifts: additions.flatMap(({ session, lifts }) =>
+        lifts.map((lift, index) => {
+          const { own, superset } = lift;
+          const given = prescriptions.get(own?.plan ?? NaN);
+          return {
+            id: lift.id,
+            sessionId: session.id,
+            exerciseId: ofLift.get(lift)!,
+            position: lift.position,
+            slotId: own?.slotId ?? null,
+            supersetWithNext: own?.supersetWithNext ?? (superset !== '' && superset === lifts[index + 1]?.superset),
+            skipped: own?.skipped ?? false,
+            skippedSets: own?.skippedSets ?? null,
+            notes: lift.notes,
+            plan: given?.plan ?? null,
+            slot: given?.slot ?? null,
+            explanation: given?.explanation ?? null
+          };
+        })
+      ),
+      sets: additions.flatMap(({ lifts }) =>
+        lifts.flatMap(({ id, sets }) => sets.map(set => ({ ...set, id: set.id!, liftId: id })))
+      )
+    });
+
+    const fresh = plan.additions.filter(({ isKnown }) => !isKnown);
+    const sessionRows = fresh.map(({ session: { own, ...session } }) => ({
+      ...session,
+      state: 'finished' as const,
+      easing: own?.easing ?? null,
+      gymId: own?.gymId ?? null,
+      programId: own?.programId ?? null,
+      programDayId: own?.programDayId ?? null,
+      importId
+    }));
+    await clearRevived(writer, idsOf(sessionRows));
+    await insertMany(writer, sessions, sessionRows);
+    const { lifts, sets } = rowsOf(fresh);
+    await insertMany(writer, sessionLifts, lifts);
+    for (let start = 0; start < sets.length; start += SETS_PER_STEP) {
+      await onProgress?.(start / sets.length);
+      await insertMany(writer, setEntries, sets.slice(start, start + SETS_PER_STEP));
+    }
+
+    const extra = rowsOf(plan.additions.filter(({ isKnown }) => isKnown));
+    await reviseHistory(writer);
+    return {
+      importId,
+      exercises: created,
+      lifts: await addMissing(writer, sessionLifts, extra.lifts),
+      sets: await addMissing(writer, setEntries, extra.sets),
+      notes: await addMissing(writer, exerciseNotes, [...notes].map(([id, text]) => ({ id: localId(id), text }))),
+      choices: await addMissing(
+        writer,
+        liftEvents,
+        choices.map(({ id, at, type, exerciseId, scheme, weight, unit, sessionId }) => ({ id, at, type, exerciseId: localId(exerciseId), scheme, weight, unit, sessionId }))
+      )
+    };
+  });
+}
+
+/** An exercise that the import made stays if it has been used since. */
+export function undoImport(store: Store, receipt: Receipt): Promise<void> {
+  return store.write(async writer => {
+    const gone = { deleted: true };
+    await writer.patch(sessions, eq(sessions.importId, receipt.importId), gone);
+    await writer.patch(setEntries, inArray(setEntries.id, listed(receipt.sets)), { ...gone, position: UNDONE_POSITION });
+    for (const [table, ids] of [
+      [sessionLifts, receipt.lifts],
+      [liftEvents, receipt.choices],
+      [exerciseNotes, receipt.notes]
+    ] as const) {
+      await writer.patch(table, inArray(table.id, listed(ids)), gone);
+    }
+    for (const id of receipt.exercises) {
+      if (!(await isInUse(writer, id))) await writer.patch(customExercises, id, gone);
+    }
+    await reviseHistory(writer);
+  });
+}

@@ -1,0 +1,94 @@
+import type { SetKind } from '@/engine/history.types';
+import type { Unit } from '@/engine/lift.types';
+import type { DateOrder } from '@/features/import/reading/dates';
+import type { Columns } from '@/features/import/reading/layout.types';
+import type {
+  OwnChoice,
+  OwnExercise,
+  OwnLift,
+  OwnPrescription,
+  OwnSession
+} from '@/features/import/reading/own-data.schema';
+
+/** What the lifter says where the file doesn't. */
+export interface Answers {
+  columns?: Columns;
+  unit?: Unit;
+  dateOrder?: DateOrder;
+}
+
+export type Question =
+  | { ask: 'columns'; header: string[]; example: string[]; guess: Columns }
+  | { ask: 'unit'; example: string }
+  | { ask: 'dateOrder'; example: string };
+
+export interface RowProblem {
+  line: number;
+  column: string;
+  value: string;
+  cause: string;
+}
+
+export type LeftOutReason = 'rest' | 'note' | 'cardio' | 'uncompleted';
+
+export interface FileSet {
+  /** Its place among its lift's rows. A bad row keeps its place for when it is mended. */
+  index: number;
+  /** Only our own export has ids. */
+  id: string | null;
+  position: number;
+  kind: SetKind;
+  plannedIndex: number | null;
+  prescribedWeight: number | null;
+  prescribedReps: number | null;
+  weight: number;
+  unit: Unit;
+  reps: number;
+  seconds: number | null;
+  rpe: number | null;
+  adjustmentUndone: boolean;
+  notes: string;
+}
+
+export interface FileLift {
+  /** As the file spells it. */
+  name: string;
+  notes: string;
+  superset: string;
+  rowCount: number;
+  sets: FileSet[];
+  own?: OwnLift;
+}
+
+export interface FileSession {
+  id: string;
+  name: string;
+  notes: string;
+  startedAt: number;
+  endedAt: number | null;
+  day: number;
+  lifts: FileLift[];
+  own?: OwnSession;
+}
+
+/** The rows of our own export that belong to no one set. */
+export interface OwnRecords {
+  exercises: Map<string, OwnExercise>;
+  prescriptions: Map<number, OwnPrescription>;
+  notes: Map<string, string>;
+  choices: OwnChoice[];
+}
+
+export interface FileHistory {
+  /** The app that wrote the file, or null where the lifter picked the columns. */
+  app: string | null;
+  sessions: FileSession[];
+  records: OwnRecords;
+  leftOut: Record<LeftOutReason, number>;
+  badRows: number;
+  /** The first of them only. */
+  problems: RowProblem[];
+}
+
+/** Gets the share done, from 0 to 1. Awaiting it lets the screen draw. */
+export type OnProgress = (share: number) => Promise<void> | void;

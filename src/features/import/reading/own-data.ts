@@ -1,0 +1,95 @@
+import { ValidationError } from 'yup';
+
+import { unguardFormula } from '@/features/export/export-format';
+import type { FileSet, OwnRecords } from '@/features/import/import.types';
+import {
+  BadCell,
+  readFlag,
+  readQuantity
+} from '@/features/import/reading/cells';
+import type { Field } from '@/features/import/reading/layout.types';
+import {
+  OWN_DATA,
+  UUID,
+  type OwnChoice,
+  type OwnExercise,
+  type OwnLift,
+  type OwnPrescription,
+  type OwnSession
+} from '@/features/import/reading/own-data.schema';
+import { cellAt, type SetRow } from '@/features/import/reading/set-values';
+
+const LARGEST_NUMBER = 100_000;
+
+export interface OwnData {
+  session?: OwnSession;
+  lift?: OwnLift;
+  prescription?: OwnPrescription;
+  exercise?: OwnExercise;
+  note?: { id: string };
+  choice?: OwnChoice;
+}
+
+const damaged = (where = '') =>
+  new BadCell('appData', `The app’s own data is damaged${where}.`);
+
+export function readOwnData(cell: string): OwnData {
+  if (cell === '') return {};
+  try {
+    const data = JSON.parse(cell) as Record<string, unknown>;
+    for (const [part, schema] of Object.entries(OWN_DATA)) {
+      if (part in data) schema.validateSync(data[part], { strict: true });
+    }
+    return data;
+  } catch (error) {
+    const path = error instanceof ValidationError && error.path;
+    throw damaged(path ? ` at “${path}”` : '');
+  }
+}
+
+/** Text exactly as it was exported. */
+export function ownText(row: SetRow, column: number | undefined): string {
+  return unguardFormula(row.cells[column ?? -1] ?? '');
+}
+
+/** Files away a row that belongs to no one set, and says whether it was one. */
+export function keepRecord(
+  records: OwnRecords,
+  { prescription, exercise, note, choice }: OwnData,
+  row: SetRow
+): boolean {
+  if (prescription)
+    records.prescriptions.set(prescription.number, prescription);
+  if (exercise) records.exercises.set(exercise.id, exercise);
+  if (note) records.notes.set(note.id, ownText(row, row.columns.liftNotes));
+  if (choice) records.choices.push(choice);
+  return Boolean(prescription ?? exercise ?? note ?? choice);
+}
+
+function optionalNumber(row: SetRow, field: Field): number | null {
+  const cell = cellAt(row, row.columns[field]);
+  if (cell === '') return null;
+  const { value } = readQuantity(cell, field);
+  const isWhole = field === 'prescribedWeight' || Number.isInteger(value);
+  if (isWhole && value >= 0 && value <= LARGEST_NUMBER) return value;
+  throw new BadCell(field, 'This number is out of range.');
+}
+
+/** The cells that only our own export has. It counts places from 1. */
+export function withOwnCells(set: FileSet, row: SetRow): FileSet {
+  const { columns } = row;
+  const id = cellAt(row, columns.setId);
+  const position = optionalNumber(row, 'position');
+  const planned = optionalNumber(row, 'plannedIndex');
+  return {
+    ...set,
+    id: UUID.test(id) ? id : null,
+    position: position === null ? set.position : position - 1,
+    plannedIndex: planned && set.kind === 'working' ? planned - 1 : null,
+    prescribedWeight: optionalNumber(row, 'prescribedWeight'),
+    prescribedReps: optionalNumber(row, 'prescribedReps'),
+    seconds: cellAt(row, columns.seconds) === '' ? null : (set.seconds ?? 0),
+    adjustmentUndone: readFlag(cellAt(row, columns.adjustmentUndone)) ?? false,
+    notes: ownText(row, columns.setNotes)
+  };
+}
