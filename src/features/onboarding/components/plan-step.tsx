@@ -40,8 +40,9 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
             label="Start training"
             size="lg"
             loading={form.isSubmitting}
-            onPress={() => void form.submitForm()}
-          />
+            onPress={() => onboarding.finish(false)}
+ />
+<Button label="Import history" variant="ghost" disabled={form.isSubmitting} onPress={() => onboarding.finish(true)} />
         </>
       }
     >

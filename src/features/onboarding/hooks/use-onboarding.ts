@@ -38,6 +38,7 @@ function keptWeights(
 export function useOnboarding() {
   const store = useStore();
   const [position, setPosition] = useState(0);
+  const [importing, setImporting] = useState(false);
   const form = useFormik<Draft>({
     initialValues: BLANK,
     validationSchema,
@@ -55,6 +56,12 @@ export function useOnboarding() {
     position,
     step: STEPS[position] ?? 'plan',
     change,
+    importing,
+    /** Saves the plan, then opens Today or the import. */
+    finish(thenImport: boolean) {
+ setImporting(thenImport);
+ void form.submitForm();
+ },
     next: () => setPosition(position + 1),
     back: position > 0 ? () => setPosition(position - 1) : undefined,
     /** Shows the choice for a moment, so that a double tap doesn't answer the next question too. */
