@@ -8,8 +8,16 @@ const list = process.argv[2];
 const files = Object.entries(JSON.parse(readFileSync(list, 'utf8')));
 
 for (const [name, { unit, sets, reps, badRows }] of files) {
-  const output = execFileSync('node_modules/.bin/tsx', ['tools/csv/check.ts', join(dirname(list), name), `--unit=${unit}`, '--skip-bad-rows']);
+  const output = execFileSync('node_modules/.bin/tsx', [
+    'tools/csv/check.ts',
+    join(dirname(list), name),
+    `--unit=${unit}`,
+    '--skip-bad-rows'
+  ]);
   const got = JSON.parse(output);
   console.log(name, JSON.stringify(got));
-  assert.deepEqual([name, got.sets, got.reps, got.badRows], [name, sets, reps, badRows]);
+  assert.deepEqual(
+    [name, got.sets, got.reps, got.badRows],
+    [name, sets, reps, badRows]
+  );
 }

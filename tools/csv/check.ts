@@ -8,9 +8,13 @@ import { saveImport } from '@/features/import/import.commands';
 import { loadTotals, planText } from '@tools/csv/import-text';
 import { openNodeStore } from '@tools/node/node-store';
 
-const USAGE = 'Usage: csv:check FILE [--unit kg|lb] [--dates day-first|month-first] [--skip-bad-rows]';
+const USAGE =
+  'Usage: csv:check FILE [--unit kg|lb] [--dates day-first|month-first] [--skip-bad-rows]';
 
-function oneOf<T extends string>(choices: readonly T[], given?: string): T | undefined {
+function oneOf<T extends string>(
+  choices: readonly T[],
+  given?: string
+): T | undefined {
   const choice = choices.find(each => each === given);
   if (given !== choice) throw new Error(USAGE);
   return choice;
@@ -18,7 +22,11 @@ function oneOf<T extends string>(choices: readonly T[], given?: string): T | und
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { unit: { type: 'string' }, dates: { type: 'string' }, 'skip-bad-rows': { type: 'boolean' } },
+    options: {
+      unit: { type: 'string' },
+      dates: { type: 'string' },
+      'skip-bad-rows': { type: 'boolean' }
+    },
     allowPositionals: true
   });
   if (positionals.length !== 1) throw new Error(USAGE);

@@ -10,20 +10,38 @@ import { readHistory } from '@/features/import/reading/read-history';
 import { UserError } from '@/lib/user-error';
 
 const UNANSWERED: Record<Question['ask'], string> = {
-  columns: 'This file isn’t a table of sets, or its date, exercise and reps columns have names that only the app can ask about.',
+  columns:
+    'This file isn’t a table of sets, or its date, exercise and reps columns have names that only the app can ask about.',
   unit: 'The file doesn’t say its unit. Pass --unit kg or --unit lb.',
-  dateOrder: 'The dates could be day first or month first. Pass --dates day-first or --dates month-first.'
+  dateOrder:
+    'The dates could be day first or month first. Pass --dates day-first or --dates month-first.'
 };
 
 /** The app's import up to its preview, with the questions answered beforehand. */
-export async function planText(store: Store, text: string, { skipBadRows, ...answers }: Answers & { skipBadRows?: boolean } = {}) {
+export async function planText(
+  store: Store,
+  text: string,
+  { skipBadRows, ...answers }: Answers & { skipBadRows?: boolean } = {}
+) {
   const table = await findTable(text);
   const guess = table.layout.app ? undefined : table.sets.find(hasSetColumns);
-  const history = await readHistory(table, { ...answers, columns: answers.columns ?? guess, now: store.now(), usualUnit: answers.unit ?? 'kg' });
+  const history = await readHistory(table, {
+    ...answers,
+    columns: answers.columns ?? guess,
+    now: store.now(),
+    usualUnit: answers.unit ?? 'kg'
+  });
   if ('ask' in history) throw new UserError(UNANSWERED[history.ask]);
   if (history.badRows > 0 && (!skipBadRows || history.sessions.length === 0)) {
-    const lines = history.problems.map(({ line, column, value, cause }) => `Line ${line}, ${column}, “${value}”: ${cause}`);
-    throw new UserError([...lines, `Bad rows: ${history.badRows}. Nothing was imported.`].join('\n'));
+    const lines = history.problems.map(
+      ({ line, column, value, cause }) =>
+        `Line ${line}, ${column}, “${value}”: ${cause}`
+    );
+    throw new UserError(
+      [...lines, `Bad rows: ${history.badRows}. Nothing was imported.`].join(
+        '\n'
+      )
+    );
   }
   return store.read(reader => loadImportPlan(reader, history));
 }
@@ -36,6 +54,15 @@ export async function loadTotals({ db }: Reader) {
       round(max(e.weight * (e.reps > 0) * iif(e.unit = 'lb', ${convertWeight(1000, 'lb', 'kg') / 1000}, 1)), 2)
     from sessions s join session_lifts l on l.session_id = s.id join set_entries e on e.lift_id = l.id
     where not (s.deleted or l.deleted or e.deleted)`);
-  const [sets, reps, sessions, matchedSets, firstDate, lastDate, maxWeightKg] = row;
-  return { sets, reps, sessions, matchedSets, firstDate, lastDate, maxWeightKg };
+  const [sets, reps, sessions, matchedSets, firstDate, lastDate, maxWeightKg] =
+    row;
+  return {
+    sets,
+    reps,
+    sessions,
+    matchedSets,
+    firstDate,
+    lastDate,
+    maxWeightKg
+  };
 }

@@ -2,7 +2,12 @@ import { sql } from 'drizzle-orm';
 
 import type { Reader } from '@/db/store.types';
 import { MAX_NEW_EXERCISES } from '@/features/import/import-limits';
-import type { FileHistory, FileLift, FileSession, FileSet } from '@/features/import/import.types';
+import type {
+  FileHistory,
+  FileLift,
+  FileSession,
+  FileSet
+} from '@/features/import/import.types';
 import { loadMatches, type Match } from '@/features/import/match-lifts';
 import { childId, derivedId } from '@/lib/ids';
 import { UserError } from '@/lib/user-error';
@@ -21,7 +26,12 @@ export interface ImportPlan {
 /** Marks a set that went with an undone import, and wasn't deleted by hand. */
 export const UNDONE_POSITION = -1;
 
-type SavedSet = [id: string, weight: number, reps: number, seconds: number | null];
+type SavedSet = [
+  id: string,
+  weight: number,
+  reps: number,
+  seconds: number | null
+];
 
 /** Deleted sets are among them, so that a later export doesn't bring them back. */
 async function loadSavedSets({ db }: Reader, ids: string[]) {
@@ -32,7 +42,9 @@ async function loadSavedSets({ db }: Reader, ids: string[]) {
       where l.session_id = s.id and not (e.deleted and e.position = ${UNDONE_POSITION})
     ) from json_each(${JSON.stringify(ids)}) wanted
     cross join sessions s on s.id = wanted.value where not s.deleted`);
-  return new Map(rows.map(([id, sets]) => [id, JSON.parse(sets) as SavedSet[]]));
+  return new Map(
+    rows.map(([id, sets]) => [id, JSON.parse(sets) as SavedSet[]])
+  );
 }
 
 /**
@@ -40,15 +52,23 @@ async function loadSavedSets({ db }: Reader, ids: string[]) {
  * (renamed or reordered there), then by id (corrected here). The rest are new.
  */
 function dropSaved(lifts: NewLift[], saved: SavedSet[]): void {
-  const unpaired = new Map(saved.map(([id, ...numbers]) => [id, numbers.join()]));
-  const numbersOf = (set: FileSet) => [set.weight, set.reps, set.seconds].join();
+  const unpaired = new Map(
+    saved.map(([id, ...numbers]) => [id, numbers.join()])
+  );
+  const numbersOf = (set: FileSet) =>
+    [set.weight, set.reps, set.seconds].join();
   const passes = [
-    (set: FileSet) => (unpaired.get(set.id!) === numbersOf(set) ? set.id : null),
-    (set: FileSet) => [...unpaired].find(([, numbers]) => numbers === numbersOf(set))?.[0],
+    (set: FileSet) =>
+      unpaired.get(set.id!) === numbersOf(set) ? set.id : null,
+    (set: FileSet) =>
+      [...unpaired].find(([, numbers]) => numbers === numbersOf(set))?.[0],
     (set: FileSet) => set.id
   ];
   for (const partnerOf of passes) {
-    for (const lift of lifts) lift.sets = lift.sets.filter(set => !unpaired.delete(partnerOf(set) ?? ''));
+    for (const lift of lifts)
+      lift.sets = lift.sets.filter(
+        set => !unpaired.delete(partnerOf(set) ?? '')
+      );
   }
 }
 
@@ -62,12 +82,22 @@ function freeIds(lifts: NewLift[], saved: SavedSet[] = []): void {
 }
 
 /** Works out what a file would add, and writes nothing. */
-export async function loadImportPlan(reader: Reader, history: FileHistory): Promise<ImportPlan> {
-  const savedSets = await loadSavedSets(reader, history.sessions.map(({ id }) => id));
+export async function loadImportPlan(
+  reader: Reader,
+  history: FileHistory
+): Promise<ImportPlan> {
+  const savedSets = await loadSavedSets(
+    reader,
+    history.sessions.map(({ id }) => id)
+  );
   const numbers = new Map<string, number>();
   /** From its name, so a lift keeps its id wherever a later export lists it. */
   function liftNumber(name: string): number {
-    if (!numbers.has(name)) numbers.set(name, parseInt(derivedId(name.toLowerCase()).slice(0, 6), 16) % 0xffffff);
+    if (!numbers.has(name))
+      numbers.set(
+        name,
+        parseInt(derivedId(name.toLowerCase()).slice(0, 6), 16) % 0xffffff
+      );
     return numbers.get(name)!;
   }
 
@@ -77,7 +107,10 @@ export async function loadImportPlan(reader: Reader, history: FileHistory): Prom
     let lifts = session.lifts.map((lift, position): NewLift => {
       const own = session.own && lift.own;
       const id = own?.id ?? childId(session.id, 'lift', liftNumber(lift.name));
-      const sets = lift.sets.map(set => ({ ...set, id: (own && set.id) ?? childId(id, 'set', set.index) }));
+      const sets = lift.sets.map(set => ({
+        ...set,
+        id: (own && set.id) ?? childId(id, 'set', set.index)
+      }));
       fileSets += sets.length;
       return { ...lift, id, position, sets };
     });
@@ -87,14 +120,23 @@ export async function loadImportPlan(reader: Reader, history: FileHistory): Prom
       lifts = lifts.filter(({ sets }) => sets.length > 0);
     }
     if (saved ?? session.own) freeIds(lifts, saved);
-    if (lifts.length > 0) additions.push({ session, isKnown: Boolean(saved), lifts });
+    if (lifts.length > 0)
+      additions.push({ session, isKnown: Boolean(saved), lifts });
   }
 
   const lifts = additions.flatMap(addition => addition.lifts);
   const matches = await loadMatches(reader, lifts, history.records);
   if (matches.filter(({ exercise }) => !exercise).length > MAX_NEW_EXERCISES) {
-    throw new UserError(`This file names over ${MAX_NEW_EXERCISES} unknown exercises. Check which column holds the exercise.`);
+    throw new UserError(
+      `This file names over ${MAX_NEW_EXERCISES} unknown exercises. Check which column holds the exercise.`
+    );
   }
   const newSets = lifts.reduce((sum, { sets }) => sum + sets.length, 0);
-  return { history, additions, matches, newSets, knownSets: fileSets - newSets };
+  return {
+    history,
+    additions,
+    matches,
+    newSets,
+    knownSets: fileSets - newSets
+  };
 }

@@ -1,13 +1,21 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { insertMany } from '@/db/insert-many';
-import { liftEvents, sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
+import {
+  liftEvents,
+  sessionLifts,
+  sessions,
+  setEntries
+} from '@/db/schema/history.schema';
 import { customExercises, exerciseNotes } from '@/db/schema/planning.schema';
 import type { NewRow, Store, Writer } from '@/db/store.types';
 import type { SyncedTable } from '@/db/synced-tables';
 import { putCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
 import { isInUse } from '@/features/exercises/custom/custom-exercise.repository';
-import { UNDONE_POSITION, type ImportPlan } from '@/features/import/import-plan.repository';
+import {
+  UNDONE_POSITION,
+  type ImportPlan
+} from '@/features/import/import-plan.repository';
 import type { FileLift, OnProgress } from '@/features/import/import.types';
 import { describeNew } from '@/features/import/match-lifts';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
@@ -16,14 +24,24 @@ import { randomId } from '@/lib/random-id';
 const SETS_PER_STEP = 5000;
 
 /** What an import added, to undo it by. */
-export type Receipt = Record<'sets' | 'lifts' | 'exercises' | 'choices' | 'notes', string[]> & { importId: string };
+export type Receipt = Record<
+  'sets' | 'lifts' | 'exercises' | 'choices' | 'notes',
+  string[]
+> & { importId: string };
 
-const listed = (ids: string[]) => sql`(select value from json_each(${JSON.stringify(ids)}))`;
+const listed = (ids: string[]) =>
+  sql`(select value from json_each(${JSON.stringify(ids)}))`;
 const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
 /** Leaves rows that the device already has as they are. Gives the ids of the others. */
-async function addMissing<Table extends SyncedTable>(writer: Writer, table: Table, rows: (NewRow<Table> & { id: string })[]): Promise<string[]> {
-  const present = await writer.db.values<[string]>(sql`select id from ${table} where id in ${listed(idsOf(rows))} and not deleted`);
+async function addMissing<Table extends SyncedTable>(
+  writer: Writer,
+  table: Table,
+  rows: (NewRow<Table> & { id: string })[]
+): Promise<string[]> {
+  const present = await writer.db.values<[string]>(
+    sql`select id from ${table} where id in ${listed(idsOf(rows))} and not deleted`
+  );
   const known = new Set(present.flat());
   const missing = rows.filter(({ id }) => !known.has(id));
   await insertMany(writer, table, missing);
@@ -38,8 +56,13 @@ async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
     const id = match.exercise?.id ?? match.newId;
     if (!match.exercise) {
       const own = history.records.exercises.get(id);
-      await putCustomExercise(writer, own ? { ...own, demo: own.demo ?? null } : describeNew(match), id);
-      if (own?.archived) await writer.patch(customExercises, id, { archived: true });
+      await putCustomExercise(
+        writer,
+        own ? { ...own, demo: own.demo ?? null } : describeNew(match),
+        id
+      );
+      if (own?.archived)
+        await writer.patch(customExercises, id, { archived: true });
       created.push(id);
     }
     ofFileId.set(match.newId, id);
@@ -51,13 +74,22 @@ async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
 /** A deleted session comes back as the file has it, without what it held before. */
 async function clearRevived(writer: Writer, sessionIds: string[]) {
   const inSessions = inArray(sessionLifts.sessionId, listed(sessionIds));
-  const liftIds = writer.db.select({ id: sessionLifts.id }).from(sessionLifts).where(inSessions);
-  await writer.patch(setEntries, inArray(setEntries.liftId, liftIds), { deleted: true });
+  const liftIds = writer.db
+    .select({ id: sessionLifts.id })
+    .from(sessionLifts)
+    .where(inSessions);
+  await writer.patch(setEntries, inArray(setEntries.liftId, liftIds), {
+    deleted: true
+  });
   await writer.patch(sessionLifts, inSessions, { deleted: true });
 }
 
 /** Writes all of a plan in one transaction, or none of it. */
-export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgress): Promise<Receipt> {
+export function saveImport(
+  store: Store,
+  plan: ImportPlan,
+  onProgress?: OnProgress
+): Promise<Receipt> {
   return store.write(async writer => {
     const importId = randomId();
     const { prescriptions, notes, choices } = plan.history.records;
@@ -73,7 +105,9 @@ export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgre
             exerciseId: ofLift.get(lift)!,
             position: lift.position,
             slotId: own?.slotId ?? null,
-            supersetWithNext: own?.supersetWithNext ?? (superset !== '' && superset === lifts[index + 1]?.superset),
+            supersetWithNext:
+              own?.supersetWithNext ??
+              (superset !== '' && superset === lifts[index + 1]?.superset),
             skipped: own?.skipped ?? false,
             skippedSets: own?.skippedSets ?? null,
             notes: lift.notes,
@@ -84,7 +118,9 @@ export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgre
         })
       ),
       sets: additions.flatMap(({ lifts }) =>
-        lifts.flatMap(({ id, sets }) => sets.map(set => ({ ...set, id: set.id!, liftId: id })))
+        lifts.flatMap(({ id, sets }) =>
+          sets.map(set => ({ ...set, id: set.id!, liftId: id }))
+        )
       )
     });
 
@@ -104,7 +140,11 @@ export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgre
     await insertMany(writer, sessionLifts, lifts);
     for (let start = 0; start < sets.length; start += SETS_PER_STEP) {
       await onProgress?.(start / sets.length);
-      await insertMany(writer, setEntries, sets.slice(start, start + SETS_PER_STEP));
+      await insertMany(
+        writer,
+        setEntries,
+        sets.slice(start, start + SETS_PER_STEP)
+      );
     }
 
     const extra = rowsOf(plan.additions.filter(({ isKnown }) => isKnown));
@@ -114,11 +154,26 @@ export function saveImport(store: Store, plan: ImportPlan, onProgress?: OnProgre
       exercises: created,
       lifts: await addMissing(writer, sessionLifts, extra.lifts),
       sets: await addMissing(writer, setEntries, extra.sets),
-      notes: await addMissing(writer, exerciseNotes, [...notes].map(([id, text]) => ({ id: localId(id), text }))),
+      notes: await addMissing(
+        writer,
+        exerciseNotes,
+        [...notes].map(([id, text]) => ({ id: localId(id), text }))
+      ),
       choices: await addMissing(
         writer,
         liftEvents,
-        choices.map(({ id, at, type, exerciseId, scheme, weight, unit, sessionId }) => ({ id, at, type, exerciseId: localId(exerciseId), scheme, weight, unit, sessionId }))
+        choices.map(
+          ({ id, at, type, exerciseId, scheme, weight, unit, sessionId }) => ({
+            id,
+            at,
+            type,
+            exerciseId: localId(exerciseId),
+            scheme,
+            weight,
+            unit,
+            sessionId
+          })
+        )
       )
     };
   });
@@ -129,7 +184,11 @@ export function undoImport(store: Store, receipt: Receipt): Promise<void> {
   return store.write(async writer => {
     const gone = { deleted: true };
     await writer.patch(sessions, eq(sessions.importId, receipt.importId), gone);
-    await writer.patch(setEntries, inArray(setEntries.id, listed(receipt.sets)), { ...gone, position: UNDONE_POSITION });
+    await writer.patch(
+      setEntries,
+      inArray(setEntries.id, listed(receipt.sets)),
+      { ...gone, position: UNDONE_POSITION }
+    );
     for (const [table, ids] of [
       [sessionLifts, receipt.lifts],
       [liftEvents, receipt.choices],
@@ -138,7 +197,8 @@ export function undoImport(store: Store, receipt: Receipt): Promise<void> {
       await writer.patch(table, inArray(table.id, listed(ids)), gone);
     }
     for (const id of receipt.exercises) {
-      if (!(await isInUse(writer, id))) await writer.patch(customExercises, id, gone);
+      if (!(await isInUse(writer, id)))
+        await writer.patch(customExercises, id, gone);
     }
     await reviseHistory(writer);
   });

@@ -4,8 +4,14 @@ import type { Exercise } from '@/catalog/exercise.types';
 import type { Reader } from '@/db/store.types';
 import { EQUIPMENT, type Loading } from '@/engine/lift.types';
 import { loadTakenNames } from '@/features/exercises/custom/custom-exercise.repository';
-import { MAX_NAME_LENGTH, nameKey } from '@/features/exercises/custom/custom-exercise.schema';
-import { loadExerciseLookup, loadExercises } from '@/features/exercises/exercise.repository';
+import {
+  MAX_NAME_LENGTH,
+  nameKey
+} from '@/features/exercises/custom/custom-exercise.schema';
+import {
+  loadExerciseLookup,
+  loadExercises
+} from '@/features/exercises/exercise.repository';
 import type { FileLift, OwnRecords } from '@/features/import/import.types';
 import { derivedId } from '@/lib/ids';
 
@@ -19,27 +25,41 @@ export interface Match {
 }
 
 /** Other apps log added weight and holds under an exercise's plain name. */
-function variantName({ name, sets }: FileLift, plain: Exercise | null, find: (name: string) => Exercise | null): string {
+function variantName(
+  { name, sets }: FileLift,
+  plain: Exercise | null,
+  find: (name: string) => Exercise | null
+): string {
   if (!plain) return name;
-  if (plain.loading !== 'timed' && sets.every(set => set.reps === 0)) return `${name} (Hold)`;
-  const isWeighted = plain.loading === 'bodyweight' && sets.some(set => set.weight > 0);
+  if (plain.loading !== 'timed' && sets.every(set => set.reps === 0))
+    return `${name} (Hold)`;
+  const isWeighted =
+    plain.loading === 'bodyweight' && sets.some(set => set.weight > 0);
   return (isWeighted && find(`Weighted ${plain.name}`)?.name) || name;
 }
 
-export async function loadMatches(reader: Reader, lifts: readonly FileLift[], records: OwnRecords): Promise<Match[]> {
+export async function loadMatches(
+  reader: Reader,
+  lifts: readonly FileLift[],
+  records: OwnRecords
+): Promise<Match[]> {
   const lookup = await loadExerciseLookup(reader);
   const byWords = createExerciseMatcher(await loadExercises(reader));
   const taken = await loadTakenNames(reader, null);
   const idByName = new Map(taken.map(({ name, id }) => [nameKey(name), id]));
   const liveIds = new Set(idByName.values());
   const live = (id = '') => (liveIds.has(id) ? lookup.get(id) : null);
-  const idFor = (name: string) => derivedId(`imported exercise ${nameKey(name)}`);
+  const idFor = (name: string) =>
+    derivedId(`imported exercise ${nameKey(name)}`);
 
   const found = new Map<string, Exercise | null>();
   function find(name: string): Exercise | null {
     if (!found.has(name)) {
       // The derived id finds an imported exercise that has since been renamed.
-      found.set(name, live(idByName.get(nameKey(name))) ?? live(idFor(name)) ?? byWords(name));
+      found.set(
+        name,
+        live(idByName.get(nameKey(name))) ?? live(idFor(name)) ?? byWords(name)
+      );
     }
     return found.get(name) ?? null;
   }
@@ -50,7 +70,9 @@ export async function loadMatches(reader: Reader, lifts: readonly FileLift[], re
     const key = ownId ?? nameKey(name);
     const match = matches.get(key) ?? {
       name,
-      exercise: ownId ? (live(ownId) ?? live(idByName.get(nameKey(name)))) : find(name),
+      exercise: ownId
+        ? (live(ownId) ?? live(idByName.get(nameKey(name))))
+        : find(name),
       newId: ownId ?? idFor(name),
       lifts: []
     };
@@ -60,7 +82,9 @@ export async function loadMatches(reader: Reader, lifts: readonly FileLift[], re
 
   for (const { id, name } of records.exercises.values()) matchFor(name, id);
   for (const lift of lifts) {
-    const name = lift.own ? lift.name : variantName(lift, find(lift.name), find);
+    const name = lift.own
+      ? lift.name
+      : variantName(lift, find(lift.name), find);
     matchFor(name, lift.own?.exerciseId).lifts.push(lift);
   }
   return [...matches.values()];

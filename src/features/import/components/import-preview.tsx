@@ -12,14 +12,18 @@ import type { ImportPlan } from '@/features/import/import-plan.repository';
 import type { Match } from '@/features/import/match-lifts';
 import { plural } from '@/lib/plural';
 
-const setCount = ({ lifts }: Match) => lifts.reduce((sum, { sets }) => sum + sets.length, 0);
+const setCount = ({ lifts }: Match) =>
+  lifts.reduce((sum, { sets }) => sum + sets.length, 0);
 
 function describeLeftOut({ history, knownSets }: ImportPlan): string {
   const rows = Object.entries({ ...history.leftOut, bad: history.badRows })
     .filter(([, count]) => count > 0)
     .map(([reason, count]) => plural(count, `${reason} row`));
-  if (knownSets > 0) rows.unshift(`${plural(knownSets, 'set')} already in your history`);
-  return rows.length > 0 ? `Left out: ${rows.join(', ')}.` : 'No row is left out.';
+  if (knownSets > 0)
+    rows.unshift(`${plural(knownSets, 'set')} already in your history`);
+  return rows.length > 0
+    ? `Left out: ${rows.join(', ')}.`
+    : 'No row is left out.';
 }
 
 interface ImportPreviewProps {
@@ -45,12 +49,29 @@ export function ImportPreview({ plan, onRematch }: ImportPreviewProps) {
         <Section title="Tap a match to correct it">
           <ListCard>
             {matches.map(match => (
-              <ListRow key={match.newId} title={match.name} subtitle={match.exercise ? `As ${match.exercise.name}` : 'As a new custom exercise'} value={plural(setCount(match), 'set')} onPress={() => setCorrecting(match)} />
+              <ListRow
+                key={match.newId}
+                title={match.name}
+                subtitle={
+                  match.exercise
+                    ? `As ${match.exercise.name}`
+                    : 'As a new custom exercise'
+                }
+                value={plural(setCount(match), 'set')}
+                onPress={() => setCorrecting(match)}
+              />
             ))}
           </ListCard>
         </Section>
       )}
-      <ExercisePickerSheet single open={correcting !== null} onClose={() => setCorrecting(null)} onPick={([exercise]) => correcting && exercise && onRematch(correcting, exercise)} />
+      <ExercisePickerSheet
+        single
+        open={correcting !== null}
+        onClose={() => setCorrecting(null)}
+        onPick={([exercise]) =>
+          correcting && exercise && onRematch(correcting, exercise)
+        }
+      />
     </>
   );
 }

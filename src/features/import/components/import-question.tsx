@@ -9,18 +9,32 @@ import type { Answers, Question } from '@/features/import/import.types';
 import { hasSetColumns } from '@/features/import/reading/columns';
 
 const FIELDS = [
-  ['date', 'Date'], ['exercise', 'Exercise'], ['reps', 'Reps'], ['weight', 'Weight'], ['unit', 'Unit'],
-  ['session', 'Workout name'], ['kind', 'Set type'], ['rpe', 'RPE'], ['seconds', 'Seconds'], ['setNotes', 'Notes']
+  ['date', 'Date'],
+  ['exercise', 'Exercise'],
+  ['reps', 'Reps'],
+  ['weight', 'Weight'],
+  ['unit', 'Unit'],
+  ['session', 'Workout name'],
+  ['kind', 'Set type'],
+  ['rpe', 'RPE'],
+  ['seconds', 'Seconds'],
+  ['setNotes', 'Notes']
 ] as const;
 
 const CHOICES = {
   unit: {
     title: 'Which unit did you log in?',
-    options: [['Kilograms (kg)', { unit: 'kg' }], ['Pounds (lb)', { unit: 'lb' }]]
+    options: [
+      ['Kilograms (kg)', { unit: 'kg' }],
+      ['Pounds (lb)', { unit: 'lb' }]
+    ]
   },
   dateOrder: {
     title: 'Which comes first in the dates?',
-    options: [['Day first', { dateOrder: 'day-first' }], ['Month first', { dateOrder: 'month-first' }]]
+    options: [
+      ['Day first', { dateOrder: 'day-first' }],
+      ['Month first', { dateOrder: 'month-first' }]
+    ]
   }
 } as const;
 
@@ -29,28 +43,54 @@ interface QuestionProps<Asked = Question> {
   onAnswer: (answers: Answers) => void;
 }
 
-function ColumnsQuestion({ question: { header, example, guess }, onAnswer }: QuestionProps<Extract<Question, { ask: 'columns' }>>) {
+function ColumnsQuestion({
+  question: { header, example, guess },
+  onAnswer
+}: QuestionProps<Extract<Question, { ask: 'columns' }>>) {
   const [columns, setColumns] = useState(guess);
-  const [[field, label], setField] = useState<(typeof FIELDS)[number]>(FIELDS[0]);
+  const [[field, label], setField] = useState<(typeof FIELDS)[number]>(
+    FIELDS[0]
+  );
   const [open, setOpen] = useState(false);
-  const choose = (column?: number) => setColumns({ ...columns, [field]: column });
+  const choose = (column?: number) =>
+    setColumns({ ...columns, [field]: column });
 
   return (
     <>
       <Text variant="heading">Which column is which?</Text>
-      <Text tone="muted">A table of sets has a date, an exercise and reps. If this file lacks one, it can’t be imported.</Text>
+      <Text tone="muted">
+        A table of sets has a date, an exercise and reps. If this file lacks
+        one, it can’t be imported.
+      </Text>
       <ListCard>
         {FIELDS.map(each => (
-          <ListRow key={each[0]} title={each[1]} value={header[columns[each[0]] ?? -1] ?? 'None'} onPress={() => { setField(each); setOpen(true); }} />
+          <ListRow
+            key={each[0]}
+            title={each[1]}
+            value={header[columns[each[0]] ?? -1] ?? 'None'}
+            onPress={() => {
+              setField(each);
+              setOpen(true);
+            }}
+          />
         ))}
       </ListCard>
-      <Button label="Continue" size="lg" disabled={!hasSetColumns(columns)} onPress={() => onAnswer({ columns })} />
+      <Button
+        label="Continue"
+        size="lg"
+        disabled={!hasSetColumns(columns)}
+        onPress={() => onAnswer({ columns })}
+      />
       <ActionSheet
         open={open}
         onClose={() => setOpen(false)}
         title={label}
         actions={[
-          ...header.map((name, column) => ({ label: name || `Column ${column + 1}`, description: example[column], onPress: () => choose(column) })),
+          ...header.map((name, column) => ({
+            label: name || `Column ${column + 1}`,
+            description: example[column],
+            onPress: () => choose(column)
+          })),
           { label: 'None', onPress: () => choose() }
         ]}
       />
@@ -59,14 +99,23 @@ function ColumnsQuestion({ question: { header, example, guess }, onAnswer }: Que
 }
 
 export function ImportQuestion({ question, onAnswer }: QuestionProps) {
-  if (question.ask === 'columns') return <ColumnsQuestion question={question} onAnswer={onAnswer} />;
+  if (question.ask === 'columns')
+    return <ColumnsQuestion question={question} onAnswer={onAnswer} />;
   const { title, options } = CHOICES[question.ask];
   return (
     <>
       <Text variant="heading">{title}</Text>
-      <Text tone="muted">The file doesn’t say. It has, for example, {question.example}.</Text>
+      <Text tone="muted">
+        The file doesn’t say. It has, for example, {question.example}.
+      </Text>
       <ListCard>
-        {options.map(([label, answers]) => <ListRow key={label} title={label} onPress={() => onAnswer(answers)} />)}
+        {options.map(([label, answers]) => (
+          <ListRow
+            key={label}
+            title={label}
+            onPress={() => onAnswer(answers)}
+          />
+        ))}
       </ListCard>
     </>
   );

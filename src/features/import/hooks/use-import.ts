@@ -3,9 +3,21 @@ import { useState } from 'react';
 import type { Exercise } from '@/catalog/exercise.types';
 import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
-import { loadImportPlan, type ImportPlan } from '@/features/import/import-plan.repository';
-import { saveImport, undoImport, type Receipt } from '@/features/import/import.commands';
-import type { Answers, FileHistory, OnProgress, Question } from '@/features/import/import.types';
+import {
+  loadImportPlan,
+  type ImportPlan
+} from '@/features/import/import-plan.repository';
+import {
+  saveImport,
+  undoImport,
+  type Receipt
+} from '@/features/import/import.commands';
+import type {
+  Answers,
+  FileHistory,
+  OnProgress,
+  Question
+} from '@/features/import/import.types';
 import type { Match } from '@/features/import/match-lifts';
 import { pickFileText } from '@/features/import/pick-file';
 import { findTable, type Table } from '@/features/import/reading/find-table';
@@ -25,26 +37,45 @@ export function useImport() {
   const store = useStore();
   const [step, setStep] = useState<Step>({ at: 'start' });
 
-  const progress = (label: string): OnProgress => share => {
-    setStep({ at: 'working', label, share });
-    return new Promise(resolve => setTimeout(resolve));
-  };
+  const progress =
+    (label: string): OnProgress =>
+    share => {
+      setStep({ at: 'working', label, share });
+      return new Promise(resolve => setTimeout(resolve));
+    };
   const move = (work: Promise<Step>) =>
     void work.then(setStep, (error: unknown) =>
-      setStep({ at: 'start', refusal: error instanceof UserError ? error.message : 'Couldn’t read this file. It must be a CSV in UTF-8.' })
+      setStep({
+        at: 'start',
+        refusal:
+          error instanceof UserError
+            ? error.message
+            : 'Couldn’t read this file. It must be a CSV in UTF-8.'
+      })
     );
 
   async function preview(history: FileHistory): Promise<Step> {
     await progress('Matching exercises')(1);
-    return { at: 'preview', plan: await store.read(reader => loadImportPlan(reader, history)) };
+    return {
+      at: 'preview',
+      plan: await store.read(reader => loadImportPlan(reader, history))
+    };
   }
 
   async function read(table: Table, answers: Answers): Promise<Step> {
     const onProgress = progress('Reading the file');
     await onProgress(0);
-    const result = await readHistory(table, { ...answers, onProgress, now: store.now(), usualUnit: readSettings(store).unit });
-    if ('ask' in result) return { at: 'question', question: result, table, answers };
-    return result.badRows > 0 ? { at: 'problems', history: result } : preview(result);
+    const result = await readHistory(table, {
+      ...answers,
+      onProgress,
+      now: store.now(),
+      usualUnit: readSettings(store).unit
+    });
+    if ('ask' in result)
+      return { at: 'question', question: result, table, answers };
+    return result.badRows > 0
+      ? { at: 'problems', history: result }
+      : preview(result);
   }
 
   async function pick(): Promise<Step> {
@@ -56,23 +87,31 @@ export function useImport() {
     step,
     chooseFile: () => move(pick()),
     answer(given: Answers) {
-      if (step.at === 'question') move(read(step.table, { ...step.answers, ...given }));
+      if (step.at === 'question')
+        move(read(step.table, { ...step.answers, ...given }));
     },
     skipBadRows: (history: FileHistory) => move(preview(history)),
     rematch(plan: ImportPlan, match: Match, exercise: Exercise) {
-      const matches = plan.matches.map(each => (each === match ? { ...match, exercise } : each));
+      const matches = plan.matches.map(each =>
+        each === match ? { ...match, exercise } : each
+      );
       setStep({ at: 'preview', plan: { ...plan, matches } });
     },
     async save(plan: ImportPlan) {
       const onProgress = progress('Saving');
       await onProgress(0);
       const saved = await attempt(async () => {
-        setStep({ at: 'done', plan, receipt: await saveImport(store, plan, onProgress) });
+        setStep({
+          at: 'done',
+          plan,
+          receipt: await saveImport(store, plan, onProgress)
+        });
       }, 'Couldn’t save the import. Nothing was changed.');
       if (!saved) setStep({ at: 'preview', plan });
     },
     async undo(receipt: Receipt) {
-      if (await attempt(() => undoImport(store, receipt))) setStep({ at: 'start' });
+      if (await attempt(() => undoImport(store, receipt)))
+        setStep({ at: 'start' });
     }
   };
 }

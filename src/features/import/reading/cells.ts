@@ -12,7 +12,8 @@ export class BadCell {
 }
 
 const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
-const QUANTITY = /^([+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?) ?([a-z]*)\.?$/;
+const QUANTITY =
+  /^([+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?) ?([a-z]*)\.?$/;
 // 1,250 is a kilo and a quarter to some, and a heavy leg press to others.
 const COMMA_OR_THOUSANDS = /^[1-9],\d\d0$/;
 const LONGEST_NUMBER = 40;

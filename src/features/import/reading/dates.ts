@@ -79,7 +79,10 @@ function zoneMinutes(zone: string): number {
 }
 
 /** A time with no zone is on the device's clock, and a date with no time is at noon. */
-export function readDate(cell: string, order: DateOrder | null): FileDate | null {
+export function readDate(
+  cell: string,
+  order: DateOrder | null
+): FileDate | null {
   let text = plain(cell);
   if (SERIAL.test(text)) text = serialAsText(text);
   const clock = CLOCK.exec(text);

@@ -24,7 +24,11 @@ export interface OpenSession {
   rowCount: number;
 }
 
-function readEnd(row: SetRow, start: number, order: DateOrder | null): number | null {
+function readEnd(
+  row: SetRow,
+  start: number,
+  order: DateOrder | null
+): number | null {
   const { end, duration, hours } = row.columns;
   const seconds =
     hours === undefined
@@ -72,7 +76,10 @@ export function createSessionFinder(
   function beginAt(row: SetRow, cell: string, name: string): OpenSession {
     const date = readDate(cell, order);
     if (!date)
- throw new BadCell('date', 'This date can’t be read. Write it like 2025-01-31.');
+      throw new BadCell(
+        'date',
+        'This date can’t be read. Write it like 2025-01-31.'
+      );
     if (isInFuture(date, now))
       throw new BadCell('date', 'This date is in the future.');
 

@@ -14,24 +14,46 @@ import { plural } from '@/lib/plural';
 
 function Actions({ flow }: { flow: ReturnType<typeof useImport> }) {
   const { step } = flow;
-  if (step.at === 'start') return <Button label="Choose a file" size="lg" onPress={flow.chooseFile} />;
+  if (step.at === 'start')
+    return <Button label="Choose a file" size="lg" onPress={flow.chooseFile} />;
   if (step.at === 'done') {
     return (
       <>
         <Button label="Done" size="lg" onPress={goBack} />
-        <Button label="Undo import" variant="ghost" onPress={() => void flow.undo(step.receipt)} />
+        <Button
+          label="Undo import"
+          variant="ghost"
+          onPress={() => void flow.undo(step.receipt)}
+        />
       </>
     );
   }
   return (
     <>
       {step.at === 'problems' && step.history.sessions.length > 0 && (
-        <Button label={`Leave out ${plural(step.history.badRows, 'row')} and go on`} size="lg" onPress={() => flow.skipBadRows(step.history)} />
+        <Button
+          label={`Leave out ${plural(step.history.badRows, 'row')} and go on`}
+          size="lg"
+          onPress={() => flow.skipBadRows(step.history)}
+        />
       )}
       {step.at === 'preview' && (
-        <Button label={step.plan.matches.length > 0 ? `Import ${plural(step.plan.newSets, 'set')}` : 'Nothing new to import'} size="lg" disabled={step.plan.matches.length === 0} onPress={() => void flow.save(step.plan)} />
+        <Button
+          label={
+            step.plan.matches.length > 0
+              ? `Import ${plural(step.plan.newSets, 'set')}`
+              : 'Nothing new to import'
+          }
+          size="lg"
+          disabled={step.plan.matches.length === 0}
+          onPress={() => void flow.save(step.plan)}
+        />
       )}
-      <Button label="Choose another file" variant="ghost" onPress={flow.chooseFile} />
+      <Button
+        label="Choose another file"
+        variant="ghost"
+        onPress={flow.chooseFile}
+      />
     </>
   );
 }
@@ -40,17 +62,48 @@ export function ImportScreen() {
   const flow = useImport();
   const { step } = flow;
   return (
-    <Screen title="Import history" back footer={step.at !== 'working' && <Actions flow={flow} />}>
-      {step.at === 'start' && step.refusal && <Banner tone="danger" title="Nothing was imported" message={step.refusal} />}
-      {step.at === 'start' && (
-        <EmptyState icon={FileUp} title="Bring your sets with you" message="Choose a CSV from Strong, Hevy, FitNotes, Fitbod, Liftosaur, StrongLifts or this app, or any table of sets. You’ll see a preview first." />
+    <Screen
+      title="Import history"
+      back
+      footer={step.at !== 'working' && <Actions flow={flow} />}
+    >
+      {step.at === 'start' && step.refusal && (
+        <Banner
+          tone="danger"
+          title="Nothing was imported"
+          message={step.refusal}
+        />
       )}
-      {step.at === 'working' && <LoadingState label={`${step.label}: ${Math.round(step.share * 100)}%`} />}
-      {step.at === 'question' && <ImportQuestion question={step.question} onAnswer={flow.answer} />}
+      {step.at === 'start' && (
+        <EmptyState
+          icon={FileUp}
+          title="Bring your sets with you"
+          message="Choose a CSV from Strong, Hevy, FitNotes, Fitbod, Liftosaur, StrongLifts or this app, or any table of sets. You’ll see a preview first."
+        />
+      )}
+      {step.at === 'working' && (
+        <LoadingState
+          label={`${step.label}: ${Math.round(step.share * 100)}%`}
+        />
+      )}
+      {step.at === 'question' && (
+        <ImportQuestion question={step.question} onAnswer={flow.answer} />
+      )}
       {step.at === 'problems' && <ImportProblems {...step.history} />}
-      {step.at === 'preview' && <ImportPreview plan={step.plan} onRematch={(match, exercise) => flow.rematch(step.plan, match, exercise)} />}
+      {step.at === 'preview' && (
+        <ImportPreview
+          plan={step.plan}
+          onRematch={(match, exercise) =>
+            flow.rematch(step.plan, match, exercise)
+          }
+        />
+      )}
       {step.at === 'done' && (
-        <EmptyState icon={Check} title={`Imported ${plural(step.plan.newSets, 'set')}`} message="Your newest work on each lift now sets its next weight." />
+        <EmptyState
+          icon={Check}
+          title={`Imported ${plural(step.plan.newSets, 'set')}`}
+          message="Your newest work on each lift now sets its next weight."
+        />
       )}
     </Screen>
   );

@@ -41,8 +41,13 @@ export function PlanStep({ onboarding }: { onboarding: Onboarding }) {
             size="lg"
             loading={form.isSubmitting}
             onPress={() => onboarding.finish(false)}
- />
-<Button label="Import history" variant="ghost" disabled={form.isSubmitting} onPress={() => onboarding.finish(true)} />
+          />
+          <Button
+            label="Import history"
+            variant="ghost"
+            disabled={form.isSubmitting}
+            onPress={() => onboarding.finish(true)}
+          />
         </>
       }
     >

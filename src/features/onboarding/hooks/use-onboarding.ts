@@ -59,9 +59,9 @@ export function useOnboarding() {
     importing,
     /** Saves the plan, then opens Today or the import. */
     finish(thenImport: boolean) {
- setImporting(thenImport);
- void form.submitForm();
- },
+      setImporting(thenImport);
+      void form.submitForm();
+    },
     next: () => setPosition(position + 1),
     back: position > 0 ? () => setPosition(position - 1) : undefined,
     /** Shows the choice for a moment, so that a double tap doesn't answer the next question too. */

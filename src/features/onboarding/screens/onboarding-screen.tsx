@@ -19,7 +19,8 @@ const STEP_VIEWS = {
 export function OnboardingScreen() {
   const { onboarded } = useSettings();
   const onboarding = useOnboarding();
-  if (onboarded) return <Redirect href={onboarding.importing ? '/import' : '/'} />;
+  if (onboarded)
+    return <Redirect href={onboarding.importing ? '/import' : '/'} />;
 
   const Step = STEP_VIEWS[onboarding.step];
   return <Step onboarding={onboarding} />;

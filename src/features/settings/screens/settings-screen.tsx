@@ -10,7 +10,9 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { UNITS } from '@/engine/lift.types';
+import { ExportRow } from '@/features/export/components/export-row';
 import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
+import { ImportRow } from '@/features/import/components/import-row';
 import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
@@ -73,6 +75,12 @@ export function SettingsScreen() {
             value={settings.restAlerts}
             onChange={restAlerts => change({ restAlerts })}
           />
+        </ListCard>
+      </Section>
+      <Section title="Your data">
+        <ListCard>
+          <ImportRow />
+          <ExportRow />
         </ListCard>
       </Section>
       <Section title="Appearance">

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import { loadHistoryCsv } from '@/features/export/history-csv';
+import { saveImport } from '@/features/import/import.commands';
+import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { loadTrainingState } from '@/features/progression/training-state.repository';
+import {
+  describeSession,
+  saveExerciseNote
+} from '@/features/session/notes.repository';
+import {
+  linearLift,
+  nextWeight,
+  openTestStore,
+  SQUAT,
+  trainTimes
+} from '@tests/support/test-store';
+import { planText } from '@tools/csv/import-text';
+
+test('export and then import on a new install gives the same history and targets', async () => {
+  const old = await openTestStore();
+  const custom = await createCustomExercise(old.store, {
+    name: '=Odd, "lift"'
+  });
+  const lifts = [linearLift(60), linearLift(40, custom as never)];
+  const [first] = await trainTimes(old, lifts, 3);
+  await describeSession(old.store, first.id, {
+    name: '+Day',
+    notes: "'=1+1\nsecond; line"
+  });
+  await saveExerciseNote(old.store, SQUAT.id, '@pins 7');
+  await chooseForLift(old.store, {
+    type: 'set-weight',
+    exerciseId: SQUAT.id,
+    scheme: 'linear:5-5',
+    weight: 80,
+    unit: 'kg',
+    sessionId: null
+  });
+  const csv = await old.store.read(loadHistoryCsv);
+  assert.doesNotMatch(csv, /,"?[=+@]/);
+
+  const { store, clock } = await openTestStore();
+  clock.now = old.clock.now;
+  await saveImport(store, await planText(store, csv));
+  assert.equal(await store.read(loadHistoryCsv), csv);
+  assert.deepEqual(
+    await store.read(loadTrainingState),
+    await old.store.read(loadTrainingState)
+  );
+  assert.equal(await nextWeight(store, lifts[0]!), 80);
+  assert.equal((await planText(store, csv)).newSets, 0);
+  await assert.rejects(
+    planText(store, csv.replace('""loads"":[[', '""loads"":[[-')),
+    /damaged at “plan.loads/
+  );
+});
