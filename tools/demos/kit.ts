@@ -9,7 +9,13 @@ export {
   type PlantedFoot
 } from '@tools/demos/body/leg';
 export * from '@tools/demos/body/postures';
-export { forSide, LEFT, RIGHT, SIDES, type Side } from '@tools/demos/body/sides';
+export {
+  forSide,
+  LEFT,
+  RIGHT,
+  SIDES,
+  type Side
+} from '@tools/demos/body/sides';
 export * from '@tools/demos/body/trunk';
 export * from '@tools/demos/math/frame';
 export * from '@tools/demos/math/scalar';
