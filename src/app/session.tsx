@@ -1,1 +1,1 @@
-export { SessionScreen as default } from '@/features/session/screens/session-screen';
+export { SessionColumnsScreen as default } from '@/features/tablet/screens/session-columns-screen';

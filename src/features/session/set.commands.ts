@@ -18,7 +18,12 @@ type SetValues = Pick<SetEntry, 'weight' | 'unit' | 'reps' | 'seconds'>;
 type SetIdentity =
   { plannedIndex: number } | { id: string; kind: SetEntry['kind'] };
 
-export type SetToLog = SetValues & SetIdentity & { liftId: string };
+export type SetToLog = SetValues &
+  SetIdentity & {
+    liftId: string;
+    /** The last commit that a remote sender knew of. A set deleted since then stays deleted. */
+    seenChange?: number;
+  };
 
 async function findSet(
   { db }: Writer,
@@ -47,6 +52,10 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
     const lift = lifts.find(({ id }) => id === liftId);
     if (!lift) throw new UserError('That lift is no longer in the session.');
     if (lift.sets.some(({ id }) => id === identity.id)) return identity.id;
+    if (set.seenChange !== undefined) {
+      const gone = await findSet(writer, identity.id);
+      if (gone && gone.changeNumber > set.seenChange) return identity.id;
+    }
 
     const asked =
       identity.plannedIndex === null

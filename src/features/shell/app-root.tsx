@@ -5,12 +5,16 @@ import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
+import { useSiri } from '@/features/voice/hooks/use-siri';
+import { useWatch } from '@/features/watch/use-watch';
 import { StoreProvider } from '@/providers/store-provider';
 import { UiProvider } from '@/providers/ui-provider';
 
 /** The screens, and whatever must run on all of them. */
 function App() {
   useTrialClock();
+  useWatch();
+  useSiri();
   useFreshReadings();
 
   return (

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { onboard } from '@e2e/support/onboarding-steps';
+import { openApp } from '@e2e/support/open-app';
+import { loggedSets, logSet, repsField } from '@e2e/support/session-steps';
+
+test('a link only opens a confirmation, and columns keep what is typed', async t => {
+  const { page } = await openApp(t);
+  const press = (name: string) => page.getByRole('button', { name }).click();
+  await onboard(page, { weights: { 'Back squat': 60 } });
+  await page.goto('/voice/log');
+  await page.getByText('No session is open').waitFor();
+  await page.goto('/voice/start');
+  await press('Start workout');
+  await page.waitForURL(/\/session$/);
+
+  await page.goto('/voice/log?reps=101');
+  await page.getByText(/from 0 to 100/).waitFor();
+  await page.goto('/voice/log?reps=4&weight=62.5');
+  await page.getByText(/squat, set 1/).waitFor();
+  await press('Log this set');
+  await page.getByText(/Logged .*62.5 kg × 4/).waitFor();
+  await press('Undo');
+  await loggedSets(page).waitFor({ state: 'detached' });
+
+  await repsField(page).fill('7');
+  for (const width of [820, 1280]) {
+    await page.setViewportSize({ width, height: 900 });
+    for (const name of ['Recovery', 'Progress'])
+      await page.getByRole('heading', { name, exact: true }).waitFor();
+    assert.equal(await repsField(page).inputValue(), '7');
+  }
+  await logSet(page);
+  await page.getByText('Every muscle is fresh').waitFor({ state: 'detached' });
+});

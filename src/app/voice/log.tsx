@@ -1,0 +1,1 @@
+export { LogLinkScreen as default } from '@/features/voice/screens/link-screens';

@@ -1,0 +1,1 @@
+export { StartLinkScreen as default } from '@/features/voice/screens/link-screens';

@@ -1,0 +1,2 @@
+/** Android's assistant opens links instead. */
+export function useSiri(): void {}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { attempt } from '@/components/ui/snackbar';
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import type { SetText } from '@/features/session/set-text';
+import { showDone } from '@/features/voice/show-done';
+import {
+  loadSpokenSet,
+  logSpokenSet,
+  startWorkout,
+  type Done,
+  type SpokenSet
+} from '@/features/voice/voice.commands';
+
+export function useSpokenSet() {
+  return useQuery(loadSpokenSet);
+}
+
+export function useVoiceLink() {
+  const store = useStore();
+  const [busy, setBusy] = useState(false);
+  async function run(command: () => Promise<Done>) {
+    setBusy(true);
+    const worked = await attempt(async () =>
+      showDone(await command(), router.dismissTo)
+    );
+    setBusy(worked);
+  }
+  return {
+    busy,
+    start: () => run(() => startWorkout(store)),
+    log: (set: SpokenSet, text: SetText) =>
+      run(() => logSpokenSet(store, set, text))
+  };
+}

@@ -1,0 +1,45 @@
+import { number, object, string } from 'yup';
+
+import type { Store } from '@/db/store.types';
+import { storedValue } from '@/db/values';
+import {
+  loadSpokenSet,
+  logSpokenSet,
+  startWorkout,
+  type Done
+} from '@/features/voice/voice.commands';
+import { UserError } from '@/lib/user-error';
+
+export const requestSchema = object({
+  requestId: string().max(36).required(),
+  action: string().oneOf(['start', 'log']).required(),
+  askedAt: number().required(),
+  reps: number(),
+  weight: number()
+}).required();
+
+const STALE_MS = 2 * 60_000;
+const handled = storedValue<string[]>('siri-requests', []);
+
+/** Acts on a request once. A repeat gives null, and a refusal throws. */
+export async function runSiriRequest(
+  store: Store,
+  json: string
+): Promise<Done | null> {
+  const request = requestSchema.validateSync(JSON.parse(json), {
+    strict: true
+  });
+  const seen = handled.read(store);
+  if (seen.includes(request.requestId)) return null;
+  handled.write(store, [...seen.slice(-49), request.requestId]);
+
+  if (store.now() - request.askedAt > STALE_MS)
+    throw new UserError('That voice command is too old. Say it again.');
+  if (request.action === 'start') return startWorkout(store);
+  const set = await store.read(loadSpokenSet);
+  if (typeof set === 'string') throw new UserError(set);
+  return logSpokenSet(store, set, {
+    count: request.reps?.toString(),
+    weight: request.weight?.toString()
+  });
+}

@@ -1,0 +1,2 @@
+/** Only an iPhone pairs with the watch app. */
+export function useWatch(): void {}

@@ -1,0 +1,72 @@
+import { number, object, string, type InferType } from 'yup';
+
+import { UNITS } from '@/engine/lift.types';
+
+// Messages.swift mirrors these, and `pnpm check:native` compares the two.
+export interface WatchLift {
+  liftId: string;
+  exerciseId: string;
+  name: string;
+  unit: string;
+  timed: boolean;
+  /** What the stepper moves through. Empty where the lift takes no weight. */
+  weights: number[];
+}
+
+export interface WatchSet {
+  liftId: string;
+  plannedIndex: number;
+  title: string;
+  weight: number;
+  /** Reps, or seconds for a hold. */
+  count: number;
+  restSeconds: number;
+}
+
+export interface WatchSnapshot {
+  sessionId: string | null;
+  change: number;
+  lifts: WatchLift[];
+  /** Every set still to do, in order. */
+  sets: WatchSet[];
+  restEndsAt: number | null;
+  acknowledged: string[];
+  notice: string | null;
+}
+
+const id = string().max(36).required();
+const whole = number().integer().min(0).required();
+
+export const commandSchema = object({
+  commandId: id,
+  liftId: id,
+  exerciseId: id,
+  plannedIndex: whole,
+  weight: number().required(),
+  unit: string().oneOf(UNITS).required(),
+  count: whole,
+  seenChange: whole,
+  loggedAt: number().required()
+}).required();
+
+export type WatchCommand = InferType<typeof commandSchema>;
+
+const MAX_LENGTH = 1000;
+
+export function parseCommand(json: unknown): WatchCommand | null {
+  if (typeof json !== 'string' || json.length > MAX_LENGTH) return null;
+  try {
+    return commandSchema.validateSync(JSON.parse(json), { strict: true });
+  } catch {
+    return null;
+  }
+}
+
+/** Carries JSON text both ways, and may lose, repeat or reorder it. */
+export interface WatchLink {
+  send(json: string): void;
+  listen(
+    onMessage: (json: unknown) => void,
+    onReachable: () => void
+  ): () => void;
+}
