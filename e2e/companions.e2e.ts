@@ -18,7 +18,7 @@ test('a link only opens a confirmation, and columns keep what is typed', async t
   await page.goto('/voice/log?reps=101');
   await page.getByText(/from 0 to 100/).waitFor();
   await page.goto('/voice/log?reps=4&weight=62.5');
-  await page.getByText(/squat, set 1/).waitFor();
+  await page.getByText(/Squat, set 1/).waitFor();
   await press('Log this set');
   await page.getByText(/Logged .*62.5 kg × 4/).waitFor();
   await press('Undo');

@@ -46,6 +46,7 @@ async function pair() {
     do {
       resend();
       air.splice(0).forEach(deliver => deliver());
+      await sets();
       await pause(2);
       await sets();
     } while (air.length || watch.outbox.length || !watch.snapshot);

@@ -30,8 +30,10 @@ export function serveWatch(store: Store, link: WatchLink): () => void {
 
   // After the screen's own queries, and once for a burst of changes.
   function publishSoon() {
-    clearTimeout(timer);
-    timer = setTimeout(() => void publish().catch(console.warn));
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      publish().catch(console.warn);
+    });
   }
 
   async function receive(json: unknown) {
