@@ -37,6 +37,8 @@ export async function openStore({
 }: StoreParts): Promise<Store> {
   // A set must be on disk before its tick shows.
   await driver.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // Keys are random, so a large import outgrows the default 2 MB and rewrites pages many times.
+  await driver.script('PRAGMA cache_size = -32000');
   await migrate(driver, migrations);
 
   const listeners = new Set<(changed: Topics) => void>();
