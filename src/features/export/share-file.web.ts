@@ -1,8 +1,5 @@
 const DOWNLOAD_START_MS = 60_000;
 
-/** A download leaves no copy with the app. */
-export function eraseExportedFiles(): void {}
-
 export function shareCsv(date: string, text: string): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));

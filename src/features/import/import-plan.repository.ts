@@ -107,12 +107,21 @@ export async function loadImportPlan(
     let lifts = session.lifts.map((lift, position): NewLift => {
       const own = session.own && lift.own;
       const id = own?.id ?? childId(session.id, 'lift', liftNumber(lift.name));
-      const sets = lift.sets.map(set => ({
-        ...set,
-        id: (own && set.id) ?? childId(id, 'set', set.index)
-      }));
-      fileSets += sets.length;
-      return { ...lift, id, position, sets };
+      // In place: a copy of every set would cost more than the rest of the plan.
+      for (const set of lift.sets)
+        set.id = (own && set.id) ?? childId(id, 'set', set.index);
+      fileSets += lift.sets.length;
+      const { name, notes, superset, rowCount, sets } = lift;
+      return {
+        id,
+        position,
+        name,
+        notes,
+        superset,
+        rowCount,
+        sets,
+        own: lift.own
+      };
     });
     const saved = savedSets.get(session.id);
     if (saved) {

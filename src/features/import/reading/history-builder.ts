@@ -48,6 +48,7 @@ function createNameReader({ impliedEquipment = {} }: Layout) {
     const cell = row.exact ? ownText(row, exercise) : cellAt(row, exercise);
     let name = names.get(cell);
     if (name === undefined) names.set(cell, (name = readName(cell)));
+    if (equipment === undefined) return name;
     const kit = readName(cellAt(row, equipment));
     const isStated = !kit || name.toLowerCase().includes(kit.toLowerCase());
     return isStated || /^(none|other)$/i.test(kit) ? name : `${name} (${kit})`;

@@ -92,7 +92,9 @@ function readLoad(row: SetRow, name: string) {
   const cell = cellAt(row, columns[field]);
   const isBodyAlone =
     /^(bw|body ?weight)$/i.test(cell) ||
-    (cell === cellAt(row, columns.bodyWeight) && BODY_LIFT.test(name));
+    (columns.bodyWeight !== undefined &&
+      cell === cellAt(row, columns.bodyWeight) &&
+      BODY_LIFT.test(name));
   const { value, suffix } = readQuantity(isBodyAlone ? '' : cell, field);
   if (DISTANCES.has(suffix)) return null;
 
