@@ -43,3 +43,18 @@ test('the free tier has no paid feature, one program and 90 days', () => {
   assert.equal(firstVisibleDay('free', 1000), 910);
   assert.equal(firstVisibleDay('trial', 1000), 0);
 });
+
+test('the trial runs on under a clock that was set back, and survives its correction', async () => {
+  let hour = 10_000;
+  const store = await openNodeStore({ now: () => hour * HOUR_MS });
+  const tierAt = at => {
+    hour = at;
+    noteTime(store);
+    return readTier(store);
+  };
+  // 100 hours, 100 more on a wrong clock, a correction, then 136 on a wrong clock again.
+  assert.deepEqual([10_000, 10_100, 0, 100, 10_200, 0, 135, 136].map(tierAt), [
+    ...Array(7).fill('trial'),
+    'free'
+  ]);
+});

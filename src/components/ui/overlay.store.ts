@@ -9,6 +9,13 @@ export function useAnyOverlayOpen(): boolean {
   return useOverlayStore(state => state.ids.length > 0);
 }
 
+const dismissers = new Set<() => void>();
+
+/** Dismisses every sheet and dialog, so that none covers the screen that opens next. */
+export function closeOverlays(): void {
+  [...dismissers].forEach(dismiss => dismiss());
+}
+
 /** Joins the stack while open. Only the top layer hears Back and Escape. */
 export function useOverlayLayer(
   open: boolean,
@@ -31,6 +38,12 @@ export function useOverlayLayer(
   useEffect(() => {
     if (open && !covered) return onDismissKey(onDismiss);
   }, [open, covered, onDismiss]);
+
+  useEffect(() => {
+    if (!open) return;
+    dismissers.add(onDismiss);
+    return () => void dismissers.delete(onDismiss);
+  }, [open, onDismiss]);
 
   return { covered };
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useFreshEntitlement } from '@/features/billing/hooks/use-billing';
 import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
@@ -15,6 +16,7 @@ function App() {
   useTrialClock();
   useWatch();
   useSiri();
+  useFreshEntitlement();
   useFreshReadings();
 
   return (

@@ -13,7 +13,7 @@ export const PAID_FEATURES = {
 } as const;
 export type PaidFeature = keyof typeof PAID_FEATURES;
 
-export const TRIAL_DAYS = 14;
+const TRIAL_DAYS = 14;
 export const FREE_HISTORY_DAYS = 90;
 const FREE_CUSTOM_PROGRAMS = 1;
 const DAY_MS = 86_400_000;
@@ -22,15 +22,23 @@ export interface Access {
   trialStart: number;
   /** The latest time that the app has seen, so that an earlier clock buys nothing. */
   latestSeen: number;
+  /** How far the device's clock was then behind `latestSeen`. */
+  clockLag?: number;
+  /** The store's last known answer. */
   entitled: boolean;
 }
 
-/** Whole days of full access left, today included. */
-export function trialDaysLeft(
-  { trialStart, latestSeen }: Access,
+/** The time by the trial's own clock, which runs on after the device's is set back. */
+export function trialTime(
+  { latestSeen, clockLag = 0 }: Access,
   now: number
 ): number {
-  const used = Math.max(now, latestSeen) - trialStart;
+  return now >= latestSeen ? now : Math.max(latestSeen, now + clockLag);
+}
+
+/** Whole days of full access left, today included. */
+export function trialDaysLeft(access: Access, now: number): number {
+  const used = trialTime(access, now) - access.trialStart;
   return Math.max(0, Math.ceil(TRIAL_DAYS - used / DAY_MS));
 }
 

@@ -1,6 +1,11 @@
 import type { Store } from '@/db/store.types';
 import { storedValue } from '@/db/values';
-import { tierOf, type Access, type Tier } from '@/features/tier/tier.policy';
+import {
+  tierOf,
+  trialTime,
+  type Access,
+  type Tier
+} from '@/features/tier/tier.policy';
 
 type Source = Pick<Store, 'values' | 'now'>;
 
@@ -15,10 +20,18 @@ export function accessAt(saved: Access | null, now: number): Access {
 export function noteTime(source: Source): void {
   const now = source.now();
   const access = accessAt(storedAccess.read(source), now);
+  const latestSeen = trialTime(access, now);
   storedAccess.write(source, {
     ...access,
-    latestSeen: Math.max(access.latestSeen, now)
+    latestSeen,
+    clockLag: latestSeen - now
   });
+}
+
+export function setEntitled(source: Source, entitled: boolean): void {
+  const access = accessAt(storedAccess.read(source), source.now());
+  if (access.entitled !== entitled)
+    storedAccess.write(source, { ...access, entitled });
 }
 
 export function readTier(source: Source): Tier {

@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { UNITS } from '@/engine/lift.types';
 import { ExportRow } from '@/features/export/components/export-row';
+import { SubscriptionRow } from '@/features/billing/components/subscription-row';
 import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
 import { ImportRow } from '@/features/import/components/import-row';
 import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
@@ -35,6 +36,9 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings">
+      <ListCard>
+        <SubscriptionRow />
+      </ListCard>
       <Section title="Training">
         <Card className="gap-4">
           <Field label="Unit">

@@ -1,14 +1,19 @@
-import Check from 'lucide-react-native/icons/check';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { closeOverlays } from '@/components/ui/overlay.store';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { FREE_HISTORY_DAYS, PAID_FEATURES } from '@/features/tier/tier.policy';
+import { PaidFeatureList } from '@/features/tier/components/paid-feature-list';
 import { useUpgradePrompt } from '@/features/tier/upgrade-prompt.store';
 
 const close = () => useUpgradePrompt.setState({ feature: null });
+
+function seePlans() {
+  // The sheet that asked for the upgrade may still be open under this one.
+  closeOverlays();
+  router.push('/subscription');
+}
 
 export function UpgradeSheet() {
   const { feature } = useUpgradePrompt();
@@ -18,31 +23,14 @@ export function UpgradeSheet() {
       open={feature !== null}
       onClose={close}
       title="Upgrade to Pro"
-      footer={<Button label="Not now" variant="secondary" onPress={close} />}
+      footer={
+        <View className="gap-2">
+          <Button label="See plans" onPress={seePlans} />
+          <Button label="Not now" variant="secondary" onPress={close} />
+        </View>
+      }
     >
-      <View className="gap-3">
-        {Object.entries(PAID_FEATURES).map(([key, label]) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <Icon
-              as={Check}
-              size={18}
-              tone={key === feature ? 'primary' : 'muted'}
-            />
-            <Text
-              variant={key === feature ? 'strong' : 'body'}
-              tone={key === feature ? 'primary' : 'default'}
-              className="flex-1"
-            >
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <Text variant="label" tone="muted">
-        Free keeps the whole logger, every template, one program or routine of
-        your own, {FREE_HISTORY_DAYS} days of history and unlimited export.
-        Nothing is ever deleted.
-      </Text>
+      <PaidFeatureList wanted={feature} />
     </Sheet>
   );
 }

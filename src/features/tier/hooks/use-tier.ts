@@ -2,6 +2,7 @@ import { useStoredValue } from '@/db/hooks/use-stored-value';
 import {
   firstVisibleDay,
   tierOf,
+  trialDaysLeft,
   type Tier
 } from '@/features/tier/tier.policy';
 import { accessAt, storedAccess } from '@/features/tier/tier.store';
@@ -10,6 +11,11 @@ import { useNow, useToday } from '@/lib/use-now';
 export function useTier(): Tier {
   const saved = useStoredValue(storedAccess);
   return useNow(now => tierOf(accessAt(saved, now), now));
+}
+
+export function useTrialDaysLeft(): number {
+  const saved = useStoredValue(storedAccess);
+  return useNow(now => trialDaysLeft(accessAt(saved, now), now));
 }
 
 export function useFirstVisibleDay(): number {
