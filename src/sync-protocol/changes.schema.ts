@@ -53,4 +53,3 @@ export const pullReplySchema = v.object({
 });
 
 export type PushReply = v.InferOutput<typeof pushReplySchema>;
-export type PullReply = v.InferOutput<typeof pullReplySchema>;

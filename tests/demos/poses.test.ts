@@ -11,7 +11,7 @@ import { ASSETS, isDrawn, readStamps, stampOf } from '@tools/demos/output';
 
 const library = loadLibrary();
 
-it('every exercise in the catalogue has a pose', { todo: true }, () => {
+it('every exercise in the catalogue has a pose', () => {
   const posed = new Set(library.map(entry => entry.slug));
   assert.deepEqual(
     BUNDLED_EXERCISES.map(exercise => exercise.slug).filter(

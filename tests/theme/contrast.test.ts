@@ -36,7 +36,10 @@ for (const [scheme, colors] of Object.entries(palettes)) {
         const ratio = contrast(colors[ink], colors[ground]);
         // White on the brand's orange is the one exception.
         const least = tone === 'onPrimary' ? 3 : 4.5;
-        assert.ok(ratio >= least, `${tone} on ${ground} is ${ratio.toFixed(2)}`);
+        assert.ok(
+          ratio >= least,
+          `${tone} on ${ground} is ${ratio.toFixed(2)}`
+        );
       }
     }
   });

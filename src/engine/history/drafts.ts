@@ -78,7 +78,7 @@ export function schemeInUnit(scheme: SchemeState, unit: Unit): SchemeState {
   };
 }
 
-export function copyLift(lift: LiftState): LiftState {
+function copyLift(lift: LiftState): LiftState {
   const schemes: LiftState['schemes'] = {};
   for (const [key, scheme] of Object.entries(lift.schemes)) {
     schemes[key] = { ...scheme };

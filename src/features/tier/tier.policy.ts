@@ -8,8 +8,7 @@ export const PAID_FEATURES = {
   programs: 'Unlimited programs and routines',
   forecast: 'The 8-week forecast',
   patterns: 'Pain and soreness patterns',
-  history: 'Your full history',
-  sync: 'Cloud sync'
+  history: 'Your full history'
 } as const;
 export type PaidFeature = keyof typeof PAID_FEATURES;
 

@@ -28,7 +28,7 @@ import {
 } from '@tools/demos/kit';
 
 /** A plate under the soles and a roller behind the ankles, on one leg. Also gives the point to brace from. */
-export function ankleAnchor(body: Body) {
+function ankleAnchor(body: Body) {
   const soles = underFeet(body);
   const heels = centred(onLimb(body, 'shin', 'back', 33));
   const mount = pointIn(soles, [0, 5, 0]);
