@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import {
   sessionLifts,
@@ -6,21 +6,27 @@ import {
   type SessionLiftRow,
   type SessionRow
 } from '@/db/schema/history.schema';
+import { builtOnce } from '@/db/built-once';
 import type { Reader, Writer } from '@/db/store.types';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { loadOpenSession } from '@/features/session/session.repository';
 import { UserError } from '@/lib/user-error';
+
+const liftWithSession = builtOnce(db =>
+  db
+    .select({ lift: sessionLifts, sessionState: sessions.state })
+    .from(sessionLifts)
+    .innerJoin(sessions, eq(sessions.id, sessionLifts.sessionId))
+    .where(eq(sessionLifts.id, sql.placeholder('liftId')))
+    .prepare()
+);
 
 /** Call before changing a lift or its sets: if its session is over, the targets must follow. */
 export async function beginLiftChange(
   writer: Writer,
   liftId: string
 ): Promise<SessionLiftRow & { sessionState: SessionRow['state'] }> {
-  const [row] = await writer.db
-    .select({ lift: sessionLifts, sessionState: sessions.state })
-    .from(sessionLifts)
-    .innerJoin(sessions, eq(sessions.id, sessionLifts.sessionId))
-    .where(eq(sessionLifts.id, liftId));
+  const [row] = await liftWithSession(writer).all({ liftId });
   if (!row) throw new UserError('That lift is no longer in the session.');
   if (row.sessionState === 'finished') await reviseHistory(writer);
   return { ...row.lift, sessionState: row.sessionState };

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import {
@@ -9,6 +9,7 @@ import {
   type SessionRow,
   type SetEntry
 } from '@/db/schema/history.schema';
+import { builtOnce } from '@/db/built-once';
 import type { Reader } from '@/db/store.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { UserError } from '@/lib/user-error';
@@ -43,25 +44,36 @@ export async function loadOpenSessionRow({
   return row ?? null;
 }
 
-export async function loadLifts(
-  reader: Reader,
-  sessionId: string
-): Promise<SessionLift[]> {
-  const inSession = and(
-    eq(sessionLifts.sessionId, sessionId),
-    eq(sessionLifts.deleted, false)
-  );
-  const lifts = await reader.db
+const inSession = and(
+  eq(sessionLifts.sessionId, sql.placeholder('sessionId')),
+  eq(sessionLifts.deleted, false)
+);
+
+const liftsOfSession = builtOnce(db =>
+  db
     .select()
     .from(sessionLifts)
     .where(inSession)
-    .orderBy(asc(sessionLifts.position));
-  const sets = await reader.db
+    .orderBy(asc(sessionLifts.position))
+    .prepare()
+);
+
+const setsOfSession = builtOnce(db =>
+  db
     .select(getTableColumns(setEntries))
     .from(sessionLifts)
     .innerJoin(setEntries, eq(setEntries.liftId, sessionLifts.id))
     .where(and(inSession, eq(setEntries.deleted, false)))
-    .orderBy(asc(setEntries.position));
+    .orderBy(asc(setEntries.position))
+    .prepare()
+);
+
+export async function loadLifts(
+  reader: Reader,
+  sessionId: string
+): Promise<SessionLift[]> {
+  const lifts = await liftsOfSession(reader).all({ sessionId });
+  const sets = await setsOfSession(reader).all({ sessionId });
   const exercises = await loadExerciseLookup(reader);
 
   return lifts.map(lift => ({
