@@ -6,25 +6,28 @@ import { claimDatabase } from '@/db/claim-database';
 import { openHealthStorage } from '@/db/health-storage';
 import bundled from '@/db/migrations/migrations';
 import { openStore } from '@/db/open-store';
+import { preparedDriver } from '@/db/prepared-driver';
 import type { SqlDriver, Store } from '@/db/store.types';
 
 // The synchronous API drops rows on the web, so every platform takes the async one.
 function expoDriver(database: SQLiteDatabase): SqlDriver {
-  return {
-    script: sql => database.execAsync(sql),
-    async rows(sql, params) {
+  return preparedDriver(
+    sql => database.execAsync(sql),
+    async sql => {
       const statement = await database.prepareAsync(sql);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, unknown>>(
-            params
-          );
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
+      return {
+        async rows(params) {
+          const result =
+            await statement.executeForRawResultAsync<Record<string, unknown>>(
+              params
+            );
+          return result.getAllAsync();
+        },
+        // After a failed run, SQLite repeats that run's error here.
+        close: () => void statement.finalizeAsync().catch(() => undefined)
+      };
     }
-  };
+  );
 }
 
 export async function openDeviceStore(): Promise<Store> {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import Database from 'libsql';
 
 import { openStore } from '@/db/open-store';
+import { preparedDriver } from '@/db/prepared-driver';
 import type { KeyValueStorage, SqlDriver, Store } from '@/db/store.types';
 
 const MIGRATIONS_FOLDER = join(__dirname, '../../src/db/migrations');
@@ -15,19 +16,21 @@ export const MIGRATIONS = readdirSync(MIGRATIONS_FOLDER)
 
 export function nodeDriver(path = ':memory:'): SqlDriver {
   const database = new Database(path);
-  return {
-    async script(sql) {
-      database.exec(sql);
-    },
-    async rows(sql, params) {
+  return preparedDriver(
+    async sql => void database.exec(sql),
+    async sql => {
       const statement = database.prepare(sql);
-      if (statement.columns().length > 0) {
-        return statement.raw().all(params) as unknown[][];
-      }
-      statement.run(params);
-      return [];
+      const returnsRows = statement.columns().length > 0;
+      if (returnsRows) statement.raw();
+      return {
+        async rows(params) {
+          if (returnsRows) return statement.all(params) as unknown[][];
+          statement.run(params);
+          return [];
+        }
+      };
     }
-  };
+  );
 }
 
 export function memoryStorage(

@@ -1,5 +1,6 @@
 import type { Exercise } from '@/catalog/exercise.types';
 import { BUNDLED_EXERCISES } from '@/catalog/exercises';
+import { builtOnce } from '@/db/built-once';
 import { customExercises } from '@/db/schema/planning.schema';
 import type { Reader } from '@/db/store.types';
 import { UserError } from '@/lib/user-error';
@@ -7,6 +8,8 @@ import { UserError } from '@/lib/user-error';
 const BUNDLED_BY_ID = new Map<string, Exercise>(
   BUNDLED_EXERCISES.map(exercise => [exercise.id, exercise])
 );
+
+const customRows = builtOnce(db => db.select().from(customExercises).prepare());
 
 export interface ExerciseLookup {
   find(id: string): Exercise | undefined;
@@ -18,10 +21,10 @@ export function toExercise(row: typeof customExercises.$inferSelect): Exercise {
 }
 
 /** Finds any exercise that history may name, archived and merged ones too. */
-export async function loadExerciseLookup({
-  db
-}: Reader): Promise<ExerciseLookup> {
-  const rows = await db.select().from(customExercises);
+export async function loadExerciseLookup(
+  reader: Reader
+): Promise<ExerciseLookup> {
+  const rows = await customRows(reader).all();
   const custom = new Map(rows.map(row => [row.id, toExercise(row)]));
   const find = (id: string) => BUNDLED_BY_ID.get(id) ?? custom.get(id);
 
@@ -37,8 +40,8 @@ export async function loadExerciseLookup({
 }
 
 /** Every exercise that can be picked: the bundled ones, then the lifter's own. */
-export async function loadExercises({ db }: Reader): Promise<Exercise[]> {
-  const rows = await db.select().from(customExercises);
+export async function loadExercises(reader: Reader): Promise<Exercise[]> {
+  const rows = await customRows(reader).all();
   return [
     ...BUNDLED_EXERCISES,
     ...rows.filter(row => !row.deleted && !row.archived).map(toExercise)

@@ -1,9 +1,14 @@
+import { builtOnce } from '@/db/built-once';
 import { historyRevision } from '@/db/schema/bookkeeping.schema';
 import type { Reader, Writer } from '@/db/store.types';
 import { randomId } from '@/lib/random-id';
 
-export async function loadRevision({ db }: Reader): Promise<string> {
-  const [row] = await db.select().from(historyRevision);
+const revisionRow = builtOnce(db =>
+  db.select().from(historyRevision).prepare()
+);
+
+export async function loadRevision(reader: Reader): Promise<string> {
+  const [row] = await revisionRow(reader).all();
   return row?.token ?? 'empty';
 }
 

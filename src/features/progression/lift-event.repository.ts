@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { liftEvents } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
 import type { LiftEvent } from '@/engine/history.types';
@@ -34,4 +36,16 @@ export function undoLiftChoice(store: Store, eventId: string): Promise<void> {
     await writer.patch(liftEvents, eventId, { deleted: true });
     await reviseHistory(writer);
   });
+}
+
+/** The choices made in a session, such as skipping a ramp, go and come back with it. */
+export async function reviseForChoicesIn(
+  writer: Writer,
+  sessionId: string
+): Promise<void> {
+  const choices = await writer.db.$count(
+    liftEvents,
+    eq(liftEvents.sessionId, sessionId)
+  );
+  if (choices > 0) await reviseHistory(writer);
 }

@@ -1,7 +1,7 @@
 import { sessions } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
 import { loadGym } from '@/features/gyms/gym.repository';
-import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { reviseForChoicesIn } from '@/features/progression/lift-event.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
 import { easeSession } from '@/features/readiness/easing/ease-session.commands';
 import { stopRest } from '@/features/rest-timer/rest-timer.store';
@@ -92,8 +92,7 @@ export function discardSession(store: Store, sessionId: string): Promise<void> {
     if ((await loadSessionRow(writer, sessionId)).state !== 'active') return;
     await writer.patch(sessions, sessionId, { state: 'abandoned' });
     writer.afterCommit(() => stopRest(writer));
-    // The choices made in the session, such as skipping a ramp, go with it.
-    await reviseHistory(writer);
+    await reviseForChoicesIn(writer, sessionId);
   });
 }
 
@@ -104,6 +103,6 @@ export function undoDiscard(store: Store, sessionId: string): Promise<void> {
       throw new UserError('Finish or discard the open session first.');
     }
     await writer.patch(sessions, sessionId, { state: 'active' });
-    await reviseHistory(writer);
+    await reviseForChoicesIn(writer, sessionId);
   });
 }
