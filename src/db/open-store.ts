@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import { eraseTables, overwriteRemovedValues } from '@/db/erase';
 import { migrate } from '@/db/migrate';
 import { historyRevision } from '@/db/schema/bookkeeping.schema';
 import type {
@@ -109,6 +110,17 @@ export async function openStore({
           if (tablesWritten.size > 0) announce(tablesWritten);
         }
         return result;
+      }),
+    erase: keptKeys =>
+      takeTurn(async () => {
+        await eraseTables(driver);
+        values
+          .keys()
+          .filter(key => !keptKeys.includes(key))
+          .forEach(values.remove);
+        health.keys().forEach(health.remove);
+        [storage, healthStorage].forEach(overwriteRemovedValues);
+        announce(new Set(TABLE_NAMES));
       }),
     subscribe(listener) {
       listeners.add(listener);

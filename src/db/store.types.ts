@@ -17,6 +17,8 @@ export interface KeyValueStorage {
   set(key: string, value: string): void;
   remove(key: string): unknown;
   getAllKeys(): string[];
+  /** Shrinks the file, where there is one, to the values in use. */
+  trim?(): void;
 }
 
 /** JSON values in MMKV. A value keeps its identity until it is set again. */
@@ -71,5 +73,7 @@ export interface Store {
     topicsRead?: Set<string>
   ): Promise<T>;
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Erases every row and value from the disk, health readings too, but for these keys of `values`. */
+  erase(keptKeys: readonly string[]): Promise<void>;
   subscribe(listener: (changed: Topics) => void): () => void;
 }

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 const NAME_START = 'training-history';
 
 /** Another app may read the file after the sheet closes, so it stays until the next export. */
-function eraseExportedFiles(): void {
+export function eraseExportedFiles(): void {
   for (const entry of Paths.cache.list()) {
     if (entry.name.startsWith(NAME_START)) entry.delete();
   }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useFreshEntitlement } from '@/features/billing/hooks/use-billing';
+import { DeletionGate } from '@/features/data-deletion/components/deletion-gate';
 import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
@@ -31,7 +32,9 @@ function App() {
 export function AppRoot() {
   return (
     <StoreProvider>
-      <App />
+      <DeletionGate>
+        <App />
+      </DeletionGate>
     </StoreProvider>
   );
 }

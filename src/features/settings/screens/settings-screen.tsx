@@ -10,8 +10,9 @@ import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { UNITS } from '@/engine/lift.types';
-import { ExportRow } from '@/features/export/components/export-row';
 import { SubscriptionRow } from '@/features/billing/components/subscription-row';
+import { DeleteDataRow } from '@/features/data-deletion/components/delete-data-row';
+import { ExportRow } from '@/features/export/components/export-row';
 import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
 import { ImportRow } from '@/features/import/components/import-row';
 import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
@@ -85,6 +86,7 @@ export function SettingsScreen() {
         <ListCard>
           <ImportRow />
           <ExportRow />
+          <DeleteDataRow />
         </ListCard>
       </Section>
       <Section title="Appearance">

@@ -1,0 +1,59 @@
+import Share from 'lucide-react-native/icons/share';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useAskToDelete } from '@/features/data-deletion/hooks/use-deletion';
+import { useExport } from '@/features/export/hooks/use-export';
+import { useTier } from '@/features/tier/hooks/use-tier';
+
+interface DeleteDataSheetProps {
+  open: boolean;
+  onClose: () => void;
+}
+
+export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
+  const { exporting, start } = useExport();
+  const askToDelete = useAskToDelete();
+  const paying = useTier() === 'pro';
+
+  const footer = (
+    <View className="gap-2">
+      <Button
+        label="Export history first"
+        variant="secondary"
+        icon={Share}
+        loading={exporting}
+        onPress={() => void start()}
+      />
+      <Button
+        label="Delete all data"
+        variant="destructive"
+        disabled={exporting}
+        onPress={() => void askToDelete()}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title="Delete all data"
+      footer={footer}
+    >
+      <Text tone="secondary">
+        This erases your sessions, programs, gyms, custom exercises,
+        bodyweights, goals, health readings and settings from this device.
+      </Text>
+      <Text tone="secondary">
+        An export saves your sessions as a file that you can import again.
+      </Text>
+      {paying && (
+        <Banner message="You keep Pro. Deleting doesn’t cancel a subscription." />
+      )}
+    </Sheet>
+  );
+}
