@@ -202,7 +202,8 @@ export const PAYLOAD_SCHEMAS: {
   trial_arcs: shapeOf<Payloads['trial_arcs']>()({
     deleted: flag,
     startDay: whole,
-    lengthDays: whole
+    lengthDays: whole,
+    weeklyTarget: whole
   }),
   away_periods: shapeOf<Payloads['away_periods']>()({
     deleted: flag,
@@ -219,6 +220,9 @@ export const PAYLOAD_SCHEMAS: {
     theme: v.optional(v.picklist(['system', 'light', 'dark'])),
     gymId: v.optional(v.nullable(text)),
     activeProgramId: v.optional(v.nullable(text)),
-    restAlerts: v.optional(flag)
+    restAlerts: v.optional(flag),
+    reminders: v.optional(flag),
+    reminderMinute: v.optional(whole),
+    reminderWeekdays: v.optional(v.nullable(v.array(whole)))
   })
 };

@@ -187,5 +187,6 @@ CREATE TABLE `trial_arcs` (
 	`change_number` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
 	`start_day` integer NOT NULL,
-	`length_days` integer NOT NULL
+	`length_days` integer NOT NULL,
+	`weekly_target` integer NOT NULL
 );

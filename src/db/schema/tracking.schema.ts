@@ -44,7 +44,9 @@ export const goalLifts = sqliteTable('goal_lifts', {
 export const trialArcs = sqliteTable('trial_arcs', {
   ...syncedColumns,
   startDay: integer().notNull(),
-  lengthDays: integer().notNull()
+  lengthDays: integer().notNull(),
+  /** As it was at the start, so that a new target takes no week away. */
+  weeklyTarget: integer().notNull()
 });
 
 /** Away mode is on while a period has no end. */

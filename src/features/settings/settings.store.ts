@@ -20,6 +20,11 @@ export interface Settings {
   gymId: string | null;
   activeProgramId: string | null;
   restAlerts: boolean;
+  reminders: boolean;
+  /** Minutes past midnight on the local clock. */
+  reminderMinute: number;
+  /** Null follows the program, or else the weekly target. */
+  reminderWeekdays: number[] | null;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -31,7 +36,10 @@ const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   gymId: null,
   activeProgramId: null,
-  restAlerts: true
+  restAlerts: true,
+  reminders: true,
+  reminderMinute: 17 * 60,
+  reminderWeekdays: null
 };
 
 /** Only what the lifter chose is saved, so a later release can add settings. */
