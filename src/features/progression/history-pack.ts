@@ -2,7 +2,7 @@ import type { FinishedSession, LoggedSet } from '@/engine/history.types';
 import type { LiftPlan } from '@/engine/prescription.types';
 
 /** Raise it when the layout below changes, so that old packs are made again. */
-export const PACK_FORMAT = 1;
+export const PACK_FORMAT = 2;
 
 export type SetTuple = [
   kind: LoggedSet['kind'],
@@ -30,11 +30,12 @@ export type SessionTuple = [
 
 type PlanSetup = Omit<LiftPlan, 'sets' | 'base' | 'aim'>;
 type PackedPlan = [setup: number, targets: number, base: number, aim: number];
-type PackedLift = [exercise: number, plan: PackedPlan | null, sets: number[]];
+type PackedLift = [exercise: number, plan: number | null, sets: number[]];
 type Pack = [
   exerciseIds: string[],
   setups: PlanSetup[],
   targets: LiftPlan['sets'][],
+  plans: PackedPlan[],
   sets: SetTuple[],
   sessions: [id: string, startedAt: number, day: number, lifts: PackedLift[]][]
 ];
@@ -42,10 +43,10 @@ type Pack = [
 function createPool<T>() {
   const places = new Map<string, number>();
   const values: T[] = [];
-  function placeOf(value: T): number {
-    const key = JSON.stringify(value);
-    if (!places.has(key)) places.set(key, values.push(value) - 1);
-    return places.get(key)!;
+  function placeOf(value: T, key = JSON.stringify(value)): number {
+    let place = places.get(key);
+    if (place === undefined) places.set(key, (place = values.push(value) - 1));
+    return place;
   }
   return { values, placeOf };
 }
@@ -55,6 +56,7 @@ export function packSessions(sessions: readonly SessionTuple[]): string {
   const exerciseIds = createPool<string>();
   const setups = createPool<PlanSetup>();
   const targets = createPool<LiftPlan['sets']>();
+  const plans = createPool<PackedPlan>();
   const sets = createPool<SetTuple>();
 
   function packPlan({
@@ -62,14 +64,15 @@ export function packSessions(sessions: readonly SessionTuple[]): string {
     base,
     aim,
     ...setup
-  }: LiftPlan): PackedPlan {
-    return [setups.placeOf(setup), targets.placeOf(planned), base, aim];
+  }: LiftPlan): number {
+    return plans.placeOf([setups.placeOf(setup), targets.placeOf(planned), base, aim]);
   }
   function packLift([exerciseId, plan, logged]: LiftTuple): PackedLift {
     return [
       exerciseIds.placeOf(exerciseId),
       plan && packPlan(plan),
-      logged.map(sets.placeOf)
+      // Two equal sets of one lift must be two objects: the engine tells sets apart by identity.
+      logged.map((set, index) => sets.placeOf(set, `${index} ${set.join()}`))
     ];
   }
 
@@ -77,6 +80,7 @@ export function packSessions(sessions: readonly SessionTuple[]): string {
     exerciseIds.values,
     setups.values,
     targets.values,
+    plans.values,
     sets.values,
     sessions.map(([id, startedAt, day, lifts]) => [
       id,
@@ -121,26 +125,29 @@ export function toFinishedSession([
   };
 }
 
+/** Sessions share their equal plans and sets, which the engine never changes. */
 export function unpackSessions(packed: string): FinishedSession[] {
-  const [exerciseIds, setups, targets, tuples, sessions] = JSON.parse(
-    packed
-  ) as Pack;
-  // Two equal sets of one lift must be two objects: the engine tells sets apart by identity.
-  const setAt = (place: number) => toLoggedSet(tuples[place]!);
+  const [exerciseIds, setups, targets, packedPlans, tuples, sessions] =
+    JSON.parse(packed) as Pack;
+  const plans = packedPlans.map(
+    ([setup, planned, base, aim]): LiftPlan => ({
+      sets: targets[planned]!,
+      base,
+      aim,
+      ...setups[setup]!
+    })
+  );
+  const sets = tuples.map(toLoggedSet);
+  const setAt = (place: number) => sets[place]!;
 
   return sessions.map(([id, startedAt, day, lifts]) => ({
     id,
     startedAt,
     day,
-    lifts: lifts.map(([exercise, plan, sets]) => ({
+    lifts: lifts.map(([exercise, plan, places]) => ({
       exerciseId: exerciseIds[exercise]!,
-      plan: plan && {
-        sets: targets[plan[1]]!,
-        base: plan[2],
-        aim: plan[3],
-        ...setups[plan[0]]!
-      },
-      sets: sets.map(setAt)
+      plan: plan === null ? null : plans[plan]!,
+      sets: places.map(setAt)
     }))
   }));
 }
