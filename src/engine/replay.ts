@@ -15,6 +15,14 @@ import {
 type TraitsOf = (exerciseId: string) => LiftTraits | undefined;
 type OnOutcome = (session: FinishedSession, outcome: LiftOutcome) => void;
 
+export interface History {
+  /** The state that all of it follows, which the replay takes over and changes. */
+  before?: TrainingState;
+  sessions: readonly FinishedSession[];
+  events: readonly LiftEvent[];
+  traitsOf: TraitsOf;
+}
+
 const NO_CHANGE: LiftChange = {
   type: 'none',
   measure: 'weight',
@@ -69,13 +77,11 @@ function byId(a: { id: string }, b: { id: string }): number {
  * the sessions that started at or before it.
  */
 export function replayHistory(
-  sessions: readonly FinishedSession[],
-  events: readonly LiftEvent[],
-  traitsOf: TraitsOf,
+  { before, sessions, events, traitsOf }: History,
   onOutcome?: OnOutcome,
   wantsOutcomes: (session: FinishedSession) => boolean = () => true
 ): TrainingState {
-  const draft = emptyTrainingState();
+  const draft = before ?? emptyTrainingState();
   const pending = [...events].sort((a, b) => b.at - a.at || byId(b, a));
   const applyEventsBefore = (time: number) => {
     let event = pending[pending.length - 1];

@@ -17,11 +17,11 @@ describe('replay', () => {
   it('follows a deleted session, in whatever order sessions are given', () => {
     const lifter = new Lifter({ startWeight: 60 }).repeat(3);
     assert.equal(lifter.first(), '67.5x5');
-    lifter.state = replayHistory(
-      lifter.sessions.slice(0, 2).reverse(),
-      [],
-      () => BARBELL
-    );
+    lifter.state = replayHistory({
+      sessions: lifter.sessions.slice(0, 2).reverse(),
+      events: [],
+      traitsOf: () => BARBELL
+    });
     assert.equal(lifter.first(), '65x5');
   });
 
@@ -127,11 +127,11 @@ describe('imported sessions', () => {
   it('set nothing once a logged session is newer', () => {
     const lifter = new Lifter({ startWeight: 60 }).repeat(2);
     const [imported] = new Lifter().import('100x5', { after: 3 }).sessions;
-    lifter.state = replayHistory(
-      [...lifter.sessions, imported],
-      [],
-      () => BARBELL
-    );
+    lifter.state = replayHistory({
+      sessions: [...lifter.sessions, imported],
+      events: [],
+      traitsOf: () => BARBELL
+    });
     assert.equal(lifter.first(), '65x5');
   });
 

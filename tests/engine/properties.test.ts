@@ -181,7 +181,7 @@ describe('for any history', () => {
         }))
       }));
       assert.deepEqual(
-        replayHistory(padded, events, () => exercise),
+        replayHistory({ sessions: padded, events, traitsOf: () => exercise }),
         state
       );
     });
@@ -218,11 +218,11 @@ describe('for any history', () => {
     always((lifterSetup, visits) => {
       const { sessions, events, state, exercise } = live(lifterSetup, visits);
       const stored = value => JSON.parse(JSON.stringify(value));
-      const replayed = replayHistory(
-        stored(sessions).reverse(),
-        stored(events).reverse(),
-        () => exercise
-      );
+      const replayed = replayHistory({
+        sessions: stored(sessions).reverse(),
+        events: stored(events).reverse(),
+        traitsOf: () => exercise
+      });
       assert.deepEqual(replayed, state);
       assert.deepEqual(stored(state), state);
     });

@@ -7,7 +7,8 @@ CREATE TABLE `history_packs` (
 	`period` integer PRIMARY KEY NOT NULL,
 	`stamp` text NOT NULL,
 	`change_number` integer NOT NULL,
-	`packed` text NOT NULL
+	`packed` text NOT NULL,
+	`checkpoint` text
 );
 --> statement-breakpoint
 CREATE TABLE `history_revision` (

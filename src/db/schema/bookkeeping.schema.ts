@@ -19,5 +19,7 @@ export const historyPacks = sqliteTable('history_packs', {
   stamp: text().notNull(),
   /** The latest commit that the pack is known to reflect. */
   changeNumber: integer().notNull(),
-  packed: text().notNull()
+  packed: text().notNull(),
+  /** The lift state at the period's end, from which a replay may go on. */
+  checkpoint: text()
 });

@@ -14,6 +14,7 @@ const customRows = builtOnce(db => db.select().from(customExercises).prepare());
 export interface ExerciseLookup {
   find(id: string): Exercise | undefined;
   get(id: string): Exercise;
+  custom: Exercise[];
 }
 
 export function toExercise(row: typeof customExercises.$inferSelect): Exercise {
@@ -30,6 +31,7 @@ export async function loadExerciseLookup(
 
   return {
     find,
+    custom: [...custom.values()],
     get(id) {
       const exercise = find(id);
       if (!exercise)

@@ -1,4 +1,4 @@
-import { notInArray, sql } from 'drizzle-orm';
+import { inArray, notInArray, sql } from 'drizzle-orm';
 
 import { changeCounter, historyPacks } from '@/db/schema/bookkeeping.schema';
 import type { Reader, Writer } from '@/db/store.types';
@@ -13,7 +13,23 @@ import { loadSessionTuples } from '@/features/progression/replay-input.repositor
 const PERIOD_MS = 256 * 86_400_000;
 const periodOfSession = sql.raw(`cast(s.started_at / ${PERIOD_MS} as integer)`);
 
-type Pack = typeof historyPacks.$inferSelect;
+/** Only a pack that was just made carries its text. */
+export interface Pack {
+  period: number;
+  stamp: string;
+  changeNumber: number;
+  packed?: string;
+}
+
+export const endOf = ({ period }: Pack): number => (period + 1) * PERIOD_MS;
+
+/** With the disk full, history must still be readable. A transaction must fail whole. */
+export function saveIfThereIsRoom(
+  reader: Reader,
+  saving: Promise<unknown>
+): Promise<unknown> {
+  return 'changeNumber' in reader ? saving : saving.catch(() => undefined);
+}
 
 /** A transaction that is still open may change more rows under its own number. */
 async function lastWholeCommit(source: Reader | Writer): Promise<number> {
@@ -43,7 +59,7 @@ async function loadChangedPeriods(
 async function replacePacks(
   { db }: Reader,
   kept: readonly Pack[],
-  fresh: Pack[]
+  fresh: Required<Pack>[]
 ): Promise<void> {
   await db.delete(historyPacks).where(
     notInArray(
@@ -55,49 +71,60 @@ async function replacePacks(
 }
 
 /**
- * All finished sessions, oldest first. Rows are several times too slow to read
- * in bulk, so each period is kept packed, and packed again once a row of it changes.
+ * The packs of all finished sessions, oldest first. Rows are several times too slow
+ * to read in bulk, so each period is kept packed, and packed again once a row of it changes.
  */
-export async function loadFinishedSessions(
-  reader: Reader
-): Promise<FinishedSession[]> {
+export async function loadPacks(reader: Reader): Promise<Pack[]> {
   const counts = await reader.db.values<[number, number]>(sql`
     select ${periodOfSession}, count(*) from sessions s
     where s.state = 'finished' and s.deleted = 0 group by 1 order by 1`);
-  const saved = await reader.db.select().from(historyPacks);
+  const saved = await reader.db
+    .select({
+      period: historyPacks.period,
+      stamp: historyPacks.stamp,
+      changeNumber: historyPacks.changeNumber
+    })
+    .from(historyPacks);
   const changed = await loadChangedPeriods(reader, saved);
   const changeNumber = await lastWholeCommit(reader);
 
-  const packs: Pack[] = [];
+  const kept: Pack[] = [];
+  const fresh: Required<Pack>[] = [];
   for (const [period, count] of counts) {
     const stamp = `${PACK_FORMAT}:${count}`;
-    const kept = saved.find(
-      pack =>
-        pack.period === period &&
-        pack.stamp === stamp &&
-        !changed.includes(period)
+    const old = saved.find(pack => pack.period === period);
+    if (old?.stamp === stamp && !changed.includes(period)) {
+      kept.push(old);
+      continue;
+    }
+    const sessions = await loadSessionTuples(
+      reader,
+      sql`${periodOfSession} = ${period}`
     );
-    packs.push(
-      kept ?? {
-        period,
-        stamp,
-        changeNumber,
-        packed: packSessions(
-          await loadSessionTuples(reader, sql`${periodOfSession} = ${period}`)
-        )
-      }
-    );
+    fresh.push({ period, stamp, changeNumber, packed: packSessions(sessions) });
   }
 
-  const fresh = packs.filter(pack => !saved.includes(pack));
-  if (fresh.length > 0) {
-    const saving = replacePacks(
-      reader,
-      packs.filter(pack => saved.includes(pack)),
-      fresh
-    );
-    // With the disk full, history must still be readable. A transaction must fail whole.
-    await ('changeNumber' in reader ? saving : saving.catch(() => undefined));
-  }
-  return packs.flatMap(pack => unpackSessions(pack.packed));
+  if (fresh.length > 0)
+    await saveIfThereIsRoom(reader, replacePacks(reader, kept, fresh));
+  return [...kept, ...fresh].sort((a, b) => a.period - b.period);
+}
+
+export async function loadPackedSessions(
+  { db }: Reader,
+  packs: readonly Pack[]
+): Promise<FinishedSession[]> {
+  const onDisk = packs.filter(pack => !pack.packed).map(pack => pack.period);
+  const texts = new Map(
+    await db.values<[number, string]>(sql`
+      select period, packed from ${historyPacks} where ${inArray(historyPacks.period, onDisk)}`)
+  );
+  return packs.flatMap(pack =>
+    unpackSessions(pack.packed ?? texts.get(pack.period)!)
+  );
+}
+
+export async function loadFinishedSessions(
+  reader: Reader
+): Promise<FinishedSession[]> {
+  return loadPackedSessions(reader, await loadPacks(reader));
 }

@@ -59,13 +59,13 @@ export function packSessions(sessions: readonly SessionTuple[]): string {
   const plans = createPool<PackedPlan>();
   const sets = createPool<SetTuple>();
 
-  function packPlan({
-    sets: planned,
-    base,
-    aim,
-    ...setup
-  }: LiftPlan): number {
-    return plans.placeOf([setups.placeOf(setup), targets.placeOf(planned), base, aim]);
+  function packPlan({ sets: planned, base, aim, ...setup }: LiftPlan): number {
+    return plans.placeOf([
+      setups.placeOf(setup),
+      targets.placeOf(planned),
+      base,
+      aim
+    ]);
   }
   function packLift([exerciseId, plan, logged]: LiftTuple): PackedLift {
     return [
@@ -129,14 +129,12 @@ export function toFinishedSession([
 export function unpackSessions(packed: string): FinishedSession[] {
   const [exerciseIds, setups, targets, packedPlans, tuples, sessions] =
     JSON.parse(packed) as Pack;
-  const plans = packedPlans.map(
-    ([setup, planned, base, aim]): LiftPlan => ({
-      sets: targets[planned]!,
-      base,
-      aim,
-      ...setups[setup]!
-    })
-  );
+  const plans = packedPlans.map(([setup, planned, base, aim]): LiftPlan => ({
+    sets: targets[planned]!,
+    base,
+    aim,
+    ...setups[setup]!
+  }));
   const sets = tuples.map(toLoggedSet);
   const setAt = (place: number) => sets[place]!;
 

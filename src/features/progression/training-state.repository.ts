@@ -4,7 +4,6 @@ import type { FinishedSession, LiftEvent } from '@/engine/history.types';
 import type { LiftOutcome } from '@/engine/outcome.types';
 import { applyEvent, applySession, replayHistory } from '@/engine/replay';
 import { ENGINE_VERSION, type TrainingState } from '@/engine/training-state';
-import { loadFinishedSessions } from '@/features/progression/history-pack.repository';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   loadRevision,
@@ -15,10 +14,11 @@ import {
   recentFrom,
   type Milestone
 } from '@/features/progression/milestones';
-import {
-  loadFinishedSession,
-  loadLiftEvents
-} from '@/features/progression/replay-input.repository';
+import { loadHistory } from '@/features/progression/replay-checkpoint.repository';
+import { loadFinishedSession } from '@/features/progression/replay-input.repository';
+
+/** Across the date line, a later session can fall on an earlier day. */
+const DAYS_OUT_OF_ORDER = 2;
 
 interface Progress {
   state: TrainingState;
@@ -48,30 +48,26 @@ function remember(
   }
 }
 
-/** A session whose sets were all deleted is no training, so it must not end a break. */
-async function loadTrainedSessions(reader: Reader): Promise<FinishedSession[]> {
-  return (await loadFinishedSessions(reader)).filter(({ lifts }) =>
-    lifts.some(({ sets }) => sets.length > 0)
-  );
-}
-
 async function replay(
   reader: Reader,
   wanted: { outcomesOf?: string; milestonesFrom?: number } = {}
 ): Promise<Progress> {
-  const sessions = await loadTrainedSessions(reader);
-  const events = await loadLiftEvents(reader);
-  const exercises = await loadExerciseLookup(reader);
-  const newest = sessions.at(-1);
+  const firstDayOf = (sessions: readonly FinishedSession[]) =>
+    wanted.milestonesFrom ?? recentFrom(sessions.at(-1)?.day ?? 0);
+  const history = await loadHistory(
+    reader,
+    recent =>
+      recent.some(({ day }) => day + DAYS_OUT_OF_ORDER < firstDayOf(recent)) &&
+      (!wanted.outcomesOf || recent.some(({ id }) => id === wanted.outcomesOf))
+  );
+  const newest = history.sessions.at(-1);
   const sessionId = wanted.outcomesOf ?? newest?.id;
-  const from = wanted.milestonesFrom ?? recentFrom(newest?.day ?? 0);
+  const from = firstDayOf(history.sessions);
   const outcomes: LiftOutcome[] = [];
   const milestones: Milestone[] = [];
 
   const state = replayHistory(
-    sessions,
-    events,
-    exercises.find,
+    history,
     (session, outcome) => {
       if (session.id === sessionId) outcomes.push(outcome);
       if (session.day >= from)
@@ -82,7 +78,7 @@ async function replay(
   return {
     state,
     milestones,
-    appliedUntil: events.reduce(
+    appliedUntil: history.events.reduce(
       (latest, { at }) => Math.max(latest, at),
       newest?.startedAt ?? 0
     ),
@@ -114,13 +110,13 @@ export async function loadStateBefore(
 ): Promise<TrainingState> {
   const { state, appliedUntil } = await loadProgress(reader);
   if (time > appliedUntil) return state;
-  return replayHistory(
-    (await loadTrainedSessions(reader)).filter(
-      ({ startedAt }) => startedAt < time
-    ),
-    (await loadLiftEvents(reader)).filter(({ at }) => at < time),
-    (await loadExerciseLookup(reader)).find
-  );
+  const isEarlier = ({ startedAt }: FinishedSession) => startedAt < time;
+  const history = await loadHistory(reader, recent => recent.some(isEarlier));
+  return replayHistory({
+    ...history,
+    sessions: history.sessions.filter(isEarlier),
+    events: history.events.filter(({ at }) => at < time)
+  });
 }
 
 /** How each lift of a finished session was judged. Only the newest needs no replay. */

@@ -172,7 +172,10 @@ export async function loadVisibleRecords(
     lifts: [{ exerciseId, plan: null, sets }]
   }));
   return {
-    records: liftRecords(replayHistory(visible, [], find), exerciseId),
+    records: liftRecords(
+      replayHistory({ sessions: visible, events: [], traitsOf: find }),
+      exerciseId
+    ),
     someHidden: true
   };
 }
