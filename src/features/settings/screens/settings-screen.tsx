@@ -16,6 +16,7 @@ import { ExportRow } from '@/features/export/components/export-row';
 import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
 import { ImportRow } from '@/features/import/components/import-row';
 import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
+import { AboutSection } from '@/features/settings/components/about-section';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 
@@ -97,6 +98,7 @@ export function SettingsScreen() {
           onChange={theme => change({ theme })}
         />
       </Section>
+      <AboutSection />
       <UnitChangeSheet
         unit={settings.unit}
         open={offeringGym}
