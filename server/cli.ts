@@ -36,6 +36,7 @@ async function main([command, email]: string[], env = process.env) {
 }
 
 main(process.argv.slice(2)).then(console.log, (error: Error) => {
-  console.error(error.message);
+  // A refused connection to a host with several addresses has no message.
+  console.error(error.message || error);
   process.exit(1);
 });

@@ -14,11 +14,12 @@ import {
   login,
   register
 } from '@server/accounts/accounts.repository';
-import { ATTEMPTS, TRIAL_MS } from '@server/accounts/policy';
+import { ATTEMPTS, SMALL_BODY_BYTES, TRIAL_MS } from '@server/accounts/policy';
 import { accountOf, rotateTokens } from '@server/accounts/tokens.repository';
 import { openDatabase, type Location } from '@server/db/open-database';
+import type { Account } from '@server/db/schema';
 import { parse, Refusal } from '@server/refusal';
-import { cursorSchema, readPush } from '@server/sync/push-rules';
+import { readCursor, readPush } from '@server/sync/push-rules';
 import { pull, push } from '@server/sync/records.repository';
 
 export interface ServerOptions extends Location {
@@ -44,11 +45,13 @@ export async function startServer(options: ServerOptions = {}) {
   const { now = Date.now, port = 0 } = options;
   const { db, close } = await openDatabase(options);
   const app = fastify({
-    bodyLimit: 4096,
+    bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 60_000,
     trustProxy: options.trustProxy ? 'loopback' : false
   });
   app.addHook('onClose', close);
+  // Clients that label every request as JSON would be refused for the empty body.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   // Any origin may call: a bearer token, unlike a cookie, is never sent unasked.
   await app.register(cors, {
     methods: ['GET', 'POST', 'DELETE'],
@@ -56,7 +59,8 @@ export async function startServer(options: ServerOptions = {}) {
   });
   app.setErrorHandler((error: FastifyError, _request, reply) => {
     const { status, body } = asRefusal(error);
-    return reply.code(status).send(body);
+    // Closing on a body that is still being sent would hide the refusal behind a broken pipe.
+    return reply.removeHeader('connection').code(status).send(body);
   });
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such call.');
@@ -75,14 +79,14 @@ export async function startServer(options: ServerOptions = {}) {
 
   // Runs before the body is read, so that only a paying account can send a large one.
   async function onRequest(request: FastifyRequest) {
-    const { id, entitled, createdAt } = await caller(request);
+    const account = await caller(request);
     const vouched =
       options.trustLocalBilling && request.headers[LOCAL_TIER_HEADER] === 'pro';
-    if (!entitled && !vouched && now() >= createdAt + TRIAL_MS)
+    if (!account.entitled && !vouched && now() >= account.createdAt + TRIAL_MS)
       throw new Refusal('upgrade_needed', 'Cloud sync needs the paid tier.');
-    request.setDecorator('accountId', id);
+    request.setDecorator('account', account);
   }
-  app.decorateRequest('accountId', '');
+  app.decorateRequest('account', null);
 
   app.post('/auth/register', limited, async ({ body }, reply) =>
     reply.code(201).send(await register(db, parse(registerSchema, body), now()))
@@ -99,7 +103,7 @@ export async function startServer(options: ServerOptions = {}) {
     async (request, reply) => {
       const result = await push(
         db,
-        request.getDecorator('accountId'),
+        request.getDecorator<Account>('account').id,
         readPush(request.body),
         now()
       );
@@ -110,10 +114,11 @@ export async function startServer(options: ServerOptions = {}) {
     '/sync/pull',
     { onRequest },
     async (request, reply) => {
+      const { id, lastSequence } = request.getDecorator<Account>('account');
       const page = await pull(
         db,
-        request.getDecorator('accountId'),
-        parse(cursorSchema, request.query.since)
+        id,
+        readCursor(request.query.since, lastSequence)
       );
       return reply
         .type('application/json')
@@ -122,10 +127,15 @@ export async function startServer(options: ServerOptions = {}) {
     }
   );
   app.delete('/account', async (request, reply) => {
-    await deleteAccount(db, (await caller(request)).id);
+    await deleteAccount(db, await caller(request));
     return reply.code(204).send();
   });
 
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const url = await app
+    .listen({ host: '127.0.0.1', port })
+    .catch(async error => {
+      await app.close();
+      throw error;
+    });
   return { url, db, close: () => app.close() };
 }

@@ -5,8 +5,14 @@ import type { Credentials } from '@/sync-protocol/auth.schema';
 import { ATTEMPTS } from '@server/accounts/policy';
 import { digest, issueTokens } from '@server/accounts/tokens.repository';
 import type { Database } from '@server/db/open-database';
-import { accounts, attempts } from '@server/db/schema';
+import { accounts, attempts, type Account } from '@server/db/schema';
 import { Refusal } from '@server/refusal';
+
+// Keyboards differ in how they compose an accented letter.
+const hashOf = (password: string) => hash(password.normalize());
+
+const forgetAttempts = (db: Database, email: string) =>
+  db.delete(attempts).where(eq(attempts.key, digest(email)));
 
 /** Counted in the database, so that a limit holds across instances. */
 export async function countAttempt(
@@ -42,7 +48,7 @@ export async function register(
 ) {
   const [account] = await db
     .insert(accounts)
-    .values({ email, passwordHash: await hash(password), createdAt: now })
+    .values({ email, passwordHash: await hashOf(password), createdAt: now })
     .onConflictDoNothing()
     .returning();
   if (!account)
@@ -64,16 +70,17 @@ export async function login(
     .from(accounts)
     .where(eq(accounts.email, email));
   // An unknown email takes as long to refuse as a wrong password.
-  if (!account) await hash(password);
-  if (!account || !(await verify(account.passwordHash, password)))
+  if (!account) await hashOf(password);
+  if (!account || !(await verify(account.passwordHash, password.normalize())))
     throw new Refusal('wrong_credentials', 'Wrong email or password.');
-  await db.delete(attempts).where(eq(attempts.key, digest(email)));
+  await forgetAttempts(db, email);
   return issueTokens(db, account.id, now);
 }
 
 /** Its records and tokens go with it, by cascade. */
-export async function deleteAccount(db: Database, id: string) {
+export async function deleteAccount(db: Database, { id, email }: Account) {
   await db.delete(accounts).where(eq(accounts.id, id));
+  await forgetAttempts(db, email);
 }
 
 export async function setEntitled(

@@ -1,68 +1,78 @@
-import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { Tokens } from '@/sync-protocol/auth.schema';
-import { REFRESH_RETRY_MS, TOKEN_LIFE_MS } from '@server/accounts/policy';
+import { TOKEN_LIFE_MS } from '@server/accounts/policy';
 import type { Database } from '@server/db/open-database';
-import { accounts, tokens } from '@server/db/schema';
+import { accounts, signIns } from '@server/db/schema';
 import { Refusal } from '@server/refusal';
 
 export const digest = (text: string) =>
   createHash('sha256').update(text).digest('base64url');
 export const signedOut = () => new Refusal('unauthorized', 'Sign in again.');
 
-const randomToken = () => randomBytes(32).toString('base64url');
-const live = (kind: 'access' | 'refresh', token: string, now: number) =>
-  and(
-    eq(tokens.hash, digest(token)),
-    eq(tokens.kind, kind),
-    gt(tokens.expiresAt, now)
-  );
+const secret = () => randomBytes(32).toString('base64url');
+
+/** Every refresh token of a sign-in starts with its name, so an old one can be traced to it. */
+function newPair(name: string, issuedAt: number) {
+  const pair = { accessToken: secret(), refreshToken: `${name}.${secret()}` };
+  const stored = {
+    accessHash: digest(pair.accessToken),
+    refreshHash: digest(pair.refreshToken),
+    issuedAt
+  };
+  return { pair, stored };
+}
 
 export async function issueTokens(
   db: Database,
   accountId: string,
-  now: number,
-  parentHash?: string
+  now: number
 ): Promise<Tokens> {
-  const pair = { accessToken: randomToken(), refreshToken: randomToken() };
-  await db.insert(tokens).values(
-    (['access', 'refresh'] as const).map(kind => ({
-      hash: digest(pair[`${kind}Token`]),
-      accountId,
-      kind,
-      parentHash,
-      expiresAt: now + TOKEN_LIFE_MS[kind]
-    }))
-  );
+  const name = secret();
+  const { pair, stored } = newPair(name, now);
+  await db
+    .delete(signIns)
+    .where(
+      and(
+        eq(signIns.accountId, accountId),
+        lte(signIns.issuedAt, now - TOKEN_LIFE_MS.refresh)
+      )
+    );
+  await db
+    .insert(signIns)
+    .values({ ...stored, nameHash: digest(name), accountId });
   return pair;
 }
 
-/** A retry ends the pair that its first try gave, so only one line of tokens lives on. */
-export function rotateTokens(db: Database, refreshToken: string, now: number) {
-  return db.transaction(async tx => {
-    const [used] = await tx
-      .update(tokens)
-      .set({
-        expiresAt: sql`least(${tokens.expiresAt}, ${now + REFRESH_RETRY_MS})`
-      })
-      .where(live('refresh', refreshToken, now))
-      .returning();
-    if (!used) throw signedOut();
-    await tx
-      .delete(tokens)
-      .where(
-        and(
-          eq(tokens.accountId, used.accountId),
-          or(
-            lte(tokens.expiresAt, now),
-            eq(tokens.parentHash, used.hash),
-            eq(tokens.hash, used.parentHash ?? '')
-          )
-        )
-      );
-    return issueTokens(tx, used.accountId, now, used.hash);
-  });
+/**
+ * A traded token can be traded again until the pair that it bought is used,
+ * since that reply may have been lost. After that it can only be a copy, and
+ * the sign-in ends for both holders.
+ */
+export async function rotateTokens(
+  db: Database,
+  refreshToken: string,
+  now: number
+): Promise<Tokens> {
+  const [name = ''] = refreshToken.split('.');
+  const signIn = eq(signIns.nameHash, digest(name));
+  const given = digest(refreshToken);
+  const { pair, stored } = newPair(name, now);
+  const rotated = await db
+    .update(signIns)
+    .set({ ...stored, tradedHash: given })
+    .where(
+      and(
+        signIn,
+        or(eq(signIns.refreshHash, given), eq(signIns.tradedHash, given)),
+        gt(signIns.issuedAt, now - TOKEN_LIFE_MS.refresh)
+      )
+    )
+    .returning();
+  if (rotated.length > 0) return pair;
+  await db.delete(signIns).where(signIn);
+  throw signedOut();
 }
 
 export async function accountOf(
@@ -70,11 +80,14 @@ export async function accountOf(
   accessToken: string,
   now: number
 ) {
+  const signIn = eq(signIns.accessHash, digest(accessToken));
   const [row] = await db
-    .select()
-    .from(tokens)
-    .innerJoin(accounts, eq(accounts.id, tokens.accountId))
-    .where(live('access', accessToken, now));
+    .select({ account: accounts, tradedHash: signIns.tradedHash })
+    .from(signIns)
+    .innerJoin(accounts, eq(accounts.id, signIns.accountId))
+    .where(and(signIn, gt(signIns.issuedAt, now - TOKEN_LIFE_MS.access)));
   if (!row) throw signedOut();
-  return row.accounts;
+  if (row.tradedHash)
+    await db.update(signIns).set({ tradedHash: null }).where(signIn);
+  return row.account;
 }

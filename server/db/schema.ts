@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  customType,
   index,
   integer,
   pgTable,
@@ -13,6 +15,10 @@ import {
 import type { Entity } from '@/sync-protocol/payloads.schema';
 
 const number = () => bigint({ mode: 'number' });
+/** Compared as bytes, which is quicker than by the database's language. */
+const key = customType<{ data: string }>({
+  dataType: () => 'text COLLATE "C"'
+});
 
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
@@ -23,22 +29,29 @@ export const accounts = pgTable('accounts', {
   lastSequence: number().notNull().default(0)
 });
 
+export type Account = typeof accounts.$inferSelect;
+
 const owner = () =>
   uuid()
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' });
 
-export const tokens = pgTable(
-  'tokens',
+/** One signed-in device, with the hashes of its present tokens. */
+export const signIns = pgTable(
+  'sign_ins',
   {
-    hash: text().primaryKey(),
+    nameHash: text().primaryKey(),
     accountId: owner(),
-    kind: text({ enum: ['access', 'refresh'] }).notNull(),
-    /** The refresh token that was traded for this one. */
-    parentHash: text(),
-    expiresAt: number().notNull()
+    accessHash: text().notNull(),
+    refreshHash: text().notNull(),
+    /** The refresh token that bought this pair, until the pair is first used. */
+    tradedHash: text(),
+    issuedAt: number().notNull()
   },
-  table => [index('tokens_by_account').on(table.accountId)]
+  table => [
+    uniqueIndex('sign_ins_by_access').on(table.accessHash),
+    index('sign_ins_by_account').on(table.accountId)
+  ]
 );
 
 /** The records and their change log in one: a write moves its record to the log's end. */
@@ -46,16 +59,20 @@ export const records = pgTable(
   'records',
   {
     accountId: owner(),
-    entity: text().$type<Entity>().notNull(),
-    id: text().notNull(),
+    entity: key().$type<Entity>().notNull(),
+    id: key().notNull(),
     sequence: number().notNull(),
     updatedAt: number().notNull(),
     clampedFrom: number(),
     json: text().notNull()
   },
   table => [
-    primaryKey({ columns: [table.id, table.entity, table.accountId] }),
-    uniqueIndex('records_by_sequence').on(table.accountId, table.sequence)
+    primaryKey({ columns: [table.accountId, table.entity, table.id] }),
+    // The condition always holds. It keeps a planner with stale statistics from
+    // looking a record up by walking its whole account in this index.
+    uniqueIndex('records_by_sequence')
+      .on(table.accountId, table.sequence)
+      .where(sql`sequence > 0`)
   ]
 );
 

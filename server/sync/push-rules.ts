@@ -14,6 +14,11 @@ export interface Version extends Pick<Change, 'entity' | 'id' | 'updatedAt'> {
   clampedFrom: number | null;
 }
 
+/** Small changes can name large records, all of which a 409 would have to carry. */
+export const CONTESTED_BYTES = 4 * SYNC_LIMITS.bodyBytes;
+export const tooMuchContested = () =>
+  new Refusal('too_large', 'Those records are large. Push fewer at once.');
+
 export const keyOf = ({ entity, id }: Version) => `${entity}/${id}`;
 
 export const changeJson = ({ id, entity, json, updatedAt }: Version) =>
@@ -62,41 +67,58 @@ function beats(version: Version, held: Version): boolean {
     : version.updatedAt > held.updatedAt;
 }
 
+/** Of several versions of a record in one push only the latest counts, so a repeat is known by it. */
+function latestOfEach(versions: Version[]) {
+  const latest = new Map<string, Version>();
+  for (const version of versions) {
+    const key = keyOf(version);
+    const rival = latest.get(key);
+    if (!rival || beats(version, rival)) latest.set(key, version);
+  }
+  return latest;
+}
+
+/** What the server holds for a record after this version is pushed. */
+function settle(version: Version, held: Version | undefined, now: number) {
+  if (held?.clampedFrom === version.updatedAt) return held;
+  const next =
+    version.updatedAt > now + SYNC_LIMITS.clockLeadMs
+      ? {
+          ...version,
+          updatedAt: Math.max(now, (held?.updatedAt ?? 0) + 1),
+          clampedFrom: version.updatedAt
+        }
+      : { ...version, clampedFrom: held?.clampedFrom ?? null };
+  return held && !beats(next, held) ? held : next;
+}
+
 export function mergePush(pushed: Version[], stored: Version[], now: number) {
-  const latest = new Map(stored.map(version => [keyOf(version), version]));
-  const writes = new Map<string, Version>();
+  const before = latestOfEach(stored);
+  const writes: Version[] = [];
   const reply: PushReply = { newer: [], clamped: [] };
 
-  for (const version of pushed) {
-    const key = keyOf(version);
-    const held = latest.get(key);
-    if (held?.clampedFrom === version.updatedAt) continue;
-    const next =
-      version.updatedAt > now + SYNC_LIMITS.clockLeadMs
-        ? {
-            ...version,
-            updatedAt: Math.max(now, (held?.updatedAt ?? 0) + 1),
-            clampedFrom: version.updatedAt
-          }
-        : { ...version, clampedFrom: held?.clampedFrom ?? null };
-    if (held && !beats(next, held)) continue;
-    latest.set(key, next);
-    writes.set(key, next);
-  }
-
-  for (const version of pushed) {
-    const kept = latest.get(keyOf(version))!;
+  for (const [key, version] of latestOfEach(pushed)) {
+    const held = before.get(key);
+    const kept = settle(version, held, now);
+    if (kept !== held) writes.push(kept);
     const { entity, id, updatedAt } = kept;
     if (kept.json !== version.json || updatedAt > version.updatedAt)
       reply.newer.push(JSON.parse(changeJson(kept)));
     else if (updatedAt < version.updatedAt)
       reply.clamped.push({ entity, id, updatedAt });
   }
-  return { writes: [...writes.values()], reply };
+  return { writes, reply };
 }
 
-export const cursorSchema = v.pipe(
-  v.optional(v.string(), '0'),
-  v.regex(/^\d{0,15}$/, 'That is not a cursor.'),
+const NOT_A_CURSOR = 'That is not a cursor.';
+const cursorSchema = v.pipe(
+  v.optional(v.string(NOT_A_CURSOR), '0'),
+  v.regex(/^\d{0,15}$/, NOT_A_CURSOR),
   v.transform(Number)
 );
+
+/** A cursor past the log's end is of another log, as after a restore, so it starts over. */
+export function readCursor(since: unknown, lastSequence: number) {
+  const cursor = parse(cursorSchema, since);
+  return cursor > lastSequence ? 0 : cursor;
+}

@@ -4,7 +4,52 @@ import { SYNC_LIMITS } from '@/sync-protocol/limits';
 import { signedOut } from '@server/accounts/tokens.repository';
 import type { Database } from '@server/db/open-database';
 import { accounts, records } from '@server/db/schema';
-import { changeJson, mergePush, type Version } from '@server/sync/push-rules';
+import {
+  changeJson,
+  CONTESTED_BYTES,
+  mergePush,
+  tooMuchContested,
+  type Version
+} from '@server/sync/push-rules';
+
+/** A field of every version as one array parameter. None of them holds a raw line break. */
+const column = (versions: Version[], field: keyof Version) =>
+  sql`string_to_array(${versions.map(version => version[field] ?? '?').join('\n')}, chr(10), '?')`;
+
+async function storedVersions(
+  db: Database,
+  accountId: string,
+  pushed: Version[]
+) {
+  // The limit makes it one lookup a record, whatever the planner expects of the account.
+  const held = db
+    .select()
+    .from(records)
+    .where(
+      and(
+        eq(records.accountId, accountId),
+        eq(records.entity, sql`given.entity`),
+        eq(records.id, sql`given.id`)
+      )
+    )
+    .limit(1)
+    .as('held');
+  const { entity, id, updatedAt, clampedFrom, json } = held;
+  const stored = await db
+    .select({
+      entity,
+      id,
+      updatedAt,
+      clampedFrom,
+      json: sql<string>`case when sum(octet_length(${json})) over () <= ${CONTESTED_BYTES} then ${json} else '' end`
+    })
+    .from(
+      sql`unnest(${column(pushed, 'entity')}, ${column(pushed, 'id')}) as given(entity, id)`
+    )
+    .crossJoinLateral(held);
+  if (stored[0]?.json === '') throw tooMuchContested();
+  return stored;
+}
 
 export function push(
   db: Database,
@@ -22,31 +67,18 @@ export function push(
       .returning();
     if (!account) throw signedOut();
 
-    // The limit keeps the lookup on the ids: a planner without statistics scans the whole account.
-    const sameIds = tx
-      .select()
-      .from(records)
-      .where(
-        sql`${records.id} = any(string_to_array(${pushed.map(({ id }) => id).join()}, ','))`
-      )
-      .limit(Number.MAX_SAFE_INTEGER)
-      .as('same_ids');
-    const stored = await tx
-      .select()
-      .from(sameIds)
-      .where(eq(sameIds.accountId, accountId));
+    const stored = await storedVersions(tx, accountId, pushed);
     const { writes, reply } = mergePush(pushed, stored, now);
 
-    // One line a row: JSON holds no raw line break, and this spares escaping it again.
-    const column = (field: keyof Version) =>
-      sql`string_to_array(${writes.map(row => row[field] ?? '-').join('\n')}, chr(10), '-')`;
-    const ids = sql`string_to_array(${writes.map(({ id }) => id).join()}, ',')`;
+    if (writes.length === 0) return reply;
+
     await tx.execute(sql`
       insert into records (account_id, entity, id, sequence, updated_at, clamped_from, json)
       select ${accountId}::uuid, entity, id, ${account.lastSequence - pushed.length}::bigint + place, at, claimed, body
-      from unnest(${column('entity')}, ${ids}, ${column('updatedAt')}::bigint[], ${column('clampedFrom')}::bigint[], ${column('json')})
+      from unnest(${column(writes, 'entity')}, ${column(writes, 'id')}, ${column(writes, 'updatedAt')}::bigint[],
+          ${column(writes, 'clampedFrom')}::bigint[], ${column(writes, 'json')})
         with ordinality as given(entity, id, at, claimed, body, place)
-      on conflict (id, entity, account_id) do update set sequence = excluded.sequence,
+      on conflict (account_id, entity, id) do update set sequence = excluded.sequence,
         updated_at = excluded.updated_at, clamped_from = excluded.clamped_from, json = excluded.json`);
     return reply;
   });
@@ -68,7 +100,13 @@ export async function pull(db: Database, accountId: string, since: number) {
       hasMore: sql<boolean>`lead(true, 1, false) ${order}`.as('has_more')
     })
     .from(records)
-    .where(and(eq(records.accountId, accountId), gt(sequence, since)))
+    .where(
+      and(
+        eq(records.accountId, accountId),
+        gt(sequence, since),
+        sql`sequence > 0`
+      )
+    )
     .orderBy(sequence)
     .limit(SYNC_LIMITS.changes)
     .as('page');

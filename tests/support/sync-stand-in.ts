@@ -9,18 +9,32 @@ import {
 import { SYNC_LIMITS } from '@/sync-protocol/limits';
 import {
   ATTEMPTS,
-  REFRESH_RETRY_MS,
+  SMALL_BODY_BYTES,
   TOKEN_LIFE_MS,
   TRIAL_MS
 } from '@server/accounts/policy';
 import { parse, Refusal } from '@server/refusal';
 import {
   changeJson,
-  cursorSchema,
+  CONTESTED_BYTES,
   keyOf,
   mergePush,
-  readPush
+  readCursor,
+  readPush,
+  tooMuchContested
 } from '@server/sync/push-rules';
+
+const signedOut = () => new Refusal('unauthorized', 'Sign in again.');
+
+function readBody(text, limit) {
+  if (Buffer.byteLength(text) > limit)
+    throw new Refusal('too_large', 'That request is too large.');
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Refusal('invalid', 'That is not JSON.');
+  }
+}
 
 /**
  * The sync API in memory, as a `fetch`. Each call takes the next of `faults`:
@@ -28,83 +42,94 @@ import {
  */
 export function createSyncStandIn({ now = Date.now } = {}) {
   const accounts = new Map();
-  const tokens = new Map();
+  const signIns = new Map();
   const attempts = new Map();
   const faults = [];
 
-  function issue(account, parent = undefined) {
-    const [accessToken, refreshToken] = ['access', 'refresh'].map(kind => {
-      const token = randomUUID();
-      tokens.set(token, {
-        account,
-        kind,
-        parent,
-        expiresAt: now() + TOKEN_LIFE_MS[kind]
-      });
-      return token;
-    });
-    return { accessToken, refreshToken };
+  function issue(account, name = randomUUID(), traded = undefined) {
+    const pair = {
+      accessToken: randomUUID(),
+      refreshToken: `${name}.${randomUUID()}`
+    };
+    signIns.set(name, { ...pair, account, traded, issuedAt: now() });
+    return pair;
   }
 
-  function live(kind, token) {
-    const held = tokens.get(token);
-    if (
-      held?.kind !== kind ||
-      held.expiresAt <= now() ||
-      accounts.get(held.account.email) !== held.account
-    )
-      throw new Refusal('unauthorized', 'Sign in again.');
-    return held;
+  const isLive = (signIn, kind) =>
+    signIn &&
+    now() < signIn.issuedAt + TOKEN_LIFE_MS[kind] &&
+    accounts.get(signIn.account.email) === signIn.account;
+
+  function caller(token) {
+    const signIn = [...signIns.values()].find(
+      ({ accessToken }) => accessToken === token
+    );
+    if (!isLive(signIn, 'access')) throw signedOut();
+    signIn.traded = undefined;
+    return signIn.account;
   }
 
   function payer(token) {
-    const { account } = live('access', token);
+    const account = caller(token);
     if (!account.entitled && now() >= account.createdAt + TRIAL_MS)
       throw new Refusal('upgrade_needed', 'Cloud sync needs the paid tier.');
     return account;
   }
 
   const calls = {
-    'POST /auth/register'({ body }) {
-      const given = parse(registerSchema, body);
+    'POST /auth/register'({ text }) {
+      const given = parse(registerSchema, readBody(text, SMALL_BODY_BYTES));
       if (accounts.has(given.email))
         throw new Refusal('email_taken', 'That email has an account.');
       accounts.set(given.email, {
-        ...given,
+        email: given.email,
+        password: given.password.normalize(),
         createdAt: now(),
         sequence: 0,
         records: new Map()
       });
       return Response.json(issue(accounts.get(given.email)), { status: 201 });
     },
-    'POST /auth/login'({ body }) {
-      const { email, password } = parse(loginSchema, body);
-      const recent = (attempts.get(email) ?? []).filter(
-        at => at > now() - ATTEMPTS.windowMs
+    'POST /auth/login'({ text }) {
+      const { email, password } = parse(
+        loginSchema,
+        readBody(text, SMALL_BODY_BYTES)
       );
-      if (recent.length >= ATTEMPTS.perEmail)
+      if (!(attempts.get(email)?.expiresAt > now()))
+        attempts.set(email, { count: 0, expiresAt: now() + ATTEMPTS.windowMs });
+      if (++attempts.get(email).count > ATTEMPTS.perEmail)
         throw new Refusal('too_many_attempts', 'Too many attempts.');
-      attempts.set(email, [...recent, now()]);
-      if (accounts.get(email)?.password !== password)
+      if (accounts.get(email)?.password !== password.normalize())
         throw new Refusal('wrong_credentials', 'Wrong email or password.');
       attempts.delete(email);
       return Response.json(issue(accounts.get(email)));
     },
-    'POST /auth/refresh'({ body }) {
-      const { refreshToken } = parse(refreshSchema, body);
-      const used = live('refresh', refreshToken);
-      used.expiresAt = Math.min(used.expiresAt, now() + REFRESH_RETRY_MS);
-      for (const [token, { parent }] of tokens)
-        if (parent === refreshToken || token === used.parent)
-          tokens.delete(token);
-      return Response.json(issue(used.account, refreshToken));
+    'POST /auth/refresh'({ text }) {
+      const { refreshToken } = parse(
+        refreshSchema,
+        readBody(text, SMALL_BODY_BYTES)
+      );
+      const [name] = refreshToken.split('.');
+      const signIn = signIns.get(name);
+      signIns.delete(name);
+      if (
+        !isLive(signIn, 'refresh') ||
+        ![signIn.refreshToken, signIn.traded].includes(refreshToken)
+      )
+        throw signedOut();
+      return Response.json(issue(signIn.account, name, refreshToken));
     },
-    'POST /sync/push'({ body, token }) {
+    'POST /sync/push'({ text, token }) {
       const account = payer(token);
-      const pushed = readPush(body);
+      const pushed = readPush(readBody(text, SYNC_LIMITS.bodyBytes));
       const stored = pushed.flatMap(
         version => account.records.get(keyOf(version)) ?? []
       );
+      const bytes = stored.reduce(
+        (sum, { json }) => sum + Buffer.byteLength(json),
+        0
+      );
+      if (bytes > CONTESTED_BYTES) throw tooMuchContested();
       const { writes, reply } = mergePush(pushed, stored, now());
       for (const version of writes)
         account.records.set(keyOf(version), {
@@ -114,8 +139,8 @@ export function createSyncStandIn({ now = Date.now } = {}) {
       return Response.json(reply, { status: reply.newer.length ? 409 : 200 });
     },
     'GET /sync/pull'({ query, token }) {
-      const { records } = payer(token);
-      const since = parse(cursorSchema, query.get('since') ?? undefined);
+      const { records, sequence } = payer(token);
+      const since = readCursor(query.get('since') ?? undefined, sequence);
       const after = [...records.values()]
         .filter(row => row.sequence > since)
         .sort((a, b) => a.sequence - b.sequence);
@@ -132,7 +157,9 @@ export function createSyncStandIn({ now = Date.now } = {}) {
       });
     },
     'DELETE /account'({ token }) {
-      accounts.delete(live('access', token).account.email);
+      const { email } = caller(token);
+      accounts.delete(email);
+      attempts.delete(email);
       return new Response(null, { status: 204 });
     }
   };
@@ -142,11 +169,9 @@ export function createSyncStandIn({ now = Date.now } = {}) {
     const call = calls[`${request.method} ${pathname}`];
     const text = await request.text();
     if (refuse || !call) throw new Refusal(refuse ?? 'not_found', 'Refused.');
-    if (Buffer.byteLength(text) > SYNC_LIMITS.bodyBytes)
-      throw new Refusal('too_large', 'That request is too large.');
     return call({
       query,
-      body: text && JSON.parse(text),
+      text,
       token: request.headers.get('authorization')?.slice('Bearer '.length)
     });
   }

@@ -16,25 +16,27 @@ CREATE TABLE "attempts" (
 --> statement-breakpoint
 CREATE TABLE "records" (
 	"account_id" uuid NOT NULL,
-	"entity" text NOT NULL,
-	"id" text NOT NULL,
+	"entity" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
 	"sequence" bigint NOT NULL,
 	"updated_at" bigint NOT NULL,
 	"clamped_from" bigint,
 	"json" text NOT NULL,
-	CONSTRAINT "records_id_entity_account_id_pk" PRIMARY KEY("id","entity","account_id")
+	CONSTRAINT "records_account_id_entity_id_pk" PRIMARY KEY("account_id","entity","id")
 );
 --> statement-breakpoint
-CREATE TABLE "tokens" (
-	"hash" text PRIMARY KEY NOT NULL,
+CREATE TABLE "sign_ins" (
+	"name_hash" text PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
-	"kind" text NOT NULL,
-	"parent_hash" text,
-	"expires_at" bigint NOT NULL
+	"access_hash" text NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"traded_hash" text,
+	"issued_at" bigint NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tokens" ADD CONSTRAINT "tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "records_by_sequence" ON "records" USING btree ("account_id","sequence");--> statement-breakpoint
-CREATE INDEX "tokens_by_account" ON "tokens" USING btree ("account_id");
+CREATE UNIQUE INDEX "records_by_sequence" ON "records" USING btree ("account_id","sequence") WHERE sequence > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "sign_ins_by_access" ON "sign_ins" USING btree ("access_hash");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_account" ON "sign_ins" USING btree ("account_id");
