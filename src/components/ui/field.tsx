@@ -55,16 +55,32 @@ export function TextField({
   label,
   hideLabel,
   hint,
-  error,
+  error: givenError,
   className,
   leading,
   trailing,
   inputClassName,
   onFocus,
   onBlur,
+  onChangeText,
+  maxLength = Infinity,
   ...input
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
+  // What the field held when it refused a text. The message goes once that changes.
+  const [refusedAt, setRefusedAt] = useState<{ value?: string }>();
+  const refused = refusedAt && refusedAt.value === input.value;
+  const error = refused
+    ? `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`
+    : givenError;
+
+  // The platform's own limit would cut a pasted text short without a word.
+  function change(text: string) {
+    const tooLong = text.length > Math.max(maxLength, input.value?.length ?? 0);
+    setRefusedAt(tooLong ? { value: input.value } : undefined);
+    if (!tooLong) onChangeText?.(text);
+  }
+
   return (
     <Field
       label={label}
@@ -100,6 +116,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          onChangeText={change}
           {...input}
         />
         {trailing}

@@ -1,4 +1,8 @@
 import { number, object, string } from 'yup';
+import {
+  MAX_NOTE_LENGTH,
+  MAX_SESSION_NAME_LENGTH
+} from '@/features/session/notes.repository';
 
 import { problemWith } from '@/features/session/set-values.schema';
 import { UserError } from '@/lib/user-error';
@@ -19,8 +23,8 @@ export function sessionDetailsSchema(now: number) {
   return object({
     name: string()
       .matches(/\S/, 'Give the session a name.')
-      .max(80, 'Keep the name to 80 characters.'),
-    notes: string().max(2000, 'Keep notes to 2,000 characters.'),
+      .max(MAX_SESSION_NAME_LENGTH, 'Keep the name to ${max} characters.'),
+    notes: string().max(MAX_NOTE_LENGTH, 'Keep notes to 2,000 characters.'),
     startedAt: number()
       .typeError('Enter a date and a time.')
       .min(Date.UTC(1971, 0), 'Enter a date after 1970.')

@@ -13,6 +13,7 @@ import {
   loadExercises
 } from '@/features/exercises/exercise.repository';
 import type { FileLift, OwnRecords } from '@/features/import/import.types';
+import { cutText } from '@/lib/cut-text';
 import { derivedId } from '@/lib/ids';
 
 /** One of the file's exercises, and where its sets will go. */
@@ -66,7 +67,7 @@ export async function loadMatches(
 
   const matches = new Map<string, Match>();
   function matchFor(fullName: string, ownId?: string): Match {
-    const name = fullName.slice(0, MAX_NAME_LENGTH).trim();
+    const name = cutText(fullName, MAX_NAME_LENGTH).trim();
     const key = ownId ?? nameKey(name);
     const match = matches.get(key) ?? {
       name,

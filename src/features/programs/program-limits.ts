@@ -1,3 +1,5 @@
+import { cutText } from '@/lib/cut-text';
+
 export const PROGRAM_LIMITS = {
   nameLength: 60,
   dayNameLength: 30,
@@ -15,7 +17,7 @@ export function copyName(
   const stem = name.replace(/ copy( \d+)?$/, '');
   for (let count = 1; ; count++) {
     const suffix = count === 1 ? ' copy' : ` copy ${count}`;
-    const copy = stem.slice(0, maxLength - suffix.length).trimEnd() + suffix;
+    const copy = cutText(stem, maxLength - suffix.length).trimEnd() + suffix;
     if (!taken.includes(copy)) return copy;
   }
 }

@@ -5,6 +5,7 @@ import { exerciseNotes } from '@/db/schema/planning.schema';
 import type { Reader, Store } from '@/db/store.types';
 import { UserError } from '@/lib/user-error';
 
+export const MAX_SESSION_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 
 export async function loadExerciseNote(

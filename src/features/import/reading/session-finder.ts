@@ -10,6 +10,7 @@ import { ownText } from '@/features/import/reading/own-data';
 import type { OwnSession } from '@/features/import/reading/own-data.schema';
 import { cellAt, type SetRow } from '@/features/import/reading/set-values';
 import { calendarDay } from '@/lib/calendar-day';
+import { cutText } from '@/lib/cut-text';
 import { derivedId } from '@/lib/ids';
 
 const HOUR_MS = 3_600_000;
@@ -94,7 +95,7 @@ export function createSessionFinder(
     const endedAt = readEnd(row, date.time, order);
     return begin({
       id: derivedId(`imported session ${date.minute} ${twins}`),
-      name: readName(name).slice(0, LONGEST_NAME) || 'Workout',
+      name: cutText(readName(name), LONGEST_NAME) || 'Workout',
       startedAt,
       endedAt: endedAt && Math.min(endedAt, now),
       day: calendarDay(startedAt)

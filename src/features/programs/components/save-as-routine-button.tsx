@@ -10,6 +10,7 @@ import { useProgramCommand } from '@/features/programs/hooks/use-program-command
 import { useProgramAllowance } from '@/features/programs/hooks/use-programs';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import type { Session } from '@/features/session/session.repository';
+import { cutText } from '@/lib/cut-text';
 
 export function SaveAsRoutineButton({
   session
@@ -42,7 +43,7 @@ export function SaveAsRoutineButton({
         onClose={() => setNaming(false)}
         title="Save as routine"
         subtitle="The same lifts and sets, with weights that keep progressing."
-        name={session.name.slice(0, PROGRAM_LIMITS.nameLength)}
+        name={cutText(session.name, PROGRAM_LIMITS.nameLength)}
         onSave={save}
       />
     </>

@@ -3,7 +3,10 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { mayDiscardEdits } from '@/features/session/may-discard-edits';
-import { MAX_NOTE_LENGTH } from '@/features/session/notes.repository';
+import {
+  MAX_NOTE_LENGTH,
+  MAX_SESSION_NAME_LENGTH
+} from '@/features/session/notes.repository';
 
 interface Words {
   name: string;
@@ -55,7 +58,7 @@ export function NoteSheet({
       {name !== undefined && (
         <TextField
           label="Name"
-          maxLength={60}
+          maxLength={MAX_SESSION_NAME_LENGTH}
           value={words.name}
           error={nameless && 'Give the session a name.'}
           onChangeText={name => setEdits({ ...edits, name })}
