@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { liftEvents } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
 import type { LiftEvent } from '@/engine/history.types';
+import { loadChoiceTime } from '@/features/progression/history-order.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { advanceByEvent } from '@/features/progression/training-state.repository';
 import { checkWeight } from '@/features/session/set-values.schema';
@@ -15,9 +16,10 @@ export type LiftChoice = Omit<LiftEvent, 'id' | 'at'> & {
 export async function saveLiftEvent(
   writer: Writer,
   choice: LiftChoice,
-  at = writer.now()
+  time?: number
 ): Promise<string> {
   if (choice.weight !== null) checkWeight(choice.weight);
+  const at = time ?? (await loadChoiceTime(writer));
   const event = { ...choice, id: randomId(), at };
   await advanceByEvent(writer, event, () => writer.put(liftEvents, event));
   return event.id;

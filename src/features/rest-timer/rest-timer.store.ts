@@ -35,7 +35,7 @@ export function startRest(
 ): void {
   if (seconds <= 0) return stopRest(source);
   const startedAt = source.now();
-  storedRest.write(source, {
+  storedRest.keep(source, {
     startedAt,
     endsAt: startedAt + seconds * 1000,
     setId,
@@ -45,7 +45,7 @@ export function startRest(
 }
 
 export function stopRest(source: Source): void {
-  if (storedRest.read(source)) storedRest.write(source, null);
+  if (storedRest.read(source)) storedRest.keep(source, null);
 }
 
 /** Adds or takes off time. Time added to a rest that is over counts from now. */
@@ -55,7 +55,7 @@ export function shiftRest(source: Source, seconds: number): void {
   const now = source.now();
   const endsAt = Math.max(rest.endsAt, now) + seconds * 1000;
   if (endsAt <= now) stopRest(source);
-  else storedRest.write(source, { ...rest, endsAt, over: false });
+  else storedRest.keep(source, { ...rest, endsAt, over: false });
 }
 
 const STALE_MS = 10 * 60_000;
@@ -63,13 +63,21 @@ const STALE_MS = 10 * 60_000;
 /** Notes that the rest has ended. Gives how many ms ago, once per rest, and otherwise null. */
 export function settleRest(source: Source): number | null {
   const rest = storedRest.read(source);
-  const lateMs = rest ? source.now() - rest.endsAt : -1;
-  if (!rest || lateMs < 0) return null;
+  if (!rest) return null;
+  const now = source.now();
+  if (now < rest.startedAt) {
+    // The clock was set back, so the time gone is unknown. No rest may outlast its length.
+    const length = rest.over ? 0 : (rest.endsAt - rest.startedAt) / 1000;
+    startRest(source, length, rest);
+    return null;
+  }
+  const lateMs = now - rest.endsAt;
+  if (lateMs < 0) return null;
   if (lateMs > STALE_MS) {
     stopRest(source);
     return null;
   }
   if (rest.over) return null;
-  storedRest.write(source, { ...rest, over: true });
+  storedRest.keep(source, { ...rest, over: true });
   return lateMs;
 }

@@ -1,6 +1,7 @@
 import { sessions } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
 import { loadGym } from '@/features/gyms/gym.repository';
+import { claimStartTime } from '@/features/progression/history-order.repository';
 import { reviseForChoicesIn } from '@/features/progression/lift-event.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
 import { easeSession } from '@/features/readiness/easing/ease-session.commands';
@@ -38,7 +39,7 @@ export function startSession(
     const open = await loadOpenSessionRow(writer);
     if (open) return open.id;
 
-    const startedAt = writer.now();
+    const startedAt = await claimStartTime(writer);
     const session = {
       ...about,
       id: randomId(),

@@ -1,4 +1,3 @@
-import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { useStoredValue } from '@/db/hooks/use-stored-value';
 import {
@@ -13,8 +12,8 @@ export function useRest() {
   const store = useStore();
   return {
     rest: useStoredValue(storedRest),
-    start: (seconds: number) => attempt(() => startRest(store, seconds)),
-    shift: (seconds: number) => attempt(() => shiftRest(store, seconds)),
-    stop: () => attempt(() => stopRest(store))
+    start: (seconds: number) => startRest(store, seconds),
+    shift: (seconds: number) => shiftRest(store, seconds),
+    stop: () => stopRest(store)
   };
 }

@@ -3,6 +3,7 @@ import { format } from 'date-fns';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { ReadinessCard } from '@/features/readiness/components/readiness-card';
+import { ClockBehindBanner } from '@/features/today/components/clock-behind-banner';
 import { DoneTodayCard } from '@/features/today/components/done-today-card';
 import { FirstGoalCard } from '@/features/today/components/first-goal-card';
 import { GymSwitch } from '@/features/today/components/gym-switch';
@@ -26,6 +27,7 @@ function Sections({ today }: { today: number }) {
   const doneToday = recent.data.find(({ day }) => day === today);
   return (
     <>
+      <ClockBehindBanner lastDay={recent.data[0]?.day} today={today} />
       {doneToday && !open.data && <DoneTodayCard session={doneToday} />}
       <FirstGoalCard />
       {open.data ? (

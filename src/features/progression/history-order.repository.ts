@@ -1,0 +1,56 @@
+import { and, desc, eq, gte, max } from 'drizzle-orm';
+
+import { builtOnce } from '@/db/built-once';
+import { liftEvents, sessions } from '@/db/schema/history.schema';
+import type { Reader, Writer } from '@/db/store.types';
+import { reviseHistory } from '@/features/progression/history-revision.repository';
+
+// History is replayed by time, so what is done later must be stamped later, whatever the clock says.
+
+const SESSION_GAP_MS = 60_000;
+
+const latestStartOf = (state: 'active' | 'finished') =>
+  builtOnce(db =>
+    db
+      .select({ at: max(sessions.startedAt) })
+      .from(sessions)
+      .where(and(eq(sessions.state, state), eq(sessions.deleted, false)))
+      .prepare()
+  );
+const latestFinished = latestStartOf('finished');
+const latestOpen = latestStartOf('active');
+
+/**
+ * When a new session starts: now, unless the clock is behind the last one. Choices
+ * have no date that the lifter could correct, so those ahead of it are moved back.
+ */
+export async function claimStartTime(writer: Writer): Promise<number> {
+  const now = writer.now();
+  const last = (await latestFinished(writer).get())?.at ?? 0;
+  const startedAt = now > last ? now : last + SESSION_GAP_MS;
+
+  const ahead = await writer.db
+    .select({ id: liftEvents.id })
+    .from(liftEvents)
+    .where(and(gte(liftEvents.at, startedAt), eq(liftEvents.deleted, false)))
+    .orderBy(desc(liftEvents.at));
+  // The last millisecond before a session is for the choices made in it.
+  for (const [index, { id }] of ahead.entries())
+    await writer.patch(liftEvents, id, { at: startedAt - 2 - index });
+  if (ahead.length > 0) await reviseHistory(writer);
+  return startedAt;
+}
+
+/** When a new choice is made: now, unless the clock is behind a session or another choice. */
+export async function loadChoiceTime(reader: Reader): Promise<number> {
+  const latest = [
+    await latestFinished(reader).get(),
+    await latestOpen(reader).get(),
+    await reader.db
+      .select({ at: max(liftEvents.at) })
+      .from(liftEvents)
+      .where(eq(liftEvents.deleted, false))
+      .get()
+  ];
+  return Math.max(reader.now(), ...latest.map(row => (row?.at ?? 0) + 1));
+}
