@@ -67,6 +67,8 @@ export async function openStore({
 
   const watched = (source: Values): Values => ({
     ...source,
+    // A change that SQLite has saved must not be reported as failed for want of room here.
+    set: source.keep,
     get(key) {
       topicsRead?.add(key);
       return source.get(key);
@@ -104,6 +106,7 @@ export async function openStore({
         const result = await inTransaction(driver, () =>
           work(createWriter(reader, effects))
         );
+        values.saveKept();
         try {
           effects.forEach(effect => effect());
         } finally {

@@ -24,7 +24,10 @@ export interface KeyValueStorage {
 /** JSON values in MMKV. A value keeps its identity until it is set again. */
 export interface Values {
   get<T>(key: string): T | undefined;
+  /** Throws, and changes nothing, if the storage is full. A loader's or command's `set` is `keep`. */
   set(key: string, value: unknown): void;
+  /** Like `set`, but with the storage full the value waits in memory for a later write. */
+  keep(key: string, value: unknown): void;
   remove(key: string): void;
   keys(): string[];
 }

@@ -11,9 +11,12 @@ import { UiProvider } from '@/providers/ui-provider';
 
 type Opened = { store: Store; queries: QueryClient } | { problem: string };
 
-async function open(): Promise<Opened> {
+type Prepare = (store: Store) => Promise<void>;
+
+async function open(prepare: Prepare): Promise<Opened> {
   try {
     const store = await openDeviceStore();
+    await prepare(store);
     return { store, queries: createQueryClient(store) };
   } catch (error) {
     return { problem: error instanceof Error ? error.message : String(error) };
@@ -23,16 +26,23 @@ async function open(): Promise<Opened> {
 let opening: Promise<Opened> | undefined;
 
 /** Shows the app once its history is open. It never falls back on an empty one. */
-export function StoreProvider({ children }: { children: ReactNode }) {
+export function StoreProvider({
+  prepare,
+  children
+}: {
+  /** Runs on the open store before anything shows. */
+  prepare: Prepare;
+  children: ReactNode;
+}) {
   const [opened, setOpened] = useState<Opened>();
 
   useEffect(() => {
-    opening = opening ?? open();
+    opening = opening ?? open(prepare);
     void opening.then(setOpened);
-  }, []);
+  }, [prepare]);
 
   function retry() {
-    opening = open();
+    opening = open(prepare);
     void opening.then(setOpened);
   }
 

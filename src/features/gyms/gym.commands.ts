@@ -9,6 +9,7 @@ import {
   readSettings,
   updateSettings
 } from '@/features/settings/settings.store';
+import { cutText } from '@/lib/cut-text';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 
@@ -25,7 +26,7 @@ export function freeGymName(
 ): string {
   for (let count = 1; ; count++) {
     const suffix = count === 1 ? ending : `${ending} ${count}`;
-    const name = base.slice(0, GYM_LIMITS.nameLength - suffix.length) + suffix;
+    const name = cutText(base, GYM_LIMITS.nameLength - suffix.length) + suffix;
     if (!all.some(gym => gym.name === name)) return name;
   }
 }
@@ -51,7 +52,7 @@ export function switchToLikeGym(
     const name = gym.name.replace(/ \((kg|lb)\)$/, '');
     const like = { ...gymInUnit(gym, unit), name };
     const copy = await putCopy(writer, like, ` (${unit})`);
-    writer.afterCommit(() => updateSettings(store, { gymId: copy.id }));
+    writer.afterCommit(() => updateSettings(writer, { gymId: copy.id }));
     return copy;
   });
 }
@@ -64,6 +65,6 @@ export function deleteGym(store: Store, gymId: string): Promise<void> {
     await writer.patch(gyms, gymId, { deleted: true });
     if (readSettings(writer).gymId !== gymId) return;
     const { id } = await loadGym(writer);
-    writer.afterCommit(() => updateSettings(store, { gymId: id }));
+    writer.afterCommit(() => updateSettings(writer, { gymId: id }));
   });
 }

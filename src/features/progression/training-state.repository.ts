@@ -41,11 +41,7 @@ function remember(
   revision: string,
   progress: Progress
 ): void {
-  try {
-    cache.write(source, { ...progress, stamp: stampOf(revision) });
-  } catch {
-    // History is safe in SQLite. A cache that can't be saved is rebuilt from it.
-  }
+  cache.write(source, { ...progress, stamp: stampOf(revision) });
 }
 
 async function replay(

@@ -48,10 +48,6 @@ export async function loadHalfLives(
   if (cached?.stamp === stamp) return cached.hours;
 
   const hours = learnHalfLives(await loadCorrections(reader));
-  try {
-    cache.write(reader, { stamp, hours });
-  } catch {
-    // The check-ins are safe in SQLite, and are replayed again next time.
-  }
+  cache.write(reader, { stamp, hours });
   return hours;
 }

@@ -64,14 +64,10 @@ export function restAfter(
     next?.restFirst === false ? 0 : restLength(lift, chosenRests.read(writer));
   const seconds =
     set.kind === 'warmup' ? Math.min(length, WARMUP_REST_SECONDS) : length;
-  writer.afterCommit(() => {
-    try {
-      startRest(writer, seconds, {
-        setId: set.id,
-        upNext: next?.lift.exercise.name
-      });
-    } catch {
-      // The set is saved, so a timer that can't be must not report it as lost.
-    }
-  });
+  writer.afterCommit(() =>
+    startRest(writer, seconds, {
+      setId: set.id,
+      upNext: next?.lift.exercise.name
+    })
+  );
 }

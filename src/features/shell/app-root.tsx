@@ -5,6 +5,7 @@ import { DeletionGate } from '@/features/data-deletion/components/deletion-gate'
 import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
+import { prepareStore } from '@/features/shell/prepare-store';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
 import { useSiri } from '@/features/voice/hooks/use-siri';
@@ -31,7 +32,7 @@ function App() {
 
 export function AppRoot() {
   return (
-    <StoreProvider>
+    <StoreProvider prepare={prepareStore}>
       <DeletionGate>
         <App />
       </DeletionGate>

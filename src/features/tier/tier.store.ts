@@ -31,7 +31,7 @@ export function noteTime(source: Source): void {
 export function setEntitled(source: Source, entitled: boolean): void {
   const access = accessAt(storedAccess.read(source), source.now());
   if (access.entitled !== entitled)
-    storedAccess.write(source, { ...access, entitled });
+    storedAccess.keep(source, { ...access, entitled });
 }
 
 export function readTier(source: Source): Tier {

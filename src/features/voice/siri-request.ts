@@ -31,7 +31,7 @@ export async function runSiriRequest(
   });
   const seen = handled.read(store);
   if (seen.includes(request.requestId)) return null;
-  handled.write(store, [...seen.slice(-49), request.requestId]);
+  handled.keep(store, [...seen.slice(-49), request.requestId]);
 
   if (store.now() - request.askedAt > STALE_MS)
     throw new UserError('That voice command is too old. Say it again.');

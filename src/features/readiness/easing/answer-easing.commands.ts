@@ -7,7 +7,7 @@ import {
 } from '@/features/readiness/easing/easing-offer.store';
 
 export function acceptEasing(store: Store, sessionId: string): void {
-  easingOffer.write(store, { ...readOffer(store, sessionId), accepted: true });
+  easingOffer.keep(store, { ...readOffer(store, sessionId), accepted: true });
 }
 
 /** Gives every lift that is not under way its own exercise and numbers back. Gives their ids. */

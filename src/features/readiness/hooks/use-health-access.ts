@@ -21,7 +21,7 @@ export function useHealthAccess() {
   return {
     ...useStoredValue(healthAccess),
     explained: useStoredValue(denialExplained),
-    dismissExplanation: () => denialExplained.write(store, true),
+    dismissExplanation: () => denialExplained.keep(store, true),
     connect: () =>
       attempt(
         async () => healthSource && connectHealth(store, healthSource),

@@ -21,5 +21,5 @@ export function keepDraft(
 ): void {
   const { [key]: kept = null, ...others } = storedDrafts.read(source);
   if (kept === draft) return;
-  storedDrafts.write(source, draft ? { ...others, [key]: draft } : others);
+  storedDrafts.keep(source, draft ? { ...others, [key]: draft } : others);
 }

@@ -1,0 +1,18 @@
+import { showSnackbar } from '@/components/ui/snackbar';
+import type { Store } from '@/db/store.types';
+import { deletionPending } from '@/features/data-deletion/deletion.commands';
+import {
+  mendSettings,
+  type Loss
+} from '@/features/settings/mend-settings.commands';
+
+const NOTICES: Record<Loss, string> = {
+  settings: 'Your settings were lost, so check them. Your history is safe.',
+  history: 'Your history is no longer on this device. An export can restore it.'
+};
+
+export async function prepareStore(store: Store): Promise<void> {
+  if (deletionPending.read(store)) return;
+  const loss = await mendSettings(store);
+  if (loss) showSnackbar({ message: NOTICES[loss], tone: 'danger' });
+}
