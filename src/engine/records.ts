@@ -61,16 +61,20 @@ export function liftRecords(
 /**
  * "Last time": the working sets of the lift's last session. Given a plan's
  * scheme, Monday's fives are shown against fives and not Thursday's tens.
+ * Sets from before `firstDay` are left out.
  */
 export function lastPerformedSets(
   state: TrainingState,
   exerciseId: string,
-  scheme?: string
+  scheme?: string,
+  firstDay = 0
 ): readonly PerformedSet[] {
   const lift = state.lifts[exerciseId];
-  if (!lift) return [];
+  if (!lift || lift.lastDay < firstDay) return [];
   const importIsNewest =
     lift.latestWork?.gymId === null && lift.latestWork.asOf === lift.sessions;
-  const own = scheme && !importIsNewest && lift.schemes[scheme]?.lastSets;
-  return own && own.length > 0 ? own : lift.lastSets;
+  const own = scheme && !importIsNewest && lift.schemes[scheme];
+  return own && own.lastSets.length > 0 && own.lastDay >= firstDay
+    ? own.lastSets
+    : lift.lastSets;
 }

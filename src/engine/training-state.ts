@@ -2,7 +2,7 @@ import type { Loading, SlotSettings, Unit } from '@/engine/lift.types';
 import type { DupDay, RampPercent } from '@/engine/prescription.types';
 
 /** Raise it when the state's shape or any rule changes, so that caches are replayed. */
-export const ENGINE_VERSION = 1;
+export const ENGINE_VERSION = 2;
 
 export type CauseKind =
   | 'start'
@@ -87,6 +87,8 @@ export interface SchemeState {
   buildUp: { reps: number; goal: number } | null;
   cause: Cause;
   lastSets: readonly PerformedSet[];
+  /** The day of `lastSets`. */
+  lastDay: number;
 }
 
 /** The heaviest sets of a lift's latest full-effort session. */
@@ -122,6 +124,7 @@ export interface LiftState {
   sessions: number;
   lastSessionId: string | null;
   lastSets: readonly PerformedSet[];
+  lastDay: number;
   schemes: Record<string, SchemeState>;
   latestSlot: SlotSettings | null;
   latestWork: LatestWork | null;

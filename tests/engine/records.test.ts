@@ -115,6 +115,16 @@ describe('a session’s sets', () => {
     assert.equal(written(lastPerformedSets(state, 'lift')), '70x10');
   });
 
+  it('are not shown as last time from before the first day asked for', () => {
+    const { state } = new Lifter()
+      .train('80x5')
+      .train('70x10', { slot: TENS });
+    const { day } = state.lastSession;
+    const from = first =>
+      written(lastPerformedSets(state, 'lift', 'linear:5-5', first));
+    assert.deepEqual([0, day, day + 1].map(from), ['80x5', '70x10', '']);
+  });
+
   it('add up to a volume without warm-ups or assistance', () => {
     const { sets } = new Lifter().open('warmup 40x5, 80x5, drop 50x4');
     assert.equal(liftVolume(sets, 'loaded', 'kg'), 600);

@@ -99,6 +99,7 @@ export function applyLift(
   const firstTurn = lift.lastSessionId !== when.sessionId;
   if (firstTurn) lift.sessions += 1;
   lift.lastSessionId = when.sessionId;
+  lift.lastDay = when.day;
 
   const timed = lift.loading === 'timed';
   const performed = sets.map((set): PerformedSet => {
@@ -125,6 +126,7 @@ export function applyLift(
   turn.scheme.asOf = lift.sessions;
   turn.scheme.breaks = when.breaks;
   turn.scheme.lastSets = performed;
+  turn.scheme.lastDay = when.day;
   lift.latestSlot = turn.plan.slot;
   // A new scheme must not start from a day that was made easy on purpose.
   if (!lift.latestWork || !(plan.eased || plan.ramp)) {

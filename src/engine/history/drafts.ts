@@ -20,6 +20,7 @@ export function liftIn(draft: TrainingState, exerciseId: string): LiftState {
     sessions: 0,
     lastSessionId: null,
     lastSets: [],
+    lastDay: 0,
     schemes: {},
     latestSlot: null,
     latestWork: null,
@@ -54,7 +55,8 @@ export function newScheme(
     previousReps: reps,
     buildUp: null,
     cause: plainCause('start', weight),
-    lastSets: []
+    lastSets: [],
+    lastDay: 0
   };
 }
 

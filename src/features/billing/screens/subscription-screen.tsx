@@ -31,21 +31,26 @@ export function SubscriptionScreen() {
   const products =
     offer.error || owned === 'lifetime' ? [] : offer.data?.products;
 
+  // With the store out of reach, a paying lifter must not be asked to pay again.
+  const settled = chosen === owned || (tier === 'pro' && !products?.length);
+  const approved = purchase.data === 'pending' && purchase.variables === owned;
+  const restoring = purchase.isPending && purchase.variables === 'restore';
+
   const footer = (
     <View className="gap-2">
       <PurchaseOutcome
-        outcome={purchase.data}
+        outcome={approved ? 'purchased' : purchase.data}
         error={offer.error ?? purchase.error}
         onRetry={offer.error ? () => void offer.refetch() : undefined}
       />
-      {chosen === owned ? (
+      {settled ? (
         <Button label="Done" size="lg" variant="secondary" onPress={goBack} />
       ) : (
         <Button
           label={`${owned ? 'Switch to' : 'Get Pro,'} ${PRODUCT_WORDS[chosen].name.toLowerCase()}`}
           size="lg"
-          disabled={!products?.length}
-          loading={purchase.isPending}
+          disabled={!products?.length || restoring}
+          loading={purchase.isPending && !restoring}
           onPress={() => purchase.mutate(chosen)}
         />
       )}
@@ -87,6 +92,7 @@ export function SubscriptionScreen() {
         label="Restore purchase"
         variant="secondary"
         disabled={purchase.isPending}
+        loading={restoring}
         onPress={() => purchase.mutate('restore')}
       />
       {TAKES_NO_MONEY && <TestStoreSection onChange={purchase.reset} />}

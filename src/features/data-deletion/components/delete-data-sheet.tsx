@@ -49,7 +49,7 @@ export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
         bodyweights, goals, health readings and settings from this device.
       </Text>
       <Text tone="secondary">
-        An export saves your sessions as a file that you can import again.
+        An export saves your sessions, but not your programs, as a file that you can import again.
       </Text>
       {paying && (
         <Banner message="You keep Pro. Deleting doesn’t cancel a subscription." />

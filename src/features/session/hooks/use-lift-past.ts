@@ -2,10 +2,12 @@ import { useQuery } from '@/db/hooks/use-query';
 import { lastPerformedSets, recordsBrokenBy } from '@/engine/records';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import type { SessionLift } from '@/features/session/session.repository';
+import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
 /** Last time's sets, and by set id the record that each of today's broke. Both come from the cache. */
 export function useLiftPast({ exerciseId, plan, sets }: SessionLift) {
   const { data: state } = useQuery(loadTrainingState);
+  const firstVisibleDay = useFirstVisibleDay();
   const records = new Map<string, string>();
   if (!state) return { lastTime: [], records };
 
@@ -21,7 +23,7 @@ export function useLiftPast({ exerciseId, plan, sets }: SessionLift) {
     if (shown) records.set(set.id, shown.text);
   });
   return {
-    lastTime: lastPerformedSets(state, exerciseId, plan?.scheme),
+    lastTime: lastPerformedSets(state, exerciseId, plan?.scheme, firstVisibleDay),
     records
   };
 }

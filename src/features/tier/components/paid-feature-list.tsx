@@ -31,7 +31,7 @@ export function PaidFeatureList({ wanted }: { wanted?: PaidFeature | null }) {
       <Text variant="label" tone="muted">
         Free keeps the whole logger, every template, one program or routine of
         your own, {FREE_HISTORY_DAYS} days of history and unlimited export.
-        Nothing is ever deleted.
+        Older history is kept.
       </Text>
     </View>
   );

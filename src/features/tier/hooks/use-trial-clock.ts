@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
+import { useTier } from '@/features/tier/hooks/use-tier';
 import { noteTime } from '@/features/tier/tier.store';
 import { useNow } from '@/lib/use-now';
 
@@ -10,8 +11,10 @@ const HOUR_MS = 3_600_000;
 export function useTrialClock(): void {
   const store = useStore();
   const hour = useNow(now => Math.floor(now / HOUR_MS));
+  // The trial's end is noted as it happens, which also refreshes every query that read the tier.
+  const tier = useTier();
 
   useEffect(() => {
     void attempt(() => noteTime(store), 'This device’s storage is full.');
-  }, [store, hour]);
+  }, [store, hour, tier]);
 }
