@@ -61,3 +61,30 @@ test('deleting all data offers an export, leaves nothing, and keeps the trial’
   await firstQuestion.waitFor();
   assert.equal(await storesGym(), false);
 });
+
+test('a new unit converts totals and offers a gym in it, and the licences open', async t => {
+  const { page } = await openApp(t, { colorScheme: 'light' });
+  const press = (name: string | RegExp) =>
+    page.getByRole('button', { name }).click();
+  const openTab = (name: string) => page.getByRole('tab', { name }).click();
+
+  await onboard(page, { weights: { 'Back squat': 100 } });
+  await startNextSession(page);
+  await logSet(page);
+  await finishSession(page);
+  await leaveSummary(page);
+  await openTab('Settings');
+  await page.getByRole('radio', { name: 'lb' }).click();
+  await press('Create the same gym in lb');
+  await openTab('Today');
+  await page.getByRole('button', { name: /Back Squat.*220 lb/ }).waitFor();
+  await page
+    .getByRole('button', { name: /1,102 lb/ })
+    .first()
+    .waitFor();
+
+  await openTab('Settings');
+  await press('Licences');
+  await press(/^Instrument Sans/);
+  await page.getByText('SIL OPEN FONT LICENSE Version 1.1').waitFor();
+});

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buyPro } from '@e2e/support/billing-steps';
@@ -16,11 +17,14 @@ test('acceptance 11: day 15 is free, and history past 90 days is hidden until th
     await page.getByRole('button', { name }).waitFor();
   };
   const oldSession = page.getByRole('button', { name: /1 set\b/ }).first();
+  const restIsKept = page.getByText('Older sessions are kept');
+  const oldSet = page.getByText(/137\.5/).filter({ visible: true });
 
   await onboard(page, { weights: { 'Back squat': 60 } });
   await startNextSession(page);
-  await logSet(page);
+  await logSet(page, { weight: 137.5 });
   await finishSession(page);
+  const sessionId = page.url().split('/').at(-1);
   await leaveSummary(page);
   await advanceDays(13);
   await expectPlan(/Full access · 1 day left/);
@@ -30,15 +34,67 @@ test('acceptance 11: day 15 is free, and history past 90 days is hidden until th
   await oldSession.waitFor();
 
   await advanceDays(77);
-  await page
-    .getByText(/90 days/)
-    .first()
-    .waitFor();
-  await oldSession.waitFor({ state: 'detached' });
+  await restIsKept.waitFor();
+  assert.equal(await oldSession.count(), 0);
+  for (const path of [`/history/${sessionId}`, `/summary/${sessionId}`, '/']) {
+    await page.goto(path);
+    await restIsKept.waitFor();
+    assert.equal(await oldSet.count(), 0, path);
+  }
+  await startNextSession(page);
+  await page.getByTestId('log-set').waitFor();
+  assert.equal(await oldSet.count(), 0, 'last time’s result');
 
   await page.goto('/');
   await buyPro(page);
   await expectPlan(/Subscription Pro/);
   await page.goto('/history');
   await oldSession.waitFor();
+  await page.goto('/session');
+  await oldSet.first().waitFor();
+});
+
+test('only a purchase that goes through grants Pro, and neither an earlier clock nor a silent store changes the plan', async t => {
+  const { page, advanceDays } = await openApp(t);
+  const press = (name: string) => page.getByRole('button', { name }).click();
+  const choose = (name: string) =>
+    page.getByRole('radio', { name, exact: true }).click();
+  const see = (text: string) => page.getByText(text).waitFor();
+
+  await onboard(page);
+  await advanceDays(14);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Subscription Free' }).waitFor();
+  await advanceDays(-10);
+  await page.goto('/generate');
+  await press('See Pro');
+  await press('See plans');
+  await see('No money is taken.');
+  await press('Restore purchase');
+  await see('The store has no purchase to restore.');
+
+  await press('Test store');
+  for (const [answer, outcome] of [
+    ['Cancel', 'Cancelled. Nothing was charged.'],
+    ['Error', 'The purchase failed'],
+    ['Pending', 'Your purchase is pending.']
+  ] as const) {
+    await choose(answer);
+    await press('Get Pro, yearly');
+    await see(outcome);
+    await see('Your plan: Free');
+  }
+  await press('Approve the pending purchase');
+  await see('Your plan: Pro, yearly');
+  await press('Restore purchase');
+  await see('Your purchase is restored.');
+
+  await choose('Unreachable');
+  await page.reload();
+  await see('Couldn’t reach the store.');
+  await see('Your plan: Pro');
+  assert.equal(await page.getByRole('button', { name: 'Get Pro' }).count(), 0);
+  await choose('Success');
+  await press('End the test purchase');
+  await see('Your plan: Free');
 });

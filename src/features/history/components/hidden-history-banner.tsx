@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { Banner } from '@/components/ui/banner';
+import { useSomeHidden } from '@/features/history/hooks/use-some-hidden';
 import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
 import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
 
@@ -14,4 +15,9 @@ export function HiddenHistoryBanner() {
       className="mt-2"
     />
   );
+}
+
+/** The banner, if the tier hides any session. */
+export function AnyHiddenHistory() {
+  return useSomeHidden() ? <HiddenHistoryBanner /> : null;
 }

@@ -1,10 +1,7 @@
 import { usePagedQuery } from '@/db/hooks/use-paged-query';
-import { useQuery } from '@/db/hooks/use-query';
 import { rowsByMonth } from '@/features/history/history-rows';
-import {
-  hasSessionsBefore,
-  loadHistoryPage
-} from '@/features/history/history.repository';
+import { loadHistoryPage } from '@/features/history/history.repository';
+import { useSomeHidden } from '@/features/history/hooks/use-some-hidden';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
 export function useHistory() {
@@ -13,7 +10,7 @@ export function useHistory() {
     loadHistoryPage,
     firstVisibleDay
   );
-  const someHidden = useQuery(hasSessionsBefore, firstVisibleDay).data;
+  const someHidden = useSomeHidden();
 
   return {
     rows: data && rowsByMonth(data.pages.flatMap(page => page.sessions)),
@@ -21,6 +18,6 @@ export function useHistory() {
     retry: () => void refetch(),
     loadMore: () => void fetchNextPage({ cancelRefetch: false }),
     /** The list has reached the oldest session that the tier shows, and there are older ones. */
-    endsEarly: Boolean(someHidden) && !hasNextPage
+    endsEarly: someHidden && !hasNextPage
   };
 }

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, LoadingState } from '@/components/ui/states';
+import { AnyHiddenHistory } from '@/features/history/components/hidden-history-banner';
 import { ImportPreview } from '@/features/import/components/import-preview';
 import { ImportProblems } from '@/features/import/components/import-problems';
 import { ImportQuestion } from '@/features/import/components/import-question';
@@ -105,6 +106,7 @@ export function ImportScreen() {
           message="Your newest work on each lift now sets its next weight."
         />
       )}
+      {step.at === 'done' && <AnyHiddenHistory />}
     </Screen>
   );
 }

@@ -1,20 +1,18 @@
 import { View } from 'react-native';
 
-import { HiddenHistoryBanner } from '@/features/history/components/hidden-history-banner';
+import { AnyHiddenHistory } from '@/features/history/components/hidden-history-banner';
 import { BodyweightSection } from '@/features/progress/bodyweight/bodyweight-section';
 import { ChangelogSection } from '@/features/progress/changelog/changelog-section';
 import { ForecastSection } from '@/features/progress/forecast/forecast-section';
 import { GoalsSection } from '@/features/progress/goals/goals-section';
 import { LiftsSection } from '@/features/progress/lifts/lifts-section';
-import { useSomeHidden } from '@/features/progress/hooks/use-some-hidden';
 
 /** The tab's content, for a screen or a tablet's column. It does not scroll by itself. */
 export function ProgressPanel() {
-  const someHidden = useSomeHidden();
   return (
     <View className="gap-4">
       <LiftsSection />
-      {someHidden && <HiddenHistoryBanner />}
+      <AnyHiddenHistory />
       <GoalsSection />
       <ForecastSection />
       <BodyweightSection />

@@ -16,12 +16,16 @@ import {
   loadGoals,
   type Goal
 } from '@/features/progress/goals/goal.repository';
+import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
 import { useToday } from '@/lib/use-now';
 
-function describeDate(date: Goal['date']): string {
+function describeDate(date: Goal['date'], firstVisibleDay: number): string {
   switch (date.kind) {
     case 'reached':
-      return `Reached on ${formatDay(date.day)}`;
+      return date.day < firstVisibleDay
+        ? `Reached over ${FREE_HISTORY_DAYS} days ago`
+        : `Reached on ${formatDay(date.day)}`;
     case 'projected':
       return `Estimated for ${formatDay(date.day)}`;
     case 'over-a-year':
@@ -35,6 +39,7 @@ function describeDate(date: Goal['date']): string {
 
 function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
   const { exercise, target, unit, current, date } = goal;
+  const firstVisibleDay = useFirstVisibleDay();
   const reached = date.kind === 'reached';
   const share = reached ? 1 : Math.min(1, (current ?? 0) / target);
   return (
@@ -54,7 +59,7 @@ function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
       <Text variant="label" tone={reached ? 'success' : 'secondary'}>
         {current !== null &&
           `Now ${formatValue(current, { unit, decimals: 1 })} · `}
-        {describeDate(date)}
+        {describeDate(date, firstVisibleDay)}
       </Text>
     </Card>
   );

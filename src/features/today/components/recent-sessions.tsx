@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { AnyHiddenHistory } from '@/features/history/components/hidden-history-banner';
 import { SessionCard } from '@/features/history/components/session-card';
 import type { SessionDigest } from '@/features/history/history.repository';
 import { useToday } from '@/lib/use-now';
@@ -33,6 +34,7 @@ export function RecentSessions({
             </Text>
           </View>
         )}
+        {sessions.length === 0 && <AnyHiddenHistory />}
       </View>
     </Section>
   );
