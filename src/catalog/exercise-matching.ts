@@ -32,19 +32,6 @@ function keyOf({ equipment, movement }: ParsedName): string {
   return `${equipment.join()}:${movement}`;
 }
 
-/**
- * Drops notes that don't change the lift. "Each side" is one for dumbbells and
- * cables; on a bar it means half the plates, which is a different weight.
- */
-function withoutNotes(name: string): ParsedName {
-  const untagged = name.replace(CUSTOM_TAG, ' ');
-  const parsed = parseName(untagged.replace(EACH_SIDE, ' '));
-  const [equipment] = parsed.equipment;
-  return equipment === 'dumbbell' || equipment === 'cable'
-    ? parsed
-    : parseName(untagged);
-}
-
 /** Holds null under a key that two exercises claim. */
 function indexBy<T extends Exercise>(
   exercises: readonly T[],
@@ -84,11 +71,27 @@ export function createExerciseMatcher<T extends Exercise>(
   const byAlias = indexBy(exercises, exercise =>
     exercise.aliases.flatMap(alias => labelKeys(alias, exercise))
   );
-  const find = (key: string) => (byName.has(key) ? byName : byAlias).get(key);
+  function find(name: string): T | null | undefined {
+    const key = keyOf(parseName(name));
+    return (byName.has(key) ? byName : byAlias).get(key);
+  }
 
-  return name =>
-    byLiteralName.get(literal(name)) ??
-    find(keyOf(parseName(name))) ??
-    find(keyOf(withoutNotes(name))) ??
-    null;
+  /**
+   * Dumbbells are counted one at a time, and a machine's number is the lifter's
+   * own convention. On a barbell, "each side" is a different weight.
+   */
+  function findEachSide(name: string): T | null {
+    const exercise = EACH_SIDE.test(name) && find(name.replace(EACH_SIDE, ' '));
+    return exercise && exercise.equipment !== 'barbell' ? exercise : null;
+  }
+
+  return name => {
+    const untagged = name.replace(CUSTOM_TAG, ' ');
+    return (
+      byLiteralName.get(literal(name)) ??
+      find(name) ??
+      find(untagged) ??
+      findEachSide(untagged)
+    );
+  };
 }

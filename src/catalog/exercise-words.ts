@@ -26,7 +26,10 @@ const SPELLINGS = new Map(
     bentover: 'bent over',
     benchpress: 'bench press',
     pressdown: 'pushdown',
-    woodchopper: 'woodchop'
+    woodchopper: 'woodchop',
+    hammerstrength: 'hammer strength',
+    legpress: 'leg press',
+    pulley: 'cable'
   })
 );
 
@@ -54,8 +57,8 @@ function singular(word: string): string {
 /** The words as typed, without case, accents, punctuation or plurals. */
 export function plainWords(text: string): string[] {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(ACCENTS, '')
     .replace(APOSTROPHES, '')
     .split(SEPARATORS)

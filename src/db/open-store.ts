@@ -40,6 +40,8 @@ export async function openStore({
   await driver.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   // Keys are random, so a large import outgrows the default 2 MB and rewrites pages many times.
   await driver.script('PRAGMA cache_size = -32000');
+  // A statement of many rows keeps a journal of its own, which needn't touch the disk.
+  await driver.script('PRAGMA temp_store = MEMORY');
   await migrate(driver, migrations);
 
   const listeners = new Set<(changed: Topics) => void>();

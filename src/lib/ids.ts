@@ -7,6 +7,16 @@ export function derivedId(name: string): string {
   return v5(name, NAMESPACE);
 }
 
+/**
+ * The UUID of the nth imported session that began in a minute. They sort by
+ * time, so that an import fills the indexes in order and rewrites few pages.
+ */
+export function timedId(minute: number, twin: number): string {
+  const time = minute.toString(16).padStart(8, '0');
+  const count = twin.toString(16).padStart(7, '0');
+  return `${time}-${count.slice(0, 4)}-8${count.slice(4)}-8000-000000000000`;
+}
+
 const LEVELS = { lift: 24, set: 30 };
 
 /**

@@ -32,6 +32,7 @@ test('reads the spellings of other apps', () => {
     'Pull Up (Weighted)': 'weighted-pull-up',
     'Knee Raise (Captain’s Chair)': 'captains-chair-knee-raise',
     'Overhead Press (Each Side, Dumbbells)': 'dumbbell-overhead-press',
+    'Machine Row (Each Side)': 'machine-row',
     '  SQUATS ': 'barbell-back-squat',
     'Squat (Bodyweight)': 'bodyweight-squat',
     'DB Flyes': 'dumbbell-fly',

@@ -4,18 +4,24 @@ import type { Reader, Store } from '@/db/store.types';
 import { convertWeight } from '@/engine/units';
 import { loadImportPlan } from '@/features/import/import-plan.repository';
 import type { Answers, Question } from '@/features/import/import.types';
-import { hasSetColumns } from '@/features/import/reading/columns';
+import {
+  hasSetColumns,
+  missingColumns
+} from '@/features/import/reading/columns';
 import { findTable } from '@/features/import/reading/find-table';
 import { readHistory } from '@/features/import/reading/read-history';
 import { UserError } from '@/lib/user-error';
 
-const UNANSWERED: Record<Question['ask'], string> = {
-  columns:
-    'This file isn’t a table of sets, or its date, exercise and reps columns have names that only the app can ask about.',
-  unit: 'The file doesn’t say its unit. Pass --unit kg or --unit lb.',
-  dateOrder:
-    'The dates could be day first or month first. Pass --dates day-first or --dates month-first.'
-};
+function describeQuestion(question: Question): string {
+  switch (question.ask) {
+    case 'unit':
+      return `The file doesn’t say the unit of ${question.example}. Pass --unit kg or --unit lb.`;
+    case 'dateOrder':
+      return `${question.example} could be day first or month first. Pass --dates day-first or --dates month-first.`;
+    case 'columns':
+      return `This file isn’t a table of sets: its header has no ${missingColumns(question.guess).join(' or ') || 'weight'} column. Add or rename it, or pick the columns in the app.`;
+  }
+}
 
 /** The app's import up to its preview, with the questions answered beforehand. */
 export async function planText(
@@ -24,14 +30,17 @@ export async function planText(
   { skipBadRows, ...answers }: Answers & { skipBadRows?: boolean } = {}
 ) {
   const table = await findTable(text);
-  const guess = table.layout.app ? undefined : table.sets.find(hasSetColumns);
+  // With no one to confirm a guess, one without weights isn't trusted.
+  const guess = table.layout.app
+    ? undefined
+    : table.sets.find(each => hasSetColumns(each) && 'weight' in each);
   const history = await readHistory(table, {
     ...answers,
     columns: answers.columns ?? guess,
     now: store.now(),
     usualUnit: answers.unit ?? 'kg'
   });
-  if ('ask' in history) throw new UserError(UNANSWERED[history.ask]);
+  if ('ask' in history) throw new UserError(describeQuestion(history));
   if (history.badRows > 0 && (!skipBadRows || history.sessions.length === 0)) {
     const lines = history.problems.map(
       ({ line, column, value, cause }) =>

@@ -66,7 +66,8 @@ export const CHEST_FLIES: ExerciseTable = {
         'Low Cable Fly',
         'Low Cable Chest Fly',
         'Low Cable Crossover',
-        'Low Cable Fly Crossover'
+        'Low Cable Fly Crossover',
+        'Low Cable Chest Fly Crossover'
       ],
       equipment: 'cable',
       stations: ['cable-crossover'],

@@ -111,7 +111,9 @@ export const CHEST_PRESSES: ExerciseTable = {
         'Machine Bench Press',
         'Iso-Lateral Chest Press',
         'Seated Chest Press',
-        'Hammer Strength Chest Press'
+        'Hammer Strength Chest Press',
+        'Iso-Lateral Horizontal Bench Press',
+        'Horizontal Chest Press'
       ],
       equipment: 'machine',
       stations: ['chest-press-machine'],
@@ -168,7 +170,11 @@ export const CHEST_PRESSES: ExerciseTable = {
     'dumbbell-incline-bench-press': {
       id: '8a78d3dc-d72e-41c0-a3e2-28175c867489',
       name: 'Dumbbell Incline Bench Press',
-      aliases: ['Incline Dumbbell Press', 'Incline Dumbbell Chest Press'],
+      aliases: [
+        'Incline Dumbbell Press',
+        'Incline Dumbbell Chest Press',
+        'Incline Dumbbell Bench'
+      ],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['chest'],
@@ -181,7 +187,9 @@ export const CHEST_PRESSES: ExerciseTable = {
         'Incline Chest Press',
         'Machine Incline Bench Press',
         'Machine Incline Press',
-        'Iso-Lateral Incline Press'
+        'Iso-Lateral Incline Press',
+        'Iso-Lateral Incline Chest Press',
+        'Hammer Strength Incline Chest Press'
       ],
       equipment: 'machine',
       stations: ['chest-press-machine'],

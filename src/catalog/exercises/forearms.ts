@@ -19,7 +19,8 @@ export const FOREARMS: ExerciseTable = {
       aliases: [
         'Barbell Palms-Down Wrist Curl',
         'Barbell Seated Palms-Down Wrist Curl',
-        'Barbell Wrist Extension'
+        'Barbell Wrist Extension',
+        'Seated Barbell Wrist Extension'
       ],
       equipment: 'barbell',
       stations: ['barbell', 'flat-bench'],
@@ -28,7 +29,10 @@ export const FOREARMS: ExerciseTable = {
     'behind-the-back-wrist-curl': {
       id: 'a88c2721-45c3-481e-8018-6afba8b2764e',
       name: 'Behind-the-Back Wrist Curl',
-      aliases: ['Standing Behind-the-Back Wrist Curl'],
+      aliases: [
+        'Standing Behind-the-Back Wrist Curl',
+        'Behind-the-Back Biceps Wrist Curl'
+      ],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['forearms']

@@ -32,7 +32,7 @@ export const FREE_WEIGHT_CURLS: ExerciseTable = {
     'barbell-drag-curl': {
       id: '5e7b26f3-d367-4ece-ab5b-eb1e3a7194ed',
       name: 'Barbell Drag Curl',
-      aliases: ['Drag Curl'],
+      aliases: ['Drag Curl', 'Biceps Drag Curl'],
       equipment: 'barbell',
       stations: ['barbell'],
       primary: ['biceps'],
@@ -81,7 +81,7 @@ export const FREE_WEIGHT_CURLS: ExerciseTable = {
     'cross-body-hammer-curl': {
       id: 'c796089b-af31-4be4-9a35-dd4dfe2ac317',
       name: 'Cross-Body Hammer Curl',
-      aliases: ['Pinwheel Curl'],
+      aliases: ['Pinwheel Curl', 'Cross-Chest Hammer Curl'],
       equipment: 'dumbbell',
       primary: ['biceps', 'forearms'],
       perSide: true

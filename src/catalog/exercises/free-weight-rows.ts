@@ -29,7 +29,8 @@ export const FREE_WEIGHT_ROWS: ExerciseTable = {
       aliases: [
         'Underhand Bent-Over Row',
         'Reverse-Grip Barbell Row',
-        'Yates Row'
+        'Yates Row',
+        'Reverse-Grip Bent-Over Row'
       ],
       equipment: 'barbell',
       stations: ['barbell'],

@@ -64,7 +64,7 @@ export const HINGES: ExerciseTable = {
     'trap-bar-deadlift': {
       id: 'ba60af91-196e-485c-93f6-42497cf1badb',
       name: 'Trap Bar Deadlift',
-      aliases: ['Hex Bar Deadlift'],
+      aliases: ['Hex Bar Deadlift', 'Hex Deadlift'],
       equipment: 'barbell',
       stations: ['trap-bar'],
       primary: ['glutes', 'quads'],

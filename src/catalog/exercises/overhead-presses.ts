@@ -95,7 +95,7 @@ export const OVERHEAD_PRESSES: ExerciseTable = {
     'arnold-press': {
       id: '2b38182f-ecb2-4af5-9254-12d7d5614324',
       name: 'Arnold Press',
-      aliases: ['Seated Arnold Press'],
+      aliases: ['Seated Arnold Press', 'Standing Arnold Press'],
       equipment: 'dumbbell',
       stations: ['adjustable-bench'],
       primary: ['front-delts'],

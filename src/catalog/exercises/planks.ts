@@ -5,7 +5,7 @@ export const PLANKS: ExerciseTable = {
     plank: {
       id: '3ba30476-3876-4c5a-b360-cbcc454fc17c',
       name: 'Plank',
-      aliases: ['Front Plank', 'Forearm Plank'],
+      aliases: ['Front Plank', 'Forearm Plank', 'Low Plank'],
       equipment: 'bodyweight',
       primary: ['abs'],
       secondary: ['obliques'],

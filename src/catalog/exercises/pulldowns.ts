@@ -5,7 +5,12 @@ export const PULLDOWNS: ExerciseTable = {
     'lat-pulldown': {
       id: '35f99d1e-97c0-43bd-b1dd-e0c5c78b10fd',
       name: 'Lat Pulldown',
-      aliases: ['Pulldown', 'Wide-Grip Lat Pulldown', 'Wide-Grip Pulldown'],
+      aliases: [
+        'Pulldown',
+        'Wide-Grip Lat Pulldown',
+        'Wide-Grip Pulldown',
+        'Wide Lat Pulldown'
+      ],
       equipment: 'cable',
       stations: ['lat-pulldown'],
       primary: ['lats'],
@@ -18,7 +23,8 @@ export const PULLDOWNS: ExerciseTable = {
       aliases: [
         'Neutral-Grip Lat Pulldown',
         'V-Bar Pulldown',
-        'Close-Grip Pulldown'
+        'Close-Grip Pulldown',
+        'V-Grip Lat Pulldown'
       ],
       equipment: 'cable',
       stations: ['lat-pulldown'],
@@ -63,7 +69,8 @@ export const PULLDOWNS: ExerciseTable = {
       aliases: [
         'Machine Pulldown',
         'Iso-Lateral Pulldown',
-        'Diverging Lat Pulldown'
+        'Diverging Lat Pulldown',
+        'Iso-Lateral Front Lat Pulldown'
       ],
       equipment: 'machine',
       stations: ['pulldown-machine'],
@@ -80,7 +87,8 @@ export const PULLDOWNS: ExerciseTable = {
         'Straight-Arm Pushdown',
         'Cable Pullover',
         'Lat Prayer',
-        'Lat Pull-Through'
+        'Lat Pull-Through',
+        'Rope Straight-Arm Pulldown'
       ],
       equipment: 'cable',
       stations: ['cable-tower'],

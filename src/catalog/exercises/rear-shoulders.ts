@@ -11,7 +11,8 @@ export const REAR_SHOULDERS: ExerciseTable = {
         'Rear Delt Raise',
         'Rear Delt Reverse Fly',
         'Bent-Over Lateral Raise',
-        'Bent-Over Reverse Fly'
+        'Bent-Over Reverse Fly',
+        'Dumbbell Back Fly'
       ],
       equipment: 'dumbbell',
       primary: ['rear-delts'],

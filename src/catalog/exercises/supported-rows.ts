@@ -66,7 +66,8 @@ export const SUPPORTED_ROWS: ExerciseTable = {
         'Seated Machine Row',
         'Iso-Lateral Row',
         'Chest-Supported Machine Row',
-        'Hammer Strength Row'
+        'Hammer Strength Row',
+        'Hammer Strength Iso Row'
       ],
       equipment: 'machine',
       stations: ['row-machine'],
@@ -86,7 +87,7 @@ export const SUPPORTED_ROWS: ExerciseTable = {
     'machine-high-row': {
       id: '0f64e8e2-3be3-4a90-8b1e-fac06530e201',
       name: 'Machine High Row',
-      aliases: ['High Row', 'Iso-Lateral High Row'],
+      aliases: ['High Row', 'Iso-Lateral High Row', 'Hammer Strength High Row'],
       equipment: 'machine',
       stations: ['row-machine'],
       primary: ['lats', 'upper-back'],

@@ -120,7 +120,8 @@ export const TRICEPS_EXTENSIONS: ExerciseTable = {
         'Dumbbell Triceps Extension',
         'Overhead Triceps Extension',
         'Seated Triceps Press',
-        'Seated Dumbbell Triceps Extension'
+        'Seated Dumbbell Triceps Extension',
+        'Standing Dumbbell Triceps Extension'
       ],
       equipment: 'dumbbell',
       primary: ['triceps']
@@ -128,7 +129,10 @@ export const TRICEPS_EXTENSIONS: ExerciseTable = {
     'single-arm-dumbbell-overhead-extension': {
       id: 'b4877e3f-33fc-4f8b-b3c6-7ab9e9952a8c',
       name: 'Single-Arm Dumbbell Overhead Extension',
-      aliases: ['Single-Arm Dumbbell Triceps Extension'],
+      aliases: [
+        'Single-Arm Dumbbell Triceps Extension',
+        'Single-Arm Overhead Triceps Extension'
+      ],
       equipment: 'dumbbell',
       primary: ['triceps'],
       perSide: true

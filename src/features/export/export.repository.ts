@@ -13,10 +13,12 @@ export type SessionRecord = [
   easing: string | null,
   gymId: string | null,
   programId: string | null,
-  programDayId: string | null
+  programDayId: string | null,
+  lifts: LiftRecord[]
 ];
 
 export type LiftRecord = [
+  position: number,
   id: string,
   exerciseId: string,
   notes: string,
@@ -35,55 +37,56 @@ type SetRecord = [
   bookkeeping: string
 ];
 
-export interface ExportedSession {
-  session: SessionRecord;
-  /** Each with the JSON of its plan, slot and explanation, or '' for none. */
-  lifts: { lift: LiftRecord; prescription: string }[];
-}
-
-// JSON holds no raw line break, so one safely parts the texts of a session.
-const LINE = sql.raw('char(10)');
+/** Without the ".0" that SQLite gives a whole number, which is also slow to print. */
+const plain = (column: string) =>
+  sql.raw(
+    `iif(${column} = cast(${column} as int), cast(${column} as int), ${column})`
+  );
 
 /**
- * Finished sessions with these ids, oldest first. SQLite joins each into one
- * text, since a row per set costs far more to hand over.
+ * The sessions with these ids, in that order. SQLite joins each into one text,
+ * since a row per set costs far more to hand over.
  */
 export async function loadExportedSessions(
   { db }: Reader,
   ids: readonly string[]
-): Promise<ExportedSession[]> {
-  const rows = await db.values<[string, string | null]>(sql`
+): Promise<SessionRecord[]> {
+  const rows = await db.values<[string]>(sql`
     select json_array(s.id, s.name, s.notes, s.started_at, s.ended_at, s.day,
-      s.easing, s.gym_id, s.program_id, s.program_day_id
-    ), (
-      select group_concat(json_array(
-        l.id, l.exercise_id, l.notes, l.slot_id, l.superset_with_next, l.skipped,
-        json(l.skipped_sets), (
+      s.easing, s.gym_id, s.program_id, s.program_day_id, (
+      select json_group_array(json_array(
+        l.position, l.id, l.exercise_id, l.notes, l.slot_id, l.superset_with_next,
+        l.skipped, json(l.skipped_sets), (
           select json_group_array(json_array(
             e.position,
-            printf('%s,%.15g,%s,%d,%s,%s,%s,%s', e.kind, e.weight, e.unit, e.reps, e.seconds,
-              e.rpe, e.prescribed_weight, e.prescribed_reps),
+            printf('%s,%s,%s,%d,%s,%s,%s,%s', e.kind, ${plain('e.weight')}, e.unit, e.reps,
+              e.seconds, ${plain('e.rpe')}, ${plain('e.prescribed_weight')}, e.prescribed_reps),
             e.notes,
             printf('%s,%s,%s', e.planned_index + 1, iif(e.adjustment_undone, 'yes', ''), e.id)
           )) from set_entries e where e.lift_id = l.id and not e.deleted
-        )) || ${LINE} || iif(l.plan is null, '', printf('"plan":%s,"slot":%s,"explanation":%s',
-          l.plan, coalesce(l.slot, 'null'), coalesce(l.explanation, 'null'))),
-        ${LINE} order by l.position, l.id
-      ) from session_lifts l where l.session_id = s.id and not l.deleted
-    ) from json_each(${JSON.stringify(ids)}) wanted
+        )
+      )) from session_lifts l where l.session_id = s.id and not l.deleted
+    )) from json_each(${JSON.stringify(ids)}) wanted
     cross join sessions s on s.id = wanted.value`);
+  return rows.map(([json]) => JSON.parse(json) as SessionRecord);
+}
 
-  return rows.map(([session, joined]) => {
-    const lines = joined?.split('\n') ?? [];
-    const lifts: ExportedSession['lifts'] = [];
-    for (let index = 0; index < lines.length; index += 2) {
-      lifts.push({
-        lift: JSON.parse(lines[index]!) as LiftRecord,
-        prescription: lines[index + 1]!
-      });
-    }
-    return { session: JSON.parse(session) as SessionRecord, lifts };
-  });
+/**
+ * By lift id, the JSON fields of its plan, slot and explanation. Training
+ * repeats itself, so lifts that were given the same share one object.
+ */
+export async function loadPrescriptions({ db }: Reader) {
+  const rows = await db.values<[string, string]>(sql`
+    select group_concat(id), printf('"plan":%s,"slot":%s,"explanation":%s',
+      plan, coalesce(slot, 'null'), coalesce(explanation, 'null'))
+    from session_lifts where plan is not null and not deleted
+    group by plan, slot, explanation`);
+  const byLift = new Map<string, { fields: string }>();
+  for (const [ids, fields] of rows) {
+    const prescription = { fields };
+    for (const id of ids.split(',')) byLift.set(id, prescription);
+  }
+  return byLift;
 }
 
 export async function loadFinishedIds({ db }: Reader): Promise<string[]> {

@@ -6,11 +6,13 @@ import {
   loadExerciseNotes,
   loadExportedSessions,
   loadFinishedIds,
-  type ExportedSession
+  loadPrescriptions,
+  type SessionRecord
 } from '@/features/export/export.repository';
 import { loadLiftEvents } from '@/features/progression/replay-input.repository';
+import type { OnProgress } from '@/lib/progress';
 
-const SESSIONS_PER_QUERY = 250;
+const SESSIONS_PER_QUERY = 100;
 const DAY_MS = 86_400_000;
 // Without it, Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -18,7 +20,11 @@ const BYTE_ORDER_MARK = '\ufeff';
 const NEEDS_QUOTES = /[",;\t\r\n]/;
 const NO_SET = [[0, ',,,,,,,', '', ',,']] as const;
 
-const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+type Placed = readonly [position: number, ...rest: unknown[]];
+const byPosition = (a: Placed, b: Placed) => a[0] - b[0];
+
+// A pattern gives one flat string. `replaceAll` chains a piece for every quote.
+const quoted = (text: string) => `"${text.replace(/"/g, '""')}"`;
 
 function textCell(text: string): string {
   if (text === '') return text;
@@ -39,12 +45,12 @@ function recordRow(json: string, exercise = '', notes = ''): string {
 
 /** A session's or lift's notes and data go on its first row only. */
 function sessionRows(
-  { session, lifts }: ExportedSession,
+  session: SessionRecord,
   nameOf: (exerciseId: string) => string,
-  planNumber: (prescription: string) => number
+  planNumber: (liftId: string) => number | undefined
 ): string {
   const [id, name, notes, startedAt, endedAt, day] = session;
-  const [, , , , , , easing, gymId, programId, programDayId] = session;
+  const [, , , , , , easing, gymId, programId, programDayId, lifts] = session;
   const opening = `${dateCell(day, startedAt)},${textCell(name)}`;
   let sessionNotes = textCell(notes);
   let sessionData: object | undefined = {
@@ -59,9 +65,9 @@ function sessionRows(
   };
 
   const rows: string[] = [];
-  for (const { lift, prescription } of lifts) {
-    const [liftId, exerciseId, liftNotes, slotId] = lift;
-    const [, , , , superset, skipped, skippedSets, sets] = lift;
+  for (const lift of lifts.sort(byPosition)) {
+    const [, liftId, exerciseId, liftNotes, slotId] = lift;
+    const [, , , , , superset, skipped, skippedSets, sets] = lift;
     const exercise = textCell(nameOf(exerciseId));
     let noteCells = `${textCell(liftNotes)},${sessionNotes}`;
     let data = quoted(
@@ -74,14 +80,14 @@ function sessionRows(
           supersetWithNext: superset === 1 || undefined,
           skipped: skipped === 1 || undefined,
           skippedSets: skippedSets ?? undefined,
-          plan: prescription ? planNumber(prescription) : undefined
+          plan: planNumber(liftId)
         }
       })
     );
     sessionNotes = '';
     sessionData = undefined;
 
-    sets.sort((a, b) => a[0] - b[0]);
+    sets.sort(byPosition);
     for (const set of sets.length > 0 ? sets : NO_SET) {
       const [position, values, setNotes, bookkeeping] = set;
       rows.push(
@@ -122,33 +128,35 @@ async function recordRows(
 }
 
 /** The whole history, whatever the tier: a row per set, then what replays it. */
-export async function loadHistoryCsv(reader: Reader): Promise<string> {
+export async function loadHistoryCsv(
+  reader: Reader,
+  onProgress?: OnProgress
+): Promise<string> {
   const exercises = await loadExerciseLookup(reader);
   const nameOf = (id: string) => exercises.find(id)?.name ?? 'Unknown exercise';
 
-  // Training repeats itself, so each distinct plan is written once.
-  const plans = new Map<string, number>();
-  function planNumber(prescription: string): number {
-    const known = plans.get(prescription);
-    if (known === undefined) plans.set(prescription, plans.size + 1);
-    return known ?? plans.size;
+  // Each distinct plan is written once, and numbered by its first use.
+  const prescriptions = await loadPrescriptions(reader);
+  const numbers = new Map<{ fields: string }, number>();
+  function planNumber(liftId: string): number | undefined {
+    const given = prescriptions.get(liftId);
+    if (given && !numbers.has(given)) numbers.set(given, numbers.size + 1);
+    return given && numbers.get(given);
   }
 
   const parts = [BYTE_ORDER_MARK + Object.values(EXPORT_COLUMNS).join()];
   const ids = await loadFinishedIds(reader);
   for (let start = 0; start < ids.length; start += SESSIONS_PER_QUERY) {
+    await onProgress?.(start / ids.length);
     const page = ids.slice(start, start + SESSIONS_PER_QUERY);
     for (const session of await loadExportedSessions(reader, page)) {
-      if (session.lifts.length > 0)
-        parts.push(sessionRows(session, nameOf, planNumber));
+      const rows = sessionRows(session, nameOf, planNumber);
+      if (rows !== '') parts.push(rows);
     }
   }
   for (const row of await recordRows(reader, nameOf)) parts.push(row);
-  for (const [prescription, number] of plans) {
-    parts.push(
-      recordRow(`{"prescription":{"number":${number},${prescription}}}`)
-    );
-  }
+  for (const [{ fields }, number] of numbers)
+    parts.push(recordRow(`{"prescription":{"number":${number},${fields}}}`));
   parts.push('');
   return parts.join('\r\n');
 }

@@ -5,11 +5,22 @@ export const MAX_ROWS = 500_000;
 /** More names than this mean that the wrong column was taken for the exercise. */
 export const MAX_NEW_EXERCISES = 1000;
 
+function refuse(limit: string): never {
+  throw new UserError(
+    `This file is over the limit of ${limit}. Split it by year and import each part.`
+  );
+}
+
 /** Called before a byte is read. */
 export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_MEGABYTES * 1024 * 1024) {
-    throw new UserError(
-      `This file is over the limit of ${MAX_MEGABYTES} MB. Split it by year and import each part.`
-    );
-  }
+  if (bytes > MAX_MEGABYTES * 1024 * 1024) refuse(`${MAX_MEGABYTES} MB`);
+}
+
+export function checkRowCount(rows: number): void {
+  if (rows > MAX_ROWS) refuse(`${MAX_ROWS.toLocaleString('en-US')} rows`);
+}
+
+/** One row can hold many sets. */
+export function checkSetCount(sets: number): void {
+  if (sets > MAX_ROWS) refuse(`${MAX_ROWS.toLocaleString('en-US')} sets`);
 }

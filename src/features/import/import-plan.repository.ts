@@ -10,14 +10,22 @@ import type {
 } from '@/features/import/import.types';
 import { loadMatches, type Match } from '@/features/import/match-lifts';
 import { childId, derivedId } from '@/lib/ids';
+import { memoize } from '@/lib/memoize';
 import { UserError } from '@/lib/user-error';
 
-export type NewLift = FileLift & { id: string; position: number };
+type NewLift = FileLift & { id: string; position: number };
+
+/** A known session gains sets and is otherwise left alone. */
+export interface Addition {
+  session: FileSession;
+  isKnown: boolean;
+  lifts: NewLift[];
+}
 
 export interface ImportPlan {
   history: FileHistory;
-  /** Only what the device lacks. A known session gains sets and is otherwise left alone. */
-  additions: { session: FileSession; isKnown: boolean; lifts: NewLift[] }[];
+  /** Only what the device lacks. */
+  additions: Addition[];
   matches: Match[];
   newSets: number;
   knownSets: number;
@@ -90,26 +98,23 @@ export async function loadImportPlan(
     reader,
     history.sessions.map(({ id }) => id)
   );
-  const numbers = new Map<string, number>();
-  /** From its name, so a lift keeps its id wherever a later export lists it. */
-  function liftNumber(name: string): number {
-    if (!numbers.has(name))
-      numbers.set(
-        name,
-        parseInt(derivedId(name.toLowerCase()).slice(0, 6), 16) % 0xffffff
-      );
-    return numbers.get(name)!;
-  }
+  // From its name, so a lift keeps its id wherever a later export lists it.
+  const liftNumber = memoize(
+    (name: string) =>
+      parseInt(derivedId(name.toLowerCase()).slice(0, 6), 16) % 0xffffff
+  );
 
-  const additions: ImportPlan['additions'] = [];
+  const additions: Addition[] = [];
   let fileSets = 0;
   for (const session of history.sessions) {
     let lifts = session.lifts.map((lift, position): NewLift => {
       const own = session.own && lift.own;
       const id = own?.id ?? childId(session.id, 'lift', liftNumber(lift.name));
       // In place: a copy of every set would cost more than the rest of the plan.
-      for (const set of lift.sets)
+      for (const set of lift.sets) {
         set.id = (own && set.id) ?? childId(id, 'set', set.index);
+        set.liftId = id;
+      }
       fileSets += lift.sets.length;
       const { name, notes, superset, rowCount, sets } = lift;
       return {

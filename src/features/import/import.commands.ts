@@ -12,16 +12,24 @@ import type { NewRow, Store, Writer } from '@/db/store.types';
 import type { SyncedTable } from '@/db/synced-tables';
 import { putCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
 import { isInUse } from '@/features/exercises/custom/custom-exercise.repository';
+import { rememberStandIn } from '@/features/exercises/custom/stand-ins.store';
 import {
   UNDONE_POSITION,
   type ImportPlan
 } from '@/features/import/import-plan.repository';
-import type { FileLift, OnProgress } from '@/features/import/import.types';
+import {
+  choiceRow,
+  liftRows,
+  sessionRow,
+  setRows
+} from '@/features/import/import-rows';
+import type { FileLift } from '@/features/import/import.types';
 import { describeNew } from '@/features/import/match-lifts';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
+import type { OnProgress } from '@/lib/progress';
 import { randomId } from '@/lib/random-id';
 
-const SETS_PER_STEP = 5000;
+const SESSIONS_PER_STEP = 200;
 
 /** What an import added, to undo it by. */
 export type Receipt = Record<
@@ -65,6 +73,7 @@ async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
         await writer.patch(customExercises, id, { archived: true });
       created.push(id);
     }
+    if (match.corrected) rememberStandIn(writer, [match.newId], id);
     ofFileId.set(match.newId, id);
     for (const lift of match.lifts) ofLift.set(lift, id);
   }
@@ -92,89 +101,39 @@ export function saveImport(
 ): Promise<Receipt> {
   return store.write(async writer => {
     const importId = randomId();
-    const { prescriptions, notes, choices } = plan.history.records;
+    const { records } = plan.history;
     const { created, ofLift, localId } = await saveExercises(writer, plan);
-    const rowsOf = (additions: ImportPlan['additions']) => ({
-      lifts: additions.flatMap(({ session, lifts }) =>
-        lifts.map((lift, index) => {
-          const { own, superset } = lift;
-          const given = prescriptions.get(own?.plan ?? NaN);
-          return {
-            id: lift.id,
-            sessionId: session.id,
-            exerciseId: ofLift.get(lift)!,
-            position: lift.position,
-            slotId: own?.slotId ?? null,
-            supersetWithNext:
-              own?.supersetWithNext ??
-              (superset !== '' && superset === lifts[index + 1]?.superset),
-            skipped: own?.skipped ?? false,
-            skippedSets: own?.skippedSets ?? null,
-            notes: lift.notes,
-            plan: given?.plan ?? null,
-            slot: given?.slot ?? null,
-            explanation: given?.explanation ?? null
-          };
-        })
-      ),
-      sets: additions.flatMap(({ lifts }) =>
-        lifts.flatMap(({ id, sets }) =>
-          sets.map(set => ({ ...set, id: set.id!, liftId: id }))
-        )
-      )
-    });
 
+    // A step at a time, so that the screen can draw between.
     const fresh = plan.additions.filter(({ isKnown }) => !isKnown);
-    const sessionRows = fresh.map(({ session: { own, ...session } }) => ({
-      ...session,
-      state: 'finished' as const,
-      easing: own?.easing ?? null,
-      gymId: own?.gymId ?? null,
-      programId: own?.programId ?? null,
-      programDayId: own?.programDayId ?? null,
-      importId
-    }));
-    await clearRevived(writer, idsOf(sessionRows));
-    await insertMany(writer, sessions, sessionRows);
-    const { lifts, sets } = rowsOf(fresh);
-    await insertMany(writer, sessionLifts, lifts);
-    for (let start = 0; start < sets.length; start += SETS_PER_STEP) {
-      await onProgress?.(start / sets.length);
-      await insertMany(
-        writer,
-        setEntries,
-        sets.slice(start, start + SETS_PER_STEP)
-      );
+    for (let start = 0; start < fresh.length; start += SESSIONS_PER_STEP) {
+      await onProgress?.(start / fresh.length);
+      const step = fresh.slice(start, start + SESSIONS_PER_STEP);
+      const rows = step.map(({ session }) => sessionRow(session, importId));
+      await clearRevived(writer, idsOf(rows));
+      await insertMany(writer, sessions, rows);
+      await insertMany(writer, sessionLifts, liftRows(step, records, ofLift));
+      await insertMany(writer, setEntries, setRows(step));
     }
 
-    const extra = rowsOf(plan.additions.filter(({ isKnown }) => isKnown));
+    const known = plan.additions.filter(({ isKnown }) => isKnown);
+    const notes = [...records.notes].map(([id, text]) => ({
+      id: localId(id),
+      text
+    }));
+    const choices = records.choices.map(choice => choiceRow(choice, localId));
     await reviseHistory(writer);
     return {
       importId,
       exercises: created,
-      lifts: await addMissing(writer, sessionLifts, extra.lifts),
-      sets: await addMissing(writer, setEntries, extra.sets),
-      notes: await addMissing(
+      lifts: await addMissing(
         writer,
-        exerciseNotes,
-        [...notes].map(([id, text]) => ({ id: localId(id), text }))
+        sessionLifts,
+        liftRows(known, records, ofLift)
       ),
-      choices: await addMissing(
-        writer,
-        liftEvents,
-        choices.map(
-          ({ id, at, type, exerciseId, scheme, weight, unit, sessionId }) => ({
-            id,
-            at,
-            type,
-            exerciseId: localId(exerciseId),
-            scheme,
-            weight,
-            unit,
-            sessionId
-          })
-        )
-      )
+      sets: await addMissing(writer, setEntries, setRows(known)),
+      notes: await addMissing(writer, exerciseNotes, notes),
+      choices: await addMissing(writer, liftEvents, choices)
     };
   });
 }

@@ -36,6 +36,8 @@ export interface FileSet {
   index: number;
   /** Only our own export has ids. */
   id: string | null;
+  /** Given by the plan, like the missing ids. */
+  liftId: string;
   position: number;
   kind: SetKind;
   plannedIndex: number | null;
@@ -89,6 +91,3 @@ export interface FileHistory {
   /** The first of them only. */
   problems: RowProblem[];
 }
-
-/** Gets the share done, from 0 to 1. Awaiting it lets the screen draw. */
-export type OnProgress = (share: number) => Promise<void> | void;

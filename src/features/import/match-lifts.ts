@@ -9,12 +9,18 @@ import {
   nameKey
 } from '@/features/exercises/custom/custom-exercise.schema';
 import {
+  idForName,
+  standIns
+} from '@/features/exercises/custom/stand-ins.store';
+import {
   loadExerciseLookup,
   loadExercises
 } from '@/features/exercises/exercise.repository';
 import type { FileLift, OwnRecords } from '@/features/import/import.types';
 import { cutText } from '@/lib/cut-text';
-import { derivedId } from '@/lib/ids';
+import { memoize } from '@/lib/memoize';
+
+const shorten = (name: string) => cutText(name, MAX_NAME_LENGTH).trim();
 
 /** One of the file's exercises, and where its sets will go. */
 export interface Match {
@@ -23,6 +29,8 @@ export interface Match {
   exercise: Exercise | null;
   newId: string;
   lifts: FileLift[];
+  /** The lifter chose the exercise in the preview. */
+  corrected?: true;
 }
 
 /** Other apps log added weight and holds under an exercise's plain name. */
@@ -50,34 +58,32 @@ export async function loadMatches(
   const idByName = new Map(taken.map(({ name, id }) => [nameKey(name), id]));
   const liveIds = new Set(idByName.values());
   const live = (id = '') => (liveIds.has(id) ? lookup.get(id) : null);
-  const idFor = (name: string) =>
-    derivedId(`imported exercise ${nameKey(name)}`);
+  const chosen = standIns.read(reader);
 
-  const found = new Map<string, Exercise | null>();
-  function find(name: string): Exercise | null {
-    if (!found.has(name)) {
-      // The derived id finds an imported exercise that has since been renamed.
-      found.set(
-        name,
-        live(idByName.get(nameKey(name))) ?? live(idFor(name)) ?? byWords(name)
-      );
-    }
-    return found.get(name) ?? null;
+  /** The derived id finds an imported exercise that has since been renamed. */
+  function findByName(name: string): Exercise | null {
+    const id = idForName(name);
+    const named = live(idByName.get(nameKey(name)));
+    if (named?.custom) return named;
+    return live(chosen[id]) ?? named ?? live(id) ?? byWords(name);
   }
+  const find = memoize((name: string) => findByName(shorten(name)));
 
   const matches = new Map<string, Match>();
-  function matchFor(fullName: string, ownId?: string): Match {
-    const name = cutText(fullName, MAX_NAME_LENGTH).trim();
-    const key = ownId ?? nameKey(name);
-    const match = matches.get(key) ?? {
-      name,
+  const keyOf = memoize((name: string) => idForName(shorten(name)));
+  function matchFor(name: string, ownId?: string): Match {
+    const newId = ownId ?? keyOf(name);
+    const match = matches.get(newId) ?? {
+      name: shorten(name),
       exercise: ownId
-        ? (live(ownId) ?? live(idByName.get(nameKey(name))))
+        ? (live(ownId) ??
+          live(chosen[ownId]) ??
+          live(idByName.get(nameKey(name))))
         : find(name),
-      newId: ownId ?? idFor(name),
+      newId,
       lifts: []
     };
-    matches.set(key, match);
+    matches.set(newId, match);
     return match;
   }
 

@@ -15,6 +15,10 @@ import {
   loadProgramsWith
 } from '@/features/exercises/custom/custom-exercise.repository';
 import { keepsMeaning } from '@/features/exercises/custom/custom-exercise.schema';
+import {
+  idForName,
+  rememberStandIn
+} from '@/features/exercises/custom/stand-ins.store';
 import { loadExercises } from '@/features/exercises/exercise.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { UserError } from '@/lib/user-error';
@@ -106,9 +110,11 @@ export function mergeExercise(
 
     for (const move of MOVES) await move(writer, fromId, intoId);
     await writer.patch(customExercises, fromId, { deleted: true });
+    const names = [from.name, ...from.aliases];
+    rememberStandIn(writer, [fromId, ...names.map(idForName)], intoId);
     if (into.custom) {
       const { definition } = await loadCustomRow(writer, intoId);
-      const aliases = [...definition.aliases, from.name, ...from.aliases];
+      const aliases = [...definition.aliases, ...names];
       await writer.patch(customExercises, intoId, {
         definition: { ...definition, aliases }
       });

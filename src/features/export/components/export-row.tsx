@@ -4,12 +4,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { useExport } from '@/features/export/hooks/use-export';
 
 export function ExportRow() {
-  const { exporting, start } = useExport();
+  const { exporting, percent, start } = useExport();
   return (
     <ListRow
       title="Export history"
       subtitle={
-        exporting ? 'Preparing the file…' : 'Every set as CSV, always free'
+        exporting
+          ? `Preparing the file: ${percent}%`
+          : 'Every set as CSV, always free'
       }
       icon={Share}
       disabled={exporting}

@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { exportHistory } from '@/features/export/export.commands';
+import { showingPercent } from '@/lib/progress';
 
 export function useExport() {
   const store = useStore();
-  const [exporting, setExporting] = useState(false);
+  const [percent, setPercent] = useState<number | null>(null);
 
   async function start() {
-    setExporting(true);
+    setPercent(0);
     await attempt(
-      () => exportHistory(store),
+      () => exportHistory(store, showingPercent(setPercent)),
       'Couldn’t export your history. Try again.'
     );
-    setExporting(false);
+    setPercent(null);
   }
-  return { exporting, start };
+  return { exporting: percent !== null, percent, start };
 }

@@ -15,7 +15,6 @@ import {
 import type {
   Answers,
   FileHistory,
-  OnProgress,
   Question
 } from '@/features/import/import.types';
 import type { Match } from '@/features/import/match-lifts';
@@ -23,11 +22,12 @@ import { pickFileText } from '@/features/import/pick-file';
 import { findTable, type Table } from '@/features/import/reading/find-table';
 import { readHistory } from '@/features/import/reading/read-history';
 import { readSettings } from '@/features/settings/settings.store';
+import { showingPercent } from '@/lib/progress';
 import { UserError } from '@/lib/user-error';
 
 type Step =
   | { at: 'start'; refusal?: string }
-  | { at: 'working'; label: string; share: number }
+  | { at: 'working'; label: string; percent: number }
   | { at: 'question'; question: Question; table: Table; answers: Answers }
   | { at: 'problems'; history: FileHistory }
   | { at: 'preview'; plan: ImportPlan }
@@ -37,12 +37,8 @@ export function useImport() {
   const store = useStore();
   const [step, setStep] = useState<Step>({ at: 'start' });
 
-  const progress =
-    (label: string): OnProgress =>
-    share => {
-      setStep({ at: 'working', label, share });
-      return new Promise(resolve => setTimeout(resolve));
-    };
+  const progress = (label: string) =>
+    showingPercent(percent => setStep({ at: 'working', label, percent }));
   const move = (work: Promise<Step>) =>
     void work.then(setStep, (error: unknown) =>
       setStep({
@@ -93,7 +89,7 @@ export function useImport() {
     skipBadRows: (history: FileHistory) => move(preview(history)),
     rematch(plan: ImportPlan, match: Match, exercise: Exercise) {
       const matches = plan.matches.map(each =>
-        each === match ? { ...match, exercise } : each
+        each === match ? { ...match, exercise, corrected: true as const } : each
       );
       setStep({ at: 'preview', plan: { ...plan, matches } });
     },

@@ -5,12 +5,19 @@ import type {
   Field
 } from '@/features/import/reading/layout.types';
 
-/** A header or keyword without its case, accents, spaces and punctuation. */
+/** A header or keyword without its case, accents, spaces and punctuation, in any script. */
 export function headerKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]/g, '');
+}
+
+/** Each name for a weight's column, bare or with a unit after it. */
+export function withUnits(...names: string[]): string[] {
+  return names
+    .flatMap(name => ['', 'kg', 'kgs', 'lb', 'lbs'].map(unit => name + unit))
+    .filter(Boolean);
 }
 
 export function unitOfHeader(header: string | undefined): Unit | null {
@@ -18,8 +25,14 @@ export function unitOfHeader(header: string | undefined): Unit | null {
   return kg ? 'kg' : lb ? 'lb' : null;
 }
 
-export function hasSetColumns({ date, exercise, reps }: Columns): boolean {
-  return date !== undefined && exercise !== undefined && reps !== undefined;
+/** Of the columns that no table of sets can do without. */
+export function missingColumns(columns: Columns): Field[] {
+  const needed = ['date', 'exercise', 'reps'] as const;
+  return needed.filter(field => columns[field] === undefined);
+}
+
+export function hasSetColumns(columns: Columns): boolean {
+  return missingColumns(columns).length === 0;
 }
 
 export function findColumns(

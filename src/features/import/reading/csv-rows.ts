@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { OnProgress } from '@/features/import/import.types';
+import type { OnProgress } from '@/lib/progress';
 
 /** Small enough to parse between two frames. */
 const SLICE_LENGTH = 128 * 1024;

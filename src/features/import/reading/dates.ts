@@ -11,28 +11,31 @@ const NOON = 12;
 /** A spreadsheet's day number for 1 January 1970. */
 const SERIAL_EPOCH = 25_569;
 
-/** How each month starts in English, Spanish, Portuguese, German, French, Italian and Dutch. */
+/**
+ * How each month starts in English, Spanish, Portuguese, German, French,
+ * Italian, Dutch, the Scandinavian languages, Turkish, Polish and Russian.
+ */
 const MONTHS = [
-  /^(jan|ene|gen)/,
-  /^fe[bv]/,
-  /^(mar|mrz|mrt|maa)/,
-  /^(apr|abr|avr)/,
-  /^(ma[yig]|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|ago|aou)/,
-  /^se[pt]/,
-  /^(oct|out|okt|ott)/,
-  /^nov/,
-  /^(de[cz]|dic)/
+  /^(jan|ene|gen|oca|sty|янв)/,
+  /^(fe[bv]|sub|lut|фев)/,
+  /^(mar(?!r)|mrz|mrt|maa|мар)/,
+  /^(a[pbv]r|nis|kwi|апр)/,
+  /^(ma[yigj]|mei|ма[ия])/,
+  /^(jun|juin|giu|haz|cze|июн)/,
+  /^(jul|juil|lug|tem|lip|июл)/,
+  /^(aug|ag[ou]|aou|sie|авг)/,
+  /^(se[pt]|eyl|wrz|сен)/,
+  /^(o[cukt]t|eki|paz|окт)/,
+  /^(nov|kas|lis|ноя)/,
+  /^(de[czs]|dic|ara|gru|дек)/
 ];
 
 const CLOCK =
   /(?:t|,?\s+(?:(?:at|um|a las|a|as)\s+)?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?|h|uhr)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
-const YEAR_FIRST = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)$/;
-const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)$/;
+const YEAR_FIRST = /^(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?$/;
+const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME =
-  /^(?:[a-z]+\.?,? )?(\d\d?)\.?[ -](?:de )?([a-z]+)\.?,?[ -](?:de )?(\d{4}|\d\d)$/;
+  /^(?:[a-z]+\.?,? )?(\d\d?)\.?[ -](?:de )?([a-zа-я]+|\d\d?(?:月|월))\.?,?[ -](?:de )?(\d{4}|\d\d)(?: г\.)?$/;
 const NAME_THEN_DAY = /^(?:[a-z]+,? )?([a-z]+)\.? (\d\d?),? (\d{4})$/;
 const SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
 const LONGEST_DATE = 60;
@@ -44,13 +47,14 @@ function plain(text: string): string {
     .slice(0, LONGEST_DATE)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .toLowerCase()
     .trim();
 }
 
 const fullYear = (year = '') => Number(year) + (year.length === 2 ? 2000 : 0);
 const monthNamed = (name = '') =>
-  MONTHS.findIndex(month => month.test(name)) + 1;
+  parseInt(name) || MONTHS.findIndex(month => month.test(name)) + 1;
 
 function readCalendar(text: string, order: DateOrder | null): Calendar | null {
   let parts = YEAR_FIRST.exec(text);

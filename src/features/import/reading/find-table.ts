@@ -1,4 +1,5 @@
-import { MAX_ROWS } from '@/features/import/import-limits';
+import { checkRowCount, MAX_ROWS } from '@/features/import/import-limits';
+import { ANY_TABLE, guessColumns } from '@/features/import/reading/any-table';
 import {
   findColumns,
   hasSetColumns,
@@ -14,13 +15,14 @@ import {
 } from '@/features/import/reading/csv-rows';
 import { looksLikeDate } from '@/features/import/reading/dates';
 import type { Columns, Layout } from '@/features/import/reading/layout.types';
-import { ANY_TABLE, LAYOUTS } from '@/features/import/reading/layouts';
+import { LAYOUTS } from '@/features/import/reading/layouts';
 import { UserError } from '@/lib/user-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADER = 50;
 const SAMPLE_LENGTH = 16 * 1024;
 const FEWEST_COLUMNS = 3;
+const SECTION_START = /^(### [A-Z ]+ ####|#[,;](KG|LBS)[,;])/m;
 
 export interface Table {
   body: CsvBody;
@@ -69,22 +71,31 @@ function headerLines(text: string): HeaderLine[] {
 }
 
 function setColumns(layout: Layout, keys: readonly string[]): Columns[] {
+  if (layout === ANY_TABLE) return [guessColumns(keys)];
   const shared = findColumns(keys, layout.names);
   return layout.spread?.(keys, shared) ?? [shared];
+}
+
+/** A renamed weight column would turn every set into bodyweight, so the lifter is asked. */
+function isComplete(sets: Columns[]): boolean {
+  return (
+    sets.every(hasSetColumns) &&
+    sets.some(({ weight, twinWeight }) => (weight ?? twinWeight) !== undefined)
+  );
 }
 
 function knownLayout({ keys }: HeaderLine): Layout | undefined {
   return LAYOUTS.find(
     layout =>
       layout.marks.some(group => group.every(mark => keys.includes(mark))) &&
-      setColumns(layout, keys).every(hasSetColumns)
+      isComplete(setColumns(layout, keys))
   );
 }
 
 /** The line that names the most columns we know, or else the first of the widest. */
 function likeliestHeader(lines: HeaderLine[]): HeaderLine | undefined {
   const named = ({ keys }: HeaderLine) =>
-    Object.keys(findColumns(keys, ANY_TABLE.names)).length;
+    Object.keys(guessColumns(keys)).length;
   return lines
     .filter(({ cells }) => !cells.some(looksLikeDate))
     .sort((a, b) => named(b) - named(a) || b.cells.length - a.cells.length)[0];
@@ -106,22 +117,23 @@ function tableAt(text: string, line: HeaderLine, layout: Layout): Table {
   };
 }
 
-async function checkRowCount(body: CsvBody): Promise<void> {
+async function refuseIfTooLong(body: CsvBody): Promise<void> {
   // Notes can span lines, so only a file with too many lines needs parsing.
   if (countLineBreaks(body.text) < MAX_ROWS) return;
   let rows = 0;
-  function count() {
-    if (++rows <= MAX_ROWS) return;
-    throw new UserError(
-      `This file is over the limit of ${MAX_ROWS.toLocaleString('en-US')} rows. Split it by year and import each part.`
-    );
-  }
+  const count = () => checkRowCount(++rows);
   await visitRows(body, { row: count, badQuotes: count });
 }
 
 /** Finds the header, the separator and the app that wrote the file. */
 export async function findTable(raw: string): Promise<Table> {
   const text = cleanText(raw);
+  // Each section has its own header, so one of them would misread the rest.
+  if (SECTION_START.test(text.slice(0, SAMPLE_LENGTH))) {
+    throw new UserError(
+      'This file is made of several sections, as JEFIT and Alpha Progression write them. Only one table, with a row per set, can be imported.'
+    );
+  }
   const lines = headerLines(text);
   const line = lines.find(knownLayout) ?? likeliestHeader(lines);
   const table = line && tableAt(text, line, knownLayout(line) ?? ANY_TABLE);
@@ -133,6 +145,6 @@ export async function findTable(raw: string): Promise<Table> {
       'This file isn’t a table of sets. It needs a header row, and columns for the date, the exercise and the reps.'
     );
   }
-  await checkRowCount(table.body);
+  await refuseIfTooLong(table.body);
   return table;
 }

@@ -1,3 +1,4 @@
+import { checkSetCount } from '@/features/import/import-limits';
 import type { FileHistory, FileLift } from '@/features/import/import.types';
 import { BadCell, readName } from '@/features/import/reading/cells';
 import type { DateOrder } from '@/features/import/reading/dates';
@@ -16,6 +17,7 @@ import {
 import {
   cellAt,
   readSet,
+  readSetCount,
   type SetRow
 } from '@/features/import/reading/set-values';
 
@@ -71,6 +73,8 @@ export function createHistoryBuilder(
     choices: []
   };
 
+  let setCount = 0;
+
   function noteAt(row: SetRow, column: number | undefined): string {
     if (row.exact) return ownText(row, column);
     const note = cellAt(row, column);
@@ -91,8 +95,10 @@ export function createHistoryBuilder(
     lift.superset ||= cellAt(row, columns.superset);
     if (own && cellAt(row, columns.reps) === '') return;
 
+    // Counted first, so that a bad row keeps its place.
     const index = lift.rowCount++;
-    const set = readSet(row, name);
+    const copies = readSetCount(row);
+    const set = copies === 0 ? 'uncompleted' : readSet(row, name);
     if (typeof set === 'string') {
       lift.rowCount--;
       leftOut[set]++;
@@ -100,6 +106,7 @@ export function createHistoryBuilder(
     }
     if (!/[^\s-]/.test(name))
       throw new BadCell('exercise', 'The exercise has no name.');
+    checkSetCount((setCount += copies));
     set.index = index;
     set.position = open.rowCount++;
 
@@ -109,6 +116,13 @@ export function createHistoryBuilder(
       if (!/assist/i.test(name)) home = liftIn(open, `${name} (Assisted)`);
     }
     home.sets.push(own ? withOwnCells(set, row) : set);
+    for (let copy = 1; copy < copies; copy++) {
+      home.sets.push({
+        ...set,
+        index: lift.rowCount++,
+        position: open.rowCount++
+      });
+    }
   }
 
   function finish(): Omit<FileHistory, 'badRows' | 'problems'> {
@@ -119,7 +133,9 @@ export function createHistoryBuilder(
     }
     return {
       app: layout.app,
-      sessions: sessions.filter(({ lifts }) => lifts.length > 0),
+      sessions: sessions
+        .filter(({ lifts }) => lifts.length > 0)
+        .sort((a, b) => a.startedAt - b.startedAt),
       records,
       leftOut
     };

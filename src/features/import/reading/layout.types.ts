@@ -10,6 +10,8 @@ export type Field =
   /** The same weight in the other unit. */
   | 'twinWeight'
   | 'bodyWeight'
+  /** How many like sets the row stands for. */
+  | 'setCount'
   | 'distance'
   | 'rir'
   | 'isWarmup'

@@ -1,9 +1,9 @@
 import { EXPORT_COLUMNS } from '@/features/export/export-format';
-import { headerKey } from '@/features/import/reading/columns';
+import { headerKey, withUnits } from '@/features/import/reading/columns';
 import type { Layout } from '@/features/import/reading/layout.types';
 import { STRONGLIFTS_LAYOUTS } from '@/features/import/reading/stronglifts-layouts';
 
-const WEIGHTS = ['weight', 'weightkg', 'weightkgs', 'weightlbs', 'weightlb'];
+const WEIGHTS = withUnits('weight');
 
 export const OWN_LAYOUT: Layout = {
   app: 'this app',
@@ -30,7 +30,7 @@ const STRONG: Layout = {
     duration: ['duration', 'workoutduration', 'durationsec', 'dauer', 'duree'],
     exercise: ['exercisename', 'namederubung', 'nomdelexercice'],
     kind: ['setorder', 'reihenfolgefestlegen', 'ordredelaserie'],
-    weight: [...WEIGHTS, 'gewicht', 'poids', 'kg', 'lb', 'lbs'],
+    weight: withUnits('weight', 'gewicht', 'poids', ''),
     unit: ['weightunit', 'lbs', 'kg'],
     reps: ['reps', 'wiederh'],
     distance: ['distance', 'distancemeters', 'entfernung', 'km', 'mi'],
@@ -157,39 +157,3 @@ export const LAYOUTS: readonly Layout[] = [
   LIFTOSAUR,
   ...STRONGLIFTS_LAYOUTS
 ];
-
-const words = (text: string) => text.split(' ');
-
-/** A first guess at any other table, for the lifter to confirm. */
-export const ANY_TABLE: Layout = {
-  app: null,
-  marks: [],
-  names: {
-    date: words(
-      'date workoutdate workoutstart starttime datetime timestamp datum data fecha day'
-    ),
-    exercise: words(
-      'exercise exercisename exercisetitle lift movement ubung namederubung exercice nomdelexercice ejercicio esercizio exercicio'
-    ),
-    reps: words(
-      'reps rep repetitions wiederholungen wiederh wdh repeticiones ripetizioni ripetizionitempo'
-    ),
-    weight: [
-      ...WEIGHTS,
-      ...words('load loadkg loadlb kg lb lbs gewicht poids peso pesodistanza')
-    ],
-    unit: words('unit units weightunit'),
-    session: words('workout workoutname session routine title name programma'),
-    kind: words(
-      'settype type kind setorder reihenfolgefestlegen setsetdiriscaldamentosetdidefaticamento'
-    ),
-    rpe: ['rpe'],
-    rir: ['rir'],
-    seconds: words('seconds durationseconds sekunden'),
-    distance: ['distance'],
-    isWarmup: words('warmup iswarmup'),
-    isSkipped: words('skipped saltato'),
-    setNotes: words('notes note comment comments notizen notas appunti')
-  },
-  timesEachSet: true
-};

@@ -2,13 +2,16 @@ import type { Unit } from '@/engine/lift.types';
 import type {
   Answers,
   FileHistory,
-  OnProgress,
   Question,
   RowProblem
 } from '@/features/import/import.types';
 import { BadCell } from '@/features/import/reading/cells';
 import { unitOfHeader } from '@/features/import/reading/columns';
-import { isBlankRow, visitRows } from '@/features/import/reading/csv-rows';
+import {
+  isBlankRow,
+  parseCsv,
+  visitRows
+} from '@/features/import/reading/csv-rows';
 import { orderShownBy, type DateOrder } from '@/features/import/reading/dates';
 import type { Table } from '@/features/import/reading/find-table';
 import { createHistoryBuilder } from '@/features/import/reading/history-builder';
@@ -19,6 +22,7 @@ import {
   UnitNeeded,
   type SetRow
 } from '@/features/import/reading/set-values';
+import type { OnProgress } from '@/lib/progress';
 import { UserError } from '@/lib/user-error';
 
 const MOST_PROBLEMS_LISTED = 100;
@@ -64,6 +68,9 @@ function createAligner({ header, layout, sample, body }: Table, at: Columns) {
 
   return (cells: string[]): string[] | null => {
     if (layout.spread) return cells;
+    // A spreadsheet that expects another separator saves each row as one cell.
+    if (cells.length === 1)
+      cells = parseCsv(cells[0]!, body.delimiter).data[0] ?? cells;
     if (cells.length <= width) return cells.length < fewest ? null : cells;
     const spilled = cells.slice(exercise, exercise + cells.length - width + 1);
     // A number this far left is a decimal comma's doing, not part of a name.

@@ -11,7 +11,7 @@ import type { OwnSession } from '@/features/import/reading/own-data.schema';
 import { cellAt, type SetRow } from '@/features/import/reading/set-values';
 import { calendarDay } from '@/lib/calendar-day';
 import { cutText } from '@/lib/cut-text';
-import { derivedId } from '@/lib/ids';
+import { timedId } from '@/lib/ids';
 
 const HOUR_MS = 3_600_000;
 /** A longer workout was left running, so its end is not known. */
@@ -57,21 +57,19 @@ export function createSessionFinder(
   let last: { date: string; name: string; open: OpenSession } | undefined;
   let lastTime = NaN;
 
-  function begin(session: Omit<FileSession, 'notes' | 'lifts'>): OpenSession {
-    const open = byId.get(session.id) ?? {
-      session: { ...session, notes: '', lifts: [] },
-      lifts: new Map(),
-      rowCount: 0
-    };
-    if (!byId.has(session.id)) sessions.push(open.session);
-    byId.set(session.id, open);
-    return open;
+  function begin(session: FileSession): OpenSession {
+    sessions.push(session);
+    return { session, lifts: new Map(), rowCount: 0 };
   }
 
   function beginOwn(row: SetRow, own: OwnSession): OpenSession {
     const { id, startedAt, endedAt, day } = own;
     const name = ownText(row, row.columns.session) || 'Workout';
-    return begin({ id, name, startedAt, endedAt, day, own });
+    const open =
+      byId.get(id) ??
+      begin({ id, name, notes: '', startedAt, endedAt, day, lifts: [], own });
+    byId.set(id, open);
+    return open;
   }
 
   function beginAt(row: SetRow, cell: string, name: string): OpenSession {
@@ -94,11 +92,13 @@ export function createSessionFinder(
     const startedAt = Math.min(date.time, now);
     const endedAt = readEnd(row, date.time, order);
     return begin({
-      id: derivedId(`imported session ${date.minute} ${twins}`),
+      id: timedId(date.minute, twins),
       name: cutText(readName(name), LONGEST_NAME) || 'Workout',
       startedAt,
       endedAt: endedAt && Math.min(endedAt, now),
-      day: calendarDay(startedAt)
+      day: calendarDay(startedAt),
+      notes: '',
+      lifts: []
     });
   }
 

@@ -19,8 +19,9 @@ import {
 } from '@/features/session/set-values.schema';
 
 const CARDIO =
-  /\b(run(ning)?|jog(ging)?|sprints?|treadmill|(?<!farmer'?s? )walk(ing)?|hik(e|ing)|cycling|bike|biking|spinning|bicicleta|cinta|esteira|elliptical|rowing|swim(ming)?|stair\w*|jump rope|skipping|cardio|aerobics|hiit|warm ?up)\b/i;
+  /\b(run(ning)?|jog(ging)?|sprints?|treadmill|(?<!farmer'?s? )walk(ing)?|hik(e|ing)|cycling|bike|biking|spinning|yoga|backpacking|laufen|laufband|rudergerät|correr|corrida|bicicleta|cinta|esteira|elliptical|rowing|swim(ming)?|stair\w*|jump rope|skipping|cardio|aerobics|hiit|warm ?up)\b/i;
 const DISTANCES = new Set(['km', 'mi', 'm']);
+const MOST_SETS_IN_A_ROW = 30;
 const BODY_LIFT = /pull.?up|chin|dip|assist/i;
 
 export interface SetRow {
@@ -145,10 +146,24 @@ function whyNoSet(
   name: string,
   seconds: number
 ): LeftOutReason | null {
-  if (/[1-9]/.test(cellAt(row, row.columns.distance))) return 'cardio';
+  const distance = cellAt(row, row.columns.distance).normalize('NFKC');
+  if (/[1-9]/.test(distance)) return 'cardio';
   if (seconds === 0) return 'uncompleted';
   const isHold = isWithinLimits('seconds', seconds) && !CARDIO.test(name);
   return isHold ? null : 'cardio';
+}
+
+/** A spreadsheet kept by hand often has one row for "3 sets of 5". */
+export function readSetCount(row: SetRow): number {
+  const cell = cellAt(row, row.columns.setCount);
+  if (cell === '') return 1;
+  const { value } = readQuantity(cell, 'setCount');
+  if (Number.isInteger(value) && value >= 0 && value <= MOST_SETS_IN_A_ROW)
+    return value;
+  throw new BadCell(
+    'setCount',
+    `Sets must be a whole number from 0 to ${MOST_SETS_IN_A_ROW}.`
+  );
 }
 
 /** The set in a row, or why the row is none. Throws `BadCell` and `UnitNeeded`. */
@@ -178,6 +193,7 @@ export function readSet(row: SetRow, name: string): FileSet | LeftOutReason {
   return {
     index: 0,
     id: null,
+    liftId: '',
     position: 0,
     kind: isWarmup ? 'warmup' : (mark ?? 'working'),
     plannedIndex: null,

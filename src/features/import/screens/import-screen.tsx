@@ -83,9 +83,7 @@ export function ImportScreen() {
         />
       )}
       {step.at === 'working' && (
-        <LoadingState
-          label={`${step.label}: ${Math.round(step.share * 100)}%`}
-        />
+        <LoadingState label={`${step.label}: ${step.percent}%`} />
       )}
       {step.at === 'question' && (
         <ImportQuestion question={step.question} onAnswer={flow.answer} />

@@ -1,0 +1,69 @@
+import type { Addition } from '@/features/import/import-plan.repository';
+import type {
+  FileLift,
+  FileSession,
+  FileSet,
+  OwnRecords
+} from '@/features/import/import.types';
+import type { OwnChoice } from '@/features/import/reading/own-data.schema';
+
+export function sessionRow(session: FileSession, importId: string) {
+  const { id, name, notes, startedAt, endedAt, day, own } = session;
+  return {
+    id,
+    name,
+    notes,
+    startedAt,
+    endedAt,
+    day,
+    state: 'finished' as const,
+    easing: own?.easing ?? null,
+    gymId: own?.gymId ?? null,
+    programId: own?.programId ?? null,
+    programDayId: own?.programDayId ?? null,
+    importId
+  };
+}
+
+export function liftRows(
+  additions: readonly Addition[],
+  { prescriptions }: OwnRecords,
+  exerciseIds: ReadonlyMap<FileLift, string>
+) {
+  return additions.flatMap(({ session, lifts }) =>
+    lifts.map((lift, index) => {
+      const { own, superset } = lift;
+      const given = prescriptions.get(own?.plan ?? NaN);
+      return {
+        id: lift.id,
+        sessionId: session.id,
+        exerciseId: exerciseIds.get(lift)!,
+        position: lift.position,
+        slotId: own?.slotId ?? null,
+        supersetWithNext:
+          own?.supersetWithNext ??
+          (superset !== '' && superset === lifts[index + 1]?.superset),
+        skipped: own?.skipped ?? false,
+        skippedSets: own?.skippedSets ?? null,
+        notes: lift.notes,
+        plan: given?.plan ?? null,
+        slot: given?.slot ?? null,
+        explanation: given?.explanation ?? null
+      };
+    })
+  );
+}
+
+/** The plan has given each set its ids, so it is a row as it stands. */
+export function setRows(additions: readonly Addition[]) {
+  return additions.flatMap(({ lifts }) =>
+    lifts.flatMap(({ sets }) => sets as (FileSet & { id: string })[])
+  );
+}
+
+/** Only the fields that were checked, whatever else the file put beside them. */
+export function choiceRow(choice: OwnChoice, localId: (id: string) => string) {
+  const { id, at, type, scheme, weight, unit, sessionId } = choice;
+  const exerciseId = localId(choice.exerciseId);
+  return { id, at, type, exerciseId, scheme, weight, unit, sessionId };
+}
