@@ -4,54 +4,63 @@ import DateTimePicker, {
 import { format } from 'date-fns';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import type { DateTimeFieldProps } from '@/components/ui/date-time-field.types';
+import {
+  MODE_LABELS,
+  type DateTimeFieldProps
+} from '@/components/ui/date-time-field.types';
 import { Field } from '@/components/ui/field';
 import { clockTime } from '@/lib/calendar-day';
 import { useTheme } from '@/theme/theme-provider';
 
-const MODES = ['date', 'time'] as const;
+const DIALOGS = {
+  date: ['date'],
+  time: ['time'],
+  datetime: ['date', 'time']
+} as const;
 
 /** The platform's own pickers: inline on iOS, two dialogs on Android. */
 export function DateTimeField({
   value,
   onChange,
   latest,
-  dateOnly,
+  mode = 'datetime',
   error
 }: DateTimeFieldProps) {
   const { colors, scheme } = useTheme();
   const picker = {
     value: new Date(value),
-    maximumDate: new Date(latest),
+    maximumDate: latest === undefined ? undefined : new Date(latest),
     onChange: ({ type }: { type: string }, date?: Date) => {
       if (type === 'set' && date) onChange(date.getTime());
     }
   };
 
   return (
-    <Field label={dateOnly ? 'Date' : 'Date and time'} error={error}>
+    <Field label={MODE_LABELS[mode]} error={error}>
       <View className="flex-row gap-2">
         {Platform.OS === 'ios' ? (
           <DateTimePicker
             {...picker}
-            mode={dateOnly ? 'date' : 'datetime'}
+            mode={mode}
             display="compact"
             accentColor={colors.primary}
             themeVariant={scheme}
           />
         ) : (
-          MODES.slice(0, dateOnly ? 1 : 2).map(mode => (
+          DIALOGS[mode].map(part => (
             <Button
-              key={mode}
+              key={part}
               label={
-                mode === 'date'
+                part === 'date'
                   ? format(value, 'EEE d MMM yyyy')
                   : clockTime(value)
               }
-              accessibilityHint={`Changes the ${mode}`}
+              accessibilityHint={`Changes the ${part}`}
               variant="secondary"
               className="grow"
-              onPress={() => DateTimePickerAndroid.open({ ...picker, mode })}
+              onPress={() =>
+                DateTimePickerAndroid.open({ ...picker, mode: part })
+              }
             />
           ))
         )}

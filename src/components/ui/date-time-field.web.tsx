@@ -1,25 +1,28 @@
-import { format, parseISO } from 'date-fns';
-import type { DateTimeFieldProps } from '@/components/ui/date-time-field.types';
+import { format, parse } from 'date-fns';
+import {
+  MODE_LABELS,
+  type DateTimeFieldProps
+} from '@/components/ui/date-time-field.types';
 import { Field } from '@/components/ui/field';
 import { cn } from '@/lib/cn';
 import { useTheme } from '@/theme/theme-provider';
 
-const DATE = { label: 'Date', type: 'date', pattern: 'yyyy-MM-dd' };
-const DATE_AND_TIME = {
-  label: 'Date and time',
-  type: 'datetime-local',
-  pattern: "yyyy-MM-dd'T'HH:mm"
+const INPUTS = {
+  date: { type: 'date', pattern: 'yyyy-MM-dd' },
+  time: { type: 'time', pattern: 'HH:mm' },
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" }
 };
 
 export function DateTimeField({
   value,
   onChange,
   latest,
-  dateOnly,
+  mode = 'datetime',
   error
 }: DateTimeFieldProps) {
   const { scheme } = useTheme();
-  const { label, type, pattern } = dateOnly ? DATE : DATE_AND_TIME;
+  const label = MODE_LABELS[mode];
+  const { type, pattern } = INPUTS[mode];
   const asText = (time: number) =>
     Number.isNaN(time) ? '' : format(time, pattern);
   return (
@@ -29,8 +32,10 @@ export function DateTimeField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         defaultValue={asText(value)}
-        max={asText(latest)}
-        onChange={event => onChange(parseISO(event.target.value).getTime())}
+        max={latest && asText(latest)}
+        onChange={event =>
+          onChange(parse(event.target.value, pattern, Date.now()).getTime())
+        }
         style={{ colorScheme: scheme }}
         className={cn(
           'min-h-12 w-full rounded-md border bg-card px-3 font-normal text-[16px] text-foreground outline-none',

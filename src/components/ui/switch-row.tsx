@@ -10,7 +10,7 @@ import { motion } from '@/lib/motion';
 
 const THUMB_TRAVEL = 20;
 
-function Track({ on }: { on: boolean }) {
+export function SwitchTrack({ on }: { on: boolean }) {
   const slide = useAnimatedStyle(
     () => ({
       transform: [
@@ -60,7 +60,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       aria-checked={value}
       haptic="select"
       onPress={() => onChange(!value)}
-      trailing={<Track on={value} />}
+      trailing={<SwitchTrack on={value} />}
       {...row}
     />
   );

@@ -1,6 +1,6 @@
 import type { TrainingState } from '@/engine/training-state';
 
-const BREAK_DAYS = 10;
+export const BREAK_DAYS = 10;
 
 /**
  * An event has a time but no calendar day. Ten calendar days are over nine

@@ -165,6 +165,19 @@ export async function countFinishedSessions(
   return (await loadStartTimes(reader, undefined, limit)).length;
 }
 
+/** The calendar day of each finished session from `from` up to, but not on, `until`. */
+export async function loadSessionDays(
+  { db }: Reader,
+  from: number,
+  until: number
+): Promise<number[]> {
+  const rows = await db
+    .select({ day: sessions.day })
+    .from(sessions)
+    .where(and(finished, fromDay(from), beforeDay(until)));
+  return rows.map(({ day }) => day);
+}
+
 export async function hasSessionsBefore(
   reader: Reader,
   day: number

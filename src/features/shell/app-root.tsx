@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useFreshEntitlement } from '@/features/billing/hooks/use-billing';
 import { DeletionGate } from '@/features/data-deletion/components/deletion-gate';
 import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
+import { useScheduledReminders } from '@/features/reminders/hooks/use-scheduled-reminders';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { prepareStore } from '@/features/shell/prepare-store';
@@ -20,6 +21,7 @@ function App() {
   useSiri();
   useFreshEntitlement();
   useFreshReadings();
+  useScheduledReminders();
 
   return (
     <UiProvider preference={useSettings().theme}>

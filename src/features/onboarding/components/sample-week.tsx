@@ -5,22 +5,15 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { weekdayName, WEEKDAYS } from '@/features/programs/weekdays';
+import { trainingSpread } from '@/features/weekly-target/training-spread';
 import { cn } from '@/lib/cn';
-
-const SPREADS: Record<number, readonly number[]> = {
-  2: [1, 4],
-  3: [1, 3, 5],
-  4: [1, 2, 4, 5],
-  5: [1, 2, 3, 5, 6],
-  6: [1, 2, 3, 4, 5, 6]
-};
 
 export function SampleWeek({ target }: { target: number }) {
   return (
     <Card className="gap-3 rounded-lg">
       <View aria-hidden className="flex-row gap-1.5">
         {WEEKDAYS.map(weekday => {
-          const trains = SPREADS[target]?.includes(weekday);
+          const trains = trainingSpread(target).includes(weekday);
           return (
             <View key={weekday} className="flex-1 items-center gap-1.5">
               <Text variant="caption" tone="muted">

@@ -65,7 +65,7 @@ export function BodyweightSheet({
         onSubmitEditing={() => void form.submitForm()}
       />
       <DateTimeField
-        dateOnly
+        mode="date"
         value={dateOfDay(values.day).getTime()}
         latest={dateOfDay(today + 1).getTime() - 1}
         error={errors.day}

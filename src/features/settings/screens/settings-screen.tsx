@@ -17,14 +17,12 @@ import { UnitChangeSheet } from '@/features/gyms/components/unit-change-sheet';
 import { ImportRow } from '@/features/import/components/import-row';
 import { HealthSettingsRow } from '@/features/readiness/components/health-settings-row';
 import { AboutSection } from '@/features/settings/components/about-section';
+import { ReminderSettings } from '@/features/reminders/components/reminder-settings';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
+import { WeeklyTargetField } from '@/features/weekly-target/components/weekly-target-field';
 
 const UNIT_OPTIONS = UNITS.map(value => ({ value, label: value }));
-const TARGET_OPTIONS = [2, 3, 4, 5, 6].map(value => ({
-  value,
-  label: String(value)
-}));
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
@@ -54,14 +52,7 @@ export function SettingsScreen() {
               }}
             />
           </Field>
-          <Field label="Weekly target">
-            <SegmentedControl
-              label="Weekly target"
-              options={TARGET_OPTIONS}
-              value={settings.weeklyTarget}
-              onChange={weeklyTarget => change({ weeklyTarget })}
-            />
-          </Field>
+          <WeeklyTargetField />
         </Card>
         <ListCard>
           <ListRow
@@ -82,6 +73,7 @@ export function SettingsScreen() {
             onChange={restAlerts => change({ restAlerts })}
           />
         </ListCard>
+        <ReminderSettings />
       </Section>
       <Section title="Your data">
         <ListCard>

@@ -14,20 +14,26 @@ import {
   useOpenSession,
   useRecentSessions
 } from '@/features/today/hooks/use-today-data';
+import { ArcCard } from '@/features/trial-arcs/components/arc-card';
+import { WeekCard } from '@/features/weekly-target/components/week-card';
+import { useWeek } from '@/features/weekly-target/hooks/use-week';
 import { dateOfDay } from '@/lib/calendar-day';
 import { useToday } from '@/lib/use-now';
 
 function Sections({ today }: { today: number }) {
   const open = useOpenSession();
   const recent = useRecentSessions();
-  const failed = [open, recent].find(query => query.error);
+  const week = useWeek();
+  const failed = [open, recent, week].find(query => query.error);
   if (failed) return <ErrorState onRetry={() => void failed.refetch()} />;
-  if (open.data === undefined || !recent.data) return <LoadingState />;
+  if (open.data === undefined || !recent.data || !week.data)
+    return <LoadingState />;
 
   const doneToday = recent.data.find(({ day }) => day === today);
   return (
     <>
       <ClockBehindBanner lastDay={recent.data[0]?.day} today={today} />
+      <WeekCard week={week.data} />
       {doneToday && !open.data && <DoneTodayCard session={doneToday} />}
       <FirstGoalCard />
       {open.data ? (
@@ -36,6 +42,7 @@ function Sections({ today }: { today: number }) {
         <NextSession trainedToday={Boolean(doneToday)} />
       )}
       <ReadinessCard />
+      <ArcCard />
       <RecentSessions sessions={recent.data} />
     </>
   );

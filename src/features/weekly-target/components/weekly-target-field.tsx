@@ -1,0 +1,32 @@
+import { Field } from '@/components/ui/field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { WEEKLY_TARGETS } from '@/features/onboarding/onboarding-choices';
+import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useWeek } from '@/features/weekly-target/hooks/use-week';
+
+const OPTIONS = WEEKLY_TARGETS.map(value => ({ value, label: String(value) }));
+
+export function WeeklyTargetField() {
+  const { weeklyTarget } = useSettings();
+  const change = useChangeSettings();
+  const week = useWeek().data;
+
+  return (
+    <Field
+      label="Weekly target"
+      hint={
+        week?.away
+          ? `Away mode makes it ${week.target} for now.`
+          : 'Sessions count, and so does a rest day after one.'
+      }
+    >
+      <SegmentedControl
+        label="Weekly target"
+        options={OPTIONS}
+        value={weeklyTarget}
+        onChange={target => change({ weeklyTarget: target })}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,94 @@
+import type * as Expo from 'expo-notifications';
+
+// iOS refuses a date that is under a second away.
+const LEAST_LEAD_MS = 2000;
+
+export type NotificationAccess = 'granted' | 'askable' | 'denied';
+
+/** One kind of notification, which Android lists by name in its settings. */
+export interface Channel {
+  id: string;
+  name: string;
+  urgent?: boolean;
+}
+
+export interface Notice {
+  at: number;
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  access(): Promise<NotificationAccess>;
+  /** Shows the system's question, if it can still be asked. */
+  ask(channel: Channel): Promise<NotificationAccess>;
+  /** Makes these the channel's only notifications, waiting or shown. */
+  replace(channel: Channel, notices: readonly Notice[]): Promise<void>;
+}
+
+export function createNotifier(
+  expo: typeof Expo,
+  now: () => number = Date.now
+): Notifier {
+  // In order, or a slow schedule could outlive the cancel that followed it.
+  let queue: Promise<unknown> = Promise.resolve();
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const turn = queue.then(work);
+    queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  async function access(): Promise<NotificationAccess> {
+    const { granted, canAskAgain } = await expo.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'askable' : 'denied';
+  }
+
+  // Does nothing on iOS. Android asks for permission only once a channel exists.
+  const declare = ({ id, name, urgent }: Channel) =>
+    expo.setNotificationChannelAsync(id, {
+      name,
+      importance: expo.AndroidImportance[urgent ? 'HIGH' : 'DEFAULT'],
+      vibrationPattern: [0, 200, 100, 200]
+    });
+
+  async function clear({ id }: Channel): Promise<void> {
+    const isOurs = (identifier: string) => identifier.startsWith(`${id}:`);
+    for (const { identifier } of await expo.getAllScheduledNotificationsAsync())
+      if (isOurs(identifier))
+        await expo.cancelScheduledNotificationAsync(identifier);
+    for (const { request } of await expo.getPresentedNotificationsAsync())
+      if (isOurs(request.identifier))
+        await expo.dismissNotificationAsync(request.identifier);
+  }
+
+  return {
+    access: () => inTurn(access),
+    ask: channel =>
+      inTurn(async () => {
+        if ((await access()) === 'askable') {
+          await declare(channel);
+          await expo.requestPermissionsAsync();
+        }
+        return access();
+      }),
+    replace: (channel, notices) =>
+      inTurn(async () => {
+        await clear(channel);
+        if (notices.length === 0 || (await access()) !== 'granted') return;
+        await declare(channel);
+        for (const { at, title, body } of notices) {
+          if (at - now() < LEAST_LEAD_MS) continue;
+          await expo.scheduleNotificationAsync({
+            identifier: `${channel.id}:${at}`,
+            content: { title, body, sound: true },
+            trigger: {
+              type: expo.SchedulableTriggerInputTypes.DATE,
+              date: at,
+              channelId: channel.id
+            }
+          });
+        }
+      })
+  };
+}
