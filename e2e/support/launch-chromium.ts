@@ -4,7 +4,7 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchChromium() {
+export function findChromium() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const executablePath =
     process.env.CHROMIUM ??
@@ -15,5 +15,9 @@ export function launchChromium() {
     throw new Error(
       'Chromium is not on the PATH. Install it, or set CHROMIUM to its path.'
     );
-  return chromium.launch({ executablePath });
+  return executablePath;
+}
+
+export function launchChromium() {
+  return chromium.launch({ executablePath: findChromium() });
 }
