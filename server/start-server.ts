@@ -19,7 +19,7 @@ import { accountOf, rotateTokens } from '@server/accounts/tokens.repository';
 import { openDatabase, type Location } from '@server/db/open-database';
 import type { Account } from '@server/db/schema';
 import { parse, Refusal } from '@server/refusal';
-import { readCursor, readPush } from '@server/sync/push-rules';
+import { readCursor, readLimit, readPush } from '@server/sync/push-rules';
 import { pull, push } from '@server/sync/records.repository';
 
 export interface ServerOptions extends Location {
@@ -97,20 +97,23 @@ export async function startServer(options: ServerOptions = {}) {
   app.post('/auth/refresh', ({ body }) =>
     rotateTokens(db, parse(refreshSchema, body).refreshToken, now())
   );
-  app.post(
+  app.post<{ Querystring: { since?: unknown } }>(
     '/sync/push',
     { onRequest, bodyLimit: SYNC_LIMITS.bodyBytes },
     async (request, reply) => {
+      const { id, lastSequence } = request.getDecorator<Account>('account');
+      const { since } = request.query;
       const result = await push(
         db,
-        request.getDecorator<Account>('account').id,
+        id,
         readPush(request.body),
-        now()
+        now(),
+        since === undefined ? null : readCursor(since, lastSequence)
       );
       return reply.code(result.newer.length > 0 ? 409 : 200).send(result);
     }
   );
-  app.get<{ Querystring: { since?: unknown } }>(
+  app.get<{ Querystring: { since?: unknown; limit?: unknown } }>(
     '/sync/pull',
     { onRequest },
     async (request, reply) => {
@@ -118,7 +121,8 @@ export async function startServer(options: ServerOptions = {}) {
       const page = await pull(
         db,
         id,
-        readCursor(request.query.since, lastSequence)
+        readCursor(request.query.since, lastSequence),
+        readLimit(request.query.limit)
       );
       return reply
         .type('application/json')

@@ -122,3 +122,13 @@ export function readCursor(since: unknown, lastSequence: number) {
   const cursor = parse(cursorSchema, since);
   return cursor > lastSequence ? 0 : cursor;
 }
+
+const NOT_A_LIMIT = 'The limit must be a whole number above 0.';
+const limitSchema = v.pipe(
+  v.optional(v.string(NOT_A_LIMIT), String(SYNC_LIMITS.changes)),
+  v.regex(/^[1-9]\d{0,14}$/, NOT_A_LIMIT),
+  v.transform(limit => Math.min(Number(limit), SYNC_LIMITS.changes))
+);
+
+/** A device on a slow line asks for smaller pages. */
+export const readLimit = (limit: unknown) => parse(limitSchema, limit);

@@ -51,11 +51,30 @@ async function storedVersions(
   return stored;
 }
 
+const after = (accountId: string, since: number) =>
+  and(
+    eq(records.accountId, accountId),
+    gt(records.sequence, since),
+    sql`sequence > 0`
+  );
+
+async function nothingAfter(db: Database, accountId: string, since: number) {
+  const next = await db
+    .select({ id: records.id })
+    .from(records)
+    .where(after(accountId, since))
+    .orderBy(records.sequence)
+    .limit(1);
+  return next.length === 0;
+}
+
+/** A device that has pulled all there is, up to `since`, gets a cursor past its own push. */
 export function push(
   db: Database,
   accountId: string,
   pushed: Version[],
-  now: number
+  now: number,
+  since: number | null
 ) {
   return db.transaction(async tx => {
     // The row stays locked until the commit, so an account's sequence numbers
@@ -71,6 +90,8 @@ export function push(
     const { writes, reply } = mergePush(pushed, stored, now);
 
     if (writes.length === 0) return reply;
+    if (since !== null && (await nothingAfter(tx, accountId, since)))
+      reply.cursor = String(account.lastSequence);
 
     await tx.execute(sql`
       insert into records (account_id, entity, id, sequence, updated_at, clamped_from, json)
@@ -85,7 +106,12 @@ export function push(
 }
 
 /** The reply as JSON text, which the payloads join without being parsed. */
-export async function pull(db: Database, accountId: string, since: number) {
+export async function pull(
+  db: Database,
+  accountId: string,
+  since: number,
+  limit: number
+) {
   const { entity, id, sequence, updatedAt, clampedFrom, json } = records;
   const order = sql`over (order by ${sequence})`;
   const page = db
@@ -100,15 +126,9 @@ export async function pull(db: Database, accountId: string, since: number) {
       hasMore: sql<boolean>`lead(true, 1, false) ${order}`.as('has_more')
     })
     .from(records)
-    .where(
-      and(
-        eq(records.accountId, accountId),
-        gt(sequence, since),
-        sql`sequence > 0`
-      )
-    )
+    .where(after(accountId, since))
     .orderBy(sequence)
-    .limit(SYNC_LIMITS.changes)
+    .limit(limit)
     .as('page');
   const rows = await db
     .select()

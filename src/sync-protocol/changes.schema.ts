@@ -42,7 +42,9 @@ export const pushReplySchema = v.object({
   /** Changes dated too far ahead, with the time they were stored under. The device takes that time. */
   clamped: v.array(
     v.object({ entity: v.picklist(ENTITIES), id: identifier, updatedAt })
-  )
+  ),
+  /** Given if the push named the device's cursor and nothing had come after it. Taking it skips pulling the push back. */
+  cursor: v.optional(v.string())
 });
 
 /** Each record's latest version, the device's own included. Leave `since` out at first. */

@@ -20,6 +20,7 @@ import {
   keyOf,
   mergePush,
   readCursor,
+  readLimit,
   readPush,
   tooMuchContested
 } from '@server/sync/push-rules';
@@ -119,7 +120,7 @@ export function createSyncStandIn({ now = Date.now } = {}) {
         throw signedOut();
       return Response.json(issue(signIn.account, name, refreshToken));
     },
-    'POST /sync/push'({ text, token }) {
+    'POST /sync/push'({ query, text, token }) {
       const account = payer(token);
       const pushed = readPush(readBody(text, SYNC_LIMITS.bodyBytes));
       const stored = pushed.flatMap(
@@ -131,6 +132,9 @@ export function createSyncStandIn({ now = Date.now } = {}) {
       );
       if (bytes > CONTESTED_BYTES) throw tooMuchContested();
       const { writes, reply } = mergePush(pushed, stored, now());
+      const since = readCursor(query.get('since') ?? '', account.sequence);
+      if (query.has('since') && since === account.sequence && writes.length > 0)
+        reply.cursor = String(since + writes.length);
       for (const version of writes)
         account.records.set(keyOf(version), {
           ...version,
@@ -146,7 +150,7 @@ export function createSyncStandIn({ now = Date.now } = {}) {
         .sort((a, b) => a.sequence - b.sequence);
       let bytes = 0;
       const page = after
-        .slice(0, SYNC_LIMITS.changes)
+        .slice(0, readLimit(query.get('limit') ?? undefined))
         .filter(
           row => (bytes += Buffer.byteLength(row.json)) <= SYNC_LIMITS.bodyBytes
         );

@@ -32,6 +32,28 @@ export function syncContract(api, clock) {
     assert.deepEqual(page.changes, changes);
   });
 
+  it('gives a page no longer than the limit asked for', async () => {
+    const user = await api.signUp();
+    await user.push(note('a', '', 1), note('b', '', 1));
+    const { body } = await user.call('GET', '/sync/pull?limit=1');
+    assert.deepEqual([body.changes.length, body.hasMore], [1, true]);
+    assertRefused(await user.call('GET', '/sync/pull?limit=0'), 400, 'invalid');
+  });
+
+  it('moves a cursor past its own push, but never past another’s', async () => {
+    const user = await api.signUp();
+    const pushAt = async (cursor, id) =>
+      (
+        await user.call('POST', `/sync/push?since=${cursor}`, {
+          changes: [note(id, '', 1)]
+        })
+      ).body.cursor;
+    const cursor = await pushAt((await user.pull()).body.cursor, 'a');
+    assert.deepEqual(await user.changes(cursor), []);
+    await user.push(note('b', '', 1));
+    assert.equal(await pushAt(cursor, 'c'), undefined);
+  });
+
   it('keeps any text exactly, NUL and lone surrogates included', async () => {
     const texts = [
       'a\u0000b',
