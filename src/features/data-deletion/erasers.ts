@@ -3,12 +3,14 @@ import type { Eraser } from '@/features/data-deletion/deletion.commands';
 import { DEVICE_ERASERS } from '@/features/data-deletion/device-erasers';
 import { eraseHealthData } from '@/features/readiness/health-data.store';
 import { useDrafts } from '@/features/session/drafts.store';
+import { eraseSync } from '@/features/sync/account/account.commands';
 
 /**
  * What runs, in order, before the store is erased. A feature that keeps anything
  * elsewhere, or has work in flight that could write again, adds its step here.
  */
 export const ERASERS: Eraser[] = [
+  eraseSync,
   // Its Undo could bring a row back.
   hideSnackbar,
   eraseHealthData,

@@ -7,6 +7,7 @@ import { useScheduledReminders } from '@/features/reminders/hooks/use-scheduled-
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { prepareStore } from '@/features/shell/prepare-store';
+import { useBackgroundSync } from '@/features/sync/hooks/use-sync';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
 import { useSiri } from '@/features/voice/hooks/use-siri';
@@ -22,6 +23,7 @@ function App() {
   useFreshEntitlement();
   useFreshReadings();
   useScheduledReminders();
+  useBackgroundSync();
 
   return (
     <UiProvider preference={useSettings().theme}>

@@ -8,7 +8,8 @@ export const PAID_FEATURES = {
   programs: 'Unlimited programs and routines',
   forecast: 'The 8-week forecast',
   patterns: 'Pain and soreness patterns',
-  history: 'Your full history'
+  history: 'Your full history',
+  sync: 'Cloud sync'
 } as const;
 export type PaidFeature = keyof typeof PAID_FEATURES;
 

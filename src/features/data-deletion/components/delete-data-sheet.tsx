@@ -1,12 +1,16 @@
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useAskToDelete } from '@/features/data-deletion/hooks/use-deletion';
 import { useExport } from '@/features/export/hooks/use-export';
+import { useAccountRemoval } from '@/features/sync/hooks/use-account';
+import { useSyncAccount } from '@/features/sync/hooks/use-sync';
 import { useTier } from '@/features/tier/hooks/use-tier';
 
 interface DeleteDataSheetProps {
@@ -16,7 +20,10 @@ interface DeleteDataSheetProps {
 
 export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
   const { exporting, start } = useExport();
-  const askToDelete = useAskToDelete();
+  const account = useSyncAccount();
+  const [withAccount, setWithAccount] = useState(false);
+  const { remove, removing } = useAccountRemoval();
+  const askToDelete = useAskToDelete(withAccount ? remove : undefined);
   const paying = useTier() === 'pro';
 
   const footer = (
@@ -32,6 +39,7 @@ export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
         label="Delete all data"
         variant="destructive"
         disabled={exporting}
+        loading={removing}
         onPress={() => void askToDelete()}
       />
     </View>
@@ -51,6 +59,14 @@ export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
       <Text tone="secondary">
         An export saves your sessions, but not your programs, as a file that you can import again.
       </Text>
+      {account && (
+        <SwitchRow
+          title="Delete my sync account too"
+          subtitle={`Otherwise ${account.email} keeps its copy on the server.`}
+          value={withAccount}
+          onChange={setWithAccount}
+        />
+      )}
       {paying && (
         <Banner message="You keep Pro. Deleting doesn’t cancel a subscription." />
       )}

@@ -16,8 +16,10 @@ export function useDeletionPending(): boolean {
   return useStoredValue(deletionPending);
 }
 
-/** Asks a last time, then begins. */
-export function useAskToDelete(): () => Promise<void> {
+/** Asks a last time, then begins, unless a step that must come first says that it failed. */
+export function useAskToDelete(
+  first?: () => Promise<boolean>
+): () => Promise<void> {
   const store = useStore();
   return async () => {
     const sure = await confirm({
@@ -26,7 +28,7 @@ export function useAskToDelete(): () => Promise<void> {
       confirmLabel: 'Delete everything',
       destructive: true
     });
-    if (sure)
+    if (sure && (!first || (await first())))
       await attempt(
         () => beginDeletion(store),
         'Nothing was deleted. Try again.'

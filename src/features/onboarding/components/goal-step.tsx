@@ -9,6 +9,7 @@ import { Welcome } from '@/features/onboarding/components/welcome';
 import type { Onboarding } from '@/features/onboarding/hooks/use-onboarding';
 import { GOAL_CHOICES } from '@/features/onboarding/onboarding-choices';
 import { GOALS } from '@/features/settings/settings.store';
+import { RestoreButton } from '@/features/sync/components/restore-button';
 
 const ICONS = {
   strength: Weight,
@@ -35,6 +36,7 @@ export function GoalStep({ onboarding }: { onboarding: Onboarding }) {
           />
         ))}
       </View>
+      <RestoreButton />
     </StepFrame>
   );
 }

@@ -21,6 +21,7 @@ import { ReminderSettings } from '@/features/reminders/components/reminder-setti
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { WeeklyTargetField } from '@/features/weekly-target/components/weekly-target-field';
+import { SyncRow } from '@/features/sync/components/sync-row';
 
 const UNIT_OPTIONS = UNITS.map(value => ({ value, label: value }));
 const THEME_OPTIONS = [
@@ -77,6 +78,7 @@ export function SettingsScreen() {
       </Section>
       <Section title="Your data">
         <ListCard>
+          <SyncRow />
           <ImportRow />
           <ExportRow />
           <DeleteDataRow />

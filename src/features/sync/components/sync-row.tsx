@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import Cloud from 'lucide-react-native/icons/cloud';
+
+import { ListRow } from '@/components/ui/list-row';
+import {
+  useSyncAccount,
+  useSyncAllowed,
+  useSyncState
+} from '@/features/sync/hooks/use-sync';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+
+const ROW = { title: 'Cloud sync', icon: Cloud };
+const open = () => router.push('/sync');
+
+function StatusRow() {
+  const { title } = useSyncState().wording;
+  return <ListRow {...ROW} subtitle={title} onPress={open} />;
+}
+
+export function SyncRow() {
+  const allowed = useSyncAllowed();
+  if (useSyncAccount()) return <StatusRow />;
+  return (
+    <ListRow
+      {...ROW}
+      subtitle={allowed ? 'Off' : 'Part of Pro'}
+      onPress={allowed ? open : () => showUpgrade('sync')}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import { useStoredValue } from '@/db/hooks/use-stored-value';
+import { storedLink, type Link } from '@/features/sync/account/account.store';
+import { DEVICE_NETWORK } from '@/features/sync/device-network';
+import { storedQueue } from '@/features/sync/queue/queue.store';
+import { loadIsPending } from '@/features/sync/queue/unsent.repository';
+import { describeSync } from '@/features/sync/sync-format';
+import { startScheduler, type Scheduler } from '@/features/sync/sync-scheduler';
+import { storedStatus } from '@/features/sync/sync-status.store';
+import { useTier } from '@/features/tier/hooks/use-tier';
+import { allows } from '@/features/tier/tier.policy';
+import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { useNow } from '@/lib/use-now';
+
+const useActivity = create<{ scheduler?: Scheduler; running: boolean }>(() => ({
+  running: false
+}));
+
+/** Keeps the device in step with its account, if it has one. Call it once, at the root. */
+export function useBackgroundSync(): void {
+  const store = useStore();
+  useEffect(() => {
+    const scheduler = startScheduler(store, DEVICE_NETWORK, {
+      onRunning: running => useActivity.setState({ running }),
+      onUpgradeNeeded: () => showUpgrade('sync')
+    });
+    useActivity.setState({ scheduler });
+    // On leaving too: the last set of a session shouldn't wait for the next launch.
+    const appState = AppState.addEventListener('change', scheduler.wake);
+    // Only a browser reports this. A phone finds out at its next try.
+    const stopWatchingNetwork = onlineManager.subscribe(online => {
+      if (online) scheduler.wake();
+    });
+    return () => {
+      scheduler.stop();
+      appState.remove();
+      stopWatchingNetwork();
+    };
+  }, [store]);
+}
+
+/** The account that the device is signed in to, or null while sync is off. */
+export function useSyncAccount(): Link | null {
+  return useStoredValue(storedLink);
+}
+
+export function useSyncAllowed(): boolean {
+  return allows(useTier(), 'sync');
+}
+
+/** Only for while sync is on. */
+export function useSyncState() {
+  const { running, scheduler } = useActivity();
+  const state = {
+    ...useStoredValue(storedStatus),
+    running,
+    pending: useQuery(loadIsPending).data ?? false,
+    setAside: useStoredValue(storedQueue).setAside.length,
+    allowed: useSyncAllowed()
+  };
+  return {
+    ...state,
+    wording: describeSync(
+      state,
+      useNow(now => now)
+    ),
+    syncNow: () => void scheduler?.syncNow()
+  };
+}

@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+
+import { requireLink } from '@/features/sync/account/account.store';
+import {
+  signedInRequest,
+  type Connection
+} from '@/features/sync/account/signed-in-request';
+import { mergeRows, retimeRows } from '@/features/sync/merge.repository';
+import {
+  packBatch,
+  type Batch,
+  type Outgoing
+} from '@/features/sync/queue/batch';
+import {
+  mergePreferences,
+  settlePreference
+} from '@/features/sync/queue/preferences.store';
+import {
+  keyOf,
+  storedQueue,
+  updateQueue,
+  type Version
+} from '@/features/sync/queue/queue.store';
+import {
+  drainedQueue,
+  loadUnsent
+} from '@/features/sync/queue/unsent.repository';
+import { refusalOf } from '@/features/sync/request';
+import {
+  pushReplySchema,
+  type PushReply
+} from '@/sync-protocol/changes.schema';
+
+const rejectionSchema = v.object({ rejected: v.array(v.number()) });
+const isPreference = ({ entity }: Version) => entity === 'preferences';
+
+/** Sends again without any change that the server rejects. */
+async function send(
+  connection: Connection,
+  outgoing: Outgoing[]
+): Promise<PushReply & { rejected: Version[] }> {
+  if (outgoing.length === 0) return { newer: [], clamped: [], rejected: [] };
+  const { cursor } = storedQueue.read(connection.store);
+  const reply = await signedInRequest(connection, {
+    method: 'POST',
+    path: `/sync/push${cursor === null ? '' : `?since=${encodeURIComponent(cursor)}`}`,
+    json: `{"changes":[${outgoing.map(({ json }) => json).join()}]}`
+  });
+  const stored = v.safeParse(pushReplySchema, reply.body);
+  if (stored.success) return { ...stored.output, rejected: [] };
+
+  const places = new Set(
+    v.is(rejectionSchema, reply.body) ? reply.body.rejected : []
+  );
+  const rejected = outgoing.filter((_, place) => places.has(place));
+  if (rejected.length === 0) throw refusalOf(reply);
+  const rest = await send(
+    connection,
+    outgoing.filter((_, place) => !places.has(place))
+  );
+  return { ...rest, rejected: [...rejected, ...rest.rejected] };
+}
+
+async function pushBatch(
+  connection: Connection,
+  { outgoing, unsendable, marks }: Batch
+): Promise<void> {
+  const { store, link } = connection;
+  const { newer, clamped, rejected, cursor } = await send(connection, outgoing);
+  const keptAt = new Map(
+    [...newer, ...clamped].map(kept => [keyOf(kept), kept.updatedAt])
+  );
+  if (keptAt.size > 0) {
+    const retimed = outgoing.flatMap(sent => {
+      const time = keptAt.get(keyOf(sent));
+      return time === undefined ? [] : { ...sent, keptAt: time };
+    });
+    await store.write(async writer => {
+      requireLink(store, link);
+      await retimeRows(writer, retimed);
+      await mergeRows(writer, newer);
+      requireLink(store, link);
+    });
+  }
+
+  requireLink(store, link);
+  const handled = [...outgoing, ...unsendable];
+  for (const sent of handled.filter(isPreference))
+    settlePreference(store, sent, keptAt.get(keyOf(sent)));
+  mergePreferences(store, newer.filter(isPreference));
+
+  const handledKeys = new Set(handled.map(keyOf));
+  updateQueue(store, queue => ({
+    sent: { ...queue.sent, ...marks },
+    cursor: cursor ?? queue.cursor,
+    setAside: [
+      ...queue.setAside.filter(key => !handledKeys.has(keyOf(key))),
+      ...[...unsendable, ...rejected].map(({ entity, id }) => ({ entity, id }))
+    ]
+  }));
+}
+
+/** Sends until the queue is empty, edits made meanwhile included. */
+export async function push(
+  connection: Connection,
+  pageSize: number
+): Promise<void> {
+  const { store, link } = connection;
+  for (;;) {
+    const unsent = await store.read(reader => loadUnsent(reader, pageSize));
+    requireLink(store, link);
+    if (unsent.changes.length === 0)
+      return updateQueue(store, queue => drainedQueue(queue, unsent.asOf));
+    await pushBatch(connection, packBatch(unsent));
+  }
+}

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+
+import type { Queue, Version } from '@/features/sync/queue/queue.store';
+import type { Unsent } from '@/features/sync/queue/unsent.repository';
+import { changeSchema } from '@/sync-protocol/changes.schema';
+import { SYNC_LIMITS } from '@/sync-protocol/limits';
+
+/** A character takes up to three bytes, and the change that fills the batch may be the largest. */
+const FULL_AT_CHARACTERS =
+  (SYNC_LIMITS.bodyBytes - SYNC_LIMITS.changes) / 3 - SYNC_LIMITS.payloadBytes;
+
+export type Outgoing = Version & { json: string };
+
+export interface Batch {
+  outgoing: Outgoing[];
+  /** What the protocol would refuse never leaves the device. */
+  unsendable: Version[];
+  /** Where each table stands once the batch is dealt with. */
+  marks: Queue['sent'];
+}
+
+/** As much of the queue's front as fits in one push. */
+export function packBatch({ changes }: Unsent): Batch {
+  const batch: Batch = { outgoing: [], unsendable: [], marks: {} };
+  let characters = 0;
+  for (const { change, mark } of changes) {
+    if (characters > FULL_AT_CHARACTERS) break;
+    const { entity, id, updatedAt } = change;
+    const json = JSON.stringify(change);
+    if (mark) batch.marks[entity] = mark;
+    if (json.length <= SYNC_LIMITS.payloadBytes && v.is(changeSchema, change)) {
+      batch.outgoing.push({ entity, id, updatedAt, json });
+      characters += json.length;
+    } else batch.unsendable.push({ entity, id, updatedAt });
+  }
+  return batch;
+}

@@ -1,0 +1,48 @@
+import type { Values } from '@/db/store.types';
+import { storedValue } from '@/db/values';
+import type { Change } from '@/sync-protocol/changes.schema';
+import type { Entity } from '@/sync-protocol/payloads.schema';
+
+export type RecordKey = Pick<Change, 'entity' | 'id'>;
+export type Version = RecordKey & Pick<Change, 'updatedAt'>;
+
+/** A place in a table's order of change. */
+export type Mark = [changeNumber: number, rowId: number];
+
+/**
+ * The queue holds no rows: it is every row past its table's mark. It is saved
+ * after the commit or reply that it describes, so a crash can only repeat work.
+ */
+export interface Queue {
+  sent: Partial<Record<Entity, Mark>>;
+  /** Commits whose rows came from the server, and so needn't go back. */
+  pulledCommits: number[];
+  /** Records that the protocol refuses. They wait here so that the rest can go. */
+  setAside: RecordKey[];
+  cursor: string | null;
+  /** Pulled settings wait for the last page, since they name gyms and programs. */
+  heldPreferences: Change[];
+  /** Until the first whole pull from an account that is new to this device. */
+  joining: boolean;
+}
+
+export const EMPTY_QUEUE: Queue = {
+  sent: {},
+  pulledCommits: [],
+  setAside: [],
+  cursor: null,
+  heldPreferences: [],
+  joining: false
+};
+
+export const storedQueue = storedValue('sync-queue', EMPTY_QUEUE);
+
+export const keyOf = ({ entity, id }: RecordKey) => `${entity}/${id}`;
+
+export function updateQueue(
+  source: { values: Values },
+  changes: (queue: Queue) => Partial<Queue>
+): void {
+  const queue = storedQueue.read(source);
+  storedQueue.write(source, { ...queue, ...changes(queue) });
+}

@@ -1,0 +1,109 @@
+import {
+  and,
+  getTableColumns,
+  getTableName,
+  ne,
+  sql,
+  type SQL
+} from 'drizzle-orm';
+
+import { changeCounter } from '@/db/schema/bookkeeping.schema';
+import { sessions } from '@/db/schema/history.schema';
+import type { Reader, Writer } from '@/db/store.types';
+import { SYNCED_TABLES, type SyncedTable } from '@/db/synced-tables';
+import {
+  requeuePreferences,
+  unsentPreferences
+} from '@/features/sync/queue/preferences.store';
+import {
+  storedQueue,
+  updateQueue,
+  type Mark,
+  type Queue
+} from '@/features/sync/queue/queue.store';
+import type { Change } from '@/sync-protocol/changes.schema';
+
+// A session goes last, so that another device never shows one without its sets.
+const SENDING_ORDER = [
+  ...SYNCED_TABLES.filter(table => table !== sessions),
+  sessions
+];
+
+export interface Unsent {
+  /** A setting has no mark. */
+  changes: { change: Change; mark?: Mark }[];
+  /** The latest commit when they were read. */
+  asOf: number;
+}
+
+const listed = (items: readonly unknown[]) =>
+  sql`(select value from json_each(${JSON.stringify(items)}))`;
+
+function isUnsent(table: SyncedTable, queue: Queue): SQL | undefined {
+  const [changeNumber, rowId] = queue.sent[getTableName(table)] ?? [0, 0];
+  return and(
+    sql`(${table.changeNumber}, rowid) > (${changeNumber}, ${rowId})`,
+    sql`${table.changeNumber} not in ${listed(queue.pulledCommits)}`,
+    // An open session stays where it is being logged, or it would displace another device's.
+    table === sessions ? ne(sessions.state, 'active') : undefined
+  );
+}
+
+/** The front of the queue. */
+export async function loadUnsent(
+  reader: Reader,
+  limit: number
+): Promise<Unsent> {
+  const queue = storedQueue.read(reader);
+  const changes: Unsent['changes'] = [];
+  for (const table of SENDING_ORDER) {
+    if (changes.length === limit) break;
+    const entity = getTableName(table);
+    const rows = await reader.db
+      .select({ ...getTableColumns(table), rowId: sql<number>`rowid` })
+      .from(table)
+      .where(isUnsent(table, queue))
+      .orderBy(table.changeNumber, sql`rowid`)
+      .limit(limit - changes.length);
+    for (const { id, updatedAt, changeNumber, rowId, ...payload } of rows) {
+      const change = { id, entity, payload, updatedAt } as Change;
+      changes.push({ change, mark: [changeNumber, rowId] });
+    }
+  }
+  changes.push(...unsentPreferences(reader).map(change => ({ change })));
+  const [counter] = await reader.db.select().from(changeCounter);
+  return { changes: changes.slice(0, limit), asOf: counter?.value ?? 0 };
+}
+
+export async function loadIsPending(reader: Reader): Promise<boolean> {
+  return (await loadUnsent(reader, 1)).changes.length > 0;
+}
+
+/** The queue once nothing up to a commit is left to send. */
+export function drainedQueue(queue: Queue, asOf: number): Partial<Queue> {
+  return {
+    sent: Object.fromEntries(
+      SYNCED_TABLES.map(table => [getTableName(table), [asOf + 1, 0]])
+    ),
+    pulledCommits: queue.pulledCommits.filter(commit => commit > asOf)
+  };
+}
+
+/** Puts the records that were set aside back in the queue. Their times stay as they are. */
+export async function requeueSetAside(writer: Writer): Promise<void> {
+  const { setAside } = storedQueue.read(writer);
+  for (const table of SYNCED_TABLES) {
+    const ids = setAside
+      .filter(({ entity }) => entity === getTableName(table))
+      .map(({ id }) => id);
+    if (ids.length === 0) continue;
+    await writer.db
+      .update(table)
+      .set({ changeNumber: await writer.changeNumber() })
+      .where(sql`${table.id} in ${listed(ids)}`);
+  }
+  writer.afterCommit(() => {
+    requeuePreferences(writer, { keepTimes: true });
+    updateQueue(writer, () => ({ setAside: [] }));
+  });
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { AccountPanel } from '@/features/sync/components/account-panel';
+import { SignInForm } from '@/features/sync/components/sign-in-form';
+import { useSyncAccount } from '@/features/sync/hooks/use-sync';
+import { goBack } from '@/lib/go-back';
+
+export function SyncScreen() {
+  const account = useSyncAccount();
+  const { onboarded } = useSettings();
+  const [cameFromSetUp] = useState(!onboarded);
+  const restored = cameFromSetUp && onboarded;
+
+  return (
+    <Screen
+      title="Cloud sync"
+      back
+      footer={
+        restored && <Button label="Go to Today" size="lg" onPress={goBack} />
+      }
+    >
+      {account ? (
+        <AccountPanel {...account} />
+      ) : (
+        <>
+          <Text tone="secondary">
+            Keep the same history, programs and gyms on every device. What is on
+            this one is merged with your account.
+          </Text>
+          <SignInForm />
+        </>
+      )}
+      <Text variant="label" tone="muted">
+        Health readings and readiness scores never leave this device. A session
+        shows on your other devices once you finish it.
+      </Text>
+    </Screen>
+  );
+}

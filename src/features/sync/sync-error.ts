@@ -1,0 +1,24 @@
+import { UserError } from '@/lib/user-error';
+
+const MESSAGES = {
+  unreachable: 'Couldn’t reach the server.',
+  slow: 'The server took too long to answer.',
+  too_large: 'The server refused that much data at once.',
+  not_a_server: 'That address doesn’t answer as a sync server.',
+  refused: 'The server refused. Try again later.',
+  signed_out: 'Your sign-in has ended. Sign in again.',
+  upgrade: 'Cloud sync is part of Pro.',
+  outdated: 'Another device uses a newer version. Update this app.',
+  stopped: 'Sync is off.'
+};
+
+export type Failure = keyof typeof MESSAGES;
+
+export class SyncError extends UserError {
+  constructor(
+    readonly failure: Failure,
+    message = MESSAGES[failure]
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,73 @@
+import type { Store } from '@/db/store.types';
+import { storedLink } from '@/features/sync/account/account.store';
+import type { Connection } from '@/features/sync/account/signed-in-request';
+import { pull } from '@/features/sync/pull.commands';
+import { push } from '@/features/sync/push.commands';
+import { noteEditedPreferences } from '@/features/sync/queue/preferences.store';
+import { storedQueue } from '@/features/sync/queue/queue.store';
+import { requeueSetAside } from '@/features/sync/queue/unsent.repository';
+import type { Network } from '@/features/sync/request';
+import { SyncError } from '@/features/sync/sync-error';
+import {
+  storedStatus,
+  type SyncStatus
+} from '@/features/sync/sync-status.store';
+import { allows } from '@/features/tier/tier.policy';
+import { readTier } from '@/features/tier/tier.store';
+
+export const PAGE_SIZE = 1000;
+
+interface Round {
+  pageSize?: number;
+  retrySetAside?: boolean;
+}
+
+/** Pulls first, so that a device new to the account sees what it holds before adding to it. */
+async function exchange(
+  connection: Connection,
+  { pageSize = PAGE_SIZE, retrySetAside }: Round
+): Promise<void> {
+  const { store } = connection;
+  if (!allows(readTier(store), 'sync')) throw new SyncError('upgrade');
+  noteEditedPreferences(store);
+  if (retrySetAside && storedQueue.read(store).setAside.length > 0)
+    await store.write(requeueSetAside);
+  try {
+    await pull(connection, pageSize);
+  } catch (error) {
+    // An app that is too old to read the account can still save its own work there.
+    if (error instanceof SyncError && error.failure === 'outdated')
+      await push(connection, pageSize);
+    throw error;
+  }
+  await push(connection, pageSize);
+}
+
+function problemOf(error: unknown): SyncStatus['problem'] {
+  if (error instanceof SyncError)
+    return { failure: error.failure, message: error.message };
+  console.warn(error);
+  return { failure: 'device', message: 'Couldn’t save on this device.' };
+}
+
+/** One try at bringing the device and its account level. Gives what stopped it, if anything. Run one at a time. */
+export async function syncOnce(
+  store: Store,
+  network: Network,
+  round: Round = {}
+): Promise<SyncStatus['problem']> {
+  const link = storedLink.read(store);
+  if (!link) return null;
+  const problem = await exchange({ store, network, link }, round).then(
+    () => null,
+    problemOf
+  );
+  if (storedLink.read(store)?.id !== link.id) return null;
+
+  const { syncedAt } = storedStatus.read(store);
+  storedStatus.write(store, {
+    problem,
+    syncedAt: problem ? syncedAt : store.now()
+  });
+  return problem;
+}
