@@ -23,8 +23,8 @@ const NO_SET = [[0, ',,,,,,,', '', ',,']] as const;
 type Placed = readonly [position: number, ...rest: unknown[]];
 const byPosition = (a: Placed, b: Placed) => a[0] - b[0];
 
-// A pattern gives one flat string. `replaceAll` chains a piece for every quote.
-const quoted = (text: string) => `"${text.replace(/"/g, '""')}"`;
+// Joining gives one flat string, where `replaceAll` keeps a piece for every quote.
+const quoted = (text: string) => `"${text.split('"').join('""')}"`;
 
 function textCell(text: string): string {
   if (text === '') return text;

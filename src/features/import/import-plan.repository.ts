@@ -2,25 +2,17 @@ import { sql } from 'drizzle-orm';
 
 import type { Reader } from '@/db/store.types';
 import { MAX_NEW_EXERCISES } from '@/features/import/import-limits';
+import { setId } from '@/features/import/import-rows';
 import type {
+  Addition,
   FileHistory,
-  FileLift,
-  FileSession,
-  FileSet
+  FileSet,
+  NewLift
 } from '@/features/import/import.types';
 import { loadMatches, type Match } from '@/features/import/match-lifts';
 import { childId, derivedId } from '@/lib/ids';
 import { memoize } from '@/lib/memoize';
 import { UserError } from '@/lib/user-error';
-
-type NewLift = FileLift & { id: string; position: number };
-
-/** A known session gains sets and is otherwise left alone. */
-export interface Addition {
-  session: FileSession;
-  isKnown: boolean;
-  lifts: NewLift[];
-}
 
 export interface ImportPlan {
   history: FileHistory;
@@ -80,6 +72,12 @@ function dropSaved(lifts: NewLift[], saved: SavedSet[]): void {
   }
 }
 
+/** Only sets that are compared need their ids before saving. */
+function nameSets(lifts: NewLift[]): void {
+  for (const { id, sets } of lifts)
+    for (const set of sets) set.id = setId(id, set);
+}
+
 /** A copied row is a set of its own. */
 function freeIds(lifts: NewLift[], saved: SavedSet[] = []): void {
   const used = new Set(saved.map(([id]) => id));
@@ -110,11 +108,8 @@ export async function loadImportPlan(
     let lifts = session.lifts.map((lift, position): NewLift => {
       const own = session.own && lift.own;
       const id = own?.id ?? childId(session.id, 'lift', liftNumber(lift.name));
-      // In place: a copy of every set would cost more than the rest of the plan.
-      for (const set of lift.sets) {
-        set.id = (own && set.id) ?? childId(id, 'set', set.index);
-        set.liftId = id;
-      }
+      // Ids in a file count only together with its session's and lift's.
+      if (!own) for (const set of lift.sets) set.id = null;
       fileSets += lift.sets.length;
       const { name, notes, superset, rowCount, sets } = lift;
       return {
@@ -129,6 +124,7 @@ export async function loadImportPlan(
       };
     });
     const saved = savedSets.get(session.id);
+    if (saved ?? session.own) nameSets(lifts);
     if (saved) {
       dropSaved(lifts, saved);
       lifts = lifts.filter(({ sets }) => sets.length > 0);

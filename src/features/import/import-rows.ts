@@ -1,11 +1,14 @@
-import type { Addition } from '@/features/import/import-plan.repository';
+import type { setEntries } from '@/db/schema/history.schema';
+import type { NewRow } from '@/db/store.types';
 import type {
+  Addition,
   FileLift,
   FileSession,
   FileSet,
   OwnRecords
 } from '@/features/import/import.types';
 import type { OwnChoice } from '@/features/import/reading/own-data.schema';
+import { childId } from '@/lib/ids';
 
 export function sessionRow(session: FileSession, importId: string) {
   const { id, name, notes, startedAt, endedAt, day, own } = session;
@@ -54,11 +57,33 @@ export function liftRows(
   );
 }
 
-/** The plan has given each set its ids, so it is a row as it stands. */
+export function setId(liftId: string, set: FileSet): string {
+  return set.id ?? childId(liftId, 'set', set.index);
+}
+
 export function setRows(additions: readonly Addition[]) {
-  return additions.flatMap(({ lifts }) =>
-    lifts.flatMap(({ sets }) => sets as (FileSet & { id: string })[])
-  );
+  const rows: (NewRow<typeof setEntries> & { id: string })[] = [];
+  for (const lift of additions.flatMap(({ lifts }) => lifts)) {
+    for (const set of lift.sets) {
+      rows.push({
+        id: setId(lift.id, set),
+        liftId: lift.id,
+        position: set.position,
+        kind: set.kind,
+        weight: set.weight,
+        unit: set.unit,
+        reps: set.reps,
+        seconds: set.seconds,
+        rpe: set.rpe,
+        notes: set.notes,
+        plannedIndex: set.own?.plannedIndex ?? null,
+        prescribedWeight: set.own?.prescribedWeight ?? null,
+        prescribedReps: set.own?.prescribedReps ?? null,
+        adjustmentUndone: set.own?.adjustmentUndone ?? false
+      });
+    }
+  }
+  return rows;
 }
 
 /** Only the fields that were checked, whatever else the file put beside them. */

@@ -34,22 +34,23 @@ export type LeftOutReason = 'rest' | 'note' | 'cardio' | 'uncompleted';
 export interface FileSet {
   /** Its place among its lift's rows. A bad row keeps its place for when it is mended. */
   index: number;
-  /** Only our own export has ids. */
+  /** Null where it follows from the index. */
   id: string | null;
-  /** Given by the plan, like the missing ids. */
-  liftId: string;
   position: number;
   kind: SetKind;
-  plannedIndex: number | null;
-  prescribedWeight: number | null;
-  prescribedReps: number | null;
   weight: number;
   unit: Unit;
   reps: number;
   seconds: number | null;
   rpe: number | null;
-  adjustmentUndone: boolean;
   notes: string;
+  /** What only our own export says of a set. */
+  own?: {
+    plannedIndex: number | null;
+    prescribedWeight: number | null;
+    prescribedReps: number | null;
+    adjustmentUndone: boolean;
+  };
 }
 
 export interface FileLift {
@@ -71,6 +72,15 @@ export interface FileSession {
   day: number;
   lifts: FileLift[];
   own?: OwnSession;
+}
+
+export type NewLift = FileLift & { id: string; position: number };
+
+/** A known session gains sets and is otherwise left alone. */
+export interface Addition {
+  session: FileSession;
+  isKnown: boolean;
+  lifts: NewLift[];
 }
 
 /** The rows of our own export that belong to no one set. */

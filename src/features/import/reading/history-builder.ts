@@ -23,14 +23,18 @@ import {
 
 /** An exercise's rows in a session make one lift. Our own export says where each begins. */
 function liftIn(open: OpenSession, name: string, own?: OwnLift): FileLift {
+  const { lifts } = open.session;
+  const last = lifts[lifts.length - 1];
+  if (!own && last?.name === name) return last;
+
   const key = name.toLowerCase();
   const known = own
-    ? open.session.lifts.find(lift => lift.own?.id === own.id)
+    ? lifts.find(lift => lift.own?.id === own.id)
     : open.lifts.get(key);
   if (known) return known;
   const lift = { name, notes: '', superset: '', rowCount: 0, sets: [], own };
   open.lifts.set(key, lift);
-  open.session.lifts.push(lift);
+  lifts.push(lift);
   return lift;
 }
 

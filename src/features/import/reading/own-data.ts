@@ -85,11 +85,13 @@ export function withOwnCells(set: FileSet, row: SetRow): FileSet {
     ...set,
     id: UUID.test(id) ? id : null,
     position: position === null ? set.position : position - 1,
-    plannedIndex: planned && set.kind === 'working' ? planned - 1 : null,
-    prescribedWeight: optionalNumber(row, 'prescribedWeight'),
-    prescribedReps: optionalNumber(row, 'prescribedReps'),
     seconds: cellAt(row, columns.seconds) === '' ? null : (set.seconds ?? 0),
-    adjustmentUndone: readFlag(cellAt(row, columns.adjustmentUndone)) ?? false,
-    notes: ownText(row, columns.setNotes)
+    notes: ownText(row, columns.setNotes),
+    own: {
+      plannedIndex: planned && set.kind === 'working' ? planned - 1 : null,
+      prescribedWeight: optionalNumber(row, 'prescribedWeight'),
+      prescribedReps: optionalNumber(row, 'prescribedReps'),
+      adjustmentUndone: readFlag(cellAt(row, columns.adjustmentUndone)) ?? false
+    }
   };
 }

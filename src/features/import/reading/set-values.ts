@@ -193,18 +193,13 @@ export function readSet(row: SetRow, name: string): FileSet | LeftOutReason {
   return {
     index: 0,
     id: null,
-    liftId: '',
     position: 0,
     kind: isWarmup ? 'warmup' : (mark ?? 'working'),
-    plannedIndex: null,
-    prescribedWeight: null,
-    prescribedReps: null,
     weight: load.weight,
     unit: load.unit,
     reps,
     seconds: seconds > 0 && isWithinLimits('seconds', seconds) ? seconds : null,
     rpe: isRated ? effort : null,
-    adjustmentUndone: false,
     // The app's scale starts at 6, so an easier rating is kept in words.
     notes: effort > 0 && !isRated ? `RPE ${effort} ${notes}`.trim() : notes
   };
