@@ -1,0 +1,59 @@
+import { getTableName } from 'drizzle-orm';
+
+import { SYNCED_TABLES } from '@/db/synced-tables';
+import { storedDrafts } from '@/features/programs/editor/draft/drafts.store';
+import { loadPrograms } from '@/features/programs/program.repository';
+import { loadPrescriber } from '@/features/progression/prescriber.repository';
+import { readReadiness } from '@/features/readiness/health-data.store';
+import { loadHalfLives } from '@/features/recovery/half-life.repository';
+import { storedRest } from '@/features/rest-timer/rest-timer.store';
+import { chosenRests } from '@/features/session/rest.commands';
+import { formatSets } from '@/features/session/set-format';
+import { readSettings } from '@/features/settings/settings.store';
+import { readTier } from '@/features/tier/tier.store';
+import { loadUpcomingSession } from '@/features/today/upcoming-session.repository';
+import { loadAllSessions } from '@tests/durability/journey';
+
+const READ_AS_SESSIONS = ['sessions', 'session_lifts', 'set_entries'];
+
+async function readRows({ db }) {
+  const rows = {};
+  for (const table of SYNCED_TABLES) {
+    if (READ_AS_SESSIONS.includes(getTableName(table))) continue;
+    rows[getTableName(table)] = await db.select().from(table).orderBy(table.id);
+  }
+  return rows;
+}
+
+async function readTargets(reader, day) {
+  const prescribe = await loadPrescriber(reader, { day });
+  return (await loadPrograms(reader))
+    .flatMap(({ days }) => days.flatMap(({ slots }) => slots))
+    .map(slot => {
+      const { exercise, plan } = prescribe(slot.exerciseId, slot);
+      return `${exercise.name}: ${formatSets(plan.sets, plan.loading)} ${plan.unit}`;
+    });
+}
+
+const WRITE_STAMPS = ['updatedAt', 'changeNumber'];
+
+/** All that the lifter would miss, as the app reads it on a calendar day. */
+export async function readEverything(reader, day) {
+  const reading = {
+    sessions: await loadAllSessions(reader),
+    ...(await readRows(reader)),
+    nextDay: (await loadUpcomingSession(reader, day, null)).request.name,
+    nextTargets: await readTargets(reader, day),
+    halfLives: await loadHalfLives(reader),
+    readiness: readReadiness(reader, day).score,
+    settings: readSettings(reader),
+    tier: readTier(reader),
+    rest: storedRest.read(reader),
+    restLengths: chosenRests.read(reader),
+    drafts: storedDrafts.read(reader)
+  };
+  return JSON.parse(JSON.stringify(reading), (key, value) => {
+    if (WRITE_STAMPS.includes(key)) return undefined;
+    return key === 'exercise' ? value.name : value;
+  });
+}

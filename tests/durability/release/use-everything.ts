@@ -1,0 +1,143 @@
+import { gymFromPreset } from '@/catalog/gym-presets';
+import { buy } from '@/features/billing/billing.commands';
+import { localBilling } from '@/features/billing/local-billing';
+import { createCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import { saveGym } from '@/features/gyms/gym.commands';
+import { saveImport } from '@/features/import/import.commands';
+import { completeOnboarding } from '@/features/onboarding/onboarding.commands';
+import { keepDraft } from '@/features/programs/editor/draft/drafts.store';
+import { blankDraft } from '@/features/programs/editor/draft/program-draft';
+import { activateProgram } from '@/features/programs/program.commands';
+import { saveBodyweight, saveGoal } from '@/features/progress/entry.commands';
+import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { loadTrainingState } from '@/features/progression/training-state.repository';
+import { denialExplained } from '@/features/readiness/health-data.store';
+import { connectHealth } from '@/features/readiness/health.commands';
+import { answerCheckin } from '@/features/recovery/checkin.commands';
+import { loadHalfLives } from '@/features/recovery/half-life.repository';
+import {
+  describeSession,
+  saveExerciseNote
+} from '@/features/session/notes.repository';
+import { shiftRestLength } from '@/features/session/rest.commands';
+import { finishSession } from '@/features/session/session.commands';
+import { changeSet, logSet, rateSet } from '@/features/session/set.commands';
+import { updateSettings } from '@/features/settings/settings.store';
+import { noteTime } from '@/features/tier/tier.store';
+import { wantsWholeDays } from '@/features/today/first-sessions';
+import { startArc } from '@/features/trial-arcs/arc.commands';
+import { runSiriRequest } from '@/features/voice/siri-request';
+import { setAway } from '@/features/weekly-target/away.commands';
+import { calendarDay } from '@/lib/calendar-day';
+import { randomId } from '@/lib/random-id';
+import { AWKWARD } from '@tests/durability/awkward-text';
+import {
+  beginDay,
+  createProgram,
+  dayOf,
+  logAll,
+  slotOf
+} from '@tests/programs/program-fixtures';
+import { SCORES_30, wakeUp } from '@tests/readiness/readings-fixtures';
+import { answers } from '@tests/support/onboarded-store';
+import { DAY_MS, SQUAT } from '@tests/support/test-store';
+import { planText } from '@tools/csv/import-text';
+import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
+
+const OLD_HISTORY = `Date,Workout Name,Exercise Name,Set Order,Weight,Reps
+2025-01-06 18:00:00,Old,Squat (Barbell),1,135,5
+2025-12-01 18:00:00,Old,Squat (Barbell),1,155,5`;
+
+async function setUp(store) {
+  noteTime(store);
+  await buy(store, localBilling(store), 'lifetime');
+  await completeOnboarding(store, answers({ weeklyTarget: 4 }));
+  await saveGym(store, { ...gymFromPreset('commercial', 'lb'), name: 'Hotel' });
+  updateSettings(store, {
+    theme: 'dark',
+    restAlerts: false,
+    reminderMinute: 450,
+    reminderWeekdays: [1, 4]
+  });
+  wantsWholeDays.write(store, true);
+  await connectHealth(store, { isAvailable: async () => false });
+  denialExplained.write(store, true);
+  await saveImport(store, await planText(store, OLD_HISTORY, { unit: 'lb' }));
+}
+
+async function planTraining(store) {
+  const own = await createCustomExercise(store, {
+    name: 'Sandbag Hug',
+    primaryMuscles: ['glutes']
+  });
+  const twin = await createCustomExercise(store, { name: 'Sandbag Carry' });
+  await mergeExercise(store, twin.id, own.id);
+  const program = await createProgram(store, [
+    dayOf('A', [
+      slotOf('barbell-back-squat', {
+        startWeight: 80,
+        repPattern: 'ascending'
+      }),
+      slotOf('barbell-bench-press', {
+        model: 'dup',
+        repMin: 5,
+        repMax: 12,
+        startWeight: 90
+      })
+    ]),
+    dayOf('B', [slotOf('dumbbell-curl', { exerciseId: own.id, sets: 2 })])
+  ]);
+  await activateProgram(store, program.id);
+  keepDraft(store, 'routine', { ...blankDraft('routine'), name: 'Unsaved' });
+  await startArc(store, 28);
+  await saveGoal(store, { exerciseId: SQUAT.id, target: 140, unit: 'kg' });
+  const day = calendarDay(store.now());
+  await saveBodyweight(store, { day, value: 81.4, unit: 'kg' });
+  return program;
+}
+
+async function trainOnce(store, program) {
+  const { id, lifts } = await beginDay(store, program, program.days[0]);
+  const [squat] = lifts;
+  await logAll(store, lifts);
+  const extra = { liftId: squat.id, weight: 50, unit: 'kg', seconds: null };
+  const logExtra = kind =>
+    logSet(store, { ...extra, id: randomId(), kind, reps: 8 });
+  const dropId = await logExtra('drop');
+  await rateSet(store, dropId, 9.5);
+  await changeSet(store, dropId, { notes: AWKWARD.sql });
+  await changeSet(store, await logExtra('myo'), { deleted: true });
+  await shiftRestLength(store, squat.id, 15);
+  await saveExerciseNote(store, SQUAT.id, 'Pins on 7');
+  await describeSession(store, id, { name: 'A', notes: AWKWARD.scripts });
+  await finishSession(store, id);
+
+  await answerCheckin(store, id, { muscle: 'quads', answer: 'sore' });
+  await chooseForLift(store, {
+    type: 'set-weight',
+    exerciseId: SQUAT.id,
+    scheme: squat.plan.scheme,
+    weight: 90,
+    unit: 'kg',
+    sessionId: id
+  });
+}
+
+/** Puts every table and stored value to use, and stops in the rest after a set. */
+export async function useEverything(store, clock) {
+  await setUp(store);
+  const program = await planTraining(store);
+  await trainOnce(store, program);
+
+  clock.now += 2 * DAY_MS;
+  await setAway(store, true);
+  wakeUp(store, SCORES_30);
+  await beginDay(store, program, program.days[1]);
+  const spoken = { action: 'log', reps: 10, weight: 20, askedAt: clock.now };
+  await runSiriRequest(
+    store,
+    JSON.stringify({ ...spoken, requestId: randomId() })
+  );
+  await store.read(loadTrainingState);
+  await store.read(loadHalfLives);
+}
