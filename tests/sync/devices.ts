@@ -31,7 +31,7 @@ export function createWorld(start = createSyncStandIn) {
 
   async function addDevice() {
     const saved = new Map();
-    const driver = nodeDriver();
+    let driver = nodeDriver();
     const open = () =>
       openNodeStore({
         driver,
@@ -58,7 +58,10 @@ export function createWorld(start = createSyncStandIn) {
           return response;
         }
       },
-      relaunch: async () => void (device.store = await open()),
+      async relaunch(database = driver) {
+        driver = database;
+        device.store = await open();
+      },
       async signIn(email = EMAIL, agree = async owner => assert.fail(owner)) {
         const mode = registered.has(email) ? 'login' : 'register';
         const form = { mode, server: server.url, email, password: PASSWORD };

@@ -5,7 +5,7 @@ import { gymFromPreset } from '@/catalog/gym-presets';
 import { sessions, setEntries } from '@/db/schema/history.schema';
 import { exerciseNotes } from '@/db/schema/planning.schema';
 import { bodyWeights } from '@/db/schema/tracking.schema';
-import { saveGym } from '@/features/gyms/gym.commands';
+import { deleteGym, duplicateGym, saveGym } from '@/features/gyms/gym.commands';
 import { loadGyms } from '@/features/gyms/gym.repository';
 import { loadPrograms } from '@/features/programs/program.repository';
 import { saveBodyweight } from '@/features/progress/entry.commands';
@@ -14,11 +14,12 @@ import { saveExerciseNote } from '@/features/session/notes.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { loadOpenSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
+import { mendSettings } from '@/features/settings/mend-settings.commands';
 import {
   readSettings,
   updateSettings
 } from '@/features/settings/settings.store';
-import { storedQueue } from '@/features/sync/queue/queue.store';
+import { isRestoring, storedQueue } from '@/features/sync/queue/queue.store';
 import { calendarDay } from '@/lib/calendar-day';
 import { loadUpcoming } from '@tests/support/onboarded-store';
 import {
@@ -38,6 +39,7 @@ import {
   rowsOf,
   syncAll
 } from '@tests/sync/devices';
+import { nodeDriver } from '@tools/node/node-store';
 
 const LIFT = linearLift(60);
 const write = ({ store }, text) => saveExerciseNote(store, SQUAT.id, text);
@@ -69,6 +71,7 @@ test('set-up is not skipped until the last page has come', async () => {
   assert.equal(await tablet.trySync({ pageSize: allButTheGym }), 'unreachable');
   assert.equal(readSettings(tablet.store).onboarded, false);
   await tablet.relaunch();
+  assert.equal(isRestoring(tablet.store), true);
   await tablet.sync();
   await assertLevel(phone, tablet);
 });
@@ -134,6 +137,31 @@ test('a gym that was trained in or differs is kept, under a name of its own', as
     ['Full gym', 'Full gym 2', 'Full gym 3']
   );
   assert.equal((await rowsOf(phone, sessions)).length, 1);
+});
+
+test('two devices that each delete the other’s last gym are left with one', async () => {
+  const { phone, tablet } = await pairedDevices();
+  const [gym] = await phone.store.read(loadGyms);
+  const copy = await duplicateGym(phone.store, gym);
+  await syncAll(phone, tablet);
+  await deleteGym(phone.store, gym.id);
+  await deleteGym(tablet.store, copy.id);
+  await syncAll(phone, tablet);
+  await assertLevel(phone, tablet);
+  assert.equal((await phone.store.read(loadGyms)).length, 1);
+});
+
+test('a device that lost its database gets it all back, and sends no other to set-up', async () => {
+  const { phone, tablet } = await pairedDevices();
+  await train(phone.store, [LIFT]);
+  await syncAll(phone, tablet);
+  await phone.relaunch(nodeDriver());
+  assert.equal(await mendSettings(phone.store), 'history');
+
+  await syncAll(phone, tablet);
+  await assertLevel(phone, tablet);
+  assert.equal(readSettings(tablet.store).onboarded, true);
+  assert.equal(await nextWeight(phone.store, LIFT), 62.5);
 });
 
 test('each device keeps its own open session, and gets the other’s when it is finished', async () => {

@@ -5,6 +5,7 @@ import {
   mendSettings,
   type Loss
 } from '@/features/settings/mend-settings.commands';
+import { isRestoring } from '@/features/sync/queue/queue.store';
 
 const NOTICES: Record<Loss, string> = {
   settings: 'Your settings were lost, so check them. Your history is safe.',
@@ -12,7 +13,7 @@ const NOTICES: Record<Loss, string> = {
 };
 
 export async function prepareStore(store: Store): Promise<void> {
-  if (deletionPending.read(store)) return;
+  if (deletionPending.read(store) || isRestoring(store)) return;
   const loss = await mendSettings(store);
   if (loss) showSnackbar({ message: NOTICES[loss], tone: 'danger' });
 }

@@ -9,6 +9,10 @@ import type { Change } from '@/sync-protocol/changes.schema';
 
 const STAMPS = ['id', 'updatedAt', 'changeNumber'];
 
+/** As text, a document is copied into its column without being taken apart. */
+const asColumn = (value: unknown) =>
+  value && typeof value === 'object' ? JSON.stringify(value) : value;
+
 function byTable<Item extends Version>(items: readonly Item[]) {
   return SYNCED_TABLES.map(table => {
     const name = getTableName(table);
@@ -28,12 +32,16 @@ async function takeLater(
   const rows = changes.map(({ id, updatedAt, payload }) => [
     id,
     updatedAt,
-    ...fields.map(field => (payload as Record<string, unknown>)[field])
+    ...fields.map(field =>
+      asColumn((payload as Record<string, unknown>)[field])
+    )
   ]);
   const names = ['id', 'updatedAt', ...fields].map(
     field => `"${toSnakeCase(field)}"`
   );
-  const picks = sql.raw(names.map((_, index) => `value ->> ${index}`).join());
+  const picks = sql.raw(
+    names.map((_, index) => `value ->> '$[${index}]'`).join()
+  );
   const held = sql.raw(names.slice(1).join());
   const given = sql.raw(
     names

@@ -26,6 +26,7 @@ import {
   loadUnsent
 } from '@/features/sync/queue/unsent.repository';
 import { refusalOf } from '@/features/sync/request';
+import { whileWaiting } from '@/features/sync/while-waiting';
 import {
   pushReplySchema,
   type PushReply
@@ -76,7 +77,6 @@ async function pushBatch(
       return time === undefined ? [] : { ...sent, keptAt: time };
     });
     await store.write(async writer => {
-      requireLink(store, link);
       await retimeRows(writer, retimed);
       await mergeRows(writer, newer);
       requireLink(store, link);
@@ -106,11 +106,21 @@ export async function push(
   pageSize: number
 ): Promise<void> {
   const { store, link } = connection;
+  const read = (past?: Batch['marks']) =>
+    store.read(reader => loadUnsent(reader, pageSize, past));
   for (;;) {
-    const unsent = await store.read(reader => loadUnsent(reader, pageSize));
+    const unsent = await read();
     requireLink(store, link);
     if (unsent.changes.length === 0)
       return updateQueue(store, queue => drainedQueue(queue, unsent.asOf));
-    await pushBatch(connection, packBatch(unsent));
+
+    let batch = packBatch(unsent, pageSize);
+    while (batch.fullOfRows) {
+      const { marks } = batch;
+      [, batch] = await whileWaiting(pushBatch(connection, batch), () =>
+        read(marks).then(next => packBatch(next, pageSize))
+      );
+    }
+    await pushBatch(connection, batch);
   }
 }

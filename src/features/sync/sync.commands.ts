@@ -1,11 +1,14 @@
 import type { Store } from '@/db/store.types';
-import { storedLink } from '@/features/sync/account/account.store';
+import { requireLink, storedLink } from '@/features/sync/account/account.store';
 import type { Connection } from '@/features/sync/account/signed-in-request';
 import { pull } from '@/features/sync/pull.commands';
 import { push } from '@/features/sync/push.commands';
 import { noteEditedPreferences } from '@/features/sync/queue/preferences.store';
-import { storedQueue } from '@/features/sync/queue/queue.store';
-import { requeueSetAside } from '@/features/sync/queue/unsent.repository';
+import { EMPTY_QUEUE, storedQueue } from '@/features/sync/queue/queue.store';
+import {
+  loadQueueIsAhead,
+  requeueSetAside
+} from '@/features/sync/queue/unsent.repository';
 import type { Network } from '@/features/sync/request';
 import { SyncError } from '@/features/sync/sync-error';
 import {
@@ -27,7 +30,10 @@ async function exchange(
   connection: Connection,
   { pageSize = PAGE_SIZE, retrySetAside }: Round
 ): Promise<void> {
-  const { store } = connection;
+  const { store, link } = connection;
+  const startOver = await store.read(loadQueueIsAhead);
+  requireLink(store, link);
+  if (startOver) storedQueue.write(store, { ...EMPTY_QUEUE, joining: true });
   if (!allows(readTier(store), 'sync')) throw new SyncError('upgrade');
   noteEditedPreferences(store);
   if (retrySetAside && storedQueue.read(store).setAside.length > 0)

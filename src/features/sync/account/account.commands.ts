@@ -51,11 +51,13 @@ export async function signIn(
   );
   const link = { id: randomId(), server, email };
   await tokenVault(store).write({ ...tokens, linkId: link.id });
+  // A sign-in that ended before its first pull did is taken up again.
+  const joining = !returning || storedQueue.read(store).joining;
   store.values.remove(storedLink.key);
   store.values.remove(storedStatus.key);
   // The account may have been deleted and made again since, so everything is compared afresh.
-  storedQueue.write(store, { ...EMPTY_QUEUE, joining: !returning });
-  requeuePreferences(store, { keepTimes: returning });
+  storedQueue.write(store, { ...EMPTY_QUEUE, joining });
+  requeuePreferences(store, { keepTimes: true });
   storedOwner.write(store, { server, email });
   storedLink.write(store, link);
   return true;
@@ -63,14 +65,13 @@ export async function signIn(
 
 /** Turns sync off. The history stays on the device and on the server. */
 export async function signOut(store: Store): Promise<void> {
-  for (const { key } of [storedLink, storedQueue, storedStatus])
-    store.values.remove(key);
+  for (const { key } of [storedLink, storedStatus]) store.values.remove(key);
   await tokenVault(store).erase();
 }
 
 /** Signs out and forgets that the device ever synced. A sync under way saves nothing more. */
 export function eraseSync(store: Store): Promise<void> {
-  for (const { key } of [storedOwner, storedPreferences])
+  for (const { key } of [storedOwner, storedQueue, storedPreferences])
     store.values.remove(key);
   return signOut(store);
 }

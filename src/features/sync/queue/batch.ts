@@ -17,11 +17,18 @@ export interface Batch {
   unsendable: Version[];
   /** Where each table stands once the batch is dealt with. */
   marks: Queue['sent'];
+  /** More is likely to follow, and the marks alone say where it starts. */
+  fullOfRows: boolean;
 }
 
 /** As much of the queue's front as fits in one push. */
-export function packBatch({ changes }: Unsent): Batch {
-  const batch: Batch = { outgoing: [], unsendable: [], marks: {} };
+export function packBatch({ changes }: Unsent, pageSize: number): Batch {
+  const batch: Batch = {
+    outgoing: [],
+    unsendable: [],
+    marks: {},
+    fullOfRows: changes.length === pageSize && changes.every(({ mark }) => mark)
+  };
   let characters = 0;
   for (const { change, mark } of changes) {
     if (characters > FULL_AT_CHARACTERS) break;

@@ -25,7 +25,8 @@ export function noteEditedPreferences(source: Source): void {
   const edits: Ledger = {};
   for (const [name, value] of Object.entries(chosenSettings.read(source))) {
     const known = ledger[name];
-    if (same(known?.value, value)) continue;
+    // A device that must be set up again doesn't send the others back to set-up.
+    if (same(known?.value, value) || (name === 'onboarded' && !value)) continue;
     // An edit must beat the version that it replaces, even if the clock went back.
     const updatedAt = Math.max(source.now(), (known?.updatedAt ?? 0) + 1);
     edits[name] = { value, updatedAt, sent: false };

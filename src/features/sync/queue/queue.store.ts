@@ -1,5 +1,6 @@
 import type { Values } from '@/db/store.types';
 import { storedValue } from '@/db/values';
+import { readSettings } from '@/features/settings/settings.store';
 import type { Change } from '@/sync-protocol/changes.schema';
 import type { Entity } from '@/sync-protocol/payloads.schema';
 
@@ -36,6 +37,11 @@ export const EMPTY_QUEUE: Queue = {
 };
 
 export const storedQueue = storedValue('sync-queue', EMPTY_QUEUE);
+
+/** Whether a first pull is yet to bring this device its settings, which are then missing and not lost. */
+export function isRestoring(source: { values: Values }): boolean {
+  return storedQueue.read(source).joining && !readSettings(source).onboarded;
+}
 
 export const keyOf = ({ entity, id }: RecordKey) => `${entity}/${id}`;
 

@@ -49,12 +49,19 @@ function isUnsent(table: SyncedTable, queue: Queue): SQL | undefined {
   );
 }
 
-/** The front of the queue. */
+async function loadLatestCommit({ db }: Reader): Promise<number> {
+  const [counter] = await db.select().from(changeCounter);
+  return counter?.value ?? 0;
+}
+
+/** The front of the queue, or what follows the given marks. */
 export async function loadUnsent(
   reader: Reader,
-  limit: number
+  limit: number,
+  past: Queue['sent'] = {}
 ): Promise<Unsent> {
-  const queue = storedQueue.read(reader);
+  const saved = storedQueue.read(reader);
+  const queue = { ...saved, sent: { ...saved.sent, ...past } };
   const changes: Unsent['changes'] = [];
   for (const table of SENDING_ORDER) {
     if (changes.length === limit) break;
@@ -71,19 +78,34 @@ export async function loadUnsent(
     }
   }
   changes.push(...unsentPreferences(reader).map(change => ({ change })));
-  const [counter] = await reader.db.select().from(changeCounter);
-  return { changes: changes.slice(0, limit), asOf: counter?.value ?? 0 };
+  return {
+    changes: changes.slice(0, limit),
+    asOf: await loadLatestCommit(reader)
+  };
 }
 
 export async function loadIsPending(reader: Reader): Promise<boolean> {
   return (await loadUnsent(reader, 1)).changes.length > 0;
 }
 
+/** The queue names commits that the database lacks if that was lost, or put back from an older copy. */
+export async function loadQueueIsAhead(reader: Reader): Promise<boolean> {
+  const { sent, pulledCommits } = storedQueue.read(reader);
+  const latest = await loadLatestCommit(reader);
+  return (
+    pulledCommits.some(commit => commit > latest) ||
+    Object.values(sent).some(([commit]) => commit > latest)
+  );
+}
+
 /** The queue once nothing up to a commit is left to send. */
 export function drainedQueue(queue: Queue, asOf: number): Partial<Queue> {
   return {
     sent: Object.fromEntries(
-      SYNCED_TABLES.map(table => [getTableName(table), [asOf + 1, 0]])
+      SYNCED_TABLES.map(table => [
+        getTableName(table),
+        [asOf, Number.MAX_SAFE_INTEGER]
+      ])
     ),
     pulledCommits: queue.pulledCommits.filter(commit => commit > asOf)
   };

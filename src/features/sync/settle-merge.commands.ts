@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { sessions } from '@/db/schema/history.schema';
 import { gyms, programs } from '@/db/schema/planning.schema';
@@ -58,6 +58,16 @@ async function settleTemplates(writer: Writer): Promise<void> {
     )
       await writer.patch(programs, id, { archived: true });
   }
+}
+
+/** Two devices may each have deleted the gym that the other kept. */
+export async function keepOneGym(writer: Writer): Promise<void> {
+  const [best] = await writer.db
+    .select()
+    .from(gyms)
+    .orderBy(gyms.deleted, desc(gyms.updatedAt), gyms.id)
+    .limit(1);
+  if (best?.deleted) await writer.patch(gyms, best.id, { deleted: false });
 }
 
 /**
