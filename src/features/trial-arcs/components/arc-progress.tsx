@@ -54,7 +54,7 @@ export function ArcProgress({ arc, onEnd, onAnother }: ArcProgressProps) {
       </View>
       <View className="-mt-2 -mr-3 flex-row items-center justify-end gap-1">
         {note && (
-          <Text variant="label" tone="secondary" className="flex-1 py-1">
+          <Text variant="label" tone="secondary" className="flex-1 py-2">
             {note}
           </Text>
         )}
