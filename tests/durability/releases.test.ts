@@ -20,7 +20,7 @@ import { logAll } from '@tests/programs/program-fixtures';
 import { nodeDriver, openNodeStore } from '@tools/node/node-store';
 
 const REWRITE = 'run `pnpm fixture:write`';
-const USE_IT = `Use each in tests/durability/release/use-everything.ts, then ${REWRITE}.`;
+const USE_IT = `Use each in tests/durability/release/sample-use.ts, then ${REWRITE}.`;
 
 /** A later release may add fields, and must keep the recorded ones. */
 function asRecorded(found, recorded) {

@@ -13,6 +13,8 @@ import { readSettings } from '@/features/settings/settings.store';
 import { readTier } from '@/features/tier/tier.store';
 import { loadUpcomingSession } from '@/features/today/upcoming-session.repository';
 import { loadAllSessions } from '@tests/durability/journey';
+import { storedLink } from '@/features/sync/account/account.store';
+import { loadIsPending } from '@/features/sync/queue/unsent.repository';
 
 const READ_AS_SESSIONS = ['sessions', 'session_lifts', 'set_entries'];
 
@@ -48,6 +50,8 @@ export async function readEverything(reader, day) {
     readiness: readReadiness(reader, day).score,
     settings: readSettings(reader),
     tier: readTier(reader),
+    account: storedLink.read(reader),
+    syncPending: await loadIsPending(reader),
     rest: storedRest.read(reader),
     restLengths: chosenRests.read(reader),
     drafts: storedDrafts.read(reader)

@@ -6,7 +6,7 @@ import { readFileSync } from 'node:fs';
 import { calendarDay } from '@/lib/calendar-day';
 import { writeFixture } from '@tests/durability/release/fixture';
 import { readEverything } from '@tests/durability/release/read-everything';
-import { useEverything } from '@tests/durability/release/use-everything';
+import { playSampleUse } from '@tests/durability/release/sample-use';
 import {
   memoryStorage,
   nodeDriver,
@@ -23,7 +23,7 @@ async function write() {
     healthStorage: memoryStorage(health),
     now: () => clock.now++
   });
-  await useEverything(store, clock);
+  await playSampleUse(store, clock);
 
   const { now } = clock;
   const day = calendarDay(now);

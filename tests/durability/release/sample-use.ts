@@ -40,9 +40,12 @@ import {
 } from '@tests/programs/program-fixtures';
 import { SCORES_30, wakeUp } from '@tests/readiness/readings-fixtures';
 import { answers } from '@tests/support/onboarded-store';
+import { createSyncStandIn } from '@tests/support/sync-stand-in';
 import { DAY_MS, SQUAT } from '@tests/support/test-store';
 import { planText } from '@tools/csv/import-text';
 import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
+import { signIn } from '@/features/sync/account/account.commands';
+import { syncOnce } from '@/features/sync/sync.commands';
 
 const OLD_HISTORY = `Date,Workout Name,Exercise Name,Set Order,Weight,Reps
 2025-01-06 18:00:00,Old,Squat (Barbell),1,135,5
@@ -123,11 +126,26 @@ async function trainOnce(store, program) {
   });
 }
 
+async function turnOnSync(store) {
+  const server = createSyncStandIn({ now: store.now });
+  const account = {
+    email: 'lifter@example.com',
+    password: 'a long enough one'
+  };
+  await signIn(store, server, {
+    ...account,
+    mode: 'register',
+    server: server.url
+  });
+  await syncOnce(store, server, {});
+}
+
 /** Puts every table and stored value to use, and stops in the rest after a set. */
-export async function useEverything(store, clock) {
+export async function playSampleUse(store, clock) {
   await setUp(store);
   const program = await planTraining(store);
   await trainOnce(store, program);
+  await turnOnSync(store);
 
   clock.now += 2 * DAY_MS;
   await setAway(store, true);
