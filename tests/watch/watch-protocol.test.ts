@@ -3,80 +3,12 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 
+import { storedRest } from '@/features/rest-timer/rest-timer.store';
 import { finishSession } from '@/features/session/session.commands';
-import { loadSession } from '@/features/session/session.repository';
-import { changeSet } from '@/features/session/set.commands';
-import { serveWatch } from '@/features/watch/serve-watch';
-import {
-  begin,
-  linearLift,
-  logPlanned,
-  openTestStore
-} from '@tests/support/test-store';
-
-/** A phone, and a watch that follows SessionModel.swift. Messages wait in `air` until delivered. */
-async function pair() {
-  const { store } = await openTestStore();
-  const session = await begin(store, [linearLift(60), linearLift(40)]);
-  const air = [];
-  const watch = { snapshot: null, outbox: [], made: 0 };
-  let toPhone;
-  const stop = serveWatch(store, {
-    send: json =>
-      air.push(() => {
-        watch.snapshot = JSON.parse(json);
-        watch.outbox = watch.outbox.filter(
-          ({ commandId }) => !watch.snapshot.acknowledged.includes(commandId)
-        );
-      }),
-    listen(onMessage) {
-      toPhone = onMessage;
-      return () => {};
-    }
-  });
-  const sets = async () =>
-    (await store.read(reader => loadSession(reader, session.id))).lifts.flatMap(
-      lift => lift.sets
-    );
-  const resend = () =>
-    watch.outbox.forEach(command =>
-      air.push(() => toPhone(JSON.stringify(command)))
-    );
-  async function settle() {
-    do {
-      resend();
-      air.splice(0).forEach(deliver => deliver());
-      await sets();
-      await pause(2);
-      await sets();
-    } while (air.length || watch.outbox.length || !watch.snapshot);
-  }
-  function log() {
-    const { sets, lifts, change } = watch.snapshot;
-    const set = sets.find(
-      set =>
-        !watch.outbox.some(
-          sent =>
-            sent.liftId === set.liftId && sent.plannedIndex === set.plannedIndex
-        )
-    );
-    if (!set) return null;
-    const { exerciseId, unit } = lifts.find(lift => lift.liftId === set.liftId);
-    const command = {
-      ...set,
-      exerciseId,
-      unit,
-      commandId: `c${watch.made++}`,
-      seenChange: change,
-      loggedAt: store.now()
-    };
-    watch.outbox.push(command);
-    resend();
-    return command;
-  }
-  await settle();
-  return { store, session, air, watch, stop, sets, settle, log, toPhone };
-}
+import { changeSet, rateSet } from '@/features/session/set.commands';
+import { exerciseBySlug } from '@/catalog/exercises';
+import { linearLift, logPlanned } from '@tests/support/test-store';
+import { pair } from '@tests/watch/simulated-watch';
 
 test('each set is logged once over a link that drops, repeats, delays and reorders', async () => {
   const step = fc.tuple(
@@ -143,7 +75,8 @@ test('a bad message changes nothing', async () => {
     null,
     '{',
     'null',
-    JSON.stringify({ ...good, count: '5' })
+    JSON.stringify({ ...good, count: '5' }),
+    JSON.stringify({ commandId: 'skip', skippedAt: 'now' })
   ])
     toPhone(json);
   watch.outbox = [
@@ -155,5 +88,66 @@ test('a bad message changes nothing', async () => {
   await settle();
   assert.deepEqual(await sets(), []);
   assert.match(watch.snapshot.notice, /^Not saved/);
+  stop();
+});
+
+test('away from the phone, the watch offers the set that the phone would', async () => {
+  const squat = linearLift(60);
+  const pyramid = {
+    ...squat,
+    slot: { ...squat.slot, repPattern: 'descending' }
+  };
+  // No dumbbell is 5% lighter, so a hard set cuts the reps until the weight changes.
+  const curl = linearLift(10, exerciseBySlug('dumbbell-curl'));
+  for (const [lift, rpe, weight, wanted] of [
+    [squat, null, 65, [65, 5]],
+    [squat, 10, 57.5, [57.5, 5]],
+    [pyramid, null, 50, [47.5, 9]],
+    [curl, 10, 10, [10, 4]],
+    [curl, 10, 8, [8, 5]]
+  ]) {
+    const { store, session, stop, settle, log, nextSet } = await pair([lift]);
+    const offered = () => [nextSet().weight, nextSet().count];
+    await rateSet(store, await logPlanned(store, session.lifts[0], 0), rpe);
+    await settle();
+    log({ weight });
+    assert.deepEqual(offered(), wanted);
+    await settle();
+    assert.deepEqual(offered(), wanted);
+    stop();
+  }
+});
+
+test('Skip rest ends the phone’s rest, even when it overtakes its set', async () => {
+  const { store, air, watch, stop, settle, log, skipRest, toPhone } =
+    await pair();
+  log();
+  await settle();
+  assert.ok(watch.snapshot.restEndsAt);
+  skipRest();
+  await settle();
+  assert.deepEqual(
+    [storedRest.read(store), watch.snapshot.restEndsAt],
+    [null, null]
+  );
+
+  log();
+  air.length = 0;
+  toPhone(JSON.stringify(skipRest()));
+  await settle();
+  assert.equal(storedRest.read(store), null);
+  stop();
+});
+
+test('a late skip or set leaves a newer rest running', async () => {
+  const { store, session, stop, sets, settle, log, skipRest } = await pair();
+  log();
+  skipRest();
+  await logPlanned(store, session.lifts[1], 0);
+  const rest = storedRest.read(store);
+  await settle();
+  assert.equal((await sets()).length, 2);
+  assert.ok(rest);
+  assert.deepEqual(storedRest.read(store), rest);
   stop();
 });

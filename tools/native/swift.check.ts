@@ -5,7 +5,7 @@ import { globSync } from 'glob';
 import { Language, Parser } from 'web-tree-sitter';
 
 import { requestSchema } from '@/features/voice/siri-request';
-import { commandSchema } from '@/features/watch/watch-messages';
+import { commandSchema, skipSchema } from '@/features/watch/watch-messages';
 
 const sources = globSync('{targets,plugins}/**/*.swift').map(file => ({
   file,
@@ -64,6 +64,7 @@ test('the watch reads the fields that the phone sends', () => {
 test('the phone reads the fields that the watch and Siri send', () => {
   for (const [name, schema] of Object.entries({
     WatchCommand: commandSchema,
+    WatchSkip: skipSchema,
     SiriRequest: requestSchema
   })) {
     const fields = Object.entries(schema.describe().fields).map(

@@ -5,7 +5,7 @@ import {
   type WatchSnapshot
 } from '@/features/watch/watch-messages';
 import { loadWatchSession } from '@/features/watch/watch-snapshot.repository';
-import { logFromWatch } from '@/features/watch/watch.commands';
+import { logFromWatch, skipFromWatch } from '@/features/watch/watch.commands';
 import { UserError } from '@/lib/user-error';
 
 // Forgetting one costs only a resend.
@@ -40,8 +40,12 @@ export function serveWatch(store: Store, link: WatchLink): () => void {
     const command = parseCommand(json);
     if (!command) return;
     try {
-      await logFromWatch(store, command);
-      notice = null;
+      if ('skippedAt' in command) {
+        skipFromWatch(store, command);
+      } else {
+        await logFromWatch(store, command);
+        notice = null;
+      }
     } catch (error) {
       // A failed write stays unacknowledged, so the watch sends it again.
       if (!(error instanceof UserError)) throw error;

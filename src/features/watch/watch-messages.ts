@@ -20,6 +20,8 @@ export interface WatchSet {
   weight: number;
   /** Reps, or seconds for a hold. */
   count: number;
+  /** Its count once it follows a weight changed on the watch. Null if it keeps its own weight. */
+  followingCount: number | null;
   restSeconds: number;
 }
 
@@ -51,12 +53,22 @@ export const commandSchema = object({
 
 export type WatchCommand = InferType<typeof commandSchema>;
 
+export const skipSchema = object({
+  commandId: id,
+  skippedAt: number().required()
+}).required();
+
+export type WatchSkip = InferType<typeof skipSchema>;
+
 const MAX_LENGTH = 1000;
 
-export function parseCommand(json: unknown): WatchCommand | null {
+export function parseCommand(json: unknown): WatchCommand | WatchSkip | null {
   if (typeof json !== 'string' || json.length > MAX_LENGTH) return null;
   try {
-    return commandSchema.validateSync(JSON.parse(json), { strict: true });
+    const message: object = JSON.parse(json);
+    return 'skippedAt' in message
+      ? skipSchema.validateSync(message, { strict: true })
+      : commandSchema.validateSync(message, { strict: true });
   } catch {
     return null;
   }

@@ -1,5 +1,6 @@
 import { changeCounter } from '@/db/schema/bookkeeping.schema';
 import type { Reader } from '@/db/store.types';
+import { isStraight } from '@/engine/live/walk-sets';
 import { stepWeight } from '@/engine/loads';
 import type { Loads } from '@/engine/prescription.types';
 import { storedRest } from '@/features/rest-timer/rest-timer.store';
@@ -53,13 +54,16 @@ function setsToDo(
     });
     next = nextSet({ lifts });
     const target = lift.targets[plannedIndex];
-    if (!target) continue;
+    const { plan } = lift;
+    if (!target || !plan) continue;
     sets.push({
       liftId: lift.id,
       plannedIndex,
       title: `Set ${plannedIndex + 1} of ${lift.targets.length}`,
       weight: target.weight,
       count: target.reps,
+      // A changed weight ends any live change, so the planned reps come back.
+      followingCount: isStraight(plan) ? plan.sets[plannedIndex]!.reps : null,
       restSeconds:
         next?.restFirst === false ? 0 : restLength(lift.source, rests)
     });

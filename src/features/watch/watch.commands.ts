@@ -2,10 +2,30 @@ import { eq } from 'drizzle-orm';
 
 import { sessionLifts } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
-import { shiftRest, storedRest } from '@/features/rest-timer/rest-timer.store';
+import { storedValue } from '@/db/values';
+import {
+  shiftRest,
+  stopRest,
+  storedRest
+} from '@/features/rest-timer/rest-timer.store';
 import { logSet } from '@/features/session/set.commands';
-import type { WatchCommand } from '@/features/watch/watch-messages';
+import type { WatchCommand, WatchSkip } from '@/features/watch/watch-messages';
 import { UserError } from '@/lib/user-error';
+
+/** Kept because a skip can overtake the set whose rest it ends. */
+const lastSkip = storedValue('watch-skipped-at', 0);
+
+function stopSkippedRest(store: Store): void {
+  const rest = storedRest.read(store);
+  if (rest && rest.startedAt <= lastSkip.read(store)) stopRest(store);
+}
+
+/** Ends the rest that was running when Skip was pressed, and never a later one. */
+export function skipFromWatch(store: Store, { skippedAt }: WatchSkip): void {
+  const at = Math.min(skippedAt, store.now());
+  lastSkip.keep(store, Math.max(at, lastSkip.read(store)));
+  stopSkippedRest(store);
+}
 
 /** Safe to repeat, in any order, and after Finish. */
 export async function logFromWatch(
@@ -36,7 +56,13 @@ export async function logFromWatch(
 
   // The rest began on the wrist, however long the message took.
   const rest = storedRest.read(store);
-  if (rest?.setId === setId && restBefore?.setId !== setId) {
-    shiftRest(store, Math.min(0, command.loggedAt - rest.startedAt) / 1000);
+  if (rest?.setId !== setId || restBefore?.setId === setId) return;
+  const startedAt = Math.min(command.loggedAt, rest.startedAt);
+  if (restBefore && restBefore.startedAt > startedAt) {
+    storedRest.keep(store, restBefore);
+  } else {
+    storedRest.keep(store, { ...rest, startedAt });
+    shiftRest(store, (startedAt - rest.startedAt) / 1000);
   }
+  stopSkippedRest(store);
 }
