@@ -1,43 +1,21 @@
-const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { readFileSync } = require('node:fs');
 const {
   AndroidConfig,
   IOSConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withStringsXml
+  withAndroidManifest
 } = require('expo/config-plugins');
+const { withAndroidFile, withAndroidStrings } = require('./android-files');
 
-const source = name => readFileSync(require.resolve(`./voice/${name}`), 'utf8');
 const SHORTCUTS = 'android.app.shortcuts';
 const LABELS = { shortcut_start: 'Start workout', shortcut_log: 'Log set' };
 
 function withAppActions(config) {
-  config = withDangerousMod(config, [
-    'android',
-    mod => {
-      const folder = join(
-        mod.modRequest.platformProjectRoot,
-        'app/src/main/res/xml'
-      );
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(
-        join(folder, 'shortcuts.xml'),
-        source('shortcuts.xml')
-          .replaceAll('$SCHEME', mod.scheme)
-          .replaceAll('$PACKAGE', mod.android.package)
-      );
-      return mod;
-    }
-  ]);
-  config = withStringsXml(config, mod => {
-    const items = Object.entries(LABELS).map(([name, text]) => ({
-      $: { name },
-      _: text
-    }));
-    mod.modResults = AndroidConfig.Strings.setStringItem(items, mod.modResults);
-    return mod;
-  });
+  config = withAndroidFile(
+    config,
+    require.resolve('./voice/shortcuts.xml'),
+    'res/xml/shortcuts.xml'
+  );
+  config = withAndroidStrings(config, LABELS);
   return withAndroidManifest(config, mod => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
       mod.modResults
@@ -56,6 +34,9 @@ function withAppActions(config) {
 module.exports = config =>
   IOSConfig.XcodeProjectFile.withBuildSourceFile(withAppActions(config), {
     filePath: 'WorkoutIntents.swift',
-    contents: source('WorkoutIntents.swift'),
+    contents: readFileSync(
+      require.resolve('./voice/WorkoutIntents.swift'),
+      'utf8'
+    ),
     overwrite: true
   });

@@ -85,6 +85,31 @@ test('health access is declared', () => {
   );
 });
 
+test('Health Connect’s privacy link opens a page that says what is read and why', () => {
+  const manifest = holds(
+    MANIFEST,
+    'android:targetActivity=".HealthPrivacyActivity"'
+  );
+  const handlers = manifest
+    .split('<activity ')
+    .filter(activity => activity.includes('ACTION_SHOW_PERMISSIONS_RATIONALE'));
+  assert.deepEqual(
+    handlers.map(activity => /android:name="([^"]+)"/.exec(activity)?.[1]),
+    ['.HealthPrivacyActivity']
+  );
+  holds(
+    'android/**/app/strengthprogression/HealthPrivacyActivity.kt',
+    'package app.strengthprogression'
+  );
+  holds(
+    'android/**/values/strings.xml',
+    'health_privacy_title',
+    'health_privacy_text',
+    'sleep',
+    'readiness score'
+  );
+});
+
 test('no rule leaves history out of Android backups', () => {
   assert.doesNotMatch(
     holds(MANIFEST, 'android:allowBackup="true"'),
