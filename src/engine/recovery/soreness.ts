@@ -43,9 +43,10 @@ export function guessSoreness(
 
 /** Each muscle's half-life in hours, from its check-ins in the order of their sessions. */
 export function learnHalfLives(
-  checkins: readonly Checkin[]
+  checkins: readonly Checkin[],
+  from = perMuscle(() => DEFAULT_HALF_LIFE)
 ): PerMuscle<number> {
-  const halfLives = perMuscle(() => DEFAULT_HALF_LIFE);
+  const halfLives = { ...from };
   for (const { muscle, guess, answer } of checkins) {
     const direction = Math.sign(
       SORENESS_LEVELS.indexOf(answer) - SORENESS_LEVELS.indexOf(guess)

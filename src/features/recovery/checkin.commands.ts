@@ -5,6 +5,7 @@ import {
   loadCheckin,
   type MuscleCheckin
 } from '@/features/recovery/checkin.repository';
+import { advanceHalfLives } from '@/features/recovery/half-life.repository';
 import { derivedId } from '@/lib/ids';
 import { UserError } from '@/lib/user-error';
 
@@ -24,16 +25,19 @@ export function answerCheckin(
         `A check-in closes ${CHECKIN_HOURS} hours after its session.`
       );
     }
-    for (const { saved, ...row } of checkin.muscles) {
-      const corrected = row.muscle === correction?.muscle;
-      if (saved && !corrected) continue;
-      await writer.put(sorenessCheckins, {
-        ...row,
-        ...(corrected && correction),
-        // One row a muscle and session, so that an answer counts once on any device.
-        id: derivedId(`checkin ${sessionId} ${row.muscle}`),
-        sessionId
-      });
-    }
+    const session = { id: sessionId, startedAt: checkin.startedAt };
+    await advanceHalfLives(writer, session, async () => {
+      for (const { saved, ...row } of checkin.muscles) {
+        const corrected = row.muscle === correction?.muscle;
+        if (saved && !corrected) continue;
+        await writer.put(sorenessCheckins, {
+          ...row,
+          ...(corrected && correction),
+          // One row a muscle and session, so that an answer counts once on any device.
+          id: derivedId(`checkin ${sessionId} ${row.muscle}`),
+          sessionId
+        });
+      }
+    });
   });
 }

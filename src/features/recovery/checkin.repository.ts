@@ -20,6 +20,7 @@ export interface MuscleCheckin extends Checkin {
 export interface SessionCheckin {
   sessionId: string;
   sessionName: string;
+  startedAt: number;
   endedAt: number;
   /** The most trained first. */
   muscles: MuscleCheckin[];
@@ -63,6 +64,12 @@ export async function loadCheckin(
       return { muscle, guess, answer: guess, pain: false, saved: false };
     });
   return muscles.length > 0
-    ? { sessionId, sessionName: session.name, endedAt, muscles }
+    ? {
+        sessionId,
+        sessionName: session.name,
+        startedAt: session.startedAt,
+        endedAt,
+        muscles
+      }
     : null;
 }

@@ -5,6 +5,8 @@ import { claimStartTime } from '@/features/progression/history-order.repository'
 import { reviseForChoicesIn } from '@/features/progression/lift-event.repository';
 import { advanceBySession } from '@/features/progression/training-state.repository';
 import { easeSession } from '@/features/readiness/easing/ease-session.commands';
+import { awaitTodaysReadings } from '@/features/readiness/fresh-readings';
+import { advanceHalfLives } from '@/features/recovery/half-life.repository';
 import { stopRest } from '@/features/rest-timer/rest-timer.store';
 import {
   insertLifts,
@@ -31,10 +33,11 @@ export interface SessionRequest {
 }
 
 /** Gives the new session's id, or that of the one already open. */
-export function startSession(
+export async function startSession(
   store: Store,
   { lifts, ...about }: SessionRequest
 ): Promise<string> {
+  await awaitTodaysReadings(store);
   return store.write(async writer => {
     const open = await loadOpenSessionRow(writer);
     if (open) return open.id;
@@ -82,8 +85,10 @@ export function finishSession(store: Store, sessionId: string): Promise<void> {
       forgotten ? lastWork : writer.now(),
       session.startedAt
     );
-    await advanceBySession(writer, session, () =>
-      writer.patch(sessions, sessionId, { state: 'finished', endedAt })
+    await advanceHalfLives(writer, session, () =>
+      advanceBySession(writer, session, () =>
+        writer.patch(sessions, sessionId, { state: 'finished', endedAt })
+      )
     );
   });
 }

@@ -4,15 +4,13 @@ import { AppState } from 'react-native';
 import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { useStoredValue } from '@/db/hooks/use-stored-value';
+import { followHealth } from '@/features/readiness/fresh-readings';
 import {
   denialExplained,
   eraseHealthData,
   healthAccess
 } from '@/features/readiness/health-data.store';
-import {
-  connectHealth,
-  refreshReadings
-} from '@/features/readiness/health.commands';
+import { connectHealth } from '@/features/readiness/health.commands';
 import { healthSource } from '@/features/readiness/health/health-source';
 
 export function useHealthAccess() {
@@ -36,14 +34,11 @@ export function useHealthAccess() {
 export function useFreshReadings(): void {
   const store = useStore();
   useEffect(() => {
-    function refresh() {
-      if (!healthSource || AppState.currentState === 'background') return;
-      // A locked phone refuses. The last readings stand, and a missing day has no score.
-      refreshReadings(store, healthSource).catch(() => undefined);
-    }
-    refresh();
+    if (!healthSource) return;
+    const read = followHealth(store, healthSource);
+    if (AppState.currentState !== 'background') void read();
     const listener = AppState.addEventListener('change', state => {
-      if (state === 'active') refresh();
+      if (state === 'active') void read();
     });
     return () => listener.remove();
   }, [store]);
