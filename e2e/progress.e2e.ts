@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
@@ -8,15 +9,31 @@ import {
 import { openApp } from '@e2e/support/open-app';
 import { finishSession, logSet } from '@e2e/support/session-steps';
 
-test('progress charts a session, and keeps a bodyweight and a goal', async t => {
+async function dragAcross(page, chart) {
+  const { x, y, width } = await chart.boundingBox();
+  await page.mouse.move(x + 70, y + 80);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 10, y + 80, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('progress charts a session, and keeps, changes and deletes a bodyweight and a goal', async t => {
   const { page, advanceDays } = await openApp(t, {
     width: 360,
     now: '2027-03-01T12:00:00Z'
   });
   const press = name => page.getByRole('button', { name, exact: true }).click();
+  async function deleteAndUndo(entry) {
+    await entry.click();
+    await press('Delete');
+    await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+    await entry.waitFor({ state: 'detached' });
+    await press('Undo');
+    await entry.waitFor();
+  }
   await onboard(page, { weights: { 'Back squat': 60 } });
   await startNextSession(page);
-  for (let set = 0; set < 3; set++) await logSet(page);
+  for (let set = 0; set < 4; set++) await logSet(page);
   await finishSession(page);
   await leaveSummary(page);
   await page.getByRole('tab', { name: 'Progress' }).click();
@@ -25,6 +42,20 @@ test('progress charts a session, and keeps a bodyweight and a goal', async t => 
     .locator('canvas')
     .waitFor();
   await page.getByText('Weight 60 to 62.5 kg').waitFor();
+
+  await press('Change lift: Barbell Back Squat');
+  await page.getByRole('searchbox').fill('deadlift');
+  await page.getByText('No lift by that name').waitFor();
+  await page.getByRole('searchbox').fill('press bench');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Bench Press/ })
+    .click();
+  await page
+    .getByRole('button', { name: 'Change lift: Barbell Bench Press' })
+    .waitFor();
+  await page.getByRole('radio', { name: 'Reps' }).click();
+  await page.getByRole('img', { name: 'Most reps chart: 5 reps' }).waitFor();
 
   for (const [date, weight] of [
     ['2027-02-01', '82'],
@@ -40,6 +71,20 @@ test('progress charts a session, and keeps a bodyweight and a goal', async t => 
   await weights.locator('canvas').waitFor();
   await weights.click({ position: { x: 70, y: 80 } });
   await page.getByTestId('chart-readout').getByText('82 kg').waitFor();
+  await dragAcross(page, weights);
+  await page.getByTestId('chart-readout').getByText('80.5 kg').waitFor();
+
+  await press('Entries');
+  await page.getByRole('button', { name: /^1 Feb 2027/ }).click();
+  await page.getByRole('textbox', { name: 'Bodyweight (kg)' }).fill('0');
+  await press('Save');
+  await page.getByText('Bodyweight must be from 1 to 1000.').waitFor();
+  await page.getByRole('textbox', { name: 'Bodyweight (kg)' }).fill('83');
+  await page.getByRole('dialog').getByLabel('Date').fill('2027-02-02');
+  await press('Save');
+  await page.getByText('Down 2.5 kg from 2 Feb 2027').waitFor();
+  await deleteAndUndo(page.getByRole('button', { name: /^2 Feb 2027/ }));
+  await weights.waitFor();
 
   await press('Add goal');
   await press('Choose a lift');
@@ -51,7 +96,13 @@ test('progress charts a session, and keeps a bodyweight and a goal', async t => 
     .click();
   await page.getByRole('textbox', { name: 'Target 1RM (kg)' }).fill('100');
   await press('Save');
-  await page.getByText('Now 70 kg · Not enough data').waitFor();
+  const goal = page.getByRole('button', { name: /Now 70 kg/ });
+  assert.match(await goal.innerText(), /100 kg[^]*Not enough data/);
+  await goal.click();
+  await page.getByRole('textbox', { name: 'Target 1RM (kg)' }).fill('70');
+  await press('Save');
+  await goal.getByText('Reached on 1 Mar 2027').waitFor();
+  await deleteAndUndo(goal);
 
   await advanceDays(100);
   await page.getByText('Older sessions are kept').waitFor();

@@ -1,46 +1,18 @@
-import { useFormik } from 'formik';
-
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { NumberField } from '@/components/ui/number-field';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
-import { useStore } from '@/db/hooks/use-store';
 import { formatWeight } from '@/engine/units';
 import type { Bodyweight } from '@/features/progress/bodyweight/bodyweight.repository';
-import { formatDay } from '@/features/progress/chart/series';
 import { EntrySheet } from '@/features/progress/components/entry-sheet';
+import { useBodyweightForm } from '@/features/progress/hooks/use-bodyweight';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
-import { saveBodyweight } from '@/features/progress/entry.commands';
-import { bodyweightSchema } from '@/features/progress/entry.schema';
-import { useSettings } from '@/features/settings/hooks/use-settings';
 import { calendarDay, dateOfDay } from '@/lib/calendar-day';
-import { useToday } from '@/lib/use-now';
 
 export function BodyweightSheet({
   entry,
   entries,
   ...sheet
 }: EntryProps<Bodyweight> & { entries: readonly Bodyweight[] }) {
-  const store = useStore();
-  const today = useToday();
-  const settings = useSettings();
-  const { unit } = entry ?? settings;
-  const schema = bodyweightSchema(today);
-  const form = useFormik({
-    initialValues: {
-      value: String(entry?.value ?? ''),
-      day: entry?.day ?? today
-    },
-    validationSchema: schema,
-    async onSubmit(typed) {
-      const { day, value } = schema.cast(typed);
-      const save = () => saveBodyweight(store, { day, value, unit }, entry?.id);
-      if (!(await attempt(save))) return;
-      sheet.onClose();
-      showSnackbar({
-        message: `Saved ${formatWeight(value, unit)} for ${formatDay(day)}`
-      });
-    }
-  });
+  const { form, unit, today } = useBodyweightForm(entry, sheet.onClose);
   const { values, errors } = form;
   const taken = entries.find(
     ({ id, day }) => day === values.day && id !== entry?.id

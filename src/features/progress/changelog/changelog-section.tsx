@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,20 +9,17 @@ import { Disclosure } from '@/components/ui/disclosure';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
 import {
   summariseWeek,
   type ChangelogWeek
 } from '@/features/progress/changelog/changelog';
-import { loadChangelog } from '@/features/progress/changelog/changelog.repository';
 import { formatDay } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
-import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { useChangelog } from '@/features/progress/hooks/use-changelog';
 import { weekStart } from '@/lib/calendar-day';
 import { useToday } from '@/lib/use-now';
 
-const PAGE_WEEKS = 12;
 const MARKS = {
   progression: { as: TrendingUp, tone: 'primary' },
   deload: { as: TrendingDown, tone: 'warning' },
@@ -62,34 +57,29 @@ function Week({ week, open }: { week: ChangelogWeek; open: boolean }) {
 }
 
 export function ChangelogSection() {
-  const [pages, setPages] = useState(0);
-  // Earlier weeks cost a replay, which coming back after a session must not repeat.
-  if (!useIsFocused() && pages > 0) setPages(0);
-  const query = useQuery(loadChangelog, useFirstVisibleDay(), pages > 0);
-  const { weeks, hasEarlier } = query.data ?? {};
-  const shown = weeks?.slice(0, Math.max(1, pages) * PAGE_WEEKS) ?? [];
+  const { query, weeks, hasMore, showMore } = useChangelog();
 
   return (
     <Section title="Weekly changelog">
       {!weeks ? (
         <QueryState query={query} />
-      ) : shown.length === 0 ? (
+      ) : weeks.length === 0 ? (
         <NoteCard>
           Each week’s progressions, deloads and records are listed here.
         </NoteCard>
       ) : (
         <ListCard>
-          {shown.map((week, index) => (
+          {weeks.map((week, index) => (
             <Week key={week.weekStart} week={week} open={index === 0} />
           ))}
         </ListCard>
       )}
-      {weeks && (hasEarlier || shown.length < weeks.length) && (
+      {hasMore && (
         <Button
           variant="secondary"
           label="Show earlier weeks"
           loading={query.isPlaceholderData}
-          onPress={() => setPages(pages + 1)}
+          onPress={showMore}
         />
       )}
     </Section>

@@ -18,7 +18,7 @@ export function valueAxis(points: readonly SeriesPoint[]): Axis {
   const values = points.flatMap(({ value, trend }) => [value, trend ?? value]);
   const low = values.reduce((a, b) => Math.min(a, b));
   const high = values.reduce((a, b) => Math.max(a, b));
-  const rough = Math.max(1, (high - low) / 4);
+  const rough = Math.max(1, (high - low) / 5);
   const power = 10 ** Math.floor(Math.log10(rough));
   const step = power * ([1, 2, 5].find(size => size * power >= rough) ?? 10);
   const margin = low === high ? step : 0;

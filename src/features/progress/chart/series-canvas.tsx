@@ -5,11 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 
 import { dayAxis, valueAxis } from '@/features/progress/chart/axes';
-import type { Series, SeriesPoint } from '@/features/progress/chart/series';
+import {
+  MOST_DOTS,
+  type Series,
+  type SeriesPoint
+} from '@/features/progress/chart/series';
 import { fontFiles } from '@/theme/fonts';
 import { useTheme } from '@/theme/theme-provider';
 
-const MOST_DOTS = 40;
 const SCRUB_START = 8;
 
 interface SeriesCanvasProps {

@@ -10,7 +10,8 @@ import {
   formatDay,
   formatValue,
   nearestPoint,
-  type Series
+  type Series,
+  type SeriesPoint
 } from '@/features/progress/chart/series';
 
 const SeriesCanvas = lazySkia(
@@ -20,13 +21,19 @@ const SeriesCanvas = lazySkia(
 
 interface SeriesChartProps {
   series: Series;
+  best?: SeriesPoint | null;
   band?: readonly [from: number, to: number];
   /** Controls and notes, under the drawing. */
   children?: ReactNode;
 }
 
 /** A line over time, with a readout of the point last touched. */
-export function SeriesChart({ series, band, children }: SeriesChartProps) {
+export function SeriesChart({
+  series,
+  best,
+  band,
+  children
+}: SeriesChartProps) {
   const [touchedDay, setTouchedDay] = useState<number | null>(null);
   const { points } = series;
   const chosen = points.find(({ day }) => day === touchedDay) ?? points.at(-1);
@@ -61,9 +68,16 @@ export function SeriesChart({ series, band, children }: SeriesChartProps) {
         />
       </View>
       {change && (
-        <Text variant="label" tone="secondary">
-          {change}
-        </Text>
+        <View className="gap-0.5">
+          <Text variant="label" tone="secondary">
+            {change}
+          </Text>
+          {best && (
+            <Text variant="label" tone="secondary">
+              {`Best ${formatValue(best.value, series)} on ${formatDay(best.day)}`}
+            </Text>
+          )}
+        </View>
       )}
       {children}
     </View>

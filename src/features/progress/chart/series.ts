@@ -21,6 +21,9 @@ export interface Series {
 
 type Scale = Pick<Series, 'unit' | 'decimals'>;
 
+/** With more points than this, dots on a line run together. */
+export const MOST_DOTS = 40;
+
 export function formatDay(day: number): string {
   return format(dateOfDay(day), 'd MMM yyyy');
 }

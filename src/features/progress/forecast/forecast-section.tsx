@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
 import {
@@ -16,15 +15,14 @@ import {
 } from '@/features/progress/forecast/forecast-text';
 import {
   FORECAST_WEEKS,
-  loadForecast,
   type Forecast
 } from '@/features/progress/forecast/forecast.repository';
 import { LiftForecastRow } from '@/features/progress/forecast/lift-forecast-row';
+import { useForecast } from '@/features/progress/hooks/use-forecast';
 import { useTier } from '@/features/tier/hooks/use-tier';
 import { allows } from '@/features/tier/tier.policy';
 import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
 import { cn } from '@/lib/cn';
-import { useToday } from '@/lib/use-now';
 
 const FIRST_LIFTS = 4;
 const WEEKS = Array.from({ length: FORECAST_WEEKS }, (_, index) => index + 1);
@@ -66,7 +64,7 @@ function Weeks({ today, deloadWeek }: Forecast) {
 }
 
 function ForecastCard() {
-  const query = useQuery(loadForecast, useToday());
+  const query = useForecast();
   const [all, setAll] = useState(false);
   const forecast = query.data;
   if (!forecast) return <QueryState query={query} />;

@@ -18,9 +18,8 @@ import {
 } from '@/features/progress/forecast/outlook.repository';
 import { everyFewDays } from '@/features/progress/forecast/schedule';
 import { loadLiftChart } from '@/features/progress/lifts/lift-chart.repository';
+import { CURRENT_DAYS } from '@/features/progress/lifts/lift-series';
 import { calendarDay } from '@/lib/calendar-day';
-
-const CURRENT_DAYS = 28;
 
 export interface Goal {
   id: string;

@@ -3,22 +3,16 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
-import { goalLifts } from '@/db/schema/tracking.schema';
 import { formatWeight } from '@/engine/units';
 import { formatDay, formatValue } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
-import { useEntry } from '@/features/progress/hooks/use-entry';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
 import { GoalSheet } from '@/features/progress/goals/goal-sheet';
-import {
-  loadGoals,
-  type Goal
-} from '@/features/progress/goals/goal.repository';
+import type { Goal } from '@/features/progress/goals/goal.repository';
+import { useGoalEntry, useGoals } from '@/features/progress/hooks/use-goals';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
-import { useToday } from '@/lib/use-now';
 
 function describeDate(date: Goal['date'], firstVisibleDay: number): string {
   switch (date.kind) {
@@ -66,8 +60,8 @@ function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
 }
 
 export function GoalsSection() {
-  const query = useQuery(loadGoals, useToday());
-  const sheet = useEntry<Goal>(goalLifts, 'Goal deleted');
+  const query = useGoals();
+  const sheet = useGoalEntry();
   const goals = query.data;
 
   return (

@@ -12,6 +12,7 @@ import {
   type LiftChart
 } from '@/features/progress/lifts/lift-series';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
+import { loadOpenSession } from '@/features/session/session.repository';
 
 export interface TrainedLift {
   exercise: Exercise;
@@ -20,8 +21,8 @@ export interface TrainedLift {
 
 type SetTuple = [number, number, Unit, number, number | null];
 
-/** The lifts done since a day: the latest first, and of one session the heaviest. */
-export async function loadTrainedLifts(
+/** The latest first, and of one session the heaviest. */
+async function loadFinishedLifts(
   reader: Reader,
   firstDay: number
 ): Promise<TrainedLift[]> {
@@ -47,7 +48,36 @@ export async function loadTrainedLifts(
     .sort((a, b) => b.lastDay - a.lastDay || heaviest(b) - heaviest(a));
 }
 
-/** A lift's best figures on each day from `firstDay` on, in `unit`. */
+/** The open session's lifts that have a working set, the last logged first. */
+async function loadLiftsInHand(reader: Reader): Promise<TrainedLift[]> {
+  const session = await loadOpenSession(reader);
+  if (!session) return [];
+  return session.lifts
+    .flatMap(({ exercise, sets }) =>
+      sets
+        .filter(({ kind }) => kind === 'working')
+        .map(({ position }) => ({ exercise, position }))
+    )
+    .sort((a, b) => b.position - a.position)
+    .map(({ exercise }) => ({ exercise, lastDay: session.day }));
+}
+
+/** The lifts done since a day, the latest first. */
+export async function loadTrainedLifts(
+  reader: Reader,
+  firstDay: number
+): Promise<TrainedLift[]> {
+  const lifts = new Map<string, TrainedLift>();
+  for (const lift of [
+    ...(await loadLiftsInHand(reader)),
+    ...(await loadFinishedLifts(reader, firstDay))
+  ]) {
+    if (!lifts.has(lift.exercise.id)) lifts.set(lift.exercise.id, lift);
+  }
+  return [...lifts.values()];
+}
+
+/** A lift's best figures on each day from `firstDay` on, in `unit`. An open session counts. */
 export async function loadLiftChart(
   reader: Reader,
   exerciseId: string,
@@ -66,7 +96,7 @@ export async function loadLiftChart(
     .crossJoin(setEntries)
     .where(
       and(
-        eq(sessions.state, 'finished'),
+        inArray(sessions.state, ['active', 'finished']),
         eq(sessions.deleted, false),
         fromDay(firstDay),
         eq(sessionLifts.sessionId, sessions.id),

@@ -3,29 +3,24 @@ import { useState } from 'react';
 import { Disclosure } from '@/components/ui/disclosure';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { useQuery } from '@/db/hooks/use-query';
 import { SeriesChart } from '@/features/progress/chart/series-chart';
 import { SeriesList } from '@/features/progress/chart/series-list';
-import { useRange } from '@/features/progress/chart/use-range';
+import { useRange } from '@/features/progress/hooks/use-range';
 import { QueryState } from '@/features/progress/components/query-state';
-import {
-  loadLiftChart,
-  type TrainedLift
-} from '@/features/progress/lifts/lift-chart.repository';
+import { useLiftChart } from '@/features/progress/hooks/use-lifts';
+import type { TrainedLift } from '@/features/progress/lifts/lift-chart.repository';
 import {
   hasEstimate,
-  seriesOf,
+  pastOf,
   tellingMeasure,
   type Measure
 } from '@/features/progress/lifts/lift-series';
 import { countLabel, weightLabel } from '@/features/session/set-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
 import { plural } from '@/lib/plural';
 
 export function LiftChart({ exercise, lastDay }: TrainedLift) {
   const range = useRange('Lift range', lastDay);
-  const { unit } = useSettings();
-  const query = useQuery(loadLiftChart, exercise.id, range.firstDay, unit);
+  const query = useLiftChart(exercise.id, range.firstDay);
   const [picked, setPicked] = useState<{ of: string; measure: Measure }>();
   const chart = query.data;
   if (!chart) return <QueryState query={query} />;
@@ -42,7 +37,7 @@ export function LiftChart({ exercise, lastDay }: TrainedLift) {
     picked?.of === exercise.id && points[picked.measure].length > 0
       ? picked.measure
       : tellingMeasure(chart);
-  const series = seriesOf(chart, measure);
+  const { series, smoothed, best } = pastOf(chart, measure);
   const unestimated = points.count.length - points.e1rm.length;
   const explainsGaps =
     hasEstimate(loading) &&
@@ -51,7 +46,12 @@ export function LiftChart({ exercise, lastDay }: TrainedLift) {
 
   return (
     <>
-      <SeriesChart key={exercise.id} series={series}>
+      <SeriesChart key={exercise.id} series={series} best={best}>
+        {smoothed && (
+          <Text variant="label" tone="muted">
+            Each dot is a day. The line is your best of the four weeks up to it.
+          </Text>
+        )}
         {explainsGaps && (
           <Text variant="label" tone="muted">
             {`No estimated 1RM on ${plural(unestimated, 'day')}: it takes a set of 10 reps or fewer, with a weight.`}

@@ -3,7 +3,11 @@ import type { Loading, Unit } from '@/engine/lift.types';
 import { harderWay } from '@/engine/loading/difficulty';
 import { estimateOneRepMax } from '@/engine/one-rep-max';
 import { convertWeight } from '@/engine/units';
-import type { Series } from '@/features/progress/chart/series';
+import {
+  MOST_DOTS,
+  type Series,
+  type SeriesPoint
+} from '@/features/progress/chart/series';
 import { countOf, formatSet, hasWeight } from '@/features/session/set-format';
 
 export type Measure = 'e1rm' | 'weight' | 'count';
@@ -33,6 +37,8 @@ export interface LiftChart {
 }
 
 const RECENT_DAYS_TRAINED = 6;
+/** A lift is as strong as its best of this many days. */
+export const CURRENT_DAYS = 28;
 
 export function hasEstimate(loading: Loading): boolean {
   return loading === 'loaded' || loading === 'weighted';
@@ -100,5 +106,28 @@ export function seriesOf(chart: LiftChart, measure: Measure): Series {
       value,
       detail: formatSet(set, loading)
     }))
+  };
+}
+
+/** A lift's past, and its best day. A long one gets a trend, so that light days don't saw the line. */
+export function pastOf(chart: LiftChart, measure: Measure) {
+  const series = seriesOf(chart, measure);
+  const { points } = series;
+  const way = measure === 'weight' ? harderWay(chart.loading) : 1;
+  const bestOf = (some: readonly SeriesPoint[]) =>
+    some.reduce((a, b) => ((b.value - a.value) * way > 0 ? b : a));
+  const smoothed = points.length > MOST_DOTS;
+  const withTrend = (point: SeriesPoint, at: number) => ({
+    ...point,
+    trend: bestOf(
+      points
+        .slice(Math.max(0, at - CURRENT_DAYS), at + 1)
+        .filter(({ day }) => day >= point.day - CURRENT_DAYS)
+    ).value
+  });
+  return {
+    series: smoothed ? { ...series, points: points.map(withTrend) } : series,
+    smoothed,
+    best: points.length > 1 ? bestOf(points) : null
   };
 }

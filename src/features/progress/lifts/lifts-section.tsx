@@ -8,16 +8,14 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { EmptyState } from '@/components/ui/states';
-import { useQuery } from '@/db/hooks/use-query';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import { QueryState } from '@/features/progress/components/query-state';
+import { useTrainedLifts } from '@/features/progress/hooks/use-lifts';
 import { LiftChart } from '@/features/progress/lifts/lift-chart';
-import { loadTrainedLifts } from '@/features/progress/lifts/lift-chart.repository';
 import { LiftChoiceSheet } from '@/features/progress/lifts/lift-choice-sheet';
-import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
 export function LiftsSection() {
-  const query = useQuery(loadTrainedLifts, useFirstVisibleDay());
+  const query = useTrainedLifts();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [choosing, setChoosing] = useState(false);
   const lifts = query.data;
@@ -36,7 +34,7 @@ export function LiftsSection() {
           <EmptyState
             icon={ChartLine}
             title="Nothing to chart yet"
-            message="Finish a session or import your history, and each lift gets a chart."
+            message="Log a set or import your history, and each lift gets a chart."
           />
         </Card>
       ) : (

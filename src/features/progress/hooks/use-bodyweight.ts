@@ -1,0 +1,66 @@
+import { useFormik } from 'formik';
+
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { useQuery } from '@/db/hooks/use-query';
+import { useStore } from '@/db/hooks/use-store';
+import { bodyWeights } from '@/db/schema/tracking.schema';
+import { formatWeight } from '@/engine/units';
+import {
+  loadBodyweight,
+  loadWeighedSpan,
+  type Bodyweight
+} from '@/features/progress/bodyweight/bodyweight.repository';
+import { formatDay } from '@/features/progress/chart/series';
+import { saveBodyweight } from '@/features/progress/entry.commands';
+import { bodyweightSchema } from '@/features/progress/entry.schema';
+import { useEntry } from '@/features/progress/hooks/use-entry';
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { useToday } from '@/lib/use-now';
+
+/** The day of the last entry, and whether the tier hides any. */
+export function useWeighedSpan() {
+  const today = useToday();
+  const firstVisibleDay = useFirstVisibleDay();
+  const { data: span } = useQuery(loadWeighedSpan);
+  return {
+    lastDay: span?.last ?? today,
+    someHidden: (span?.first ?? today) < firstVisibleDay
+  };
+}
+
+export function useBodyweight(firstDay: number) {
+  return useQuery(loadBodyweight, firstDay, useSettings().unit);
+}
+
+export function useBodyweightEntry() {
+  return useEntry<Bodyweight>(bodyWeights, 'Bodyweight deleted');
+}
+
+export function useBodyweightForm(
+  entry: Bodyweight | undefined,
+  onSaved: () => void
+) {
+  const store = useStore();
+  const today = useToday();
+  const settings = useSettings();
+  const { unit } = entry ?? settings;
+  const schema = bodyweightSchema(today);
+  const form = useFormik({
+    initialValues: {
+      value: String(entry?.value ?? ''),
+      day: entry?.day ?? today
+    },
+    validationSchema: schema,
+    async onSubmit(typed) {
+      const { day, value } = schema.cast(typed);
+      const save = () => saveBodyweight(store, { day, value, unit }, entry?.id);
+      if (!(await attempt(save))) return;
+      onSaved();
+      showSnackbar({
+        message: `Saved ${formatWeight(value, unit)} for ${formatDay(day)}`
+      });
+    }
+  });
+  return { form, unit, today };
+}
