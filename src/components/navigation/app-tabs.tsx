@@ -1,17 +1,14 @@
 import { Tabs } from 'expo-router';
-import { Sidebar } from '@/components/navigation/sidebar';
 import { TabBar } from '@/components/navigation/tab-bar';
 import { useWideLayout } from '@/theme/use-wide-layout.hook';
 
+/** A tablet's sidebar stands outside the stack, so that pushed screens keep it. */
 export function AppTabs() {
   const wide = useWideLayout();
   return (
     <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom'
-      }}
-      tabBar={props => (wide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+      screenOptions={{ headerShown: false }}
+      tabBar={props => !wide && <TabBar {...props} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withSpring
 } from 'react-native-reanimated';
-import { tabItems } from '@/components/navigation/tab-items';
+import { TABS } from '@/components/navigation/tab-items';
 import { useBottomBar } from '@/components/ui/bottom-bars.store';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -14,6 +14,23 @@ import { useTheme } from '@/theme/theme-provider';
 
 const SIDE_PADDING = 8;
 const PILL_ALPHA = '24';
+
+function tabItems({ state, navigation }: BottomTabBarProps) {
+  return TABS.map(({ route, label, icon }) => ({
+    label,
+    icon,
+    selected: state.routes[state.index]?.name === route,
+    onPress: () => {
+      const target = state.routes.find(({ name }) => name === route)?.key;
+      const event = navigation.emit({
+        type: 'tabPress',
+        target,
+        canPreventDefault: true
+      });
+      if (!event.defaultPrevented) navigation.navigate(route);
+    }
+  }));
+}
 
 export function TabBar(props: BottomTabBarProps) {
   const { colors } = useTheme();

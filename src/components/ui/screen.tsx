@@ -91,7 +91,7 @@ export function Screen({
       style={{
         paddingTop: insets.top,
         paddingRight: insets.right,
-        paddingLeft: inTabs && hasSidebar ? 0 : insets.left
+        paddingLeft: insets.left
       }}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">

@@ -8,6 +8,7 @@ import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { prepareStore } from '@/features/shell/prepare-store';
 import { useBackgroundSync } from '@/features/sync/hooks/use-sync';
+import { SidebarLayout } from '@/features/tablet/components/sidebar-layout';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
 import { useSiri } from '@/features/voice/hooks/use-siri';
@@ -27,7 +28,9 @@ function App() {
 
   return (
     <UiProvider preference={useSettings().theme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SidebarLayout>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SidebarLayout>
       <UpgradeSheet />
       <RestAlerts />
     </UiProvider>

@@ -5,12 +5,12 @@ import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { SessionPanel } from '@/features/session/components/session-panel';
 import { useOpenSession } from '@/features/session/hooks/use-open-session';
 
-export function SessionScreen() {
+export function SessionScreen({ back }: { back: boolean }) {
   const { data: session, isError, isFetching, refetch } = useOpenSession();
-  if (session) return <SessionPanel back session={session} />;
+  if (session) return <SessionPanel back={back} session={session} />;
 
   return (
-    <Screen back title="Session">
+    <Screen back={back} title="Session">
       {isError ? (
         <ErrorState onRetry={refetch} />
       ) : session === null && !isFetching ? (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -8,41 +9,59 @@ import { Screen } from '@/components/ui/screen';
 import { ProgressPanel } from '@/features/progress/components/progress-panel';
 import { RecoveryPanel } from '@/features/recovery/components/recovery-panel';
 import { SessionScreen } from '@/features/session/screens/session-screen';
+import { cn } from '@/lib/cn';
 import { useWideLayout } from '@/theme/use-wide-layout.hook';
 
 const THREE_COLUMNS_FROM = 1100;
+/** A phone on its side is wide enough, but has no height to share. */
+const LEAST_HEIGHT = 500;
 const COLUMN = 'flex-1 border-l border-border';
 
-/** The session keeps its place in the tree at every width, so resizing loses nothing. */
+/** Each column keeps its place in the tree at every width, so resizing loses nothing. */
 export function SessionColumnsScreen() {
   const wide = useWideLayout();
-  const three = useWindowDimensions().width >= THREE_COLUMNS_FROM;
-  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const columns = wide && height >= LEAST_HEIGHT;
+  const three = width >= THREE_COLUMNS_FROM;
+  // They load only once there is room, and then stay, with whatever is typed in their sheets.
+  const [loaded, setLoaded] = useState(columns);
+  if (columns && !loaded) setLoaded(true);
+  const { left, right, ...edges } = useSafeAreaInsets();
+  const insets = { ...edges, left: 0, right: 0 };
 
   return (
     <View
       className="flex-1 flex-row bg-background"
-      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{ paddingLeft: left, paddingRight: right }}
     >
-      <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
-        <View className="flex-1">
-          <SessionScreen />
+      <SafeAreaInsetsContext value={insets}>
+        <View className={cn('flex-1', columns && 'min-w-[360px]')}>
+          <SessionScreen back={!wide} />
         </View>
-        {wide && (
-          <View className={three ? 'flex-[2] flex-row' : 'flex-1'}>
+      </SafeAreaInsetsContext>
+      {loaded && (
+        <View
+          className={three ? 'flex-[2] flex-row' : 'flex-1'}
+          style={{ display: columns ? 'flex' : 'none' }}
+        >
+          <SafeAreaInsetsContext
+            value={three ? insets : { ...insets, bottom: 0 }}
+          >
             <View className={COLUMN}>
               <Screen title="Recovery">
                 <RecoveryPanel />
               </Screen>
             </View>
-            <View className={three ? COLUMN : `${COLUMN} border-t`}>
+          </SafeAreaInsetsContext>
+          <SafeAreaInsetsContext value={three ? insets : { ...insets, top: 0 }}>
+            <View className={cn(COLUMN, !three && 'border-t')}>
               <Screen title="Progress">
                 <ProgressPanel />
               </Screen>
             </View>
-          </View>
-        )}
-      </SafeAreaInsetsContext>
+          </SafeAreaInsetsContext>
+        </View>
+      )}
     </View>
   );
 }

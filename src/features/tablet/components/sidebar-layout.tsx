@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets
+} from 'react-native-safe-area-context';
+
+import { useSettings } from '@/features/settings/hooks/use-settings';
+import { Sidebar } from '@/features/tablet/components/sidebar';
+import { useOrigin } from '@/features/tablet/hooks/use-sidebar-items';
+import { useWideLayout } from '@/theme/use-wide-layout.hook';
+
+/** The screens keep their place in the tree at every width, so rotating loses nothing. */
+export function SidebarLayout({ children }: { children: ReactNode }) {
+  const { onboarded } = useSettings();
+  const shown = useWideLayout() && onboarded;
+  const origin = useOrigin();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 flex-row">
+      {shown && <Sidebar origin={origin} />}
+      <SafeAreaInsetsContext value={shown ? { ...insets, left: 0 } : insets}>
+        <View className="flex-1">{children}</View>
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
