@@ -76,6 +76,17 @@ test('the free tier makes no request, signed in or not', async () => {
   );
 });
 
+test('after Pro has ended, the account can still be signed in to and deleted', async () => {
+  const { phone, passDays } = await pairedDevices();
+  passDays(100);
+  await assert.rejects(deleteAccount(phone.store, phone.network), {
+    failure: 'signed_out'
+  });
+  await phone.signIn();
+  await deleteAccount(phone.store, phone.network);
+  assert.equal(storedLink.read(phone.store), null);
+});
+
 test('a 401 refreshes once and carries on', async () => {
   const { phone, passDays } = await pairedDevices();
   passDays(1);

@@ -28,6 +28,8 @@ export interface Scheduler {
   syncNow(): Promise<void>;
   /** The app or the network has come back, so any wait is cut short. */
   wake(): void;
+  /** Syncs now if anything waits to be sent. */
+  flush(): void;
   stop(): void;
 }
 
@@ -102,7 +104,7 @@ export function startScheduler(
   /** A pull's own commits count as edits too, and need no request. */
   async function sendEdits(): Promise<void> {
     if (await store.read(loadIsPending).catch(() => true)) wake();
-    else later(POLL_MS);
+    else if (failures === 0) later(POLL_MS);
   }
 
   function notice(changed: Topics): void {
@@ -121,6 +123,9 @@ export function startScheduler(
   return {
     syncNow: () => run(true),
     wake,
+    flush() {
+      if (storedLink.read(store)) void sendEdits();
+    },
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -36,10 +36,12 @@ export async function signIn(
   form: SignInForm,
   mayAddHistoryOf: (owner: Account) => Promise<boolean>
 ): Promise<boolean> {
-  if (!allows(readTier(store), 'sync')) throw new UpgradeNeeded('sync');
   const { server, email, password } = v.parse(SIGN_IN_SCHEMAS[form.mode], form);
   const owner = storedOwner.read(store);
   const returning = owner?.server === server && owner.email === email;
+  // Someone whose Pro has ended can still get in to delete their account.
+  if (!allows(readTier(store), 'sync') && !(returning && form.mode === 'login'))
+    throw new UpgradeNeeded('sync');
   if (owner && !returning && !(await mayAddHistoryOf(owner))) return false;
 
   const tokens = tokensIn(

@@ -3,6 +3,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 
 import { ListRow } from '@/components/ui/list-row';
 import {
+  useHasSynced,
   useSyncAccount,
   useSyncAllowed,
   useSyncState
@@ -19,12 +20,13 @@ function StatusRow() {
 
 export function SyncRow() {
   const allowed = useSyncAllowed();
+  const hasSynced = useHasSynced();
   if (useSyncAccount()) return <StatusRow />;
   return (
     <ListRow
       {...ROW}
       subtitle={allowed ? 'Off' : 'Part of Pro'}
-      onPress={allowed ? open : () => showUpgrade('sync')}
+      onPress={allowed || hasSynced ? open : () => showUpgrade('sync')}
     />
   );
 }

@@ -9,13 +9,21 @@ import {
 } from '@/features/sync/account/account.commands';
 import { DEVICE_NETWORK } from '@/features/sync/device-network';
 import { loadIsPending } from '@/features/sync/queue/unsent.repository';
+import { UserError } from '@/lib/user-error';
 
 /** `remove` asks nothing, shows any failure, and says whether the account is gone. */
 export function useAccountRemoval() {
   const store = useStore();
   const { mutateAsync, isPending } = useMutation({
     networkMode: 'always',
-    mutationFn: () => attempt(() => deleteAccount(store, DEVICE_NETWORK))
+    mutationFn: () =>
+      attempt(() =>
+        deleteAccount(store, DEVICE_NETWORK).catch((error: unknown) => {
+          const cause =
+            error instanceof UserError ? error.message : 'Try again.';
+          throw new UserError(`Couldn’t delete your account. ${cause}`);
+        })
+      )
   });
   return { remove: () => mutateAsync(), removing: isPending };
 }

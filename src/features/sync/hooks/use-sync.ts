@@ -6,7 +6,11 @@ import { create } from 'zustand';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import { useStoredValue } from '@/db/hooks/use-stored-value';
-import { storedLink, type Link } from '@/features/sync/account/account.store';
+import {
+  storedLink,
+  storedOwner,
+  type Link
+} from '@/features/sync/account/account.store';
 import { DEVICE_NETWORK } from '@/features/sync/device-network';
 import { storedQueue } from '@/features/sync/queue/queue.store';
 import { loadIsPending } from '@/features/sync/queue/unsent.repository';
@@ -31,8 +35,10 @@ export function useBackgroundSync(): void {
       onUpgradeNeeded: () => showUpgrade('sync')
     });
     useActivity.setState({ scheduler });
-    // On leaving too: the last set of a session shouldn't wait for the next launch.
-    const appState = AppState.addEventListener('change', scheduler.wake);
+    const appState = AppState.addEventListener('change', state =>
+      // A session finished just before leaving shouldn't wait for the next launch.
+      state === 'active' ? scheduler.wake() : scheduler.flush()
+    );
     // Only a browser reports this. A phone finds out at its next try.
     const stopWatchingNetwork = onlineManager.subscribe(online => {
       if (online) scheduler.wake();
@@ -48,6 +54,10 @@ export function useBackgroundSync(): void {
 /** The account that the device is signed in to, or null while sync is off. */
 export function useSyncAccount(): Link | null {
   return useStoredValue(storedLink);
+}
+
+export function useHasSynced(): boolean {
+  return useStoredValue(storedOwner) !== null;
 }
 
 export function useSyncAllowed(): boolean {
