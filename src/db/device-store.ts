@@ -33,9 +33,14 @@ function expoDriver(database: SQLiteDatabase): SqlDriver {
 export async function openDeviceStore(): Promise<Store> {
   await claimDatabase();
   const database = await openDatabaseAsync('training.db');
-  // A browser has no shared memory, and without this lock SQLite falls back on its slower journal.
-  if (Platform.OS === 'web')
+  if (Platform.OS === 'web') {
+    // A browser pays for each write whatever its size, so pages are large, and the log still stops at 4 MB.
+    await database.execAsync(
+      'PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 128'
+    );
+    // A browser has no shared memory, and without this lock SQLite falls back on its slower journal.
     await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  }
   return openStore({
     driver: expoDriver(database),
     migrations: Object.values<string>(bundled.migrations),

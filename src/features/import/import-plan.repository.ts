@@ -23,6 +23,19 @@ export interface ImportPlan {
   knownSets: number;
 }
 
+/** Our own export may hold no session, and still bring exercises, notes or choices. */
+export function addsAnything({
+  additions,
+  matches,
+  history
+}: ImportPlan): boolean {
+  return (
+    additions.length > 0 ||
+    matches.some(({ exercise }) => !exercise) ||
+    history.sessions.length === 0
+  );
+}
+
 /** Marks a set that went with an undone import, and wasn't deleted by hand. */
 export const UNDONE_POSITION = -1;
 

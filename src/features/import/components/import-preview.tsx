@@ -1,19 +1,32 @@
+import { format } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Exercise } from '@/catalog/exercise.types';
-import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Section } from '@/components/ui/section';
+import { Banner } from '@/components/ui/banner';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
-import type { ImportPlan } from '@/features/import/import-plan.repository';
+import { MatchList } from '@/features/import/components/match-list';
+import {
+  addsAnything,
+  type ImportPlan
+} from '@/features/import/import-plan.repository';
 import type { Match } from '@/features/import/match-lifts';
+import { dateOfDay } from '@/lib/calendar-day';
 import { plural } from '@/lib/plural';
 
-const setCount = ({ lifts }: Match) =>
-  lifts.reduce((sum, { sets }) => sum + sets.length, 0);
+/** The dates let the lifter see at once whether day and month were read right. */
+function describeSource({ history, additions }: ImportPlan): string {
+  const days = [additions[0], additions[additions.length - 1]].flatMap(
+    addition =>
+      addition ? format(dateOfDay(addition.session.day), 'd MMM yyyy') : []
+  );
+  const span = [...new Set(days)].join(' to ');
+  return [history.app && `Exported by ${history.app}`, span]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 function describeLeftOut({ history, knownSets }: ImportPlan): string {
   const rows = Object.entries({ ...history.leftOut, bad: history.badRows })
@@ -33,41 +46,48 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ plan, onRematch }: ImportPreviewProps) {
   const [correcting, setCorrecting] = useState<Match | null>(null);
-  const matches = [...plan.matches].sort((a, b) => setCount(b) - setCount(a));
+  const [picking, setPicking] = useState(false);
+  if (!addsAnything(plan))
+    return (
+      <Banner title="Nothing new to import" message={describeLeftOut(plan)} />
+    );
+
+  const created = plan.matches.filter(({ exercise }) => !exercise);
+  const matched = plan.matches.filter(
+    ({ exercise, lifts }) => exercise && lifts.length > 0
+  );
+  function correct(match: Match) {
+    setCorrecting(match);
+    setPicking(true);
+  }
+
   return (
     <>
       <View className="flex-row gap-2">
         <StatTile label="Sessions" value={String(plan.additions.length)} />
         <StatTile label="Sets" value={String(plan.newSets)} />
-        <StatTile label="Exercises" value={String(matches.length)} />
+        <StatTile
+          label="Exercises"
+          value={String(created.length + matched.length)}
+        />
       </View>
-      <Text variant="label" tone="muted">
-        {plan.history.app ? `Exported by ${plan.history.app}. ` : ''}
-        {describeLeftOut(plan)}
-      </Text>
-      {matches.length > 0 && (
-        <Section title="Tap a match to correct it">
-          <ListCard>
-            {matches.map(match => (
-              <ListRow
-                key={match.newId}
-                title={match.name}
-                subtitle={
-                  match.exercise
-                    ? `As ${match.exercise.name}`
-                    : 'As a new custom exercise'
-                }
-                value={plural(setCount(match), 'set')}
-                onPress={() => setCorrecting(match)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <View className="gap-1">
+        <Text variant="strong">{describeSource(plan)}</Text>
+        <Text variant="label" tone="muted">
+          {describeLeftOut(plan)} Tap an exercise to change where its sets go.
+        </Text>
+      </View>
+      <MatchList
+        title="New custom exercises"
+        matches={created}
+        onPress={correct}
+      />
+      <MatchList title="Matched" matches={matched} onPress={correct} />
       <ExercisePickerSheet
         single
-        open={correcting !== null}
-        onClose={() => setCorrecting(null)}
+        title={`Match “${correcting?.name}”`}
+        open={picking}
+        onClose={() => setPicking(false)}
         onPick={([exercise]) =>
           correcting && exercise && onRematch(correcting, exercise)
         }

@@ -6,7 +6,10 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Answers, Question } from '@/features/import/import.types';
-import { hasSetColumns } from '@/features/import/reading/columns';
+import { missingColumns } from '@/features/import/reading/columns';
+import { cutText } from '@/lib/cut-text';
+
+const LONGEST_EXAMPLE = 40;
 
 const FIELDS = [
   ['date', 'Date'],
@@ -14,10 +17,11 @@ const FIELDS = [
   ['reps', 'Reps'],
   ['weight', 'Weight'],
   ['unit', 'Unit'],
+  ['setCount', 'Number of sets'],
   ['session', 'Workout name'],
   ['kind', 'Set type'],
   ['rpe', 'RPE'],
-  ['seconds', 'Seconds'],
+  ['seconds', 'Seconds held'],
   ['setNotes', 'Notes']
 ] as const;
 
@@ -52,8 +56,16 @@ function ColumnsQuestion({
     FIELDS[0]
   );
   const [open, setOpen] = useState(false);
+  // A column means one thing, so it leaves any field that it was guessed for.
   const choose = (column?: number) =>
-    setColumns({ ...columns, [field]: column });
+    setColumns({
+      ...Object.fromEntries(
+        Object.entries(columns).filter(([, taken]) => taken !== column)
+      ),
+      [field]: column
+    });
+  const nameOf = (column: number) => header[column] || `Column ${column + 1}`;
+  const missing = missingColumns(columns);
 
   return (
     <>
@@ -63,22 +75,27 @@ function ColumnsQuestion({
         one, it can’t be imported.
       </Text>
       <ListCard>
-        {FIELDS.map(each => (
-          <ListRow
-            key={each[0]}
-            title={each[1]}
-            value={header[columns[each[0]] ?? -1] ?? 'None'}
-            onPress={() => {
-              setField(each);
-              setOpen(true);
-            }}
-          />
-        ))}
+        {FIELDS.map(each => {
+          const column = columns[each[0]];
+          const unset = missing.includes(each[0]) ? 'Choose' : 'None';
+          return (
+            <ListRow
+              key={each[0]}
+              title={each[1]}
+              subtitle={cutText(example[column ?? -1] ?? '', LONGEST_EXAMPLE)}
+              value={column === undefined ? unset : nameOf(column)}
+              onPress={() => {
+                setField(each);
+                setOpen(true);
+              }}
+            />
+          );
+        })}
       </ListCard>
       <Button
         label="Continue"
         size="lg"
-        disabled={!hasSetColumns(columns)}
+        disabled={missing.length > 0}
         onPress={() => onAnswer({ columns })}
       />
       <ActionSheet
@@ -86,8 +103,8 @@ function ColumnsQuestion({
         onClose={() => setOpen(false)}
         title={label}
         actions={[
-          ...header.map((name, column) => ({
-            label: name || `Column ${column + 1}`,
+          ...header.map((_, column) => ({
+            label: nameOf(column),
             description: example[column],
             onPress: () => choose(column)
           })),

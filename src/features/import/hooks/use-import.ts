@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Exercise } from '@/catalog/exercise.types';
-import { attempt } from '@/components/ui/snackbar';
+import { attempt, showSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   loadImportPlan,
@@ -27,7 +27,7 @@ import { UserError } from '@/lib/user-error';
 
 type Step =
   | { at: 'start'; refusal?: string }
-  | { at: 'working'; label: string; percent: number }
+  | { at: 'working'; label: string }
   | { at: 'question'; question: Question; table: Table; answers: Answers }
   | { at: 'problems'; history: FileHistory }
   | { at: 'preview'; plan: ImportPlan }
@@ -38,7 +38,9 @@ export function useImport() {
   const [step, setStep] = useState<Step>({ at: 'start' });
 
   const progress = (label: string) =>
-    showingPercent(percent => setStep({ at: 'working', label, percent }));
+    showingPercent(percent =>
+      setStep({ at: 'working', label: `${label}: ${percent}%` })
+    );
   const move = (work: Promise<Step>) =>
     void work.then(setStep, (error: unknown) =>
       setStep({
@@ -106,8 +108,10 @@ export function useImport() {
       if (!saved) setStep({ at: 'preview', plan });
     },
     async undo(receipt: Receipt) {
-      if (await attempt(() => undoImport(store, receipt)))
-        setStep({ at: 'start' });
+      setStep({ at: 'working', label: 'Undoing the import' });
+      const undone = await attempt(() => undoImport(store, receipt));
+      setStep(undone ? { at: 'start' } : step);
+      if (undone) showSnackbar({ message: 'Import undone' });
     }
   };
 }

@@ -10,6 +10,7 @@ import { ImportPreview } from '@/features/import/components/import-preview';
 import { ImportProblems } from '@/features/import/components/import-problems';
 import { ImportQuestion } from '@/features/import/components/import-question';
 import { useImport } from '@/features/import/hooks/use-import';
+import { addsAnything } from '@/features/import/import-plan.repository';
 import { goBack } from '@/lib/go-back';
 import { plural } from '@/lib/plural';
 
@@ -38,15 +39,10 @@ function Actions({ flow }: { flow: ReturnType<typeof useImport> }) {
           onPress={() => flow.skipBadRows(step.history)}
         />
       )}
-      {step.at === 'preview' && (
+      {step.at === 'preview' && addsAnything(step.plan) && (
         <Button
-          label={
-            step.plan.matches.length > 0
-              ? `Import ${plural(step.plan.newSets, 'set')}`
-              : 'Nothing new to import'
-          }
+          label={`Import ${plural(step.plan.newSets, 'set')}`}
           size="lg"
-          disabled={step.plan.matches.length === 0}
           onPress={() => void flow.save(step.plan)}
         />
       )}
@@ -82,9 +78,7 @@ export function ImportScreen() {
           message="Choose a CSV from Strong, Hevy, FitNotes, Fitbod, Liftosaur, StrongLifts or this app, or any table of sets. You’ll see a preview first."
         />
       )}
-      {step.at === 'working' && (
-        <LoadingState label={`${step.label}: ${step.percent}%`} />
-      )}
+      {step.at === 'working' && <LoadingState label={step.label} />}
       {step.at === 'question' && (
         <ImportQuestion question={step.question} onAnswer={flow.answer} />
       )}
