@@ -117,11 +117,11 @@ export async function startServer(options: ServerOptions = {}) {
     '/sync/pull',
     { onRequest },
     async (request, reply) => {
-      const { id, lastSequence } = request.getDecorator<Account>('account');
+      const account = request.getDecorator<Account>('account');
       const page = await pull(
         db,
-        id,
-        readCursor(request.query.since, lastSequence),
+        account,
+        readCursor(request.query.since, account.lastSequence),
         readLimit(request.query.limit)
       );
       return reply

@@ -45,11 +45,11 @@ export function readPush(body: unknown): Version[] {
       );
       return;
     }
-    const { payload, ...rest } = result.output;
+    const { entity, id, payload, updatedAt } = result.output;
     const json = JSON.stringify(payload);
     if (Buffer.byteLength(json) > SYNC_LIMITS.payloadBytes)
       faults.set(place, 'its payload is too large');
-    versions.push({ ...rest, json, clampedFrom: null });
+    versions.push({ entity, id, updatedAt, json, clampedFrom: null });
   });
 
   const [first] = faults;
