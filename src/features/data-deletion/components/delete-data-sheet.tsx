@@ -23,7 +23,9 @@ export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
   const account = useSyncAccount();
   const [withAccount, setWithAccount] = useState(false);
   const { remove, removing } = useAccountRemoval();
-  const askToDelete = useAskToDelete(withAccount ? remove : undefined);
+  const askToDelete = useAskToDelete(
+    account && withAccount ? remove : undefined
+  );
   const paying = useTier() === 'pro';
 
   const footer = (
@@ -57,7 +59,8 @@ export function DeleteDataSheet({ open, onClose }: DeleteDataSheetProps) {
         bodyweights, goals, health readings and settings from this device.
       </Text>
       <Text tone="secondary">
-        An export saves your sessions, but not your programs, as a file that you can import again.
+        An export saves your sessions, but not your programs, as a file that you
+        can import again.
       </Text>
       {account && (
         <SwitchRow

@@ -31,7 +31,7 @@ export function useAskToDelete(
     if (sure && (!first || (await first())))
       await attempt(
         () => beginDeletion(store),
-        'Nothing was deleted. Try again.'
+        'Nothing on this device was deleted. Try again.'
       );
   };
 }
