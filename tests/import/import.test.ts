@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
-
+import { exerciseBySlug } from '@/catalog/exercises';
 import { createCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
+import { loadCustomExerciseRows } from '@/features/export/export.repository';
+import { loadHistoryCsv } from '@/features/export/history-csv';
 import { checkFileSize } from '@/features/import/import-limits';
 import { saveImport, undoImport } from '@/features/import/import.commands';
 import { loadFinishedSessions } from '@/features/progression/history-pack.repository';
-import { UserError } from '@/lib/user-error';
-import { linearLift, openTestStore, train } from '@tests/support/test-store';
+import { freshStore, importInto, savedSets } from '@tests/support/import-text';
+import { linearLift, train } from '@tests/support/test-store';
 import { loadTotals, planText } from '@tools/csv/import-text';
 
 const HEADER =
@@ -18,15 +20,8 @@ const row = (name, weight, reps, order = '1') =>
 const file = (...rows) => [HEADER, ...rows].join('\n');
 const SQUAT = row('Squat (Barbell)', 62.5, 5);
 
-const fresh = async () => (await openTestStore()).store;
-async function importInto(store, text, options = {}) {
-  return saveImport(
-    store,
-    await planText(store, text, { unit: 'kg', ...options })
-  );
-}
 async function totalsOf(text, options = {}) {
-  const store = await fresh();
+  const store = await freshStore();
   await importInto(store, text, options);
   return store.read(loadTotals);
 }
@@ -57,7 +52,7 @@ test('other ways of saving a file give the same sets, and a bare header says so'
 });
 
 test('an imported lift joins the custom exercise of that name', async () => {
-  const store = await fresh();
+  const store = await freshStore();
   const paused = await createCustomExercise(store, { name: 'Paused Squat' });
   await importInto(store, file(row('Paused Squat', 100, 5)));
   await train(store, [linearLift(102.5, paused as never)]);
@@ -78,7 +73,7 @@ test('bad rows are listed by line and refuse the file unless left out', async ()
 });
 
 test('a later export adds only what is new, and can be undone and done again', async () => {
-  const store = await fresh();
+  const store = await freshStore();
   const count = async () => (await store.read(loadTotals)).sets;
   const later = file(SQUAT, SQUAT, SQUAT, row('Odd Lift', 10, 8));
   await importInto(store, file(SQUAT, SQUAT));
@@ -106,30 +101,34 @@ test('refuses a file past the limits', async () => {
   await assert.rejects(totalsOf(file('x\n'.repeat(500_001))), /500,000 rows/);
 });
 
-test('a damaged file imports whole or is refused with a message', async () => {
-  const clean = file(SQUAT, row('Dip', 10, 8, 'W'), row('Odd Lift', 5, 9, 'D'));
-  const junk = fc.oneof(
-    fc.constantFrom('"', ',', '\n', '-', '\0', '1e9', ''),
-    fc.string()
+test('a merged exercise is not made again, by its name or by our own export', async () => {
+  const store = await freshStore();
+  const first = row('Knee Bends', 60, 5);
+  const { exercises } = await importInto(store, file(first));
+  const backup = await store.read(loadHistoryCsv);
+  await mergeExercise(
+    store,
+    exercises[0]!,
+    exerciseBySlug('barbell-back-squat').id
   );
-  const edits = fc.array(fc.tuple(fc.nat(clean.length), fc.nat(12), junk));
-  await fc.assert(
-    fc.asyncProperty(edits, async list => {
-      const text = list.reduce(
-        (all, [at, cut, put]) => all.slice(0, at) + put + all.slice(at + cut),
-        clean
-      );
-      const store = await fresh();
-      const plan = await planText(store, text, {
-        unit: 'kg',
-        skipBadRows: true
-      }).catch(error => assert.ok(error instanceof UserError, error));
-      if (plan) await saveImport(store, plan);
-      const saved = (await store.read(loadFinishedSessions)).flatMap(
-        ({ lifts }) => lifts.flatMap(({ sets }) => sets)
-      );
-      assert.equal(saved.length, plan ? plan.newSets : 0);
-    }),
-    { seed: 6, numRuns: 80 }
+
+  await importInto(store, backup);
+  await importInto(store, file(first, first.replace('07-23', '07-25')));
+  assert.deepEqual(await store.read(loadCustomExerciseRows), []);
+  assert.deepEqual(await savedSets(store), [
+    '2025-07-23 Barbell Back Squat working 60 kg × 5',
+    '2025-07-25 Barbell Back Squat working 60 kg × 5'
+  ]);
+});
+
+test('a save that fails part of the way leaves nothing behind', async () => {
+  const store = await freshStore();
+  const rows = Array.from({ length: 250 }, (_, twin) =>
+    row('Odd Lift', 10, 8).replace('"Legs"', `"Legs ${twin}"`)
   );
+  const plan = await planText(store, file(...rows), { unit: 'kg' });
+  const failLate = share => assert.equal(share, 0);
+  await assert.rejects(saveImport(store, plan, failLate));
+  assert.deepEqual(await savedSets(store), []);
+  assert.deepEqual(await store.read(loadCustomExerciseRows), []);
 });

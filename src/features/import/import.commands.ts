@@ -61,7 +61,7 @@ async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
   const ofLift = new Map<FileLift, string>();
   const ofFileId = new Map<string, string>();
   for (const match of matches) {
-    const id = match.exercise?.id ?? match.newId;
+    const id = match.exercise?.id ?? match.fileIds[0]!;
     if (!match.exercise) {
       const own = history.records.exercises.get(id);
       await putCustomExercise(
@@ -73,8 +73,8 @@ async function saveExercises(writer: Writer, { matches, history }: ImportPlan) {
         await writer.patch(customExercises, id, { archived: true });
       created.push(id);
     }
-    if (match.corrected) rememberStandIn(writer, [match.newId], id);
-    ofFileId.set(match.newId, id);
+    if (match.corrected) rememberStandIn(writer, match.fileIds, id);
+    for (const fileId of match.fileIds) ofFileId.set(fileId, id);
     for (const lift of match.lifts) ofLift.set(lift, id);
   }
   return { created, ofLift, localId: (id: string) => ofFileId.get(id) ?? id };

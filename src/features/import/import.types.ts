@@ -17,10 +17,13 @@ export interface Answers {
   dateOrder?: DateOrder;
 }
 
+export interface ValueQuestion {
+  ask: 'unit' | 'dateOrder';
+  example: string;
+}
+
 export type Question =
-  | { ask: 'columns'; header: string[]; example: string[]; guess: Columns }
-  | { ask: 'unit'; example: string }
-  | { ask: 'dateOrder'; example: string };
+  ValueQuestion | { ask: 'columns'; example: string[]; guess: Columns };
 
 export interface RowProblem {
   line: number;

@@ -25,9 +25,10 @@ const shorten = (name: string) => cutText(name, MAX_NAME_LENGTH).trim();
 /** One of the file's exercises, and where its sets will go. */
 export interface Match {
   name: string;
-  /** Null for one that becomes a custom exercise, under `newId`. */
+  /** Null for one that becomes a custom exercise, under its first id. */
   exercise: Exercise | null;
-  newId: string;
+  /** Given by our own export, or derived from the name. */
+  fileIds: string[];
   lifts: FileLift[];
   /** The lifter chose the exercise in the preview. */
   corrected?: true;
@@ -69,21 +70,36 @@ export async function loadMatches(
   }
   const find = memoize((name: string) => findByName(shorten(name)));
 
-  const matches = new Map<string, Match>();
+  const byFileId = new Map<string, Match>();
+  const newByName = new Map<string, Match>();
   const keyOf = memoize((name: string) => idForName(shorten(name)));
-  function matchFor(name: string, ownId?: string): Match {
-    const newId = ownId ?? keyOf(name);
-    const match = matches.get(newId) ?? {
+
+  function firstMatch(name: string, ownId?: string): Match {
+    const exercise = ownId
+      ? (live(ownId) ??
+        live(chosen[ownId]) ??
+        live(idByName.get(nameKey(name))))
+      : find(name);
+    const match: Match = {
       name: shorten(name),
-      exercise: ownId
-        ? (live(ownId) ??
-          live(chosen[ownId]) ??
-          live(idByName.get(nameKey(name))))
-        : find(name),
-      newId,
+      exercise,
+      fileIds: [],
       lifts: []
     };
-    matches.set(newId, match);
+    if (exercise) return match;
+    // No two exercises may share a name, so those that would become one.
+    if (!newByName.has(keyOf(name))) newByName.set(keyOf(name), match);
+    return newByName.get(keyOf(name))!;
+  }
+
+  function matchFor(name: string, ownId?: string): Match {
+    const fileId = ownId ?? keyOf(name);
+    let match = byFileId.get(fileId);
+    if (!match) {
+      match = firstMatch(name, ownId);
+      match.fileIds.push(fileId);
+      byFileId.set(fileId, match);
+    }
     return match;
   }
 
@@ -94,7 +110,7 @@ export async function loadMatches(
       : variantName(lift, find(lift.name), find);
     matchFor(name, lift.own?.exerciseId).lifts.push(lift);
   }
-  return [...matches.values()];
+  return [...new Set(byFileId.values())];
 }
 
 /** How a new exercise is set up, going by its name and its sets. */

@@ -17,15 +17,12 @@ import { dateOfDay } from '@/lib/calendar-day';
 import { plural } from '@/lib/plural';
 
 /** The dates let the lifter see at once whether day and month were read right. */
-function describeSource({ history, additions }: ImportPlan): string {
+function describeDays({ additions }: ImportPlan): string {
   const days = [additions[0], additions[additions.length - 1]].flatMap(
     addition =>
       addition ? format(dateOfDay(addition.session.day), 'd MMM yyyy') : []
   );
-  const span = [...new Set(days)].join(' to ');
-  return [history.app && `Exported by ${history.app}`, span]
-    .filter(Boolean)
-    .join(' · ');
+  return [...new Set(days)].join(' to ');
 }
 
 function describeLeftOut({ history, knownSets }: ImportPlan): string {
@@ -72,8 +69,9 @@ export function ImportPreview({ plan, onRematch }: ImportPreviewProps) {
         />
       </View>
       <View className="gap-1">
-        <Text variant="strong">{describeSource(plan)}</Text>
+        <Text variant="strong">{describeDays(plan)}</Text>
         <Text variant="label" tone="muted">
+          {plan.history.app && `Exported by ${plan.history.app}. `}
           {describeLeftOut(plan)} Tap an exercise to change where its sets go.
         </Text>
       </View>

@@ -13,6 +13,9 @@ const MORE_ROWS = 40;
 const setCount = ({ lifts }: Match) =>
   lifts.reduce((sum, { sets }) => sum + sets.length, 0);
 
+const renaming = ({ name, exercise }: Match) =>
+  exercise && exercise.name !== name ? `As ${exercise.name}` : undefined;
+
 interface MatchListProps {
   title: string;
   matches: readonly Match[];
@@ -33,9 +36,9 @@ export function MatchList({ title, matches, onPress }: MatchListProps) {
       <ListCard>
         {rows.slice(0, shown).map(({ match, sets }) => (
           <ListRow
-            key={match.newId}
+            key={match.fileIds[0]}
             title={match.name}
-            subtitle={match.exercise ? `As ${match.exercise.name}` : undefined}
+            subtitle={renaming(match)}
             value={plural(sets, 'set')}
             onPress={() => onPress(match)}
           />

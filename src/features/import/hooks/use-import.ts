@@ -15,11 +15,12 @@ import {
 import type {
   Answers,
   FileHistory,
-  Question
+  ValueQuestion
 } from '@/features/import/import.types';
 import type { Match } from '@/features/import/match-lifts';
 import { pickFileText } from '@/features/import/pick-file';
 import { findTable, type Table } from '@/features/import/reading/find-table';
+import type { Columns } from '@/features/import/reading/layout.types';
 import { readHistory } from '@/features/import/reading/read-history';
 import { readSettings } from '@/features/settings/settings.store';
 import { showingPercent } from '@/lib/progress';
@@ -28,7 +29,8 @@ import { UserError } from '@/lib/user-error';
 type Step =
   | { at: 'start'; refusal?: string }
   | { at: 'working'; label: string }
-  | { at: 'question'; question: Question; table: Table; answers: Answers }
+  | { at: 'columns'; table: Table; example: string[]; columns: Columns }
+  | { at: 'question'; question: ValueQuestion; table: Table; answers: Answers }
   | { at: 'problems'; history: FileHistory }
   | { at: 'preview'; plan: ImportPlan }
   | { at: 'done'; plan: ImportPlan; receipt: Receipt };
@@ -69,6 +71,13 @@ export function useImport() {
       now: store.now(),
       usualUnit: readSettings(store).unit
     });
+    if ('guess' in result)
+      return {
+        at: 'columns',
+        table,
+        example: result.example,
+        columns: result.guess
+      };
     if ('ask' in result)
       return { at: 'question', question: result, table, answers };
     return result.badRows > 0
@@ -84,6 +93,13 @@ export function useImport() {
   return {
     step,
     chooseFile: () => move(pick()),
+    pickColumns(columns: Columns) {
+      if (step.at === 'columns') setStep({ ...step, columns });
+    },
+    confirmColumns() {
+      if (step.at === 'columns')
+        move(read(step.table, { columns: step.columns }));
+    },
     answer(given: Answers) {
       if (step.at === 'question')
         move(read(step.table, { ...step.answers, ...given }));

@@ -142,11 +142,11 @@ export async function readHistory(
   table: Table,
   options: ReadOptions
 ): Promise<FileHistory | Question> {
-  const { header, layout, sample } = table;
+  const { layout, sample } = table;
   const sets = options.columns ? [options.columns] : table.sets;
   const [columns = {}] = sets;
   if (!layout.app && !options.columns && sample.length > 0)
-    return { ask: 'columns', header, example: sample[0]!, guess: columns };
+    return { ask: 'columns', example: sample[0]!, guess: columns };
 
   const order = options.dateOrder ?? (await findDateOrder(table, columns.date));
   if (order !== null && typeof order !== 'string') return order;

@@ -66,14 +66,14 @@ function withinLimits(
 }
 
 /** Where a file has the weight in both units, one is only a rounded copy. */
-function weightField(row: SetRow): 'weight' | 'twinWeight' {
+function weightField(row: SetRow, name: string): 'weight' | 'twinWeight' {
   const { weight, twinWeight, unit } = row.columns;
   const twin = cellAt(row, twinWeight);
   if (twin === '' || Number(twin) === 0) return 'weight';
   const first = cellAt(row, weight);
   if (first === '') return 'twinWeight';
   const wanted = readUnit(cellAt(row, unit)) ?? row.answeredUnit;
-  if (!wanted) throw new UnitNeeded(`${first} or ${twin}`);
+  if (!wanted) throw new UnitNeeded(`${name} at ${first} or ${twin}`);
   return row.headerUnits[twinWeight!] === wanted ? 'twinWeight' : 'weight';
 }
 
@@ -89,7 +89,7 @@ function poundsBehind(kg: number): number | null {
 /** Assistance comes back as a negative weight. Null means that the cell holds a distance. */
 function readLoad(row: SetRow, name: string) {
   const { columns } = row;
-  const field = weightField(row);
+  const field = weightField(row, name);
   const cell = cellAt(row, columns[field]);
   const isBodyAlone =
     /^(bw|body ?weight)$/i.test(cell) ||
@@ -108,7 +108,7 @@ function readLoad(row: SetRow, name: string) {
 
   const unit = stated ?? row.answeredUnit;
   if (value === 0) return { weight: 0, unit: unit ?? row.usualUnit };
-  if (!unit) throw new UnitNeeded(cell);
+  if (!unit) throw new UnitNeeded(`${name} at ${cell}`);
   if (row.exact) return { weight: value, unit };
   const pounds = unit === 'kg' ? poundsBehind(value) : null;
   return pounds === null

@@ -6,11 +6,13 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, LoadingState } from '@/components/ui/states';
 import { AnyHiddenHistory } from '@/features/history/components/hidden-history-banner';
+import { ColumnPicker } from '@/features/import/components/column-picker';
 import { ImportPreview } from '@/features/import/components/import-preview';
 import { ImportProblems } from '@/features/import/components/import-problems';
 import { ImportQuestion } from '@/features/import/components/import-question';
 import { useImport } from '@/features/import/hooks/use-import';
 import { addsAnything } from '@/features/import/import-plan.repository';
+import { hasSetColumns } from '@/features/import/reading/columns';
 import { goBack } from '@/lib/go-back';
 import { plural } from '@/lib/plural';
 
@@ -32,6 +34,14 @@ function Actions({ flow }: { flow: ReturnType<typeof useImport> }) {
   }
   return (
     <>
+      {step.at === 'columns' && (
+        <Button
+          label="Continue"
+          size="lg"
+          disabled={!hasSetColumns(step.columns)}
+          onPress={flow.confirmColumns}
+        />
+      )}
       {step.at === 'problems' && step.history.sessions.length > 0 && (
         <Button
           label={`Leave out ${plural(step.history.badRows, 'row')} and go on`}
@@ -79,6 +89,14 @@ export function ImportScreen() {
         />
       )}
       {step.at === 'working' && <LoadingState label={step.label} />}
+      {step.at === 'columns' && (
+        <ColumnPicker
+          header={step.table.header}
+          example={step.example}
+          columns={step.columns}
+          onChange={flow.pickColumns}
+        />
+      )}
       {step.at === 'question' && (
         <ImportQuestion question={step.question} onAnswer={flow.answer} />
       )}
