@@ -1,14 +1,15 @@
 import { desc, eq } from 'drizzle-orm';
 
 import { sessions } from '@/db/schema/history.schema';
+import { gyms } from '@/db/schema/planning.schema';
 import type { Reader, Store } from '@/db/store.types';
 import { loadGym, loadGyms } from '@/features/gyms/gym.repository';
 import { loadPrograms } from '@/features/programs/program.repository';
 import {
   chosenSettings,
-  updateSettings,
   type Settings
 } from '@/features/settings/settings.store';
+import { eraseSync } from '@/features/sync/account/account.commands';
 
 export type Loss = 'settings' | 'history';
 
@@ -25,7 +26,8 @@ async function loadEvidentSettings(
     .orderBy(desc(sessions.startedAt))
     .limit(RECENT_SESSIONS);
   const all = await loadPrograms(reader);
-  if (trained.length === 0 && all.length === 0) return null;
+  const hasGym = (await loadGyms(reader)).length > 0;
+  if (!hasGym || trained.length + all.length === 0) return null;
 
   const usable = all.filter(({ archived }) => !archived);
   const program =
@@ -40,23 +42,28 @@ async function loadEvidentSettings(
   };
 }
 
+/** Onboarding makes a gym, and even a deleted one leaves its row. */
+async function loadIsBlank({ db }: Reader): Promise<boolean> {
+  return (await db.select({ id: gyms.id }).from(gyms).limit(1)).length === 0;
+}
+
 /**
  * MMKV and SQLite are separate files, and either can be lost alone. Makes the
  * settings agree with the database, and says which of the two was lost.
  */
-export function mendSettings(store: Store): Promise<Loss | null> {
-  return store.read(async reader => {
-    const chosen = chosenSettings.read(reader);
-    // Onboarding makes a gym, and the last one can't be deleted.
-    if ((await loadGyms(reader)).length === 0) {
-      if (!chosen.onboarded) return null;
-      updateSettings(reader, { onboarded: false });
-      return 'history';
-    }
-    const evident = !chosen.onboarded && (await loadEvidentSettings(reader));
-    if (!evident) return null;
-    updateSettings(reader, { ...evident, ...chosen, onboarded: true });
-    // With a goal, it is an onboarding that stopped just short of its last write.
-    return chosen.goal ? null : 'settings';
-  });
+export async function mendSettings(store: Store): Promise<Loss | null> {
+  const chosen = chosenSettings.read(store);
+  if (chosen.onboarded) {
+    if (!(await store.read(loadIsBlank))) return null;
+    // Sync's marks describe the lost database, and would pass over rows both ways.
+    await eraseSync(store);
+    chosenSettings.keep(store, {});
+    return 'history';
+  }
+
+  const evident = await store.read(loadEvidentSettings);
+  if (!evident) return null;
+  chosenSettings.keep(store, { ...evident, ...chosen, onboarded: true });
+  // With a goal, it is an onboarding that stopped just short of its last write.
+  return chosen.goal ? null : 'settings';
 }

@@ -9,7 +9,8 @@ import { isRestoring } from '@/features/sync/queue/queue.store';
 
 const NOTICES: Record<Loss, string> = {
   settings: 'Your settings were lost, so check them. Your history is safe.',
-  history: 'Your history is no longer on this device. An export can restore it.'
+  history:
+    'Your history is no longer on this device. Restore it from an export or your sync account.'
 };
 
 export async function prepareStore(store: Store): Promise<void> {
