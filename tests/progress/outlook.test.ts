@@ -66,6 +66,19 @@ test('an unrated set leaves 4 reps in reserve, and growth stays within 0.25% to 
   assert.equal(ceilingAfterLifting([60, 70, 80, 90]).growth, 0.03);
 });
 
+test('an easy, light day sets no ceiling, but a hard one at that weight does', () => {
+  const ceilingAfterDay = sets => {
+    const lifter = new Lifter({ startWeight: 100 });
+    for (const day of ['100x5', '100x5', '100x5', sets])
+      lifter.train(day, { after: 7 });
+    return ceilingOf(lifter.sessions, BARBELL).kg;
+  };
+  assert.deepEqual(
+    ['60x5', '60x5@9', '90x5'].map(ceilingAfterDay),
+    [130, 72, 117]
+  );
+});
+
 test('a weekday program is forecast on its weekdays, with a missed day made up today', async () => {
   const { store, passDays, program } = await threeWeeksIn();
   const weekdays = async () =>

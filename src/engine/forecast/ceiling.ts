@@ -11,6 +11,8 @@ export const SESSIONS_NEEDED = 4;
 export const DAYS_NEEDED = 14;
 const TREND_DAYS = 28;
 const UNRATED_RESERVE = 4;
+/** Further under the usual than any deload goes. */
+const LIGHT_DAY_SHARE = 0.8;
 const SLOWEST_GROWTH = 0.0025;
 const FASTEST_GROWTH = 0.03;
 const WEEKLY_FADE = 0.9;
@@ -93,6 +95,19 @@ function weeklyTrend(workouts: readonly Workout[]): number {
   return spread === 0 ? 0 : (7 * rise) / spread / mean(bests);
 }
 
+/** An easy day far under the usual shows no limit. One that was hard or missed does. */
+function withoutLightDays(workouts: readonly Workout[]): Workout[] {
+  const limits = workouts.map(limitShownBy);
+  const usual = [...limits].sort((a, b) => a - b)[
+    Math.floor((limits.length - 1) / 2)
+  ]!;
+  return workouts.filter(
+    ({ efforts }, at) =>
+      limits[at]! >= usual * LIGHT_DAY_SHARE ||
+      efforts.some(({ reserve }) => reserve < UNRATED_RESERVE)
+  );
+}
+
 /** From recent sessions, oldest first. Null until there are four of the lift over 14 days. */
 export function ceilingOf(
   sessions: readonly FinishedSession[],
@@ -103,7 +118,7 @@ export function ceilingOf(
   if (all.length < SESSIONS_NEEDED || span < DAYS_NEEDED) return null;
 
   const inFull = all.filter(workout => workout.inFull);
-  const telling = inFull.length > 0 ? inFull : all;
+  const telling = withoutLightDays(inFull.length > 0 ? inFull : all);
   const last = telling.at(-1)!;
   const trend = weeklyTrend(
     telling.filter(({ day }) => day >= last.day - TREND_DAYS)

@@ -22,6 +22,8 @@ const SeriesCanvas = lazySkia(
 interface SeriesChartProps {
   series: Series;
   best?: SeriesPoint | null;
+  /** Adds the line's figure to the readout, under this name. */
+  trendName?: string;
   band?: readonly [from: number, to: number];
   /** Controls and notes, under the drawing. */
   children?: ReactNode;
@@ -31,6 +33,7 @@ interface SeriesChartProps {
 export function SeriesChart({
   series,
   best,
+  trendName,
   band,
   children
 }: SeriesChartProps) {
@@ -46,9 +49,16 @@ export function SeriesChart({
         <Text variant="caption" tone="muted">
           {series.name}
         </Text>
-        <Text variant="section" tabular>
-          {formatValue(chosen.value, series)}
-        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="section" tabular>
+            {formatValue(chosen.value, series)}
+          </Text>
+          {trendName && chosen.trend !== undefined && (
+            <Text variant="label" tone="secondary" tabular>
+              {`${trendName} ${formatValue(chosen.trend, series)}`}
+            </Text>
+          )}
+        </View>
         <Text variant="label" tone="secondary">
           {[formatDay(chosen.day), chosen.detail].filter(Boolean).join(' · ')}
         </Text>

@@ -46,7 +46,12 @@ export function LiftChart({ exercise, lastDay }: TrainedLift) {
 
   return (
     <>
-      <SeriesChart key={exercise.id} series={series} best={best}>
+      <SeriesChart
+        key={exercise.id}
+        series={series}
+        best={best}
+        trendName="4-week best"
+      >
         {smoothed && (
           <Text variant="label" tone="muted">
             Each dot is a day. The line is your best of the four weeks up to it.

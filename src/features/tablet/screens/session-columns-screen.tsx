@@ -19,9 +19,8 @@ const COLUMN = 'flex-1 border-l border-border';
 
 /** Each column keeps its place in the tree at every width, so resizing loses nothing. */
 export function SessionColumnsScreen() {
-  const wide = useWideLayout();
   const { width, height } = useWindowDimensions();
-  const columns = wide && height >= LEAST_HEIGHT;
+  const columns = useWideLayout() && height >= LEAST_HEIGHT;
   const three = width >= THREE_COLUMNS_FROM;
   // They load only once there is room, and then stay, with whatever is typed in their sheets.
   const [loaded, setLoaded] = useState(columns);
@@ -36,7 +35,7 @@ export function SessionColumnsScreen() {
     >
       <SafeAreaInsetsContext value={insets}>
         <View className={cn('flex-1', columns && 'min-w-[360px]')}>
-          <SessionScreen back={!wide} />
+          <SessionScreen back={!columns} />
         </View>
       </SafeAreaInsetsContext>
       {loaded && (
