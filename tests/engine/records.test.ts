@@ -116,9 +116,7 @@ describe('a session’s sets', () => {
   });
 
   it('are not shown as last time from before the first day asked for', () => {
-    const { state } = new Lifter()
-      .train('80x5')
-      .train('70x10', { slot: TENS });
+    const { state } = new Lifter().train('80x5').train('70x10', { slot: TENS });
     const { day } = state.lastSession;
     const from = first =>
       written(lastPerformedSets(state, 'lift', 'linear:5-5', first));
