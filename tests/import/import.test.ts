@@ -99,6 +99,10 @@ test('asks for the order of day and month only when no date shows it', async () 
 test('refuses a file past the limits', async () => {
   assert.throws(() => checkFileSize(51 * 1024 * 1024), /50 MB/);
   await assert.rejects(totalsOf(file('x\n'.repeat(500_001))), /500,000 rows/);
+  await assert.rejects(
+    totalsOf(file(`${SQUAT}\n`.repeat(2001))),
+    /One session/
+  );
 });
 
 test('a merged exercise is not made again, by its name or by our own export', async () => {

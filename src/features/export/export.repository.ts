@@ -17,7 +17,7 @@ export type SessionRecord = [
   lifts: LiftRecord[]
 ];
 
-export type LiftRecord = [
+type LiftRecord = [
   position: number,
   id: string,
   exerciseId: string,
@@ -29,15 +29,17 @@ export type LiftRecord = [
   sets: SetRecord[]
 ];
 
-/** Cells that hold no free text come already joined, in the export's order. */
-type SetRecord = [
+export type SetRecord = [
   position: number,
+  /** The cells from its type to its target reps, which hold no free text. */
   values: string,
   notes: string,
-  bookkeeping: string
+  plannedIndex: number | null,
+  adjustmentUndone: 0 | 1,
+  id: string
 ];
 
-/** Without the ".0" that SQLite gives a whole number, which is also slow to print. */
+/** Without the ".0" that SQLite gives a whole number. */
 const plain = (column: string) =>
   sql.raw(
     `iif(${column} = cast(${column} as int), cast(${column} as int), ${column})`
@@ -59,10 +61,9 @@ export async function loadExportedSessions(
         l.skipped, json(l.skipped_sets), (
           select json_group_array(json_array(
             e.position,
-            printf('%s,%s,%s,%d,%s,%s,%s,%s', e.kind, ${plain('e.weight')}, e.unit, e.reps,
-              e.seconds, ${plain('e.rpe')}, ${plain('e.prescribed_weight')}, e.prescribed_reps),
-            e.notes,
-            printf('%s,%s,%s', e.planned_index + 1, iif(e.adjustment_undone, 'yes', ''), e.id)
+            concat(e.kind, ',', ${plain('e.weight')}, ',', e.unit, ',', e.reps, ',', e.seconds, ',',
+              ${plain('e.rpe')}, ',', ${plain('e.prescribed_weight')}, ',', e.prescribed_reps),
+            e.notes, e.planned_index, e.adjustment_undone, e.id
           )) from set_entries e where e.lift_id = l.id and not e.deleted
         )
       )) from session_lifts l where l.session_id = s.id and not l.deleted

@@ -7,7 +7,8 @@ import {
   loadExportedSessions,
   loadFinishedIds,
   loadPrescriptions,
-  type SessionRecord
+  type SessionRecord,
+  type SetRecord
 } from '@/features/export/export.repository';
 import { loadLiftEvents } from '@/features/progression/replay-input.repository';
 import type { OnProgress } from '@/lib/progress';
@@ -18,7 +19,7 @@ const DAY_MS = 86_400_000;
 const BYTE_ORDER_MARK = '\ufeff';
 // A spreadsheet may split on any of these, whichever the file uses.
 const NEEDS_QUOTES = /[",;\t\r\n]/;
-const NO_SET = [[0, ',,,,,,,', '', ',,']] as const;
+const NO_SET: SetRecord[] = [[0, ',,,,,,,', '', null, 0, '']];
 
 type Placed = readonly [position: number, ...rest: unknown[]];
 const byPosition = (a: Placed, b: Placed) => a[0] - b[0];
@@ -89,7 +90,8 @@ function sessionRows(
 
     sets.sort(byPosition);
     for (const set of sets.length > 0 ? sets : NO_SET) {
-      const [position, values, setNotes, bookkeeping] = set;
+      const [position, values, setNotes, planned, undone, setId] = set;
+      const bookkeeping = `${planned === null ? '' : planned + 1},${undone ? 'yes' : ''},${setId}`;
       rows.push(
         `${opening},${exercise},${values},${textCell(setNotes)},${noteCells},${position + 1},${bookkeeping},${data}`
       );

@@ -1,4 +1,7 @@
-import { checkSetCount } from '@/features/import/import-limits';
+import {
+  checkSessionRows,
+  checkSetCount
+} from '@/features/import/import-limits';
 import type { FileHistory, FileLift } from '@/features/import/import.types';
 import { BadCell, readName } from '@/features/import/reading/cells';
 import type { DateOrder } from '@/features/import/reading/dates';
@@ -91,6 +94,7 @@ export function createHistoryBuilder(
     if (own && keepRecord(records, own, row)) return;
 
     const open = sessionOf(row, own?.session);
+    checkSessionRows(++open.rowCount);
     const { session } = open;
     session.notes = withNote(session.notes, noteAt(row, columns.sessionNotes));
     const name = nameIn(row);
@@ -112,7 +116,7 @@ export function createHistoryBuilder(
       throw new BadCell('exercise', 'The exercise has no name.');
     checkSetCount((setCount += copies));
     set.index = index;
-    set.position = open.rowCount++;
+    set.position = open.setCount++;
 
     let home = lift;
     if (set.weight < 0) {
@@ -124,7 +128,7 @@ export function createHistoryBuilder(
       home.sets.push({
         ...set,
         index: lift.rowCount++,
-        position: open.rowCount++
+        position: open.setCount++
       });
     }
   }

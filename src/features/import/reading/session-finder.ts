@@ -22,6 +22,8 @@ const LONGEST_NAME = 80;
 export interface OpenSession {
   session: FileSession;
   lifts: Map<string, FileLift>;
+  /** Of its sets, and of all its rows. */
+  setCount: number;
   rowCount: number;
 }
 
@@ -59,7 +61,7 @@ export function createSessionFinder(
 
   function begin(session: FileSession): OpenSession {
     sessions.push(session);
-    return { session, lifts: new Map(), rowCount: 0 };
+    return { session, lifts: new Map(), setCount: 0, rowCount: 0 };
   }
 
   function beginOwn(row: SetRow, own: OwnSession): OpenSession {
