@@ -15,7 +15,7 @@ export const repsField = (page: Page) =>
 
 const progress = (page: Page) => page.getByText(/min · \d+ of \d+ sets?$/);
 
-async function setsDone(page: Page) {
+export async function setsDone(page: Page) {
   const [, done, all] = /(\d+) of (\d+) sets?$/.exec(
     await progress(page).innerText()
   )!;
