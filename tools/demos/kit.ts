@@ -1,6 +1,11 @@
 // Everything that a pose is written with. docs/demos.md is the guide.
 export { FOREARM, HAND, UPPER_ARM, type ArmPose } from '@tools/demos/body/arm';
-export { solveBody, type Body, type Pose } from '@tools/demos/body/body';
+export {
+  solveBody,
+  type Body,
+  type Pose,
+  type Posture
+} from '@tools/demos/body/body';
 export {
   ANKLE_HEIGHT,
   SHIN,
@@ -24,6 +29,7 @@ export * from '@tools/demos/props/benches';
 export * from '@tools/demos/props/cables';
 export * from '@tools/demos/props/contact';
 export * from '@tools/demos/props/free-weights';
+export * from '@tools/demos/props/in-hand';
 export * from '@tools/demos/props/machines';
 export * from '@tools/demos/props/stations';
 export * from '@tools/demos/props/structure';

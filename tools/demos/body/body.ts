@@ -16,6 +16,9 @@ export interface Pose {
   legs: Sided<LegPose>;
 }
 
+/** A trunk and legs, waiting for arms. */
+export type Posture = Omit<Pose, 'arms'>;
+
 /** A pose with every joint placed. */
 export interface Body extends Trunk {
   arms: readonly Arm[];

@@ -5,6 +5,7 @@ import {
   UPPER_ARM,
   type ArmPose
 } from '@tools/demos/body/arm';
+import type { Pose, Posture } from '@tools/demos/body/body';
 import {
   ANKLE_HEIGHT,
   plantedFrames,
@@ -222,3 +223,9 @@ export const handOnHip =
     fingers: sub(pointIn(pelvis, [0, -1, 0.7]), pelvis.origin),
     elbow: sub(pointIn(pelvis, [side, 0, -0.4]), pelvis.origin)
   });
+
+/** The left arm works while the right hand rests on the hip. */
+export const leftArmOnly = (posture: Posture, arm: ArmPose): Pose => ({
+  ...posture,
+  arms: side => (side === LEFT ? arm : handOnHip(posture.trunk)(side))
+});

@@ -5,7 +5,6 @@ import {
   cableStation,
   cylinder,
   DOWN,
-  dumbbells,
   ease,
   flatBench,
   FOREARM,
@@ -25,6 +24,7 @@ import {
   standing,
   step,
   swing,
+  twoDumbbells,
   UPPER_ARM,
   type ArmPose,
   type Demo,
@@ -50,7 +50,6 @@ export const lightBarbell: Equipment = ({ body }) => {
     ])
   ];
 };
-export const twoDumbbells: Equipment = ({ body }) => dumbbells(body);
 export const lowCable =
   (attachment: 'bar' | 'low-rope', z = 62): Equipment =>
   rep =>

@@ -9,6 +9,7 @@ import {
   stance,
   trunkPinned,
   type Demo,
+  type LegPose,
   type Pose,
   type Trunk
 } from '@tools/demos/kit';
@@ -45,46 +46,39 @@ interface Bridge {
 export const holdHipBar: Bridge['arms'] = (trunk, t) =>
   holdBar(hipCrease(trunk, t), 32, [1, 0.5, -0.6]);
 
-export function hipThrust({
-  arms,
-  single,
-  view = [74, 3],
-  props
-}: Bridge): Demo {
-  return {
+interface BridgeShape {
+  trunkFor: (t: number) => Trunk;
+  feet: (single: boolean) => ReturnType<typeof stance>;
+  /** The right leg, when only the left one pushes. */
+  freeLeg: (t: number) => LegPose;
+  view: Demo['view'];
+}
+
+const bridge =
+  ({ trunkFor, feet, freeLeg, view: usualView }: BridgeShape) =>
+  ({ arms, single = false, view = usualView, props }: Bridge): Demo => ({
     view,
     working: single ? LEFT : undefined,
     pose: t => ({
-      trunk: thrusting(t),
-      arms: arms(thrusting(t), t),
-      legs: side =>
-        single && side === RIGHT
-          ? { raise: mix(105, 80, t), bend: 90 }
-          : stance(single ? 9 : 17, 10, 42)(side)
+      trunk: trunkFor(t),
+      arms: arms(trunkFor(t), t),
+      legs: side => (single && side === RIGHT ? freeLeg(t) : feet(single)(side))
     }),
     props
-  };
-}
+  });
+
+export const hipThrust = bridge({
+  trunkFor: thrusting,
+  feet: single => stance(single ? 9 : 17, 10, 42),
+  freeLeg: t => ({ raise: mix(105, 80, t), bend: 90 }),
+  view: [74, 3]
+});
+
+export const gluteBridge = bridge({
+  trunkFor: bridging,
+  feet: single => stance(single ? 9 : 13, 6, 35),
+  freeLeg: t => ({ raise: mix(62, 8, t), bend: 3, point: 15 }),
+  view: [84, 5]
+});
 
 export const thrustBench = () => flatBench([0, BENCH_TOP, -56], LEFTWARD, 90);
-
-export function gluteBridge({
-  arms,
-  single,
-  view = [84, 5],
-  props
-}: Bridge): Demo {
-  return {
-    view,
-    working: single ? LEFT : undefined,
-    pose: t => ({
-      trunk: bridging(t),
-      arms: arms(bridging(t), t),
-      legs: side =>
-        single && side === RIGHT
-          ? { raise: mix(62, 8, t), bend: 3, point: 15 }
-          : stance(single ? 9 : 13, 6, 35)(side)
-    }),
-    props
-  };
-}

@@ -1,15 +1,15 @@
 import {
-  barbell,
   directionIn,
-  dumbbells,
   handOnHip,
   HANGING_ARMS,
+  heldBarbell,
   holdBar,
   mix,
   pointIn,
   reach,
   smithMachine,
   solveFor,
+  twoDumbbells,
   type Demo,
   type Pose,
   type Side,
@@ -34,7 +34,7 @@ export const FRONT_RACK: Vec = [0, 54, 9.5];
 export const barOnBack = (rest = HIGH_BAR, grip = 42): Load => ({
   arms: ({ chest }) =>
     holdBar(pointIn(chest, rest), grip, directionIn(chest, [0.3, -1, -0.4])),
-  props: ({ body }) => barbell(body),
+  props: heldBarbell,
   balance: rest,
   shoulders: { protract: -1.5 }
 });
@@ -46,7 +46,7 @@ export const SMITH_BAR: Load = {
 
 export const DUMBBELLS_AT_SIDES: Load = {
   arms: () => HANGING_ARMS,
-  props: ({ body }) => dumbbells(body)
+  props: twoDumbbells
 };
 
 export const HANDS_ON_HIPS: Load = { arms: handOnHip };

@@ -1,4 +1,3 @@
-import type { Posture } from '@tools/demos/families/press-postures';
 import {
   barbell,
   curve,
@@ -13,6 +12,7 @@ import {
   type Body,
   type Demo,
   type Parts,
+  type Posture,
   type TrunkShape,
   type Vec
 } from '@tools/demos/kit';

@@ -1,15 +1,10 @@
 import {
-  handOnHip,
   LEFT,
   seated,
   trunkAt,
-  type ArmPose,
-  type Pose,
+  type Posture,
   type TrunkShape
 } from '@tools/demos/kit';
-
-/** A trunk and legs, waiting for arms. */
-export type Posture = Omit<Pose, 'arms'>;
 
 const DECLINE_HEIGHT = 62;
 
@@ -30,10 +25,4 @@ export const staggered = (shape: TrunkShape = {}): Posture => ({
     side === LEFT
       ? { foot: [13, 0, -36], toeOut: 6, heel: 16 }
       : { foot: [-13, 0, 20], toeOut: 6 }
-});
-
-/** The left arm works while the right hand rests on the hip. */
-export const leftArmOnly = (posture: Posture, arm: ArmPose): Pose => ({
-  ...posture,
-  arms: side => (side === LEFT ? arm : handOnHip(posture.trunk)(side))
 });

@@ -1,4 +1,4 @@
-import { lyingBack, type Posture } from '@tools/demos/families/press-postures';
+import { lyingBack } from '@tools/demos/families/press-postures';
 import {
   barbell,
   benchUnder,
@@ -16,6 +16,7 @@ import {
   type Body,
   type Demo,
   type Parts,
+  type Posture,
   type Vec
 } from '@tools/demos/kit';
 import { declineBench } from '@tools/demos/props/press-stations';

@@ -16,7 +16,7 @@ import {
   type Demo,
   type LegPose,
   type Parts,
-  type Pose,
+  type Posture,
   type Rep,
   type TrunkShape,
   type Vec
@@ -113,7 +113,7 @@ interface Pulldown extends Grip {
   around?: number;
   /** How far forward the arms reach at the top, for each cm that they reach up. */
   slant?: number;
-  posture?: (shape: TrunkShape) => Omit<Pose, 'arms'>;
+  posture?: (shape: TrunkShape) => Posture;
   props?: Demo['props'];
 }
 

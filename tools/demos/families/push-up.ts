@@ -1,4 +1,3 @@
-import type { Posture } from '@tools/demos/families/press-postures';
 import {
   add,
   ankleOf,
@@ -23,6 +22,7 @@ import {
   UP,
   type Demo,
   type Pose,
+  type Posture,
   type Rep,
   type Side,
   type TrunkShape,

@@ -14,13 +14,11 @@ import {
   trunkAt,
   type ArmPose,
   type Demo,
-  type Pose,
+  type Posture,
   type Side,
   type Trunk,
   type Vec
 } from '@tools/demos/kit';
-
-type Posture = Omit<Pose, 'arms'>;
 
 /** The way the left elbow points, against the chest: x out, y up the spine and z out of the front. */
 export const ELBOWS_CLOSE: Vec = [0.25, -1, -0.6];
@@ -93,7 +91,7 @@ export const chestSupported = (t: number) =>
   proneOnIncline({ protract: squeezing(t) });
 
 /** A deep hinge with the right foot forward, for `FOREARM_ON_THIGH`. */
-export const staggered = (t: number): Posture => ({
+export const staggeredHinge = (t: number): Posture => ({
   trunk: trunkAt([0, 76, -24], {
     lean: 71,
     nod: -12,

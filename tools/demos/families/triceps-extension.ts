@@ -1,18 +1,16 @@
 import {
-  leftArmOnly,
-  type Posture
-} from '@tools/demos/families/press-postures';
-import {
   cableStation,
   holdBar,
   LEFT,
+  leftArmOnly,
   mix,
   solveBody,
   standing,
   sub,
   type ArmPose,
   type Demo,
-  type Pose
+  type Pose,
+  type Posture
 } from '@tools/demos/kit';
 
 interface Hinge {

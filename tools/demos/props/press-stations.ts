@@ -6,8 +6,6 @@ import {
   benchUnder,
   cableStation,
   centred,
-  dumbbell,
-  LEFT,
   mirror,
   onFloor,
   onLimb,
@@ -39,8 +37,6 @@ export function declineBench(body: Body): Parts {
     post(rollerCentre(knees))
   ];
 }
-
-export const leftDumbbell = ({ body }: Rep) => dumbbell(body.arm(LEFT));
 
 /** A tower and a handle for each hand. `pulley` is the left hand's. */
 export const twinCables = (rep: Rep, pulley: Vec): Parts =>

@@ -6,10 +6,10 @@ import {
 } from '@tools/demos/families/mat-postures';
 import {
   BENCH_HEIGHT,
-  dumbbell,
   flatBench,
   FORWARD,
   LEFT,
+  leftDumbbell,
   mix,
   onLimb,
   pointIn,
@@ -86,7 +86,7 @@ export const DEMOS: Demos = {
             }
           : SIDE_LYING.arms(side)
     }),
-    props: ({ body }) => dumbbell(body.arm(LEFT))
+    props: leftDumbbell
   },
 
   'side-lying-hip-adduction': {

@@ -1,13 +1,13 @@
 import { deadlift, reversed } from '@tools/demos/families/deadlift';
 import {
   barbell,
-  dumbbells,
   kettlebellAt,
   LEFTWARD,
   PLATE_RADIUS,
   plyoBox,
   rack,
   trapBar,
+  twoDumbbells,
   type Demos
 } from '@tools/demos/kit';
 
@@ -65,7 +65,7 @@ export const DEMOS: Demos = {
       path: [8, 2],
       neutral: true,
       view: [110, 10],
-      props: ({ body }) => dumbbells(body)
+      props: twoDumbbells
     })
   ),
   'kettlebell-deadlift': deadlift({

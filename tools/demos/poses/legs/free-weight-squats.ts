@@ -16,9 +16,9 @@ import {
   directionIn,
   DOWN,
   dumbbellAt,
-  dumbbells,
   ease,
   HANGING_ARMS,
+  heldBarbell,
   holdBar,
   kettlebell,
   landmine,
@@ -33,6 +33,7 @@ import {
   sub,
   swing,
   trunkPinned,
+  twoDumbbells,
   UP,
   type Demos,
   type Vec
@@ -49,7 +50,7 @@ const FRONT_BAR: Load = {
       )(side),
       wrist: -65
     }),
-  props: ({ body }) => barbell(body),
+  props: heldBarbell,
   balance: FRONT_RACK,
   shoulders: { shrug: 1.5, protract: 2 }
 };
@@ -225,6 +226,6 @@ export const DEMOS: Demos = {
         })
       };
     },
-    props: ({ body }) => dumbbells(body)
+    props: twoDumbbells
   }
 };

@@ -12,9 +12,9 @@ import {
   cableStation,
   curve,
   DOWN,
-  dumbbells,
   FORWARD,
   HANGING_ARMS,
+  heldBarbell,
   holdBar,
   kettlebellAt,
   LEFT,
@@ -24,10 +24,11 @@ import {
   reach,
   smithMachine,
   swing,
+  twoDumbbells,
   type Demos
 } from '@tools/demos/kit';
 
-const DUMBBELLS_IN_FRONT = downTheLegs(({ body }) => dumbbells(body), {
+const DUMBBELLS_IN_FRONT = downTheLegs(twoDumbbells, {
   grip: 18,
   top: 16,
   bottom: 13
@@ -47,7 +48,7 @@ const ROPE_BETWEEN_LEGS: Load = {
 
 export const DEMOS: Demos = {
   'barbell-romanian-deadlift': hinge({
-    load: downTheLegs(({ body }) => barbell(body))
+    load: downTheLegs(heldBarbell)
   }),
   'dumbbell-romanian-deadlift': hinge({
     load: DUMBBELLS_IN_FRONT,

@@ -17,7 +17,6 @@ import {
 import {
   ANKLE_HEIGHT,
   curve,
-  dumbbells,
   ease,
   HANGING_ARMS,
   LEFT,
@@ -25,6 +24,7 @@ import {
   mix,
   step,
   trunkAt,
+  twoDumbbells,
   UP,
   type Demo,
   type Demos
@@ -35,7 +35,7 @@ const PAST_THE_PLATES: Demo['view'] = [48, 10];
 
 const DUMBBELLS_OVERHEAD: Load = {
   arms: () => ({ raise: 176, spread: 5, bend: 5, plumb: true }),
-  props: ({ body }) => dumbbells(body)
+  props: twoDumbbells
 };
 
 const DUMBBELLS_AROUND_SHIN: Load = {
@@ -47,7 +47,7 @@ const DUMBBELLS_AROUND_SHIN: Load = {
         ? mix(12, 17, ease(0, 0.4, t))
         : mix(12, -10, ease(0.5, 1, t))
   }),
-  props: ({ body }) => dumbbells(body)
+  props: twoDumbbells
 };
 
 export const DEMOS: Demos = {

@@ -5,7 +5,6 @@ import {
   add,
   curve,
   DOWN,
-  dumbbells,
   ease,
   FORWARD,
   holdBar,
@@ -17,6 +16,7 @@ import {
   reach,
   sin,
   swing,
+  twoDumbbells,
   type Demos
 } from '@tools/demos/kit';
 
@@ -58,7 +58,7 @@ export const DEMOS: Demos = {
         curve(turnover, [0.4, -1], [1, 0.6])
       ]
     }),
-    props: ({ body }) => dumbbells(body)
+    props: twoDumbbells
   }),
 
   'kettlebell-clean': {

@@ -4,13 +4,13 @@ import {
   PALMS_DOWN,
   preacherCurl
 } from '@tools/demos/families/curl';
-import { leftArmOnly } from '@tools/demos/families/one-arm';
 import { onStraps } from '@tools/demos/families/suspension';
 import {
   beam,
   beams,
   cableStation,
   LEFT,
+  leftArmOnly,
   LEFTWARD,
   lever,
   mix,
@@ -23,7 +23,7 @@ import {
   type Demo,
   type Demos,
   type Parts,
-  type Pose,
+  type Posture,
   type Rep,
   type Vec
 } from '@tools/demos/kit';
@@ -53,21 +53,19 @@ function curlLevers({ t, body, start }: Rep): Parts {
 /** One handle on a low pulley, in front of the lifter or behind. */
 const oneArmCableCurl = (
   pulleyZ: number,
-  posture: Omit<Pose, 'arms'>,
+  posture: Posture,
   raise: (t: number) => number
 ): Omit<Demo, 'view'> => ({
   working: LEFT,
   thumb: 0.55,
-  pose: t => ({
-    ...posture,
-    arms: leftArmOnly(posture.trunk, {
+  pose: t =>
+    leftArmOnly(posture, {
       raise: raise(t),
       spread: 9,
       bend: mix(12, 126, t),
       roll: 86,
       plumb: true
-    })
-  }),
+    }),
   props: rep =>
     cableStation(rep, { pulley: [26, 14, pulleyZ], attachment: 'd-handle' })
 });

@@ -3,7 +3,6 @@ import {
   lowCable,
   PALMS_DOWN,
   PALMS_UP,
-  twoDumbbells,
   wristCurl
 } from '@tools/demos/families/curl';
 import { hangingFrom, PULL_UP_BAR } from '@tools/demos/families/pull';
@@ -15,6 +14,7 @@ import {
   pullUpBar,
   standing,
   trunkAt,
+  twoDumbbells,
   type Demos
 } from '@tools/demos/kit';
 

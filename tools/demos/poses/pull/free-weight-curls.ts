@@ -6,8 +6,7 @@ import {
   lightBarbell,
   PALMS_DOWN,
   preacherCurl,
-  turningUp,
-  twoDumbbells
+  turningUp
 } from '@tools/demos/families/curl';
 import { proneOnIncline } from '@tools/demos/families/prone-incline';
 import {
@@ -15,7 +14,6 @@ import {
   benchUnder,
   clamp,
   DOWN,
-  dumbbell,
   dumbbells,
   ease,
   ezBar,
@@ -23,18 +21,19 @@ import {
   HANGING_ARMS,
   holdBar,
   LEFT,
+  leftDumbbell,
   mix,
   RIGHT,
   seated,
   stance,
   standing,
+  twoDumbbells,
   type Demos,
   type Rep
 } from '@tools/demos/kit';
 import { inclineChestPad } from '@tools/demos/props/pulling-stations';
 
 const ezBarInHands = ({ body }: Rep) => ezBar(body);
-const leftDumbbell = ({ body }: Rep) => dumbbell(body.arm(LEFT));
 
 export const DEMOS: Demos = {
   'barbell-curl': barCurl(lightBarbell, { around: 30 }),

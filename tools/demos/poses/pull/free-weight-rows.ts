@@ -1,4 +1,3 @@
-import { twoDumbbells } from '@tools/demos/families/curl';
 import {
   ELBOWS_CLOSE,
   FOREARM_ON_THIGH,
@@ -6,19 +5,19 @@ import {
   row,
   squeezing,
   squeezingLeft,
-  staggered
+  staggeredHinge
 } from '@tools/demos/families/row';
 import {
   barbell,
   BENCH_HEIGHT,
   DOWN,
-  dumbbell,
   flatBench,
   FORWARD,
   kettlebell,
   KNEELING,
   kneelingLeg,
   LEFT,
+  leftDumbbell,
   lerp,
   mirror,
   palmsDown,
@@ -30,13 +29,13 @@ import {
   smithMachine,
   stance,
   trunkAt,
+  twoDumbbells,
   type Demos,
   type Rep,
   type Vec
 } from '@tools/demos/kit';
 
 const fullBarbell = ({ body }: Rep) => barbell(body, 16);
-const leftDumbbell = ({ body }: Rep) => dumbbell(body.arm(LEFT));
 
 const RENEGADE = plank(66, { width: 24 });
 const RENEGADE_HAND: Vec = [
@@ -134,7 +133,7 @@ export const DEMOS: Demos = {
 
   'kettlebell-row': row({
     view: [104, 18],
-    posture: staggered,
+    posture: staggeredHinge,
     toward: [0, -1, -0.05],
     startGrip: 19,
     to: [25, 24, 10],

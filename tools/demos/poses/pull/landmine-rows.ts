@@ -1,7 +1,7 @@
 import {
   FOREARM_ON_THIGH,
   squeezing,
-  staggered
+  staggeredHinge
 } from '@tools/demos/families/row';
 import {
   add,
@@ -75,7 +75,7 @@ export const DEMOS: Demos = {
     view: [138, 26],
     working: LEFT,
     pose: t => ({
-      ...staggered(t),
+      ...staggeredHinge(t),
       arms: side =>
         side === LEFT
           ? {

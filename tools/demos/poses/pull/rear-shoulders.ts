@@ -1,4 +1,3 @@
-import { leftArmOnly } from '@tools/demos/families/one-arm';
 import {
   chestSupported,
   hinged,
@@ -20,6 +19,7 @@ import {
   handleEnd,
   holdBar,
   LEFT,
+  leftArmOnly,
   LEFTWARD,
   lever,
   mirror,
@@ -41,14 +41,14 @@ import {
   type Demo,
   type Demos,
   type Parts,
-  type Pose,
+  type Posture,
   type Rep
 } from '@tools/demos/kit';
 import { inclineChestPad } from '@tools/demos/props/pulling-stations';
 
 /** Soft elbows, opening from a hang to shoulder level. */
 const dumbbellFly = (
-  posture: (t: number) => Omit<Pose, 'arms'>,
+  posture: (t: number) => Posture,
   view: Demo['view'],
   support?: (start: Body) => Parts,
   from = 6
@@ -170,13 +170,11 @@ export const DEMOS: Demos = {
   'single-arm-cable-reverse-fly': {
     view: [168, 26],
     working: LEFT,
-    pose: t => {
-      const posture = standing({ width: 16, protract: squeezingLeft(t) });
-      return {
-        ...posture,
-        arms: leftArmOnly(posture.trunk, sweepingArm(t * 0.92, -38))
-      };
-    },
+    pose: t =>
+      leftArmOnly(
+        standing({ width: 16, protract: squeezingLeft(t) }),
+        sweepingArm(t * 0.92, -38)
+      ),
     props: rep =>
       cableStation(rep, { pulley: [-76, 142, 52], attachment: 'd-handle' })
   },

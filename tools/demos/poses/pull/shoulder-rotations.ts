@@ -1,8 +1,8 @@
-import { leftArmOnly } from '@tools/demos/families/one-arm';
 import {
   cableStation,
-  dumbbell,
   LEFT,
+  leftArmOnly,
+  leftDumbbell,
   mix,
   standing,
   trunkAt,
@@ -14,18 +14,13 @@ export const DEMOS: Demos = {
     view: [130, 32],
     focus: 'upper',
     working: LEFT,
-    pose: t => {
-      const posture = standing({ width: 16 });
-      return {
-        ...posture,
-        arms: leftArmOnly(posture.trunk, {
-          raise: 6,
-          spread: 6,
-          rotate: mix(-52, 62, t),
-          bend: 86
-        })
-      };
-    },
+    pose: t =>
+      leftArmOnly(standing({ width: 16 }), {
+        raise: 6,
+        spread: 6,
+        rotate: mix(-52, 62, t),
+        bend: 86
+      }),
     props: rep =>
       cableStation(rep, { pulley: [-72, 113, 34], attachment: 'd-handle' })
   },
@@ -41,6 +36,6 @@ export const DEMOS: Demos = {
           ? { raise: 4, spread: 5, rotate: mix(-42, 62, t), bend: 88 }
           : { raise: 100, spread: 2, bend: 84, roll: -80, open: true }
     }),
-    props: ({ body }) => dumbbell(body.arm(LEFT))
+    props: leftDumbbell
   }
 };

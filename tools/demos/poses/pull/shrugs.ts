@@ -1,10 +1,11 @@
-import { lowCable, PALMS_DOWN, twoDumbbells } from '@tools/demos/families/curl';
+import { lowCable, PALMS_DOWN } from '@tools/demos/families/curl';
 import {
-  barbell,
+  heldBarbell,
   mix,
   smithMachine,
   standing,
   trapBar,
+  twoDumbbells,
   type ArmPose,
   type Demo,
   type Demos
@@ -27,7 +28,7 @@ const AT_SIDES: ArmPose = { raise: 0, spread: 11, bend: 4 };
 const IN_FRONT: ArmPose = { raise: 9, spread: 6, bend: 4, roll: PALMS_DOWN };
 
 export const DEMOS: Demos = {
-  'barbell-shrug': shrug(IN_FRONT, ({ body }) => barbell(body)),
+  'barbell-shrug': shrug(IN_FRONT, heldBarbell),
   'dumbbell-shrug': shrug(AT_SIDES, twoDumbbells),
   'smith-machine-shrug': shrug(
     IN_FRONT,

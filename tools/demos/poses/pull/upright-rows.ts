@@ -1,12 +1,9 @@
-import {
-  lightBarbell,
-  lowCable,
-  twoDumbbells
-} from '@tools/demos/families/curl';
+import { lightBarbell, lowCable } from '@tools/demos/families/curl';
 import {
   holdBar,
   mix,
   standing,
+  twoDumbbells,
   type Demo,
   type Demos
 } from '@tools/demos/kit';

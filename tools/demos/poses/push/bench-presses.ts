@@ -4,10 +4,10 @@ import {
   benchUnder,
   forSide,
   LEFT,
+  leftDumbbell,
   rack,
   type Demos
 } from '@tools/demos/kit';
-import { leftDumbbell } from '@tools/demos/props/press-stations';
 
 const pinPress = benchPress({
   touch: [0, 40, 21],

@@ -1,4 +1,4 @@
-import { leftArmOnly, staggered } from '@tools/demos/families/press-postures';
+import { staggered } from '@tools/demos/families/press-postures';
 import {
   kickbackArm,
   overheadArm,
@@ -7,6 +7,7 @@ import {
 import {
   cableStation,
   LEFT,
+  leftArmOnly,
   mix,
   standing,
   type Demos

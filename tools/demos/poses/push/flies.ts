@@ -1,20 +1,20 @@
 import { huggingArms, lyingFly, standingFly } from '@tools/demos/families/fly';
-import { leftArmOnly } from '@tools/demos/families/press-postures';
 import {
   add,
   atHeight,
   benchUnder,
   cableStation,
-  dumbbells,
   handle,
   handleEnd,
   LEFT,
+  leftArmOnly,
   lever,
   mirror,
   mix,
   rod,
   seated,
   standing,
+  twoDumbbells,
   UP,
   type Demos
 } from '@tools/demos/kit';
@@ -23,8 +23,8 @@ import { pivotFrame, twinCables } from '@tools/demos/props/press-stations';
 const PEC_DECK_HEIGHT = 150;
 
 export const DEMOS: Demos = {
-  'dumbbell-fly': lyingFly(0, ({ body }) => dumbbells(body)),
-  'dumbbell-incline-fly': lyingFly(32, ({ body }) => dumbbells(body)),
+  'dumbbell-fly': lyingFly(0, twoDumbbells),
+  'dumbbell-incline-fly': lyingFly(32, twoDumbbells),
   'incline-cable-fly': lyingFly(36, rep => twinCables(rep, [84, 14, -36])),
 
   'cable-fly': standingFly([84, 140, -52], 10, t => huggingArms(t, 92, 92)),

@@ -4,7 +4,6 @@ import {
   barbell,
   cableStation,
   DOWN,
-  dumbbells,
   FORWARD,
   holdBar,
   LEFTWARD,
@@ -12,6 +11,7 @@ import {
   reach,
   standing,
   swing,
+  twoDumbbells,
   type Demo,
   type Demos
 } from '@tools/demos/kit';
@@ -37,11 +37,7 @@ function frontRaise(
 }
 
 export const DEMOS: Demos = {
-  'dumbbell-front-raise': frontRaise(
-    18,
-    ({ body }) => dumbbells(body),
-    [48, 26]
-  ),
+  'dumbbell-front-raise': frontRaise(18, twoDumbbells, [48, 26]),
   'barbell-front-raise': frontRaise(
     22,
     ({ body }) => barbell(body, 12),

@@ -1,4 +1,3 @@
-import { leftArmOnly } from '@tools/demos/families/press-postures';
 import {
   add,
   aimed,
@@ -19,6 +18,8 @@ import {
   handleEnd,
   inLineFrom,
   LEFT,
+  leftArmOnly,
+  leftDumbbell,
   LEFTWARD,
   lever,
   mirror,
@@ -39,17 +40,14 @@ import {
   sub,
   trunkAt,
   trunkPad,
+  twoDumbbells,
   UP,
   type Body,
   type Demos,
   type Parts,
   type Rep
 } from '@tools/demos/kit';
-import {
-  leftDumbbell,
-  pivotFrame,
-  twinCables
-} from '@tools/demos/props/press-stations';
+import { pivotFrame, twinCables } from '@tools/demos/props/press-stations';
 
 const raisedSideways = (raise: number) => ({
   raise,
@@ -110,7 +108,7 @@ export const DEMOS: Demos = {
       ...standing({ lean: 5 }),
       arms: raisedSideways(mix(13, 86, t))
     }),
-    props: ({ body }) => dumbbells(body)
+    props: twoDumbbells
   },
   'dumbbell-seated-lateral-raise': {
     view: [26, 12],
@@ -132,7 +130,7 @@ export const DEMOS: Demos = {
         plumb: true
       }
     }),
-    props: ({ body }) => dumbbells(body)
+    props: twoDumbbells
   },
 
   'leaning-dumbbell-lateral-raise': {

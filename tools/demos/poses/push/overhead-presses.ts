@@ -3,11 +3,7 @@ import {
   pressingArm,
   turningArm
 } from '@tools/demos/families/overhead-press';
-import {
-  leftArmOnly,
-  staggered,
-  type Posture
-} from '@tools/demos/families/press-postures';
+import { staggered } from '@tools/demos/families/press-postures';
 import {
   BACKWARD,
   benchUnder,
@@ -20,6 +16,8 @@ import {
   kneelingLeg,
   landmine,
   LEFT,
+  leftArmOnly,
+  leftDumbbell,
   mix,
   seated,
   SITTING,
@@ -28,14 +26,15 @@ import {
   sub,
   swing,
   trunkAt,
+  twoDumbbells,
   UP,
   type ArmPose,
   type Demo,
   type Demos,
+  type Posture,
   type TrunkShape,
   type Vec
 } from '@tools/demos/kit';
-import { leftDumbbell } from '@tools/demos/props/press-stations';
 
 const LANDMINE_HINGE: Vec = [20, 5, 192];
 
@@ -44,7 +43,7 @@ const onUprightBench = (shape: TrunkShape = {}) =>
 
 function dumbbellPress(
   pose: Demo['pose'],
-  props: Demo['props'] = ({ body }) => dumbbells(body)
+  props: Demo['props'] = twoDumbbells
 ): Demo {
   return { view: [26, 8], thumb: 0.4, pose, props };
 }

@@ -1,4 +1,3 @@
-import type { Posture } from '@tools/demos/families/press-postures';
 import {
   boxUnderHands,
   pressAway,
@@ -32,6 +31,7 @@ import {
   yawed,
   type Demos,
   type Pose,
+  type Posture,
   type TrunkShape
 } from '@tools/demos/kit';
 

@@ -1,5 +1,5 @@
 import { benchPress } from '@tools/demos/families/press';
-import { leftArmOnly, lyingBack } from '@tools/demos/families/press-postures';
+import { lyingBack } from '@tools/demos/families/press-postures';
 import { boxUnderHands, pushUp } from '@tools/demos/families/push-up';
 import {
   hingeElbows,
@@ -25,6 +25,8 @@ import {
   KNEELING,
   kneelingLeg,
   LEFT,
+  leftArmOnly,
+  leftDumbbell,
   LEFTWARD,
   lever,
   mirror,
@@ -49,7 +51,6 @@ import {
   type Rep,
   type Vec
 } from '@tools/demos/kit';
-import { leftDumbbell } from '@tools/demos/props/press-stations';
 
 const lyingWithDumbbells = (
   incline: number,
