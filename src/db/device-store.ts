@@ -36,7 +36,7 @@ export async function openDeviceStore(): Promise<Store> {
   if (Platform.OS === 'web') {
     // A browser pays for each write whatever its size, so pages are large, and the log still stops at 4 MB.
     await database.execAsync(
-      'PRAGMA page_size = 32768; PRAGMA wal_autocheckpoint = 128'
+      'PRAGMA page_size = 65536; PRAGMA wal_autocheckpoint = 64'
     );
     // A browser has no shared memory, and without this lock SQLite falls back on its slower journal.
     await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
