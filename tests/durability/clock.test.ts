@@ -28,6 +28,7 @@ import {
   train,
   trainTimes
 } from '@tests/support/test-store';
+import { skipFromWatch } from '@/features/watch/watch.commands';
 
 const squat = linearLift(60);
 
@@ -129,4 +130,14 @@ test('a rest never outlasts its length, and one that is over does not come back'
   passDays(-1);
   assert.equal(settleRest(store), null);
   assert.equal(storedRest.read(store), null);
+});
+
+test('a rest skipped on the watch before the clock went back ends no later one', async () => {
+  const { store, clock, passDays } = await openTestStore();
+  skipFromWatch(store, { skippedAt: clock.now });
+  passDays(-1);
+  const skippedAt = clock.now++;
+  startRest(store, 120);
+  skipFromWatch(store, { skippedAt });
+  assert.notEqual(storedRest.read(store), null);
 });

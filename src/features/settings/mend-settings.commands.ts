@@ -9,7 +9,6 @@ import {
   chosenSettings,
   type Settings
 } from '@/features/settings/settings.store';
-import { eraseSync } from '@/features/sync/account/account.commands';
 
 export type Loss = 'settings' | 'history';
 
@@ -55,9 +54,7 @@ export async function mendSettings(store: Store): Promise<Loss | null> {
   const chosen = chosenSettings.read(store);
   if (chosen.onboarded) {
     if (!(await store.read(loadIsBlank))) return null;
-    // Sync's marks describe the lost database, and would pass over rows both ways.
-    await eraseSync(store);
-    chosenSettings.keep(store, {});
+    chosenSettings.keep(store, { ...chosen, onboarded: false });
     return 'history';
   }
 

@@ -15,15 +15,21 @@ import { UserError } from '@/lib/user-error';
 /** Kept because a skip can overtake the set whose rest it ends. */
 const lastSkip = storedValue('watch-skipped-at', 0);
 
+/** A skip that lies ahead was made before the clock was set back, and would end every rest. */
+function readLastSkip(store: Store): number {
+  const at = lastSkip.read(store);
+  return at > store.now() ? 0 : at;
+}
+
 function stopSkippedRest(store: Store): void {
   const rest = storedRest.read(store);
-  if (rest && rest.startedAt <= lastSkip.read(store)) stopRest(store);
+  if (rest && rest.startedAt <= readLastSkip(store)) stopRest(store);
 }
 
 /** Ends the rest that was running when Skip was pressed, and never a later one. */
 export function skipFromWatch(store: Store, { skippedAt }: WatchSkip): void {
   const at = Math.min(skippedAt, store.now());
-  lastSkip.keep(store, Math.max(at, lastSkip.read(store)));
+  lastSkip.keep(store, Math.max(at, readLastSkip(store)));
   stopSkippedRest(store);
 }
 

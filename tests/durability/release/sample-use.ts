@@ -46,6 +46,7 @@ import { planText } from '@tools/csv/import-text';
 import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
 import { signIn } from '@/features/sync/account/account.commands';
 import { syncOnce } from '@/features/sync/sync.commands';
+import { skipFromWatch } from '@/features/watch/watch.commands';
 
 const OLD_HISTORY = `Date,Workout Name,Exercise Name,Set Order,Weight,Reps
 2025-01-06 18:00:00,Old,Squat (Barbell),1,135,5
@@ -113,6 +114,7 @@ async function trainOnce(store, program) {
   await shiftRestLength(store, squat.id, 15);
   await saveExerciseNote(store, SQUAT.id, 'Pins on 7');
   await describeSession(store, id, { name: 'A', notes: AWKWARD.scripts });
+  skipFromWatch(store, { skippedAt: store.now() });
   await finishSession(store, id);
 
   await answerCheckin(store, id, { muscle: 'quads', answer: 'sore' });
