@@ -60,7 +60,8 @@ export function liftRecords(
 
 /**
  * "Last time": the working sets of the lift's last session. Given a plan's
- * scheme, Monday's fives are shown against fives and not Thursday's tens.
+ * scheme, Monday's fives are shown against fives and not Thursday's tens,
+ * and a DUP day against the last day of its kind.
  * Sets from before `firstDay` are left out.
  */
 export function lastPerformedSets(
@@ -74,7 +75,9 @@ export function lastPerformedSets(
   const importIsNewest =
     lift.latestWork?.gymId === null && lift.latestWork.asOf === lift.sessions;
   const own = scheme && !importIsNewest && lift.schemes[scheme];
-  return own && own.lastSets.length > 0 && own.lastDay >= firstDay
-    ? own.lastSets
-    : lift.lastSets;
+  if (!own) return lift.lastSets;
+  const shown = [own.lastByDupDay[own.dupDay], own].find(
+    last => last && last.lastSets.length > 0 && last.lastDay >= firstDay
+  );
+  return (shown ?? lift).lastSets;
 }

@@ -2,7 +2,7 @@ import type { Loading, SlotSettings, Unit } from '@/engine/lift.types';
 import type { DupDay, RampPercent } from '@/engine/prescription.types';
 
 /** Raise it when the state's shape or any rule changes, so that caches are replayed. */
-export const ENGINE_VERSION = 2;
+export const ENGINE_VERSION = 3;
 
 export type CauseKind =
   | 'start'
@@ -57,9 +57,11 @@ export interface PerformedSet {
   rpe: number | null;
 }
 
+type LastTime = Pick<SchemeState, 'lastSets' | 'lastDay'>;
+
 /** One exercise under one model and rep range. */
 export interface SchemeState {
-  /** The unit of every weight here but `lastSets`. */
+  /** The unit of every weight here but the last sets'. */
   unit: Unit;
   /** The next top weight, unrounded. For DUP, the working e1RM. */
   weight: number;
@@ -89,6 +91,8 @@ export interface SchemeState {
   lastSets: readonly PerformedSet[];
   /** The day of `lastSets`. */
   lastDay: number;
+  /** The same for each DUP day that has been done. */
+  lastByDupDay: Partial<Record<DupDay, LastTime>>;
 }
 
 /** The heaviest sets of a lift's latest full-effort session. */

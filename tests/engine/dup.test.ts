@@ -34,6 +34,15 @@ describe('daily undulating', () => {
     );
   });
 
+  it('says why the working max holds', () => {
+    const reason = lifter => lifter.prescribe().explanation.reason;
+    assert.match(reason(struckRotation(at(120))), /with a miss \(1 of 3\)/);
+    assert.match(
+      reason(at(120).train('102.5x5').repeat(2)),
+      /2 of 3 days clean/
+    );
+  });
+
   it('rotates only when the lift is performed', () => {
     assert.equal(at(120).train().train('').first(), '90x8');
   });

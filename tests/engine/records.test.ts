@@ -11,6 +11,7 @@ import { liftVolume } from '@/engine/volume';
 import {
   ASSISTED,
   BODYWEIGHT,
+  DUP,
   Lifter,
   TENS,
   TIMED,
@@ -113,6 +114,16 @@ describe('a session’s sets', () => {
       '80x5'
     );
     assert.equal(written(lastPerformedSets(state, 'lift')), '70x10');
+  });
+
+  it('are shown as last time for the same DUP day, once there is one', () => {
+    const lifter = new Lifter({ ...DUP, startWeight: 120 });
+    const shown = [1, 2, 3, 4].map(() =>
+      written(
+        lastPerformedSets(lifter.train().state, 'lift', 'dup:5-12').slice(-1)
+      )
+    );
+    assert.deepEqual(shown, ['102.5x5', '90x8', '102.5x5', '90x8']);
   });
 
   it('are not shown as last time from before the first day asked for', () => {

@@ -127,6 +127,12 @@ export function applyLift(
   turn.scheme.breaks = when.breaks;
   turn.scheme.lastSets = performed;
   turn.scheme.lastDay = when.day;
+  if (plan.dupDay !== undefined) {
+    turn.scheme.lastByDupDay = {
+      ...turn.scheme.lastByDupDay,
+      [plan.dupDay]: { lastSets: performed, lastDay: when.day }
+    };
+  }
   lift.latestSlot = turn.plan.slot;
   // A new scheme must not start from a day that was made easy on purpose.
   if (!lift.latestWork || !(plan.eased || plan.ramp)) {

@@ -56,7 +56,8 @@ export function newScheme(
     buildUp: null,
     cause: plainCause('start', weight),
     lastSets: [],
-    lastDay: 0
+    lastDay: 0,
+    lastByDupDay: {}
   };
 }
 

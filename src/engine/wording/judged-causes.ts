@@ -170,7 +170,10 @@ export const JUDGED_CAUSES = {
     formula: 'The working max changes only after the light day'
   }),
   'rotation-held': ({ plan, scheme, say }) => ({
-    reason: 'Working max holds',
+    reason:
+      scheme.strikes > 0
+        ? `Rotation with a miss (${scheme.strikes} of ${STRIKES_TO_DELOAD}): working max holds`
+        : `${scheme.rotationHits} of ${DUP_DAYS.length} days clean: working max holds`,
     inputs: {
       'Working max': say.weight(plan.base),
       'Clean days last rotation': `${scheme.rotationHits} of ${DUP_DAYS.length}`,
