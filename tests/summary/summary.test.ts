@@ -12,6 +12,12 @@ import { loadSummary } from '@/features/summary/summary.repository';
 import { describeTarget } from '@/features/today/target-format';
 import { calendarDay } from '@/lib/calendar-day';
 import {
+  createProgram,
+  dayOf,
+  slotOf,
+  trainDay
+} from '@tests/programs/program-fixtures';
+import {
   begin,
   linearLift,
   logPlanned,
@@ -93,4 +99,32 @@ test('topping out a bodyweight lift names the harder variation', async () => {
   const [{ advice }] = (await summaryOf(app.store, last)).targets;
   assert.equal(advice.exerciseId, exercise.harderId);
   assert.match(advice.message, /Try .*Push-Up/);
+});
+
+test('next time has the sets and pattern of the day that the lift comes up on', async () => {
+  const { store } = await openTestStore();
+  const squats = settings => [
+    slotOf('barbell-back-squat', { startWeight: 100, ...settings })
+  ];
+  const program = await createProgram(store, [
+    dayOf('A', squats({ repPattern: 'descending' })),
+    dayOf('B', squats({ repMin: 10, repMax: 10 })),
+    dayOf('C', squats({ sets: 5 }))
+  ]);
+  async function nextAfter(day) {
+    const session = await trainDay(store, program, program.days[day]);
+    const { targets } = await summaryOf(store, session);
+    return describeTarget(targets[0].target.plan);
+  }
+  assert.deepEqual(await nextAfter(0), {
+    figure: '102.5 kg',
+    scheme: '5 × 5',
+    eachSet: null
+  });
+  assert.deepEqual(await nextAfter(2), {
+    figure: '105 kg',
+    scheme: 'top set × 5',
+    eachSet: '105 × 5 · 95 × 7 · 85 × 9'
+  });
+  assert.equal((await nextAfter(1)).scheme, '3 × 10');
 });

@@ -1,4 +1,6 @@
+import type { SlotSettings } from '@/engine/lift.types';
 import type { ProgramDay } from '@/engine/program.types';
+import { schemeKey } from '@/engine/scheme';
 import { inWeekOrder, weekdayOf } from '@/features/programs/weekdays';
 
 export interface LastTrained {
@@ -50,4 +52,23 @@ export function dueDay(
   // The lifter made up an earlier day in its place.
   const displaced = day === due.day && days.length > 1 && due.on < today;
   return { day, timing: last && displaced ? 'missed' : 'upcoming' };
+}
+
+/** Where a lift of one day comes up next, if another day has the same exercise and scheme. */
+export function nextSlot(
+  programDays: readonly ProgramDay[],
+  dayId: string | null,
+  exerciseId: string,
+  slot: SlotSettings
+): SlotSettings {
+  const days = inWeekOrder(programDays);
+  const index = days.findIndex(({ id }) => id === dayId);
+  if (index < 0) return slot;
+  const shared = [...days.slice(index + 1), ...days.slice(0, index)]
+    .flatMap(({ slots }) => slots)
+    .find(
+      other =>
+        other.exerciseId === exerciseId && schemeKey(other) === schemeKey(slot)
+    );
+  return shared ?? slot;
 }

@@ -4,6 +4,8 @@ import { liftEvents } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { hasSessionsAfter } from '@/features/history/history.repository';
+import { nextSlot } from '@/features/programs/next-day';
+import { loadProgram } from '@/features/programs/program.repository';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import { loadOutcomes } from '@/features/progression/training-state.repository';
 import { loadSession } from '@/features/session/session.repository';
@@ -41,6 +43,7 @@ export async function loadSummary(
     day: today,
     gymId: session.gymId
   });
+  const days = (await loadProgram(reader, session.programId))?.days ?? [];
   // Later sessions have moved the targets on, so this one's offers have lapsed.
   const isLatest = !(await hasSessionsAfter(reader, session.startedAt));
 
@@ -51,7 +54,11 @@ export async function loadSummary(
     }))
     .filter(({ lift, outcome }) => outcome ?? lift.slot)
     .map(({ lift, outcome }) => {
-      const target = prescribe(lift.exerciseId, lift.slot);
+      const target = prescribe(
+        lift.exerciseId,
+        lift.slot &&
+          nextSlot(days, session.programDayId, lift.exerciseId, lift.slot)
+      );
       const choice = choices
         .filter(
           ({ exerciseId, scheme }) =>

@@ -20,7 +20,9 @@ export function describeTarget(plan: LiftPlan) {
     set => set.weight === top.weight && set.reps === top.reps
   );
   const count = `${top.reps}${slot.lastSetAmrap ? '+' : ''}${loading === 'timed' ? ' s' : ''}`;
-  const scheme = straight ? `${sets.length} × ${count}` : `${sets.length} sets`;
+  const scheme = straight
+    ? `${sets.length} × ${count}`
+    : `top set × ${top.reps}`;
   return {
     figure: hasWeight(loading) ? formatLoad(top.weight, loading, unit) : scheme,
     scheme: hasWeight(loading) ? scheme : null,

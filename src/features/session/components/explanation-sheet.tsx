@@ -16,10 +16,13 @@ interface ExplanationSheetProps {
 function Step({
   step,
   number,
+  sameRule,
   last
 }: {
   step: RuleStep;
   number: number;
+  /** As the step before, which has described it. */
+  sameRule: boolean;
   last: boolean;
 }) {
   const { name, description } = RULE_NAMES[step.ruleId];
@@ -36,9 +39,11 @@ function Step({
           <Text role="heading" aria-level={3} className="font-semibold">
             {name}
           </Text>
-          <Text variant="label" tone="muted">
-            {description}
-          </Text>
+          {!sameRule && (
+            <Text variant="label" tone="muted">
+              {description}
+            </Text>
+          )}
         </View>
         <View className="gap-1.5 rounded-md border border-border bg-background p-3">
           {step.inputs.map(({ label, value }, index) => (
@@ -76,6 +81,7 @@ export function ExplanationSheet({ steps, ...sheet }: ExplanationSheetProps) {
           key={index}
           step={step}
           number={index + 1}
+          sameRule={step.ruleId === steps[index - 1]?.ruleId}
           last={index === steps.length - 1}
         />
       ))}
