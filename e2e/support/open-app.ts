@@ -9,6 +9,7 @@ const DAY_MS = 86_400_000;
 interface AppOptions {
   width?: number;
   height?: number;
+  deviceScaleFactor?: number;
   colorScheme?: 'dark' | 'light';
   /** Where the clock starts. It runs on from there, in UTC. */
   now?: Date | string | number;
@@ -22,6 +23,7 @@ export async function openApp(
   {
     width = 390,
     height = 844,
+    deviceScaleFactor,
     colorScheme = 'dark',
     now,
     path = '/',
@@ -36,6 +38,7 @@ export async function openApp(
   const context = await browser.newContext({
     baseURL: origin,
     viewport: { width, height },
+    deviceScaleFactor,
     colorScheme,
     reducedMotion,
     locale: 'en-US',
