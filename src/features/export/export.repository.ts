@@ -74,12 +74,13 @@ export async function loadExportedSessions(
 
 /**
  * By lift id, the JSON fields of its plan, slot and explanation. Training
- * repeats itself, so lifts that were given the same share one object.
+ * repeats itself, so lifts that were given the same share one object. Their
+ * quotes come doubled for CSV: there are too many to double in JavaScript.
  */
 export async function loadPrescriptions({ db }: Reader) {
   const rows = await db.values<[string, string]>(sql`
-    select group_concat(id), printf('"plan":%s,"slot":%s,"explanation":%s',
-      plan, coalesce(slot, 'null'), coalesce(explanation, 'null'))
+    select group_concat(id), replace(concat('"plan":', plan, ',"slot":', coalesce(slot, 'null'),
+      ',"explanation":', coalesce(explanation, 'null')), '"', '""')
     from session_lifts where plan is not null and not deleted
     group by plan, slot, explanation`);
   const byLift = new Map<string, { fields: string }>();

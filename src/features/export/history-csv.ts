@@ -11,6 +11,7 @@ import {
   type SetRecord
 } from '@/features/export/export.repository';
 import { loadLiftEvents } from '@/features/progression/replay-input.repository';
+import { memoize } from '@/lib/memoize';
 import type { OnProgress } from '@/lib/progress';
 
 const SESSIONS_PER_QUERY = 100;
@@ -24,8 +25,8 @@ const NO_SET: SetRecord[] = [[0, ',,,,,,,', '', null, 0, '']];
 type Placed = readonly [position: number, ...rest: unknown[]];
 const byPosition = (a: Placed, b: Placed) => a[0] - b[0];
 
-// Joining gives one flat string, where `replaceAll` keeps a piece for every quote.
-const quoted = (text: string) => `"${text.split('"').join('""')}"`;
+const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+const jsonCell = (value: object) => quoted(JSON.stringify(value));
 
 function textCell(text: string): string {
   if (text === '') return text;
@@ -40,14 +41,14 @@ function dateCell(day: number, startedAt: number): string {
 }
 
 /** A row below the sets, for what belongs to no one set. */
-function recordRow(json: string, exercise = '', notes = ''): string {
-  return `,,${textCell(exercise)},,,,,,,,,,${textCell(notes)},,,,,,${quoted(json)}`;
+function recordRow(data: string, exercise = '', notes = ''): string {
+  return `,,${textCell(exercise)},,,,,,,,,,${textCell(notes)},,,,,,${data}`;
 }
 
 /** A session's or lift's notes and data go on its first row only. */
 function sessionRows(
   session: SessionRecord,
-  nameOf: (exerciseId: string) => string,
+  nameCell: (exerciseId: string) => string,
   planNumber: (liftId: string) => number | undefined
 ): string {
   const [id, name, notes, startedAt, endedAt, day] = session;
@@ -69,22 +70,20 @@ function sessionRows(
   for (const lift of lifts.sort(byPosition)) {
     const [, liftId, exerciseId, liftNotes, slotId] = lift;
     const [, , , , , superset, skipped, skippedSets, sets] = lift;
-    const exercise = textCell(nameOf(exerciseId));
+    const exercise = nameCell(exerciseId);
     let noteCells = `${textCell(liftNotes)},${sessionNotes}`;
-    let data = quoted(
-      JSON.stringify({
-        session: sessionData,
-        lift: {
-          id: liftId,
-          exerciseId,
-          slotId: slotId ?? undefined,
-          supersetWithNext: superset === 1 || undefined,
-          skipped: skipped === 1 || undefined,
-          skippedSets: skippedSets ?? undefined,
-          plan: planNumber(liftId)
-        }
-      })
-    );
+    let data = jsonCell({
+      session: sessionData,
+      lift: {
+        id: liftId,
+        exerciseId,
+        slotId: slotId ?? undefined,
+        supersetWithNext: superset === 1 || undefined,
+        skipped: skipped === 1 || undefined,
+        skippedSets: skippedSets ?? undefined,
+        plan: planNumber(liftId)
+      }
+    });
     sessionNotes = '';
     sessionData = undefined;
 
@@ -109,19 +108,21 @@ async function recordRows(
   const exercises = (await loadCustomExerciseRows(reader)).map(
     ({ id, archived, definition }) =>
       recordRow(
-        JSON.stringify({ exercise: { ...definition, id, archived } }),
+        jsonCell({ exercise: { ...definition, id, archived } }),
         definition.name
       )
   );
   const notes = (await loadExerciseNotes(reader)).map(({ id, text }) =>
-    recordRow(JSON.stringify({ note: { id } }), nameOf(id), text)
+    recordRow(jsonCell({ note: { id } }), nameOf(id), text)
   );
   const choices = (await loadLiftEvents(reader)).map(choice =>
     recordRow(
-      JSON.stringify({ choice }, (key, value: unknown) =>
-        ['updatedAt', 'changeNumber', 'deleted'].includes(key)
-          ? undefined
-          : value
+      quoted(
+        JSON.stringify({ choice }, (key, value: unknown) =>
+          ['updatedAt', 'changeNumber', 'deleted'].includes(key)
+            ? undefined
+            : value
+        )
       ),
       nameOf(choice.exerciseId)
     )
@@ -136,6 +137,7 @@ export async function loadHistoryCsv(
 ): Promise<string> {
   const exercises = await loadExerciseLookup(reader);
   const nameOf = (id: string) => exercises.find(id)?.name ?? 'Unknown exercise';
+  const nameCell = memoize(id => textCell(nameOf(id)));
 
   // Each distinct plan is written once, and numbered by its first use.
   const prescriptions = await loadPrescriptions(reader);
@@ -152,13 +154,15 @@ export async function loadHistoryCsv(
     await onProgress?.(start / ids.length);
     const page = ids.slice(start, start + SESSIONS_PER_QUERY);
     for (const session of await loadExportedSessions(reader, page)) {
-      const rows = sessionRows(session, nameOf, planNumber);
+      const rows = sessionRows(session, nameCell, planNumber);
       if (rows !== '') parts.push(rows);
     }
   }
   for (const row of await recordRows(reader, nameOf)) parts.push(row);
   for (const [{ fields }, number] of numbers)
-    parts.push(recordRow(`{"prescription":{"number":${number},${fields}}}`));
+    parts.push(
+      recordRow(`"{""prescription"":{""number"":${number},${fields}}}"`)
+    );
   parts.push('');
   return parts.join('\r\n');
 }
