@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -15,30 +16,58 @@ import { useTheme } from '@/theme/theme-provider';
 const SIDE_PADDING = 8;
 const PILL_ALPHA = '24';
 
-function tabItems({ state, navigation }: BottomTabBarProps) {
-  return TABS.map(({ route, label, icon }) => ({
-    label,
-    icon,
-    selected: state.routes[state.index]?.name === route,
-    onPress: () => {
-      const target = state.routes.find(({ name }) => name === route)?.key;
-      const event = navigation.emit({
-        type: 'tabPress',
-        target,
-        canPreventDefault: true
-      });
-      if (!event.defaultPrevented) navigation.navigate(route);
-    }
-  }));
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  routeKey: string | undefined;
+  selected: boolean;
 }
 
-export function TabBar(props: BottomTabBarProps) {
+const Tab = memo(function Tab({
+  tab: { route, label, icon },
+  routeKey,
+  selected,
+  navigation
+}: TabProps) {
+  function open() {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true
+    });
+    if (!event.defaultPrevented) navigation.navigate(route);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      haptic="select"
+      onPress={open}
+      className="flex-1 items-center gap-0.5 pt-2"
+    >
+      <View className="h-8 justify-center">
+        <Icon as={icon} size={22} tone={selected ? 'primary' : 'muted'} />
+      </View>
+      <Text
+        variant="caption"
+        tone={selected ? 'primary' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="font-semibold"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const onLayout = useBottomBar();
-  const items = tabItems(props);
-  const side = SIDE_PADDING + Math.max(props.insets.left, props.insets.right);
-  const itemWidth = (useWindowDimensions().width - 2 * side) / items.length;
-  const offset = itemWidth * items.findIndex(item => item.selected);
+  const current = state.routes[state.index]?.name;
+  const side = SIDE_PADDING + Math.max(insets.left, insets.right);
+  const itemWidth = (useWindowDimensions().width - 2 * side) / TABS.length;
+  const offset = itemWidth * TABS.findIndex(({ route }) => route === current);
   const slide = useAnimatedStyle(
     () => ({ transform: [{ translateX: withSpring(offset, motion.spring) }] }),
     [offset]
@@ -48,7 +77,7 @@ export function TabBar(props: BottomTabBarProps) {
     <View
       onLayout={onLayout}
       className="rounded-t-xl bg-card"
-      style={{ paddingBottom: props.insets.bottom, paddingHorizontal: side }}
+      style={{ paddingBottom: insets.bottom, paddingHorizontal: side }}
     >
       <View role="tablist" className="h-[66px] flex-row">
         <Animated.View
@@ -59,28 +88,14 @@ export function TabBar(props: BottomTabBarProps) {
             style={{ backgroundColor: colors.primary + PILL_ALPHA }}
           />
         </Animated.View>
-        {items.map(({ label, icon, selected, onPress }) => (
-          <Touchable
-            key={label}
-            role="tab"
-            aria-selected={selected}
-            haptic="select"
-            onPress={onPress}
-            className="flex-1 items-center gap-0.5 pt-2"
-          >
-            <View className="h-8 justify-center">
-              <Icon as={icon} size={22} tone={selected ? 'primary' : 'muted'} />
-            </View>
-            <Text
-              variant="caption"
-              tone={selected ? 'primary' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="font-semibold"
-            >
-              {label}
-            </Text>
-          </Touchable>
+        {TABS.map(tab => (
+          <Tab
+            key={tab.route}
+            tab={tab}
+            routeKey={state.routes.find(({ name }) => name === tab.route)?.key}
+            selected={tab.route === current}
+            navigation={navigation}
+          />
         ))}
       </View>
     </View>

@@ -16,9 +16,12 @@ export function useQuery<Args extends unknown[], Result>(
   loader: Loader<Args, Result>,
   ...args: Args
 ): UseQueryResult<Result> {
+  const focused = useIsFocused();
   return useCachedQuery({
     ...loaderQuery(useStore(), loader, args),
-    enabled: useIsFocused(),
+    enabled: focused,
+    // The screen in sight may keep the same query fresh.
+    notifyOnChangeProps: focused ? undefined : [],
     placeholderData: keepPreviousData
   });
 }

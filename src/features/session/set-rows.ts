@@ -25,6 +25,9 @@ export interface SetRow {
   reps: number;
 }
 
+/** What a row needs of its lift. None of it changes when a set is logged. */
+export type RowLift = Pick<SessionLift, 'id' | 'exercise' | 'plan'>;
+
 export function liveOf({
   plan,
   explanation,

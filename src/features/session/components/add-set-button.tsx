@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '@/components/ui/button';
-import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import { addRow } from '@/features/session/hooks/use-set-rows';
 import { openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { haptic } from '@/lib/haptics';
@@ -13,7 +13,6 @@ const HOLD_MS = 400;
 
 /** A tap adds a working set. A long press, or the button beside it, offers the other kinds. */
 export function AddSetButton({ lift }: { lift: SessionLift }) {
-  const rows = useSetRows(lift);
   const held = useRef(false);
   const chooseKind = () => openSheet({ kind: 'set-kind', liftId: lift.id });
   const longPress = Gesture.LongPress()
@@ -36,7 +35,7 @@ export function AddSetButton({ lift }: { lift: SessionLift }) {
             size="sm"
             onPressIn={() => (held.current = false)}
             // A browser still sends the click that ends a long press.
-            onPress={() => !held.current && rows.add('working')}
+            onPress={() => !held.current && addRow(lift, 'working')}
           />
         </View>
       </GestureDetector>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -24,37 +25,53 @@ interface EffortChipsProps {
   onChange: (rpe: number | null) => void;
 }
 
+type ChipProps = (typeof WHOLES)[number] &
+  Pick<EffortChipsProps, 'onChange'> & { chosen: boolean };
+
+const EffortChip = memo(function EffortChip({
+  rpe,
+  word,
+  meaning,
+  chosen,
+  onChange
+}: ChipProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={`RPE ${rpe}, ${meaning}`}
+      haptic="select"
+      onPress={() => onChange(chosen ? null : rpe)}
+      className={cn(
+        'min-h-11 flex-1 items-center justify-center rounded-md border',
+        chosen ? 'border-primary bg-primary' : 'border-border bg-raised'
+      )}
+    >
+      <Text tone={chosen ? 'onPrimary' : 'default'} className="font-semibold">
+        {rpe}
+      </Text>
+      <Text
+        variant="caption"
+        tone={chosen ? 'onPrimary' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+        className="-mt-0.5 text-center font-normal"
+      >
+        {word}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Nine thumb-sized chips don't fit one line, so each half sits under and between its wholes. */
 export function EffortChips({ label, value, onChange }: EffortChipsProps) {
-  const chip = ({ rpe, word, meaning }: (typeof WHOLES)[number]) => {
-    const chosen = rpe === value;
-    return (
-      <Touchable
-        key={rpe}
-        role="radio"
-        aria-checked={chosen}
-        aria-label={`RPE ${rpe}, ${meaning}`}
-        haptic="select"
-        onPress={() => onChange(chosen ? null : rpe)}
-        className={cn(
-          'min-h-11 flex-1 items-center justify-center rounded-md border',
-          chosen ? 'border-primary bg-primary' : 'border-border bg-raised'
-        )}
-      >
-        <Text tone={chosen ? 'onPrimary' : 'default'} className="font-semibold">
-          {rpe}
-        </Text>
-        <Text
-          variant="caption"
-          tone={chosen ? 'onPrimary' : 'muted'}
-          maxFontSizeMultiplier={1.3}
-          className="-mt-0.5 text-center font-normal"
-        >
-          {word}
-        </Text>
-      </Touchable>
-    );
-  };
+  const chip = (effort: (typeof WHOLES)[number]) => (
+    <EffortChip
+      key={effort.rpe}
+      {...effort}
+      chosen={effort.rpe === value}
+      onChange={onChange}
+    />
+  );
 
   return (
     <View role="radiogroup" aria-label={label} className="gap-1">

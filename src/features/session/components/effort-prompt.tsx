@@ -9,7 +9,13 @@ import { EffortChips } from '@/features/session/components/effort-chips';
 import { useSetChanges } from '@/features/session/hooks/use-set-changes';
 
 /** Asks about the set just logged. Answering is optional. */
-export function EffortPrompt({ set, name }: { set: SetEntry; name: string }) {
+export function EffortPrompt({
+  set: { id, rpe },
+  name
+}: {
+  set: SetEntry;
+  name: string;
+}) {
   const sets = useSetChanges();
   const question = `How hard was ${name}?`;
   return (
@@ -24,8 +30,8 @@ export function EffortPrompt({ set, name }: { set: SetEntry; name: string }) {
       </View>
       <EffortChips
         label={question}
-        value={set.rpe}
-        onChange={rpe => sets.rate(set.id, rpe)}
+        value={rpe}
+        onChange={chosen => sets.rate(id, chosen)}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Text } from '@/components/ui/text';
@@ -21,7 +20,12 @@ import {
   formatSets,
   hasWeight
 } from '@/features/session/set-format';
-import { liveOf, setRows, type SetRow } from '@/features/session/set-rows';
+import {
+  liveOf,
+  setRows,
+  type RowLift,
+  type SetRow
+} from '@/features/session/set-rows';
 
 interface LiftSetsProps {
   lift: SessionLift;
@@ -31,7 +35,7 @@ interface LiftSetsProps {
   partner?: SessionLift;
 }
 
-function ColumnNames({ lift: { exercise, plan } }: { lift: SessionLift }) {
+function ColumnNames({ lift: { exercise, plan } }: { lift: RowLift }) {
   const name = (text: string, className: string) => (
     <Text
       variant="overline"
@@ -66,12 +70,42 @@ export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
   const waiting = lift.skipped ? [] : rows.filter(row => !row.logged);
   const inHand = waiting.find(row => row.id === focusId) ?? waiting[0];
   const firstLine = rows.find(row => row !== inHand);
+  const rowLift = { id: lift.id, exercise: lift.exercise, plan: lift.plan };
 
   function lastOf({ kind, number }: SetRow) {
     const set = kind === 'working' && lastTime[number - 1];
     return set
       ? formatSets([set], lift.exercise.loading, lift.plan?.unit)
       : null;
+  }
+
+  // One flat list, so that the editor and the chips move from set to set without mounting again.
+  function partsOf(row: SetRow) {
+    const shared = { lift: rowLift, row, last: lastOf(row) };
+    const adjustment = live.adjustments.find(
+      ({ cause }) => cause.id === row.id
+    );
+    return [
+      row === firstLine && <ColumnNames key="names" lift={rowLift} />,
+      row === inHand && partner && (
+        <AfterSet key="partner" away lift={partner} />
+      ),
+      row === inHand ? (
+        <SetEditor key="editor" {...shared} gym={gym} />
+      ) : (
+        <SetLine key={row.id} {...shared} record={records.get(row.id)} />
+      ),
+      row.logged?.id === latestSetId && row.kind === 'working' && (
+        <EffortPrompt
+          key="effort"
+          set={row.logged}
+          name={row.name.toLowerCase()}
+        />
+      ),
+      adjustment && waiting.some(({ target }) => target) && (
+        <AdjustmentBanner key={`adjusted ${row.id}`} adjustment={adjustment} />
+      )
+    ].filter(Boolean);
   }
 
   return (
@@ -82,33 +116,7 @@ export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
         gym={gym}
         firstSet={rows.find(row => row.target)}
       />
-      {rows.map(row => (
-        <Fragment key={row.id}>
-          {row === firstLine && <ColumnNames lift={lift} />}
-          {row === inHand && partner && <AfterSet away lift={partner} />}
-          {row === inHand ? (
-            <SetEditor lift={lift} row={row} last={lastOf(row)} gym={gym} />
-          ) : (
-            <SetLine
-              lift={lift}
-              row={row}
-              last={lastOf(row)}
-              record={records.get(row.id)}
-            />
-          )}
-          {row.logged?.id === latestSetId && row.kind === 'working' && (
-            <EffortPrompt set={row.logged} name={row.name.toLowerCase()} />
-          )}
-          {live.adjustments
-            .filter(
-              ({ cause }) =>
-                cause.id === row.id && waiting.some(({ target }) => target)
-            )
-            .map(adjustment => (
-              <AdjustmentBanner key={row.id} adjustment={adjustment} />
-            ))}
-        </Fragment>
-      ))}
+      {rows.flatMap(partsOf)}
       {!lift.skipped && <AddSetButton lift={lift} />}
     </View>
   );

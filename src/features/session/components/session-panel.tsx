@@ -11,6 +11,7 @@ import { RestPill } from '@/features/rest-timer/components/rest-pill';
 import { LiftList } from '@/features/session/components/lift-list';
 import { SessionSheets } from '@/features/session/components/session-sheets';
 import { TapShield } from '@/features/session/components/tap-shield';
+import { useTrainingState } from '@/features/session/hooks/use-lift-past';
 import { useOpenLift } from '@/features/session/hooks/use-open-lift';
 import { useSessionGym } from '@/features/session/hooks/use-open-session';
 import { useScreenAwake } from '@/features/session/hooks/use-screen-awake';
@@ -38,6 +39,8 @@ export function SessionPanel({
   session: Session;
   back?: boolean;
 }) {
+  // The rows wait for last time's sets, so that they are drawn once.
+  const { isPending } = useTrainingState();
   const gym = useSessionGym(session.gymId);
   const openLift = useOpenLift(session);
   const { finish } = useSessionActions(session);
@@ -99,7 +102,8 @@ export function SessionPanel({
           message="Add an exercise below. Each one gets a target from your history, and progresses from today."
         />
       ) : (
-        gym && (
+        gym &&
+        !isPending && (
           <LiftList session={session} gym={gym} openLiftId={openLift?.id} />
         )
       )}

@@ -18,29 +18,30 @@ import {
 } from '@/features/session/drafts.store';
 import { KeepInViewContext } from '@/features/session/hooks/use-keep-in-view';
 import { useSetRows } from '@/features/session/hooks/use-set-rows';
-import type { SessionLift } from '@/features/session/session.repository';
-import type { SetRow } from '@/features/session/set-rows';
+import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { textOfSet } from '@/features/session/set-text';
+import { memoByValue } from '@/lib/memo-by-value';
 import { parseDecimal } from '@/lib/parse-decimal';
 
 interface SetEditorProps {
-  lift: SessionLift;
+  lift: RowLift;
   row: SetRow;
   last: string | null;
   gym: Gym;
 }
 
-/** The set in hand: steppers, its plates, and one wide button for either thumb. */
-export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
+function Editor({ lift, row, last, gym }: SetEditorProps) {
   const rows = useSetRows(lift);
   const { exercise, plan } = lift;
   const typed = useDrafts(all => draftsOf(all, lift.id).typed[row.id]);
   const text = { ...textOfSet(row, exercise.loading), ...typed };
   const unit = plan?.unit ?? gym.unit;
+  const keepInView = use(KeepInViewContext);
+  const setId = row.id;
 
   return (
     <View
-      ref={use(KeepInViewContext)}
+      ref={view => keepInView?.(view && { view, setId })}
       collapsable={false}
       className="rounded-md border border-primary-border bg-raised pt-1 pb-2"
     >
@@ -78,13 +79,16 @@ export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
         )}
         {exercise.loading === 'timed' && (
           <HoldStopwatch
+            key={`hold ${row.id}`}
             targetSeconds={row.reps}
             onStop={seconds =>
               typeInSet(lift.id, row.id, { count: String(seconds) })
             }
           />
         )}
+        {/* A new button for each set, so that a key held down logs only one. */}
         <Button
+          key={row.id}
           testID="log-set"
           size="lg"
           icon={Check}
@@ -98,3 +102,6 @@ export function SetEditor({ lift, row, last, gym }: SetEditorProps) {
     </View>
   );
 }
+
+/** The set in hand: steppers, its plates, and one wide button for either thumb. */
+export const SetEditor = memoByValue(Editor);

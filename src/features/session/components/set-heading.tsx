@@ -4,15 +4,14 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { openSheet } from '@/features/session/session-view.store';
-import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets, SET_KIND_LABELS } from '@/features/session/set-format';
-import type { SetRow } from '@/features/session/set-rows';
+import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
 
 const MOVED_TONES = { down: 'warning', up: 'success' } as const;
 
 interface SetHeadingProps {
-  lift: SessionLift;
+  lift: RowLift;
   row: SetRow;
   /** The same set last time, in words. */
   last: string | null;

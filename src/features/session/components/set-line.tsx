@@ -11,14 +11,14 @@ import { setActions } from '@/features/session/components/set-actions';
 import { draftsOf, useDrafts } from '@/features/session/drafts.store';
 import { useSetRows } from '@/features/session/hooks/use-set-rows';
 import { focusOn, openSheet } from '@/features/session/session-view.store';
-import type { SessionLift } from '@/features/session/session.repository';
 import { formatLoad, hasWeight } from '@/features/session/set-format';
-import type { SetRow } from '@/features/session/set-rows';
+import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
+import { memoByValue } from '@/lib/memo-by-value';
 import { parseDecimal } from '@/lib/parse-decimal';
 
 interface SetLineProps {
-  lift: SessionLift;
+  lift: RowLift;
   row: SetRow;
   last: string | null;
   /** The record that this set broke, in words. */
@@ -50,7 +50,7 @@ function Figure({
 }
 
 /** A set that is logged or waiting its turn, on one line. */
-export function SetLine({ lift, row, last, record }: SetLineProps) {
+function Line({ lift, row, last, record }: SetLineProps) {
   const rows = useSetRows(lift);
   const { logged } = row;
   const { loading } = lift.exercise;
@@ -139,6 +139,8 @@ export function SetLine({ lift, row, last, record }: SetLineProps) {
     </SwipeRow>
   );
 }
+
+export const SetLine = memoByValue(Line);
 
 export function RecordNote({
   text,

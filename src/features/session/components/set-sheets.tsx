@@ -4,7 +4,7 @@ import { ExplanationSheet } from '@/features/session/components/explanation-shee
 import { LoggedSetSheet } from '@/features/session/components/logged-set-sheet';
 import { setActions } from '@/features/session/components/set-actions';
 import { draftsOf, useDrafts } from '@/features/session/drafts.store';
-import { useSetRows } from '@/features/session/hooks/use-set-rows';
+import { addRow, useSetRows } from '@/features/session/hooks/use-set-rows';
 import type { SessionLift } from '@/features/session/session.repository';
 import { formatSet, SET_KIND_LABELS } from '@/features/session/set-format';
 import { setRows } from '@/features/session/set-rows';
@@ -23,7 +23,6 @@ const OTHER_KINDS = [
 ] as const;
 
 export function SetKindMenu({ lift, ...sheet }: LiftSheetProps) {
-  const rows = useSetRows(lift);
   return (
     <ActionSheet
       {...sheet}
@@ -32,7 +31,7 @@ export function SetKindMenu({ lift, ...sheet }: LiftSheetProps) {
       actions={OTHER_KINDS.map(({ kind, description }) => ({
         label: SET_KIND_LABELS[kind],
         description,
-        onPress: () => rows.add(kind)
+        onPress: () => addRow(lift, kind)
       }))}
     />
   );

@@ -15,9 +15,14 @@ const MOST_BELOW = 120;
 const SETTLE_MS = 60;
 const ARRIVE_MS = 1000;
 
-/** A `ref` for the one view that the list keeps in sight. */
+interface Watched {
+  view: View;
+  setId: string;
+}
+
+/** Names the one view that the list keeps in sight, and the set that it shows. */
 export const KeepInViewContext = createContext<
-  ((view: View | null) => void) | undefined
+  ((watched: Watched | null) => void) | undefined
 >(undefined);
 
 /** Holds that view low, under the thumb, as rows come and go and the keyboard opens. */
@@ -26,31 +31,35 @@ export function useKeepInView() {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const port = useRef({ offset: 0, height: 0 });
-  const placed = useRef({ view: null as View | null, at: 0 });
-  const [watched, watch] = useState<View | null>(null);
+  const placed = useRef({ watched: null as Watched | null, at: 0 });
+  const [watched, watch] = useState<Watched | null>(null);
   const [layouts, setLayouts] = useState(0);
 
   useEffect(() => {
     const timer = setTimeout(() => {
       if (!contentRef.current) return;
-      watched?.measureLayout(contentRef.current, (_x, top, _width, height) => {
-        const { offset, height: room } = port.current;
-        const scrolledAway = top > offset + room || top + height < offset;
-        if (placed.current.view !== watched)
-          placed.current = { view: watched, at: Date.now() };
-        // The lifter is looking at something else.
-        if (scrolledAway && Date.now() - placed.current.at > ARRIVE_MS) return;
-        const below = Math.min(
-          MOST_BELOW,
-          Math.max(MARGIN, room - height - ROOM_ABOVE)
-        );
-        const y = Math.max(
-          0,
-          Math.min(top - MARGIN, top + height + below - room)
-        );
-        if (Math.abs(y - offset) > 1)
-          scrollRef.current?.scrollTo({ y, animated });
-      });
+      watched?.view.measureLayout(
+        contentRef.current,
+        (_x, top, _width, height) => {
+          const { offset, height: room } = port.current;
+          const scrolledAway = top > offset + room || top + height < offset;
+          if (placed.current.watched !== watched)
+            placed.current = { watched, at: Date.now() };
+          // The lifter is looking at something else.
+          if (scrolledAway && Date.now() - placed.current.at > ARRIVE_MS)
+            return;
+          const below = Math.min(
+            MOST_BELOW,
+            Math.max(MARGIN, room - height - ROOM_ABOVE)
+          );
+          const y = Math.max(
+            0,
+            Math.min(top - MARGIN, top + height + below - room)
+          );
+          if (Math.abs(y - offset) > 1)
+            scrollRef.current?.scrollTo({ y, animated });
+        }
+      );
     }, SETTLE_MS);
     return () => clearTimeout(timer);
   }, [watched, layouts, animated]);

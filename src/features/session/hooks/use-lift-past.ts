@@ -4,9 +4,13 @@ import { loadTrainingState } from '@/features/progression/training-state.reposit
 import type { SessionLift } from '@/features/session/session.repository';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
+export function useTrainingState() {
+  return useQuery(loadTrainingState);
+}
+
 /** Last time's sets, and by set id the record that each of today's broke. Both come from the cache. */
 export function useLiftPast({ exerciseId, plan, sets }: SessionLift) {
-  const { data: state } = useQuery(loadTrainingState);
+  const { data: state } = useTrainingState();
   const firstVisibleDay = useFirstVisibleDay();
   const records = new Map<string, string>();
   if (!state) return { lastTime: [], records };

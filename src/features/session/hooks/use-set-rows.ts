@@ -15,7 +15,7 @@ import { useSetChanges } from '@/features/session/hooks/use-set-changes';
 import { skipSet } from '@/features/session/lift.commands';
 import { focusOn } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
-import type { SetRow } from '@/features/session/set-rows';
+import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { readSetText, textOfSet } from '@/features/session/set-text';
 import { changeSet, logSet } from '@/features/session/set.commands';
 import { haptic } from '@/lib/haptics';
@@ -26,8 +26,14 @@ export type RowToLog = Pick<
   'id' | 'kind' | 'target' | 'weight' | 'reps'
 >;
 
+export function addRow(lift: SessionLift, kind: SetKind): void {
+  const extra = suggestExtraSet(lift, kind);
+  addExtraSet(lift.id, extra);
+  focusOn(lift.id, kind === 'working' ? null : extra.id);
+}
+
 /** What the lifter can do to the rows of one lift. */
-export function useSetRows(lift: SessionLift) {
+export function useSetRows(lift: RowLift) {
   const store = useStore();
   const sets = useSetChanges();
   const {
@@ -67,12 +73,6 @@ export function useSetRows(lift: SessionLift) {
     if (typedSince && JSON.stringify(typedSince) !== JSON.stringify(values)) {
       await sets.change(row.id, typedSince);
     }
-  }
-
-  function add(kind: SetKind) {
-    const extra = suggestExtraSet(lift, kind);
-    addExtraSet(liftId, extra);
-    focusOn(liftId, kind === 'working' ? null : extra.id);
   }
 
   function copy(row: SetRow) {
@@ -120,5 +120,5 @@ export function useSetRows(lift: SessionLift) {
     });
   }
 
-  return { log, add, copy, unlog, remove };
+  return { log, copy, unlog, remove };
 }
