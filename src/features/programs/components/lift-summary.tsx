@@ -7,6 +7,7 @@ import type { LiftPlan } from '@/engine/prescription.types';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import { describeSlot } from '@/features/programs/program-format';
 import { formatSets } from '@/features/session/set-format';
+import { memoByValue } from '@/lib/memo-by-value';
 
 export interface LiftSummaryProps {
   exercise: Exercise;
@@ -18,7 +19,7 @@ export interface LiftSummaryProps {
   problem?: string;
 }
 
-export function LiftSummary({
+function Summary({
   exercise,
   slot,
   next,
@@ -55,3 +56,5 @@ export function LiftSummary({
     </View>
   );
 }
+
+export const LiftSummary = memoByValue(Summary);

@@ -17,6 +17,7 @@ import {
 } from '@/features/programs/overview/week-totals';
 import type { PlanningContext } from '@/features/programs/planning-context.repository';
 import { useSettings } from '@/features/settings/hooks/use-settings';
+import { memoByValue } from '@/lib/memo-by-value';
 
 interface Amount {
   key: string;
@@ -24,7 +25,7 @@ interface Amount {
   value: number;
 }
 
-function AmountsCard(props: {
+const AmountsCard = memoByValue(function AmountsCard(props: {
   title: string;
   note?: string;
   amounts: readonly Amount[];
@@ -56,7 +57,7 @@ function AmountsCard(props: {
       ) : null}
     </Card>
   );
-}
+});
 
 interface WeekOverviewProps {
   kind: Program['kind'];

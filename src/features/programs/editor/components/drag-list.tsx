@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -30,16 +30,22 @@ export function DragList<Item extends { id: string }>({
   const [pan] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   // A browser reports a row's layout when it resizes, but not when it moves. So
   // rows mount again after whatever may have moved them.
-  const [height, setHeight] = useState(0);
+  const [moves, setMoves] = useState(0);
+  const measured = useRef(false);
+
+  function resized() {
+    if (measured.current) setMoves(count => count + 1);
+    measured.current = true;
+  }
 
   return (
     <ReorderableList
       ref={ref}
       data={items}
       keyExtractor={({ id }, index) =>
-        IN_BROWSER ? `${id}:${index}:${height}` : id
+        IN_BROWSER ? `${id}:${index}:${moves}` : id
       }
-      onContentSizeChange={IN_BROWSER ? (_, to) => setHeight(to) : undefined}
+      onContentSizeChange={IN_BROWSER ? resized : undefined}
       renderItem={({ item, index }) => renderItem(item, index)}
       onReorder={({ from, to }) => onMove(from, to)}
       panGesture={pan}

@@ -28,6 +28,16 @@ import { UserError } from '@/lib/user-error';
 
 export type ProgramForm = ReturnType<typeof useProgramForm>;
 
+function orRefusal(change: () => ProgramDraft): ProgramDraft | null {
+  try {
+    return change();
+  } catch (error) {
+    if (!(error instanceof UserError)) throw error;
+    showSnackbar({ message: error.message, tone: 'danger' });
+    return null;
+  }
+}
+
 /** The editor's values: kept on the device as they change, and guarded until saved. */
 export function useProgramForm(
   { program, context }: Planning,
@@ -49,7 +59,7 @@ export function useProgramForm(
   const form = useFormik({
     initialValues: restored ?? original,
     validationSchema: programSchema,
-    validateOnMount: true,
+    validateOnMount: restored !== undefined,
     async onSubmit(draft): Promise<void> {
       hideSnackbar();
       if (!(await run(() => saveDraft(store, draft)))) return;
@@ -82,18 +92,13 @@ export function useProgramForm(
     undoable?: string
   ): boolean {
     hideSnackbar();
-    try {
-      const next = change(draft);
-      if (fixedStructure && restructures(draft.days, next.days)) {
-        showUpgrade('programs');
-        return false;
-      }
-      replace(next);
-    } catch (error) {
-      if (!(error instanceof UserError)) throw error;
-      showSnackbar({ message: error.message, tone: 'danger' });
+    const next = orRefusal(() => change(draft));
+    if (!next) return false;
+    if (fixedStructure && restructures(draft.days, next.days)) {
+      showUpgrade('programs');
       return false;
     }
+    replace(next);
     if (undoable) {
       const onPress = () => replace(draft);
       showSnackbar({ message: undoable, action: { label: 'Undo', onPress } });
