@@ -12,6 +12,7 @@ import {
   addLifts,
   closeSheet,
   dragLift,
+  dragLiftToDay,
   liftRows,
   newProgram,
   openLift,
@@ -88,6 +89,24 @@ test('the editor names bad values, keeps a draft and asks before leaving', async
   await button(page, 'Discard').click();
   await page.getByRole('button', { name: /^New program/ }).waitFor();
   assert.equal(await button(page, 'Continue').count(), 0);
+});
+
+test('a lift is dragged to another day, and Undo puts it back in its place', async t => {
+  const { page } = await openApp(t);
+  await onboard(page);
+  await openPlan(page);
+  await newProgram(page, 'Two days');
+  await button(page, 'Add day').click();
+  await addLifts(page, [SQUAT, BENCH, PULLDOWN]);
+  await dragLiftToDay(page, SQUAT, 'Day A');
+  await button(page, 'Undo').click();
+  await liftRows(page).first().filter({ hasText: SQUAT }).waitFor();
+
+  await dragLiftToDay(page, BENCH, 'Day A');
+  await dragLift(page, PULLDOWN, 0);
+  await button(page, 'Day A').click();
+  await liftRows(page).filter({ hasText: BENCH }).waitFor();
+  assert.equal(await liftRows(page).count(), 1);
 });
 
 /** Each day's lifts in training order. The squat is one lift across two days. */

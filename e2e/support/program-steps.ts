@@ -59,6 +59,20 @@ export async function dragLift(page: Page, name: string, to: number) {
   await liftRows(page).nth(to).filter({ hasText: name }).waitFor();
 }
 
+/** Drags a lift by its handle onto another day. */
+export async function dragLiftToDay(page: Page, name: string, day: string) {
+  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  const row = liftRows(page).filter({ hasText: name });
+  await row.getByTestId('drag-handle').hover();
+  await page.mouse.down();
+  const target = page.getByTestId('day-target').filter({ hasText: day });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+  await target.locator('[aria-pressed=true]').waitFor();
+  await page.mouse.up();
+  await row.waitFor({ state: 'detached' });
+}
+
 export async function saveProgram(page: Page) {
   await button(page, 'Save').click();
   await button(page, 'Edit').waitFor();

@@ -17,6 +17,7 @@ import {
   changeLift,
   moveLift,
   moveLiftToDay,
+  newLiftFor,
   removeLift
 } from '@/features/programs/editor/draft/lift-operations';
 import { blankDraft } from '@/features/programs/editor/draft/program-draft';
@@ -137,4 +138,16 @@ test('the overview counts helping muscles as half, and a superset’s rest once'
       exercises
     );
   assert.equal(minutes(false) - minutes(true), 9);
+});
+
+test('an exercise added to a second day keeps its settings, and a second turn on one day does not', () => {
+  const { draft, dayId } = paired();
+  const undulating = changeLift(draft, 'a', { model: 'dup', sets: '4' });
+  const added = newLiftFor(undulating, draft.days[1].id, SQUAT, 'kg');
+  assert.deepEqual(
+    [added.model, added.sets, added.supersetWithNext],
+    ['dup', '4', false]
+  );
+  assert.notEqual(added.id, 'a');
+  assert.equal(newLiftFor(undulating, dayId, SQUAT, 'kg').model, 'linear');
 });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { Text } from '@/components/ui/text';
+import { DUP_DAYS } from '@/engine/dup-days';
 import type { SlotSettings } from '@/engine/lift.types';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
@@ -27,6 +28,7 @@ function Summary({
   warning,
   problem
 }: LiftSummaryProps) {
+  const dupDay = next?.dupDay === undefined ? null : DUP_DAYS[next.dupDay];
   return (
     <View className="flex-row items-center gap-3">
       <ExerciseThumbnail exercise={exercise} size={48} />
@@ -42,9 +44,10 @@ function Summary({
             {describeSlot(slot, exercise.loading)}
           </Text>
         )}
-        {next && (
+        {next && !warning && (
           <Text variant="label" tone="secondary" tabular>
-            Next: {formatSets(next.sets, next.loading)}
+            Next{dupDay && `, ${dupDay.name.toLowerCase()}`}:{' '}
+            {formatSets(next.sets, next.loading)}
           </Text>
         )}
         {problem || warning ? (

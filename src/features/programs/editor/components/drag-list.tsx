@@ -2,7 +2,9 @@ import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
+import type { DayDrop } from '@/features/programs/editor/hooks/use-day-drop';
 import { motion } from '@/lib/motion';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -13,6 +15,7 @@ interface DragListProps<Item> {
   items: Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;
   onMove: (from: number, to: number) => void;
+  drop: DayDrop;
   header: ReactElement;
   footer: ReactElement;
   ref?: Ref<FlatList<Item>>;
@@ -22,12 +25,20 @@ export function DragList<Item extends { id: string }>({
   items,
   renderItem,
   onMove,
+  drop: { pointer, isLeaving, pickUp, letGo },
   header,
   footer,
   ref
 }: DragListProps<Item>) {
   // Sideways movement is left to the swipe back.
-  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  const [pan] = useState(() =>
+    Gesture.Pan()
+      .activeOffsetY([-4, 4])
+      .onChange(({ absoluteX, absoluteY }) => {
+        'worklet';
+        pointer.set({ x: absoluteX, y: absoluteY });
+      })
+  );
   // A browser reports a row's layout when it resizes, but not when it moves. So
   // rows mount again after whatever may have moved them.
   const [moves, setMoves] = useState(0);
@@ -47,7 +58,15 @@ export function DragList<Item extends { id: string }>({
       }
       onContentSizeChange={IN_BROWSER ? resized : undefined}
       renderItem={({ item, index }) => renderItem(item, index)}
-      onReorder={({ from, to }) => onMove(from, to)}
+      onReorder={({ from, to }) => isLeaving() || onMove(from, to)}
+      onDragStart={() => {
+        'worklet';
+        scheduleOnRN(pickUp);
+      }}
+      onDragEnd={({ from }) => {
+        'worklet';
+        scheduleOnRN(letGo, from);
+      }}
       panGesture={pan}
       shouldUpdateActiveItem
       cellAnimations={OPAQUE}

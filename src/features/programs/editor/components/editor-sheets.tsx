@@ -7,9 +7,9 @@ import type { DayDraft } from '@/features/programs/editor/draft/draft.types';
 import {
   addLifts,
   changeLift,
+  newLiftFor,
   setLiftWeight
 } from '@/features/programs/editor/draft/lift-operations';
-import { newSlotDraft } from '@/features/programs/editor/draft/slot-draft';
 import {
   findLift,
   type EditorSheet
@@ -46,7 +46,9 @@ export function EditorSheets({
         title={draft.kind === 'program' ? `Add to ${day.name}` : 'Add lifts'}
         onPick={picked => {
           sheet.close();
-          const slots = picked.map(each => newSlotDraft(each, gym.unit));
+          const slots = picked.map(each =>
+            newLiftFor(draft, day.id, each, gym.unit)
+          );
           edit(current => addLifts(current, day.id, slots));
         }}
       />

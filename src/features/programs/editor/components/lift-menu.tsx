@@ -13,7 +13,6 @@ import { SwapSheet } from '@/features/exercises/components/swap-sheet';
 import {
   changeLift,
   moveLift,
-  moveLiftToDay,
   removeLift
 } from '@/features/programs/editor/draft/lift-operations';
 import { swappedDraft } from '@/features/programs/editor/draft/slot-draft';
@@ -32,7 +31,7 @@ interface LiftMenuProps {
 
 /** What can be done with one lift, and the sheets that those actions lead to. */
 export function LiftMenu({
-  form: { draft, edit },
+  form: { draft, edit, moveToDay },
   sheet,
   lift
 }: LiftMenuProps) {
@@ -104,11 +103,7 @@ export function LiftMenu({
         actions={otherDays.map(other => ({
           label: other.name,
           description: describeDay(other),
-          onPress: () =>
-            edit(
-              current => moveLiftToDay(current, slot, day.id, other.id),
-              `Moved to ${other.name}`
-            )
+          onPress: () => moveToDay(slot, day.id, other.id)
         }))}
       />
       <SwapSheet

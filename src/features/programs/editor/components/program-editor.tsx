@@ -6,6 +6,7 @@ import { gymAllows } from '@/catalog/gym-coverage';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import type { Program } from '@/db/schema/planning.schema';
+import { DayTargets } from '@/features/programs/editor/components/day-targets';
 import { DragList } from '@/features/programs/editor/components/drag-list';
 import { EditorHeader } from '@/features/programs/editor/components/editor-header';
 import { EditorSheets } from '@/features/programs/editor/components/editor-sheets';
@@ -23,6 +24,7 @@ import {
   weightChoicesOf
 } from '@/features/programs/editor/draft/program-draft';
 import { slotOfDraft } from '@/features/programs/editor/draft/slot-draft';
+import { useDayDrop } from '@/features/programs/editor/hooks/use-day-drop';
 import { useEditorSheet } from '@/features/programs/editor/hooks/use-editor-sheet';
 import { useProgramForm } from '@/features/programs/editor/hooks/use-program-form';
 import type { Planning } from '@/features/programs/hooks/use-planning';
@@ -53,6 +55,10 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
     draft.days.findIndex(({ id }) => id === dayId)
   );
   const day = draft.days[dayIndex];
+  const drop = useDayDrop((index, toDayId) => {
+    const slot = day?.slots[index];
+    if (slot) form.moveToDay(slot, day.id, toDayId);
+  });
   const parsedDay = days[dayIndex];
   if (!day || !parsedDay) return null;
   const tags = supersetTags(day.slots);
@@ -98,27 +104,34 @@ export function ProgramEditor({ planning, kind }: ProgramEditorProps) {
       scroll={false}
       contentClassName="px-0 pt-0"
       footer={
-        <View className="flex-row gap-2">
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label="Add lifts"
-            className="flex-1"
-            onPress={pickLifts}
+        <>
+          <View className="flex-row gap-2">
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label="Add lifts"
+              className="flex-1"
+              onPress={pickLifts}
+            />
+            <Button
+              label="Save"
+              className="flex-1"
+              loading={form.saving}
+              onPress={save}
+            />
+          </View>
+          <DayTargets
+            days={draft.days.filter(other => other !== day)}
+            drop={drop}
           />
-          <Button
-            label="Save"
-            className="flex-1"
-            loading={form.saving}
-            onPress={save}
-          />
-        </View>
+        </>
       }
     >
       <DragList
         ref={list}
         items={day.slots}
         renderItem={renderLift}
+        drop={drop}
         onMove={(from, to) =>
           edit(current => moveLift(current, day.id, from, to))
         }

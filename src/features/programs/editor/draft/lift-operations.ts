@@ -1,10 +1,14 @@
+import type { Exercise } from '@/catalog/exercise.types';
 import type { Unit } from '@/engine/lift.types';
 import { changeDay } from '@/features/programs/editor/draft/day-operations';
 import type {
   ProgramDraft,
   SlotDraft
 } from '@/features/programs/editor/draft/draft.types';
-import { sharesState } from '@/features/programs/editor/draft/slot-draft';
+import {
+  newSlotDraft,
+  sharesState
+} from '@/features/programs/editor/draft/slot-draft';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { TOO_MANY_LIFTS } from '@/features/programs/program.schema';
 import { keepSupersets, withoutSlot } from '@/features/programs/supersets';
@@ -32,6 +36,26 @@ export function addLifts(
     }
     return { slots: keepSupersets(slots, [...slots, ...added]) };
   });
+}
+
+/** An exercise that the program already has keeps its settings, so that both days progress as one lift. */
+export function newLiftFor(
+  draft: ProgramDraft,
+  dayId: string,
+  exercise: Exercise,
+  unit: Unit
+): SlotDraft {
+  const fresh = newSlotDraft(exercise, unit);
+  const isSame = ({ exerciseId }: SlotDraft) => exerciseId === exercise.id;
+  const home = draft.days.find(({ slots }) => slots.some(isSame));
+  // A second turn on one day is back-off work, which needs a scheme of its own.
+  const twice = draft.days.some(
+    ({ id, slots }) => id === dayId && slots.some(isSame)
+  );
+  const known = twice ? undefined : home?.slots.find(isSame);
+  return known
+    ? { ...known, id: fresh.id, supersetWithNext: false, newWeight: null }
+    : fresh;
 }
 
 export function changeLift(

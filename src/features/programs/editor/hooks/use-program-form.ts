@@ -7,12 +7,16 @@ import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { useStore } from '@/db/hooks/use-store';
 import type { Program } from '@/db/schema/planning.schema';
 import { saveDraft } from '@/features/programs/editor/draft/draft.commands';
-import type { ProgramDraft } from '@/features/programs/editor/draft/draft.types';
+import type {
+  ProgramDraft,
+  SlotDraft
+} from '@/features/programs/editor/draft/draft.types';
 import {
   draftKey,
   keepDraft,
   storedDrafts
 } from '@/features/programs/editor/draft/drafts.store';
+import { moveLiftToDay } from '@/features/programs/editor/draft/lift-operations';
 import {
   blankDraft,
   draftOfProgram
@@ -109,6 +113,11 @@ export function useProgramForm(
   return {
     draft,
     edit,
+    moveToDay: (slot: SlotDraft, fromDayId: string, toDayId: string) =>
+      edit(
+        current => moveLiftToDay(current, slot, fromDayId, toDayId),
+        `Moved to ${draft.days.find(({ id }) => id === toDayId)?.name}`
+      ),
     errors: form.errors,
     /** A missing name or an empty day is only a fault once the lifter tries to save. */
     triedToSave: form.submitCount > 0,
