@@ -7,13 +7,16 @@ import { weekdayOf } from '@/features/programs/weekdays';
 import { summariseWeek } from '@/features/progress/changelog/changelog';
 import { loadChangelog } from '@/features/progress/changelog/changelog.repository';
 import { saveGoal } from '@/features/progress/entry.commands';
-import { forecastSeries } from '@/features/progress/forecast/forecast-text';
+import {
+  describeEnds,
+  forecastSeries
+} from '@/features/progress/forecast/forecast-text';
 import { loadForecast } from '@/features/progress/forecast/forecast.repository';
 import { loadGoals } from '@/features/progress/goals/goal.repository';
 import { chooseForLift } from '@/features/progression/lift-event.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { calendarDay } from '@/lib/calendar-day';
-import { BARBELL, Lifter } from '@tests/engine/lifter';
+import { BARBELL, DUP, Lifter } from '@tests/engine/lifter';
 import {
   createProgram,
   dayOf,
@@ -111,6 +114,22 @@ test('the forecast marks the misses, and the week of the deload that they bring'
     ]
   );
   assert.equal(deloadWeek, 2);
+});
+
+test('a DUP lift’s forecast runs from heavy day to heavy day', async () => {
+  const { store, passDays } = await openTestStore();
+  const slot = slotOf('barbell-back-squat', { ...DUP, startWeight: 120 });
+  const program = await createProgram(store, [dayOf('A', [slot], MONDAY)]);
+  await activateProgram(store, program.id);
+  for (let week = 0; week < 4; week++) {
+    await trainDay(store, program, program.days[0]);
+    passDays(7);
+  }
+  const [lift] = (await onToday(store, loadForecast)).lifts;
+  assert.equal(
+    describeEnds(lift, forecastSeries(lift, 'kg')),
+    'Top weight 105 kg to 107.5 kg on heavy days'
+  );
 });
 
 test('a goal outside the program is dated by how often the lift has been done', async () => {

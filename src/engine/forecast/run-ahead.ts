@@ -10,6 +10,7 @@ import { draftOf, liftIn } from '@/engine/history/drafts';
 import { changeOf } from '@/engine/judging/outcome';
 import type { GymLoads, LiftTraits, SlotSettings } from '@/engine/lift.types';
 import { planLift } from '@/engine/planning/plan-lift';
+import type { DupDay } from '@/engine/prescription.types';
 import { setsAsPlanned } from '@/engine/preview';
 import type { TrainingState } from '@/engine/training-state';
 
@@ -35,6 +36,7 @@ export interface LiftAhead {
 export interface ProjectedTurn {
   day: number;
   scheme: string;
+  dupDay: DupDay | undefined;
   /** As the lifter would log them, short of the plan where it is over the ceiling. */
   sets: LoggedSet[];
   missed: boolean;
@@ -65,6 +67,13 @@ export function runAhead(
     const when = { sessionId: `forecast ${day}`, day, breaks };
     const turn = applyLift(lift, plan, sets, when);
     const deloads = turn !== null && changeOf(turn).type === 'deload';
-    return { day, scheme: plan.scheme, sets, missed, deloads };
+    return {
+      day,
+      scheme: plan.scheme,
+      dupDay: plan.dupDay,
+      sets,
+      missed,
+      deloads
+    };
   });
 }

@@ -1,7 +1,12 @@
+import { DUP_DAYS } from '@/engine/dup-days';
 import { DAYS_NEEDED, SESSIONS_NEEDED } from '@/engine/forecast/ceiling';
 import type { ProjectedTurn } from '@/engine/forecast/run-ahead';
 import type { Unit } from '@/engine/lift.types';
-import { formatShortDay, type Series } from '@/features/progress/chart/series';
+import {
+  formatShortDay,
+  formatValue,
+  type Series
+} from '@/features/progress/chart/series';
 import type { LiftForecast } from '@/features/progress/forecast/forecast.repository';
 import {
   chartLift,
@@ -49,4 +54,23 @@ export function forecastSeries(
       detail: `${point.detail}${remarkOn(turnsOn(point.day))}`
     }))
   };
+}
+
+/** From the first session to the last of its kind, since a light day after a heavy one is no decline. */
+export function describeEnds({ run }: LiftForecast, series: Series): string {
+  const first = run.find(({ dupDay }) => !dupDay) ?? run[0];
+  const alike = run.filter(
+    ({ scheme, dupDay }) => scheme === first?.scheme && dupDay === first.dupDay
+  );
+  const points = series.points.filter(point =>
+    alike.some(({ day }) => day === point.day)
+  );
+  const ends = [points[0], points.at(-1)].flatMap(point =>
+    point ? formatValue(point.value, series) : []
+  );
+  const kind =
+    first?.dupDay === undefined
+      ? ''
+      : ` on ${DUP_DAYS[first.dupDay].name.toLowerCase()} days`;
+  return `${series.name} ${ends.join(' to ')}${kind}`;
 }

@@ -4,11 +4,11 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { formatValue } from '@/features/progress/chart/series';
 import { SeriesChart } from '@/features/progress/chart/series-chart';
 import { SeriesList } from '@/features/progress/chart/series-list';
 import {
   daysOfWeek,
+  describeEnds,
   describeWeek,
   forecastSeries
 } from '@/features/progress/forecast/forecast-text';
@@ -26,15 +26,12 @@ export function LiftForecastRow({
   const [open, setOpen] = useState(false);
   const series = forecastSeries(lift, useSettings().unit);
   const { exercise, deloadWeek } = lift;
-  const ends = [series.points[0], series.points.at(-1)].flatMap(point =>
-    point ? formatValue(point.value, series) : []
-  );
 
   return (
     <>
       <ListRow
         title={exercise.name}
-        subtitle={`${series.name} ${ends.join(' to ')}`}
+        subtitle={describeEnds(lift, series)}
         trailing={
           deloadWeek ? (
             <Badge tone="warning" label={`Week ${deloadWeek}`} />
