@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { chooseExercise } from '@e2e/support/exercise-steps';
 import { onboard, startNextSession } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
-import { weightField } from '@e2e/support/session-steps';
+import { finishSession, logSet, weightField } from '@e2e/support/session-steps';
 
 function controls(page) {
   return {
@@ -83,4 +84,33 @@ test('choosing pounds offers a like gym, and a deleted gym can be brought back',
   await page.goto('/');
   await startNextSession(page);
   assert.equal(await weightField(page).inputValue(), '130');
+});
+
+test('a move mid-session to a gym with no barbell offers a swap, and keeps the plan', async t => {
+  const { page } = await openApp(t);
+  const { press, see, openTab } = controls(page);
+  await onboard(page, { weights: { 'Back squat': 100 } });
+  await openTab('Settings');
+  await press('Gyms');
+  await press('Add a gym');
+  await press('Hotel gym');
+  await press('Save gym');
+  await see('Saved Hotel gym');
+
+  await page.goto('/');
+  await startNextSession(page);
+  await logSet(page);
+  await press('Session options');
+  await press('Switch gym');
+  await page.getByRole('radio', { name: /^Hotel gym/ }).click();
+  await see('Hotel gym doesn’t have the equipment for this.');
+  await press(/^Swap$/);
+  await chooseExercise(page, 'Goblet Squat');
+  await page
+    .getByRole('group', { name: 'Goblet Squat' })
+    .getByTestId('log-set')
+    .waitFor();
+  await logSet(page);
+  await finishSession(page);
+  await page.getByRole('button', { name: /Back Squat.*100 kg/ }).waitFor();
 });

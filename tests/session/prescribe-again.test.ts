@@ -111,6 +111,18 @@ test('another gym refits what is left and leaves logged sets alone', async () =>
   assert.equal(await nextWeight(store, requests[0]), 62.5);
 });
 
+test('a gym with no barbell leaves barbell lifts at their real weights', async () => {
+  const { store } = await openTestStore();
+  const requests = [linearLift(100), linearLift(80, BENCH)];
+  const { id, lifts } = await begin(store, requests);
+  await logPlanned(store, lifts[0], 0);
+  await switchGym(store, id, await addGym(store, { plates: [] }));
+  assert.deepEqual(await shown(store), ['100✓ 100 100', '80 80 80']);
+
+  await finishSession(store, id);
+  assert.equal(await nextWeight(store, requests[0]), 100);
+});
+
 test('skipping the ramp gives the full weight, and is undone with its session', async () => {
   const { store, passDays } = await openTestStore();
   const squat = linearLift(100);

@@ -1,17 +1,19 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { gymAllows } from '@/catalog/gym-coverage';
+import type { Gym } from '@/catalog/gym.types';
 import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useExerciseNote } from '@/features/session/hooks/use-exercise-note';
 import { useLiftActions } from '@/features/session/hooks/use-lift-actions';
-import { hasBegun } from '@/features/session/next-set';
+import { hasBegun, setsLeft } from '@/features/session/next-set';
 import { openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { hasWeight } from '@/features/session/set-format';
 
 /** What to read before lifting: the lifter's own note, and any choice that the plan leaves open. */
-export function LiftNotices({ lift }: { lift: SessionLift }) {
+export function LiftNotices({ lift, gym }: { lift: SessionLift; gym: Gym }) {
   const { id: liftId, plan, exercise } = lift;
   const { note } = useExerciseNote(exercise.id);
   const actions = useLiftActions(lift);
@@ -43,6 +45,18 @@ export function LiftNotices({ lift }: { lift: SessionLift }) {
           action={{ label: 'Do it', onPress: () => actions.setSkipped(false) }}
         />
       )}
+      {!lift.skipped &&
+        setsLeft(lift).length > 0 &&
+        !gymAllows(gym, exercise) && (
+          <Banner
+            tone="warning"
+            message={`${gym.name} doesn’t have the equipment for this.`}
+            action={{
+              label: 'Swap',
+              onPress: () => openSheet({ kind: 'swap', liftId })
+            }}
+          />
+        )}
       {fresh && plan?.ramp && (
         <Banner
           message={`Back after a break, so today is ${plan.ramp}% of your weight.`}

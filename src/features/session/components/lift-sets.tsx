@@ -110,7 +110,7 @@ export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
 
   return (
     <View className="gap-1 px-2 pb-1">
-      <LiftNotices lift={lift} />
+      <LiftNotices lift={lift} gym={gym} />
       <WarmupTiles
         lift={lift}
         gym={gym}
