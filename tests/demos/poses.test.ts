@@ -4,10 +4,13 @@ import { describe, it } from 'node:test';
 
 import { globSync } from 'glob';
 
+import { ONE_WAY_DEMOS } from '@/catalog/demo-sheet';
 import { BUNDLED_EXERCISES } from '@/catalog/exercises';
+import { LEFT } from '@tools/demos/body/sides';
 import { checkDemo } from '@tools/demos/checks/check-demo';
 import { loadLibrary } from '@tools/demos/library';
 import { ASSETS, isDrawn, readStamps, stampOf } from '@tools/demos/output';
+import { scenesOf } from '@tools/demos/scene/scene';
 
 const library = loadLibrary();
 
@@ -19,6 +22,36 @@ it('every exercise in the catalogue has a pose', () => {
     ),
     []
   );
+});
+
+const demoOf = slug => library.find(entry => entry.slug === slug).demo;
+const leftArms = slug =>
+  scenesOf(demoOf(slug)).map(({ body }) => body.arm(LEFT));
+
+describe('form', () => {
+  it('every one-way demo exists', () => {
+    for (const slug of Object.keys(ONE_WAY_DEMOS)) assert.ok(demoOf(slug));
+  });
+
+  it('a Zottman curl rises palms up and lowers palms down', () => {
+    const arms = leftArms('zottman-curl');
+    const rollsWhile = direction =>
+      arms
+        .slice(1)
+        .filter((arm, i) => (arm.bend - arms[i].bend) * direction > 5)
+        .map(arm => Math.round(arm.roll));
+    assert.deepEqual(new Set(rollsWhile(1)), new Set([88]));
+    assert.deepEqual(new Set(rollsWhile(-1)), new Set([-88]));
+  });
+
+  it('the upper arms are level under a bar in the front rack', () => {
+    for (const { shoulder, elbow } of [
+      ...leftArms('barbell-front-squat'),
+      leftArms('power-clean').at(-1),
+      leftArms('hang-power-clean').at(-1)
+    ])
+      assert.ok(shoulder[1] - elbow[1] < 6);
+  });
 });
 
 describe('every pose is physically possible', () => {

@@ -41,7 +41,8 @@ export function loadLibrary(): Entry[] {
       const lighting = {
         primary: exercise.primaryMuscles,
         secondary: exercise.secondaryMuscles,
-        working: demo.working
+        working: demo.working,
+        unlit: demo.unlit
       };
       entries.set(slug, {
         slug,

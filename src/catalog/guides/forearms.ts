@@ -11,12 +11,12 @@ export const FOREARMS: Record<string, ExerciseGuide> = {
   },
   'barbell-reverse-wrist-curl': {
     steps: [
-      'Rest your forearms on your thighs with a light bar, palms down.',
+      'Kneel and lay your forearms across a bench with a light bar, palms down.',
       'Raise your knuckles toward the ceiling.',
-      'Lower them slowly below your knees.'
+      'Lower them slowly below the edge of the bench.'
     ],
     mistakes: [
-      'Bouncing the heels to help.',
+      'Lifting the elbows to help.',
       'Using the same load as for palms-up curls.'
     ]
   },
@@ -44,7 +44,7 @@ export const FOREARMS: Record<string, ExerciseGuide> = {
   },
   'dumbbell-reverse-wrist-curl': {
     steps: [
-      'Support your forearms on your thighs, hands hanging palms down.',
+      'Support your forearms on a bench or your thighs, hands hanging palms down.',
       'Lift the backs of your hands as far as they go.',
       'Take two seconds to lower.'
     ],

@@ -11,6 +11,7 @@ import {
   FORWARD,
   HAND,
   holdBar,
+  kneeling,
   LEFT,
   LEFTWARD,
   mix,
@@ -77,14 +78,14 @@ function curledArms(trunk: Trunk, { raise, bend, roll, grip }: Curled) {
   );
 }
 
-/** A standing curl with both hands on one bar or rope. */
+/** A standing curl with both hands on one bar or rope. `whole` keeps a low pulley in the picture. */
 export function barCurl(
   props: Equipment,
-  { roll = PALMS_UP, grip = 22, around = 32 } = {}
+  { roll = PALMS_UP, grip = 22, around = 32, whole = false } = {}
 ): Demo {
   return {
     view: [around, 8],
-    focus: 'upper',
+    focus: whole ? undefined : 'upper',
     thumb: 0.55,
     pose: t => {
       const posture = standing();
@@ -141,27 +142,58 @@ export function preacherCurl(
   };
 }
 
-/** Seated, with the forearms along the thighs. The hands start low and rise. */
-export function wristCurl(equipment: Equipment, roll: number): Demo {
-  const lift = Math.sign(roll);
-  return {
-    view: [38, 22],
-    focus: 'upper',
-    thumb: 0.15,
-    pose: t => ({
-      ...seated({ lean: 42, bend: 8, nod: -12, width: 18 }),
-      arms: {
-        raise: -19,
-        spread: -4,
-        bend: 106,
-        roll,
-        wrist: lift * mix(-62, 58, t),
-        plumb: true
-      }
-    }),
-    props: rep => [
-      backdrop(flatBench([0, BENCH_HEIGHT, -14], FORWARD, 66)),
+/** The back of the forearm, which rests while the wrist curls towards the palm. */
+const EXTENSORS: Demo['unlit'] = [
+  'forearms.extensors',
+  'forearms.brachioradialis'
+];
+
+/** Seated, with the forearms along the thighs and the palms up. */
+export const wristCurl = (equipment: Equipment, around: number): Demo => ({
+  view: [around, 26],
+  focus: 'upper',
+  thumb: 0.1,
+  unlit: EXTENSORS,
+  pose: t => ({
+    ...seated({ lean: 42, bend: 8, nod: -12, width: 18 }),
+    arms: {
+      raise: -19,
+      spread: -4,
+      bend: 106,
+      roll: PALMS_UP,
+      wrist: mix(-62, 58, t),
+      plumb: true
+    }
+  }),
+  props: rep => [
+    backdrop(flatBench([0, BENCH_HEIGHT, -14], FORWARD, 66)),
+    equipment(rep)
+  ]
+});
+
+/** Kneeling, with the forearms across a bench and the palms down. */
+export const reverseWristCurl = (
+  equipment: Equipment,
+  around: number
+): Demo => ({
+  view: [around, 18],
+  focus: 'upper',
+  unlit: ['forearms.flexors'],
+  pose: t => ({
+    ...kneeling({ thighs: -32, lean: 50, bend: 4, nod: -14 }),
+    arms: {
+      raise: 22,
+      bend: 68,
+      roll: PALMS_DOWN,
+      wrist: mix(58, -58, t),
+      plumb: true
+    }
+  }),
+  props: rep => {
+    const [, y, z] = rep.start.arm(LEFT).elbow;
+    return [
+      backdrop(flatBench([0, y - 4, z + 8], LEFTWARD, 84)),
       equipment(rep)
-    ]
-  };
-}
+    ];
+  }
+});

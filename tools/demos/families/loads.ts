@@ -29,7 +29,14 @@ export interface Load {
 
 /** Where a bar rests, in the chest frame. */
 export const HIGH_BAR: Vec = [0, 56, -8.6];
-export const FRONT_RACK: Vec = [0, 54, 9.5];
+export const FRONT_RACK: Vec = [0, 55.7, 9];
+
+/** The hold that brings the upper arms level under a bar in `FRONT_RACK`. */
+export const CLEAN_GRIP = {
+  width: 32,
+  wrist: -74,
+  shoulders: { shrug: 1, protract: 4.5 }
+};
 
 export const barOnBack = (rest = HIGH_BAR, grip = 42): Load => ({
   arms: ({ chest }) =>

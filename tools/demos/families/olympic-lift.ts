@@ -1,4 +1,4 @@
-import { FRONT_RACK, hangingAt } from '@tools/demos/families/loads';
+import { CLEAN_GRIP, FRONT_RACK, hangingAt } from '@tools/demos/families/loads';
 import {
   barbell,
   clamp,
@@ -29,6 +29,8 @@ interface OlympicLift {
   ahead?: number;
   /** Where the hands receive the weight. */
   catchAt: (trunk: Trunk) => Vec;
+  /** Of the shoulders, at the catch. */
+  protract?: number;
   /** How far the weight swings out to pass the chest. */
   loop: number;
   /** The arms on `bar`, while `turnover` runs from 0, still straight, to 1, the catch. */
@@ -41,7 +43,7 @@ interface OlympicLift {
 const KNEES = 0.2;
 const EXTENDED = 0.45;
 
-function pulling(t: number, startHeight: number) {
+function pulling(t: number, startHeight: number, protract: number) {
   const lean = curve(
     t,
     [0, 66],
@@ -66,8 +68,8 @@ function pulling(t: number, startHeight: number) {
     {
       lean,
       nod: -lean * 0.3,
-      shrug: curve(t, [0.3, 0], [0.55, 5], [1, 1.5]),
-      protract: 2
+      shrug: curve(t, [0.3, 0], [0.55, 5], [1, 1]),
+      protract: curve(t, [0.7, 2], [1, protract])
     }
   );
 }
@@ -78,6 +80,7 @@ export function olympicLift({
   grip,
   ahead = 11,
   catchAt,
+  protract = 2,
   loop,
   arms,
   view,
@@ -85,7 +88,7 @@ export function olympicLift({
   props = ({ body }) => barbell(body, PLATE_RADIUS)
 }: OlympicLift): Demo {
   const startHeight = solveFor(
-    height => hangingAt(pulling(0, height), grip, ahead)[1],
+    height => hangingAt(pulling(0, height, protract), grip, ahead)[1],
     PLATE_RADIUS,
     40,
     80
@@ -97,7 +100,7 @@ export function olympicLift({
       const t = hang
         ? curve(rep, [0, KNEES + 0.02], [EXTENDED, EXTENDED], [1, 1])
         : rep;
-      const trunk = pulling(t, startHeight);
+      const trunk = pulling(t, startHeight, protract);
       const turnover = clamp((t - EXTENDED) / (1 - EXTENDED));
       const hanging = hangingAt(
         trunk,
@@ -120,23 +123,31 @@ export function olympicLift({
   };
 }
 
-/** Elbows that rise out to the sides, then whip under the weight and forward. */
+/** Elbows that rise out to the sides, then whip under the weight and up in front. */
 const cleanElbow = (turnover: number): Vec => [
-  curve(turnover, [0.5, 1], [1, 0.3]),
-  curve(turnover, [0, 0.4], [0.45, 0.9], [0.8, -0.8], [1, -0.4]),
-  curve(turnover, [0.45, -0.5], [0.8, 0.2], [1, 1])
+  curve(turnover, [0.5, 1], [0.8, 0.45], [1, 0.05]),
+  curve(
+    turnover,
+    [0, 0.4],
+    [0.35, 0.7],
+    [0.6, -0.35],
+    [0.78, -0.9],
+    [1, -0.06]
+  ),
+  curve(turnover, [0.4, -0.5], [0.78, 0], [1, 1])
 ];
 
 export const barbellClean = (hang: boolean) =>
   olympicLift({
     hang,
-    grip: 29,
+    grip: CLEAN_GRIP.width,
     catchAt: ({ chest }) => pointIn(chest, FRONT_RACK),
+    protract: CLEAN_GRIP.shoulders.protract,
     loop: 9,
-    view: [130, 8],
-    thumb: 0.7,
+    view: [46, 6],
+    thumb: hang ? 0.66 : 1,
     arms: (bar, turnover) => side => ({
-      ...holdBar(bar, 29, cleanElbow(turnover))(side),
-      wrist: -65 * ease(0.6, 1, turnover)
+      ...holdBar(bar, CLEAN_GRIP.width, cleanElbow(turnover))(side),
+      wrist: CLEAN_GRIP.wrist * ease(0.6, 1, turnover)
     })
   });

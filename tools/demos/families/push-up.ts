@@ -91,17 +91,18 @@ export const boxUnderHands = ({ start }: Rep) =>
 
 interface PikePushUp {
   feetHeight?: number;
+  /** How far the hands are ahead of the toes. */
+  hands: number;
   /** The shoulders, from the point between the hands. */
   top: Vec;
   bottom: Vec;
   heel: readonly [top: number, bottom: number];
 }
 
-const PIKE_HANDS: Vec = [0, 0, 106];
-
-/** Straight legs and a straight back, folded at the hips. */
+/** Straight legs and a straight back, folded at the hips. The head lands ahead of the hands. */
 export function pikePushUp({
   feetHeight = 0,
+  hands,
   top,
   bottom,
   heel
@@ -116,7 +117,7 @@ export function pikePushUp({
         heel: mix(...heel, t)
       });
       const ankles = sub(ankleOf(legs(LEFT)), [9, 0, 0]);
-      const shoulders = add(PIKE_HANDS, lerp(top, bottom, t));
+      const shoulders = add([0, 0, hands], lerp(top, bottom, t));
       const hipsAt = (lean: number) =>
         step(shoulders, swing(UP, FORWARD, lean), -back);
       const lean = solveFor(
@@ -128,7 +129,7 @@ export function pikePushUp({
       return {
         trunk: trunkAt(hipsAt(lean), { lean, nod: -6 }),
         legs,
-        arms: palmsDown(add(PIKE_HANDS, [26, 0, 0]), [0.55, 0, -1])
+        arms: palmsDown([26, 0, hands], [0.55, 0, -1])
       };
     },
     props: () => feetHeight > 0 && plyoBox([0, feetHeight, -8])

@@ -1,5 +1,5 @@
 import { MUSCLES, type Muscle } from '@/engine/muscle.types';
-import { REGIONS, tissueOf } from '@tools/demos/anatomy/regions';
+import { REGIONS, tissueOf, type Region } from '@tools/demos/anatomy/regions';
 import { LEFT, RIGHT, type Side } from '@tools/demos/body/sides';
 import {
   LABEL_COUNT,
@@ -40,6 +40,7 @@ export interface Lighting {
   primary: readonly Muscle[];
   secondary: readonly Muscle[];
   working?: Side;
+  unlit?: readonly Region[];
 }
 
 /** How each surface label is drawn. */
@@ -50,7 +51,12 @@ export interface Palette {
   line: Float32Array;
 }
 
-export function paletteFor({ primary, secondary, working }: Lighting): Palette {
+export function paletteFor({
+  primary,
+  secondary,
+  working,
+  unlit
+}: Lighting): Palette {
   const palette = {
     ramp: new Uint8Array(LABEL_COUNT),
     lit: new Uint8Array(LABEL_COUNT),
@@ -65,7 +71,7 @@ export function paletteFor({ primary, secondary, working }: Lighting): Palette {
       working === (label & ON_RIGHT ? LEFT : RIGHT) &&
       !BOTH_SIDES.includes(tissue);
     const role =
-      !muscle || resting
+      !muscle || resting || unlit?.includes(region)
         ? null
         : primary.includes(muscle)
           ? 'primary'

@@ -1,3 +1,4 @@
+import type { Region } from '@tools/demos/anatomy/regions';
 import type { Body, Pose } from '@tools/demos/body/body';
 import type { Side } from '@tools/demos/body/sides';
 import type { Parts } from '@tools/demos/scene/part';
@@ -19,6 +20,8 @@ export interface Demo {
   props?: (rep: Rep) => Parts;
   /** Lights the limb muscles of this side only. */
   working?: Side;
+  /** The heads of a lit muscle that this exercise doesn't work. */
+  unlit?: readonly Region[];
   /** Moves in on one half of the body. */
   focus?: 'upper' | 'lower';
   /** The `t` that the thumbnail shows; the turning point by default. */

@@ -37,7 +37,7 @@ function burpee(t: number): Pose {
     0,
     curve(
       t,
-      [0, 163],
+      [0, 158],
       [LANDED, 141],
       [CROUCHED, 54],
       [HOPPING, 55],
@@ -47,7 +47,7 @@ function burpee(t: number): Pose {
     curve(t, [0, 6], [LANDED, 6], [CROUCHED, 39], [PLANKED, 44], [1, 49.5])
   ];
   const hop = clamp((t - CROUCHED) / (PLANKED - CROUCHED));
-  const lift = curve(t, [0, 15], [LANDED, 0]) + 9 * sin(180 * hop);
+  const lift = curve(t, [0, 10], [LANDED, 0]) + 9 * sin(180 * hop);
   return {
     trunk: trunkPinned(SHOULDERS, shoulders, {
       lean,
@@ -57,8 +57,8 @@ function burpee(t: number): Pose {
     arms:
       t < CROUCHED - 0.02
         ? {
-            raise: curve(t, [0, 168], [LANDED, 112], [CROUCHED, 10]),
-            bend: 10,
+            raise: curve(t, [0, 78], [LANDED, 56], [CROUCHED, 10]),
+            bend: curve(t, [0, 58], [0.3, 10]),
             roll: -60,
             open: true,
             plumb: true
@@ -90,7 +90,7 @@ export const DEMOS: Demos = {
     view: [54, 10]
   }),
   'bodyweight-box-squat': boxSquat(reachingForward(), 38),
-  burpee: { view: [62, 12], thumb: HOPPING, airborne: true, pose: burpee },
+  burpee: { view: [56, 10], thumb: HOPPING, airborne: true, pose: burpee },
 
   'jump-squat': {
     view: [58, 8],

@@ -1,5 +1,6 @@
 import {
   barOnBack,
+  CLEAN_GRIP,
   DUMBBELLS_AT_SIDES,
   FRONT_RACK,
   HANDS_AT_CHEST,
@@ -45,14 +46,15 @@ const FRONT_BAR: Load = {
     side => ({
       ...holdBar(
         pointIn(chest, FRONT_RACK),
-        29,
-        directionIn(chest, [0.25, -0.03, 1])
+        CLEAN_GRIP.width,
+        // Level, however the trunk tips.
+        [0.05, -0.04, 1]
       )(side),
-      wrist: -65
+      wrist: CLEAN_GRIP.wrist
     }),
   props: heldBarbell,
   balance: FRONT_RACK,
-  shoulders: { shrug: 1.5, protract: 2 }
+  shoulders: CLEAN_GRIP.shoulders
 };
 
 const OVERHEAD_BAR: Load = {
@@ -128,9 +130,9 @@ export const DEMOS: Demos = {
   },
   'barbell-front-squat': squat({
     load: FRONT_BAR,
-    lean: 22,
+    lean: 20,
     depth: 39,
-    view: [42, 8]
+    view: [46, 6]
   }),
   'barbell-box-squat': boxSquat(barOnBack(), 46),
   'barbell-overhead-squat': squat({

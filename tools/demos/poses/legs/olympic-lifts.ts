@@ -47,22 +47,22 @@ export const DEMOS: Demos = {
     hang: true,
     grip: 28,
     ahead: 5,
-    catchAt: ({ chest }) => pointIn(chest, [0, 55, 16]),
+    catchAt: ({ chest }) => pointIn(chest, [0, 59, 13]),
     loop: 14,
-    view: [108, 8],
+    view: [68, 8],
     arms: (bar, turnover) => side => ({
       hand: add(bar, [side * 28, 0, 0]),
       elbow: [
         side * 0.3,
         curve(turnover, [0.3, 0], [0.8, -1]),
-        curve(turnover, [0.4, -1], [1, 0.6])
+        curve(turnover, [0.4, -1], [1, 1.6])
       ]
     }),
     props: twoDumbbells
   }),
 
   'kettlebell-clean': {
-    view: [102, 8],
+    view: [72, 8],
     pose: t => {
       const posture = hipSnap(t);
       const swung = reach(posture.trunk, {

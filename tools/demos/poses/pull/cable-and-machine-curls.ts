@@ -71,15 +71,17 @@ const oneArmCableCurl = (
 });
 
 export const DEMOS: Demos = {
-  'cable-curl': barCurl(lowCable('bar'), { grip: 19, around: 52 }),
+  'cable-curl': barCurl(lowCable('bar'), { grip: 19, around: 52, whole: true }),
   'cable-reverse-curl': barCurl(lowCable('bar'), {
     roll: PALMS_DOWN,
     grip: 19,
-    around: 60
+    around: 60,
+    whole: true
   }),
 
   'cable-hammer-curl': barCurl(lowCable('low-rope'), {
     roll: 0,
+    whole: true,
     grip: 11,
     around: 52
   }),

@@ -153,7 +153,7 @@ export const DEMOS: Demos = {
     thumbs: [0, 1, -0.6],
     freeArm: freeHandOnHip,
     props: rep =>
-      cableStation(rep, { pulley: [17, 182, 100], attachment: 'd-handle' })
+      cableStation(rep, { pulley: [17, 166, 82], attachment: 'd-handle' })
   }),
 
   'machine-row': machineRow(false),

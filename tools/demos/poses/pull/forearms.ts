@@ -3,6 +3,7 @@ import {
   lowCable,
   PALMS_DOWN,
   PALMS_UP,
+  reverseWristCurl,
   wristCurl
 } from '@tools/demos/families/curl';
 import { hangingFrom, PULL_UP_BAR } from '@tools/demos/families/pull';
@@ -19,10 +20,10 @@ import {
 } from '@tools/demos/kit';
 
 export const DEMOS: Demos = {
-  'barbell-wrist-curl': wristCurl(lightBarbell, PALMS_UP),
-  'barbell-reverse-wrist-curl': wristCurl(lightBarbell, PALMS_DOWN),
-  'dumbbell-wrist-curl': wristCurl(twoDumbbells, PALMS_UP),
-  'dumbbell-reverse-wrist-curl': wristCurl(twoDumbbells, PALMS_DOWN),
+  'barbell-wrist-curl': wristCurl(lightBarbell, 24),
+  'barbell-reverse-wrist-curl': reverseWristCurl(lightBarbell, 38),
+  'dumbbell-wrist-curl': wristCurl(twoDumbbells, 30),
+  'dumbbell-reverse-wrist-curl': reverseWristCurl(twoDumbbells, 56),
 
   'behind-the-back-wrist-curl': {
     view: [142, 6],

@@ -12,7 +12,7 @@ import { proneOnIncline } from '@tools/demos/families/prone-incline';
 import {
   BENCH_HEIGHT,
   benchUnder,
-  clamp,
+  curve,
   DOWN,
   dumbbells,
   ease,
@@ -28,12 +28,24 @@ import {
   stance,
   standing,
   twoDumbbells,
+  type ArmPose,
   type Demos,
   type Rep
 } from '@tools/demos/kit';
 import { inclineChestPad } from '@tools/demos/props/pulling-stations';
 
 const ezBarInHands = ({ body }: Rep) => ezBar(body);
+
+/** A whole rep, played one way: up with the palms up, and down with them down. */
+function zottmanArm(t: number): ArmPose {
+  const curled = curve(t, [0, 0], [0.33, 1], [0.56, 1], [0.95, 0]);
+  return {
+    raise: mix(7, 16, curled),
+    spread: mix(9, 7, curled),
+    bend: mix(16, 122, curled),
+    roll: curve(t, [0.33, 88], [0.56, -88], [0.95, -88], [1, 0])
+  };
+}
 
 export const DEMOS: Demos = {
   'barbell-curl': barCurl(lightBarbell, { around: 30 }),
@@ -67,15 +79,7 @@ export const DEMOS: Demos = {
     bend: mix(16, 126, t),
     roll: -86
   })),
-  'zottman-curl': {
-    ...dumbbellCurl(t => ({
-      raise: mix(7, 16, clamp(t / 0.55)),
-      spread: 7,
-      bend: mix(16, 122, ease(-0.15, 0.6, t)),
-      roll: mix(88, -88, ease(0.5, 1, t))
-    })),
-    thumb: 0.8
-  },
+  'zottman-curl': { ...dumbbellCurl(zottmanArm), thumb: 0.56 },
 
   'cross-body-hammer-curl': {
     view: [14, 8],

@@ -48,8 +48,8 @@ export const DEMOS: Demos = {
   'barbell-row': row({
     view: [140, 20],
     posture: hinged(58),
-    toward: [0, -1, -0.08],
-    to: [28, 25, 13],
+    toward: [0, -1, -0.21],
+    to: [28, 24, 13],
     props: fullBarbell
   }),
 

@@ -28,10 +28,6 @@ import {
 const onLandmine = (hinge: Vec, along: Vec, angle: number, radius: number) =>
   step(hinge, swing(along, UP, angle), radius);
 
-/** Keeps a landmine's hinge in the picture. */
-const basePlate = (hinge: Vec) =>
-  box(upright(atHeight(hinge, 1.2)), [20, 2.4, 20], 'frame');
-
 const T_BAR_HINGE: Vec = [0, 5, -160];
 const tBar = (t: number, radius: number) =>
   onLandmine(T_BAR_HINGE, FORWARD, mix(12.8, 22, t), radius);
@@ -61,7 +57,8 @@ export const DEMOS: Demos = {
     }),
     props: ({ t, body }) => [
       landmine(T_BAR_HINGE, tBar(t, 226)),
-      basePlate(T_BAR_HINGE),
+      // Keeps the hinge in the picture.
+      box(upright(atHeight(T_BAR_HINGE, 1.2)), [20, 2.4, 20], 'frame'),
       body.arms.map(arm =>
         rods(
           [tBar(t, 180), handleEnd(arm, 1), handleEnd(arm, -1), tBar(t, 180)],
@@ -85,9 +82,6 @@ export const DEMOS: Demos = {
             }
           : FOREARM_ON_THIGH
     }),
-    props: ({ t }) => [
-      landmine(MEADOWS_HINGE, meadowsBar(t, 207), 15),
-      basePlate(MEADOWS_HINGE)
-    ]
+    props: ({ t }) => landmine(MEADOWS_HINGE, meadowsBar(t, 207), 15)
   }
 };

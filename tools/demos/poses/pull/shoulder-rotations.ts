@@ -26,7 +26,7 @@ export const DEMOS: Demos = {
   },
 
   'side-lying-dumbbell-external-rotation': {
-    view: [226, 40],
+    view: [-108, 38],
     working: LEFT,
     pose: t => ({
       trunk: trunkAt([0, 16, 0], { tilt: -81 }),

@@ -32,5 +32,8 @@ function uprightRow(
 export const DEMOS: Demos = {
   'barbell-upright-row': uprightRow(lightBarbell, [25, 25]),
   'dumbbell-upright-row': uprightRow(twoDumbbells, [16, 26]),
-  'cable-upright-row': uprightRow(lowCable('bar', 52), [22, 22], 48)
+  'cable-upright-row': {
+    ...uprightRow(lowCable('bar', 52), [22, 22], 48),
+    focus: undefined
+  }
 };

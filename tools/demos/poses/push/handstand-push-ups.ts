@@ -12,25 +12,28 @@ import {
   type Vec
 } from '@tools/demos/kit';
 
-const WALL = 30;
+const WALL = 35;
 
 export const DEMOS: Demos = {
   'pike-push-up': pikePushUp({
-    top: [0, 50, -36],
-    bottom: [0, 33, -3],
+    hands: 92,
+    top: [0, 55, -27],
+    bottom: [0, 33, 12],
     heel: [28, 56]
   }),
   'elevated-pike-push-up': pikePushUp({
     feetHeight: 48,
-    top: [0, 58.5, -18],
-    bottom: [0, 37, -1],
+    hands: 90,
+    top: [0, 60, -9],
+    bottom: [0, 36, 12],
     heel: [62, 84]
   }),
   'handstand-push-up': {
     view: [140, 6],
+    focus: 'upper',
     thumb: 0.7,
     pose: t => {
-      const shoulders: Vec = [0, mix(60, 38, t), mix(-3, 7, t)];
+      const shoulders: Vec = [0, mix(60, 37, t), mix(0, 14, t)];
       // The heels slide on the wall.
       const lean = 180 + asin((WALL - 7 - shoulders[2]) / 135);
       return {
@@ -41,7 +44,7 @@ export const DEMOS: Demos = {
     },
     props: () => [
       wall(WALL, 1, 215),
-      box(upright([0, 1.5, 10]), [34, 3, 36], 'pad')
+      box(upright([0, 1.5, 16]), [34, 3, 36], 'pad')
     ]
   }
 };

@@ -141,8 +141,8 @@ export const DEMOS: Demos = {
     thumb: 0.75,
     pose: t =>
       hingeElbows(standing({ nod: 16 }), {
-        raise: 174,
-        bend: mix(26, 114, t),
+        raise: mix(174, 184, t),
+        bend: mix(26, 126, t),
         width: 3.6,
         flare: 0.4
       }),
