@@ -1,5 +1,4 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, MINUTE_MS } from '@/lib/durations';
 
 export const TRIAL_MS = 14 * DAY_MS;
 export const TOKEN_LIFE_MS = { access: 15 * MINUTE_MS, refresh: 90 * DAY_MS };

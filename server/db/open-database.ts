@@ -8,6 +8,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Pool } from 'pg';
 import { lock } from 'proper-lockfile';
+import { HOUR_MS } from '@/lib/durations';
 
 export type Database = PgDatabase<PgQueryResultHKT>;
 
@@ -17,7 +18,7 @@ export interface Location {
   dataDir?: string;
 }
 
-const VACUUM_EVERY_MS = 3_600_000;
+const VACUUM_EVERY_MS = HOUR_MS;
 const casing = 'snake_case';
 const migrations = { migrationsFolder: join(__dirname, 'migrations') };
 

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@/lib/durations';
 
 /** Days since 1970 on the local calendar. Differences ignore daylight saving. */
 export function calendarDay(time: number | Date): number {
@@ -11,12 +11,9 @@ export function dateOfDay(day: number): Date {
   return new Date(1970, 0, 1 + day);
 }
 
-/** "18:00" or "6:00 PM", as the device's language has it. */
-export function clockTime(time: number): string {
-  return new Date(time).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit'
-  });
+/** The last millisecond of a calendar day. */
+export function endOfDay(day: number): number {
+  return dateOfDay(day + 1).getTime() - 1;
 }
 
 /** The Monday on or before a calendar day. Day 0 was a Thursday. */

@@ -1,3 +1,4 @@
+import { clamp, rounded } from '@/lib/numbers';
 import { parseDecimal } from '@/lib/parse-decimal';
 
 export interface Stepping {
@@ -18,5 +19,5 @@ export function stepNumber(
     typeof step === 'number'
       ? value + step * direction
       : step(value, direction);
-  return String(Number(Math.min(max, Math.max(min, next)).toFixed(3)));
+  return String(rounded(clamp(next, min, max), 3));
 }

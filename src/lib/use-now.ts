@@ -2,8 +2,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { calendarDay } from '@/lib/calendar-day';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@/lib/durations';
 
 const useClock = create(() => ({ now: Date.now() }));
 const tick = () => useClock.setState({ now: Date.now() });

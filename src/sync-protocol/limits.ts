@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/lib/durations';
+
 export const SYNC_LIMITS = {
   /** In one push, and in one page of a pull. */
   changes: 2000,
@@ -6,7 +8,7 @@ export const SYNC_LIMITS = {
   /** Of one payload as JSON. */
   payloadBytes: 1024 * 1024,
   /** An `updatedAt` further ahead of the server's clock gives way to the server's time. */
-  clockLeadMs: 5 * 60_000
+  clockLeadMs: 5 * MINUTE_MS
 } as const;
 
 export const CREDENTIAL_LIMITS = {

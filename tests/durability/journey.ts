@@ -17,9 +17,9 @@ import {
 import { loadSession } from '@/features/session/session.repository';
 import { changeSet, rateSet } from '@/features/session/set.commands';
 import { noteTime } from '@/features/tier/tier.store';
+import { DAY_MS } from '@/lib/durations';
 import { answers } from '@tests/support/onboarded-store';
 import {
-  DAY_MS,
   linearLift,
   logPlanned,
   nextWeight,

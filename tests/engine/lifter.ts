@@ -3,10 +3,9 @@ import { prescribeLift } from '@/engine/prescribe';
 import { applyEvent, applySession } from '@/engine/replay';
 import { defaultSlot } from '@/engine/slot-defaults';
 import { emptyTrainingState } from '@/engine/training-state';
+import { DAY_MS } from '@/lib/durations';
 import { AS_PRESCRIBED, parseSet } from '@tools/rules/case-file';
 import { logSets } from '@tools/rules/run-case';
-
-const DAY_MS = 86_400_000;
 
 export const GYM = {
   id: 'home',

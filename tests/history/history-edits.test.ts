@@ -17,9 +17,9 @@ import { finishSession } from '@/features/session/session.commands';
 import { loadSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import {
   begin,
-  DAY_MS,
   linearLift,
   logPlanned,
   nextWeight,

@@ -25,8 +25,8 @@ import {
   loadSessionTuples
 } from '@/features/progression/replay-input.repository';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
+import { DAY_MS } from '@/lib/durations';
 import {
-  DAY_MS,
   linearLift,
   nextWeight,
   openTestStore,

@@ -6,10 +6,10 @@ import { followHealth } from '@/features/readiness/fresh-readings';
 import { healthAccess } from '@/features/readiness/health-data.store';
 import { discardSession } from '@/features/session/session.commands';
 import { calendarDay, dateOfDay } from '@/lib/calendar-day';
+import { HOUR_MS } from '@/lib/durations';
 import { readingsUpTo, SCORES_30 } from '@tests/readiness/readings-fixtures';
 import { begin, linearLift, openTestStore } from '@tests/support/test-store';
 
-const HOUR_MS = 3_600_000;
 const NOTHING = { hrvMs: [], restingHr: [], sleep: [], refused: [] };
 
 function roughMorning(store) {

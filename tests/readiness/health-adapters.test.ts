@@ -11,6 +11,7 @@ import {
   refreshReadings
 } from '@/features/readiness/health.commands';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import {
   appleHealth,
   at,
@@ -18,7 +19,7 @@ import {
   iso,
   kitSample
 } from '@tests/readiness/health-stand-ins';
-import { DAY_MS, openTestStore } from '@tests/support/test-store';
+import { openTestStore } from '@tests/support/test-store';
 
 const ALL = ['HeartRateVariabilityRmssd', 'RestingHeartRate', 'SleepSession'];
 const HEART = {

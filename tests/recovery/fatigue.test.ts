@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { MUSCLES } from '@/engine/muscle.types';
 import {
   fatigueAt,
-  HOUR_MS,
   hoursUntilFresh,
   statusOf
 } from '@/engine/recovery/fatigue';
 import { guessSoreness, learnHalfLives } from '@/engine/recovery/soreness';
 import { BODY_REGIONS } from '@/features/recovery/map/body-regions';
+import { HOUR_MS } from '@/lib/durations';
 
 const DEFAULTS = learnHalfLives([]);
 const presses = (workingSets, specialSets = 0, at = 0) => ({

@@ -4,12 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, it, test } from 'node:test';
 
+import { DAY_MS } from '@/lib/durations';
 import { LOCAL_TIER_HEADER } from '@/sync-protocol/refusals';
 import { openDatabase } from '@server/db/open-database';
 import { attempts } from '@server/db/schema';
 import { startServer } from '@server/start-server';
 import { apiClient, note } from '@tests/server/support/api-client';
-import { DAY_MS } from '@tests/support/test-store';
 import { runServerCommand, spawnServer } from '@tools/node/server-process';
 
 describe('one DATA_DIR, from start to start', () => {

@@ -1,5 +1,6 @@
 import { after, before, beforeEach, describe } from 'node:test';
 
+import { DAY_MS } from '@/lib/durations';
 import { setEntitled } from '@server/accounts/accounts.repository';
 import { startServer } from '@server/start-server';
 import { accountsContract } from '@tests/server/contract/accounts';
@@ -10,7 +11,6 @@ import { tokensContract } from '@tests/server/contract/tokens';
 import { apiClient } from '@tests/server/support/api-client';
 import { needsPostgres, startOnPostgres } from '@tests/server/support/postgres';
 import { createSyncStandIn } from '@tests/support/sync-stand-in';
-import { DAY_MS } from '@tests/support/test-store';
 
 const alone = instance => ({ instances: [instance], close: instance.close });
 

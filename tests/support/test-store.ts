@@ -11,10 +11,10 @@ import { loadSession } from '@/features/session/session.repository';
 import { logSet } from '@/features/session/set.commands';
 import { noteTime } from '@/features/tier/tier.store';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import { randomId } from '@/lib/random-id';
 import { openNodeStore } from '@tools/node/node-store';
 
-export const DAY_MS = 86_400_000;
 export const SQUAT = exerciseBySlug('barbell-back-squat');
 
 /** A store with one kg gym, and a clock that the test moves. */

@@ -12,9 +12,10 @@ import { loadTrainingState } from '@/features/progression/training-state.reposit
 import { loadSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';
 import { updateSettings } from '@/features/settings/settings.store';
+import { DAY_MS } from '@/lib/durations';
 import { startServer } from '@server/start-server';
 import { createSyncStandIn } from '@tests/support/sync-stand-in';
-import { DAY_MS, linearLift, train } from '@tests/support/test-store';
+import { linearLift, train } from '@tests/support/test-store';
 import { assertLevel, createWorld, rowsOf, syncAll } from '@tests/sync/devices';
 
 const ACTIONS = [

@@ -11,9 +11,9 @@ import { signIn } from '@/features/sync/account/account.commands';
 import { loadIsPending } from '@/features/sync/queue/unsent.repository';
 import { syncOnce } from '@/features/sync/sync.commands';
 import { noteTime } from '@/features/tier/tier.store';
+import { DAY_MS } from '@/lib/durations';
 import { answers } from '@tests/support/onboarded-store';
 import { createSyncStandIn } from '@tests/support/sync-stand-in';
-import { DAY_MS } from '@tests/support/test-store';
 import {
   memoryStorage,
   nodeDriver,

@@ -21,10 +21,10 @@ import {
 } from '@/features/settings/settings.store';
 import { isRestoring, storedQueue } from '@/features/sync/queue/queue.store';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import { loadUpcoming } from '@tests/support/onboarded-store';
 import {
   begin,
-  DAY_MS,
   linearLift,
   logPlanned,
   nextWeight,

@@ -32,6 +32,7 @@ import { finishSession } from '@/features/session/session.commands';
 import { storedQueue } from '@/features/sync/queue/queue.store';
 import { setEntitled } from '@/features/tier/tier.store';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import { randomId } from '@/lib/random-id';
 import { SYNC_LIMITS } from '@/sync-protocol/limits';
 import {
@@ -44,7 +45,6 @@ import {
 import { SCORES_5, wakeUp } from '@tests/readiness/readings-fixtures';
 import {
   begin,
-  DAY_MS,
   linearLift,
   logPlanned,
   SQUAT,

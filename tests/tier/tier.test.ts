@@ -8,9 +8,8 @@ import {
   PAID_FEATURES
 } from '@/features/tier/tier.policy';
 import { noteTime, readTier } from '@/features/tier/tier.store';
+import { HOUR_MS } from '@/lib/durations';
 import { openNodeStore } from '@tools/node/node-store';
-
-const HOUR_MS = 3_600_000;
 
 test('full access ends at hour 336, and an earlier clock does not bring it back', async () => {
   let hour = 0;

@@ -12,9 +12,9 @@ import {
   type TrainingState
 } from '@/engine/training-state';
 import { formatWeight } from '@/engine/units';
+import { DAY_MS } from '@/lib/durations';
 import { parseSet, type RuleCase } from '@tools/rules/case-file';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const EXERCISE_ID = 'lift';
 
 type Visit = RuleCase['ask'];

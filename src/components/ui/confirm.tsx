@@ -38,6 +38,16 @@ export function confirm(question: Question): Promise<boolean> {
   );
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true
+  });
+}
+
 const decline = () => answer(false);
 
 export function ConfirmHost() {

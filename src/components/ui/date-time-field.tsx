@@ -1,7 +1,6 @@
 import DateTimePicker, {
   DateTimePickerAndroid
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import {
@@ -9,7 +8,8 @@ import {
   type DateTimeFieldProps
 } from '@/components/ui/date-time-field.types';
 import { Field } from '@/components/ui/field';
-import { clockTime } from '@/lib/calendar-day';
+import { calendarDay } from '@/lib/calendar-day';
+import { clockTime, formatFullDay } from '@/lib/date-format';
 import { useTheme } from '@/theme/theme-provider';
 
 const DIALOGS = {
@@ -52,7 +52,7 @@ export function DateTimeField({
               key={part}
               label={
                 part === 'date'
-                  ? format(value, 'EEE d MMM yyyy')
+                  ? formatFullDay(calendarDay(value))
                   : clockTime(value)
               }
               accessibilityHint={`Changes the ${part}`}

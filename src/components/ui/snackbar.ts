@@ -18,6 +18,10 @@ export function showSnackbar(snackbar: Snackbar): void {
   useSnackbarStore.setState({ current: snackbar });
 }
 
+export function offerUndo(message: string, undo: () => unknown): void {
+  showSnackbar({ message, action: { label: 'Undo', onPress: undo } });
+}
+
 export function hideSnackbar(): void {
   useSnackbarStore.setState({ current: null });
 }

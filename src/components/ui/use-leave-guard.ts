@@ -1,17 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirm } from '@/components/ui/confirm';
-
-function confirmDiscard(): Promise<boolean> {
-  return confirm({
-    title: 'Discard your changes?',
-    message: 'They have not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    destructive: true
-  });
-}
+import { confirmDiscard } from '@/components/ui/confirm';
 
 /** Asks before unsaved changes are lost, to the header's Back or the system's. */
 export function useLeaveGuard(

@@ -6,6 +6,7 @@ import type { LiftTraits, Loading, Unit } from '@/engine/lift.types';
 import { epleyFactor } from '@/engine/one-rep-max';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { convertWeight, isSameWeight, TOLERANCE } from '@/engine/units';
+import { clamp, mean } from '@/lib/numbers';
 
 export const SESSIONS_NEEDED = 4;
 export const DAYS_NEEDED = 14;
@@ -84,7 +85,6 @@ function limitShownBy({ efforts }: Workout): number {
 
 /** The least-squares slope of each session's best Epley, as a share a week. */
 function weeklyTrend(workouts: readonly Workout[]): number {
-  const mean = (of: number[]) => of.reduce((a, b) => a + b) / of.length;
   const days = workouts.map(({ day }) => day);
   const bests = workouts.map(({ efforts }) =>
     Math.max(...efforts.map(({ kg, reps }) => kg * epleyFactor(reps)))
@@ -125,7 +125,7 @@ export function ceilingOf(
   );
   return {
     kg: limitShownBy(last),
-    growth: Math.min(FASTEST_GROWTH, Math.max(SLOWEST_GROWTH, trend)),
+    growth: clamp(trend, SLOWEST_GROWTH, FASTEST_GROWTH),
     gap: span / (all.length - 1)
   };
 }

@@ -1,4 +1,5 @@
 import type { TrainingState } from '@/engine/training-state';
+import { DAY_MS } from '@/lib/durations';
 
 export const BREAK_DAYS = 10;
 
@@ -6,7 +7,7 @@ export const BREAK_DAYS = 10;
  * An event has a time but no calendar day. Ten calendar days are over nine
  * whole ones, less what a change of clocks or time zone takes.
  */
-const SHORTEST_BREAK_MS = 8.5 * 24 * 60 * 60 * 1000;
+const SHORTEST_BREAK_MS = 8.5 * DAY_MS;
 
 /** The breaks so far, with the one that a session on `day` would end. */
 export function breaksByDay(state: TrainingState, day: number): number {

@@ -1,7 +1,6 @@
 import type { LiftTraits } from '@/engine/lift.types';
 import { MUSCLES, type Muscle } from '@/engine/muscle.types';
-
-export const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@/lib/durations';
 
 const FATIGUED_ABOVE = 6;
 const RECOVERING_ABOVE = 2;

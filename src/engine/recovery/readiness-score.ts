@@ -1,3 +1,5 @@
+import { clamp, mean } from '@/lib/numbers';
+
 export const READINESS_INPUTS = ['hrvMs', 'restingHr', 'sleepHours'] as const;
 export type ReadinessInput = (typeof READINESS_INPUTS)[number];
 
@@ -36,11 +38,6 @@ export interface Readiness {
   /** Of the input that has the fewest. */
   baselineDays: number;
 }
-
-const mean = (values: readonly number[]) =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
-const clamp = (value: number, min: number, max: number) =>
-  Math.min(max, Math.max(min, value));
 
 function compare(readings: Readings, day: number, input: ReadinessInput) {
   const { to, from, better, floor } = SCALES[input];

@@ -1,12 +1,13 @@
 import type { Muscle } from '@/engine/muscle.types';
 import {
   fatigueAt,
-  HOUR_MS,
   perMuscle,
   statusOf,
   type PerMuscle,
   type Work
 } from '@/engine/recovery/fatigue';
+import { HOUR_MS } from '@/lib/durations';
+import { clamp } from '@/lib/numbers';
 
 export const SORENESS_LEVELS = ['none', 'mild', 'sore'] as const;
 export type Soreness = (typeof SORENESS_LEVELS)[number];
@@ -52,10 +53,7 @@ export function learnHalfLives(
       SORENESS_LEVELS.indexOf(answer) - SORENESS_LEVELS.indexOf(guess)
     );
     const moved = halfLives[muscle] * (1 + direction * LEARNING_STEP);
-    halfLives[muscle] = Math.min(
-      LONGEST_HALF_LIFE,
-      Math.max(SHORTEST_HALF_LIFE, moved)
-    );
+    halfLives[muscle] = clamp(moved, SHORTEST_HALF_LIFE, LONGEST_HALF_LIFE);
   }
   return halfLives;
 }

@@ -2,6 +2,7 @@ import type { LiftPlan, RuleStep } from '@/engine/prescription.types';
 import type { RuleId } from '@/engine/rule-names';
 import { isUnloaded } from '@/engine/loading/difficulty';
 import { formatWeight, tidy } from '@/engine/units';
+import { plural } from '@/lib/plural';
 
 export function step(
   ruleId: RuleId,
@@ -22,9 +23,7 @@ export function phrasesFor({ unit, loading }: LiftPlan) {
   const assisted = loading === 'assisted';
   const weight = (value: number) => formatWeight(value, unit);
   const reps = (count: number) =>
-    loading === 'timed'
-      ? `${count} s`
-      : `${count} rep${count === 1 ? '' : 's'}`;
+    loading === 'timed' ? `${count} s` : plural(count, 'rep');
   return {
     weight,
     reps,

@@ -1,13 +1,14 @@
 import type { Loading } from '@/engine/lift.types';
 import type { BrokenRecord } from '@/engine/outcome.types';
 import { formatWeight } from '@/engine/units';
+import { rounded } from '@/lib/numbers';
 
 export function recordText(
   { kind, value, weight, unit }: Omit<BrokenRecord, 'text'>,
   loading: Loading
 ): string {
   if (kind === 'e1rm') {
-    return `Best estimated 1RM: ${formatWeight(Math.round(value * 10) / 10, unit)}`;
+    return `Best estimated 1RM: ${formatWeight(rounded(value, 1), unit)}`;
   }
   const load = formatWeight(weight, unit);
   if (kind === 'weight') {

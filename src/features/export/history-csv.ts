@@ -11,11 +11,11 @@ import {
   type SetRecord
 } from '@/features/export/export.repository';
 import { loadLiftEvents } from '@/features/progression/replay-input.repository';
+import { DAY_MS } from '@/lib/durations';
 import { memoize } from '@/lib/memoize';
 import type { OnProgress } from '@/lib/progress';
 
 const SESSIONS_PER_QUERY = 100;
-const DAY_MS = 86_400_000;
 // Without it, Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff';
 // A spreadsheet may split on any of these, whichever the file uses.

@@ -1,4 +1,6 @@
-const DOWNLOAD_START_MS = 60_000;
+import { MINUTE_MS } from '@/lib/durations';
+
+const DOWNLOAD_START_MS = MINUTE_MS;
 
 export function shareCsv(date: string, text: string): Promise<void> {
   const link = document.createElement('a');

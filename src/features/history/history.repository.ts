@@ -15,6 +15,7 @@ import {
   type SessionTotals
 } from '@/features/history/session-totals';
 import { readSettings } from '@/features/settings/settings.store';
+import { DAY_MS } from '@/lib/durations';
 
 /** What a list shows of a finished session. */
 export interface SessionDigest
@@ -31,7 +32,6 @@ export interface HistoryPage {
 }
 
 const PAGE_SESSIONS = 20;
-const DAY_MS = 86_400_000;
 
 const finished = and(
   eq(sessions.state, 'finished'),

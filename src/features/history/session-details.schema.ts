@@ -4,8 +4,8 @@ import {
   MAX_SESSION_NAME_LENGTH
 } from '@/features/session/notes.repository';
 
-import { problemWith } from '@/features/session/set-values.schema';
-import { UserError } from '@/lib/user-error';
+import { MINUTE_MS } from '@/lib/durations';
+import { requireValid } from '@/lib/validation';
 
 const MAX_MINUTES = 1440;
 const MINUTES_MESSAGE = `Duration must be whole minutes from 1 to ${MAX_MINUTES}.`;
@@ -42,8 +42,7 @@ export function checkDetails(
   details: Partial<SessionDetails>,
   now: number
 ): void {
-  const problem = problemWith(sessionDetailsSchema(now), details);
-  if (problem) throw new UserError(problem);
+  requireValid(sessionDetailsSchema(now), details);
 }
 
 /** A finished session never ends in the future, where it would tire muscles that have rested. */
@@ -52,7 +51,9 @@ export function endOf(
   minutes: number | null,
   now: number
 ): number | null {
-  return minutes === null ? null : Math.min(startedAt + minutes * 60_000, now);
+  return minutes === null
+    ? null
+    : Math.min(startedAt + minutes * MINUTE_MS, now);
 }
 
 export function minutesOf({
@@ -64,5 +65,5 @@ export function minutesOf({
 }): number | null {
   return endedAt === null
     ? null
-    : Math.max(1, Math.round((endedAt - startedAt) / 60_000));
+    : Math.max(1, Math.round((endedAt - startedAt) / MINUTE_MS));
 }

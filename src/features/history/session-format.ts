@@ -1,22 +1,16 @@
-import { format } from 'date-fns';
-
 import type { SessionRow } from '@/db/schema/history.schema';
 import type { Unit } from '@/engine/lift.types';
 import { minutesOf } from '@/features/history/session-details.schema';
 import type { SessionTotals } from '@/features/history/session-totals';
-import { clockTime, dateOfDay } from '@/lib/calendar-day';
+import { clockTime, formatFullDay, formatMinutes } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 type Times = Pick<SessionRow, 'startedAt' | 'endedAt'>;
 
-/** "48 min" or "1 h 5 min", or null where the end is not known. */
+/** Null where the end is not known. */
 export function formatDuration(times: Times): string | null {
   const minutes = minutesOf(times);
-  if (minutes === null) return null;
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`]
-    .filter(Boolean)
-    .join(' ');
+  return minutes === null ? null : formatMinutes(minutes);
 }
 
 export function formatVolume(volume: number, unit: Unit): string {
@@ -38,5 +32,5 @@ export function formatStart({
   day,
   startedAt
 }: Pick<SessionRow, 'day' | 'startedAt'>): string {
-  return `${format(dateOfDay(day), 'EEE d MMM yyyy')} · ${clockTime(startedAt)}`;
+  return `${formatFullDay(day)} · ${clockTime(startedAt)}`;
 }

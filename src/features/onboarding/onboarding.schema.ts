@@ -10,7 +10,7 @@ import {
   GOALS,
   type Settings
 } from '@/features/settings/settings.store';
-import { parseDecimal } from '@/lib/parse-decimal';
+import { fromTypedText } from '@/lib/validation';
 
 export interface Answers extends Pick<
   Settings,
@@ -28,9 +28,7 @@ export type Draft = Partial<Answers> &
     presetId?: GymPresetId;
   };
 
-export const typedWeight = weightSchema.transform(
-  (_, text) => parseDecimal(String(text)) ?? NaN
-);
+export const typedWeight = weightSchema.transform(fromTypedText);
 
 export function answersSchema({ weights }: Draft) {
   return object({

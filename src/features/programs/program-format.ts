@@ -2,12 +2,13 @@ import type { Program } from '@/db/schema/planning.schema';
 import type { Loading, SlotSettings } from '@/engine/lift.types';
 import type { ProgramDay } from '@/engine/program.types';
 import { MODEL_NAMES, PATTERN_NAMES } from '@/features/programs/slot-labels';
-import { inWeekOrder, weekdayName } from '@/features/programs/weekdays';
+import {
+  inWeekOrder,
+  shortWeekday,
+  weekdayName
+} from '@/features/programs/weekdays';
 import { hasWeight } from '@/features/session/set-format';
-
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { plural } from '@/lib/plural';
 
 /** "3 × 8–12 · Double · Lighter to heavier" */
 export function describeSlot(slot: SlotSettings, loading: Loading): string {
@@ -29,14 +30,14 @@ export function describeSlot(slot: SlotSettings, loading: Loading): string {
 /** "Mon, Wed, Fri" or "2 days in rotation" */
 export function describeSchedule(days: readonly ProgramDay[]): string {
   const weekdays = inWeekOrder(days).flatMap(({ weekday }) =>
-    weekday === null ? [] : weekdayName(weekday).slice(0, 3)
+    weekday === null ? [] : shortWeekday(weekday)
   );
   if (weekdays.length > 0) return weekdays.join(', ');
   return days.length === 1 ? '1 day' : `${days.length} days in rotation`;
 }
 
 export function describeProgram({ kind, days, templateId }: Program): string {
-  if (kind === 'routine') return counted(days[0]?.slots.length ?? 0, 'lift');
+  if (kind === 'routine') return plural(days[0]?.slots.length ?? 0, 'lift');
   return describeSchedule(days) + (templateId === null ? '' : ' · Template');
 }
 
@@ -47,7 +48,7 @@ export function describeDay(
 ): string {
   return [
     weekday !== null && weekdayName(weekday),
-    counted(slots.length, 'lift'),
+    plural(slots.length, 'lift'),
     minutes > 0 && `about ${minutes} min`
   ]
     .filter(Boolean)

@@ -1,9 +1,8 @@
-import { array, number, object, string, ValidationError } from 'yup';
+import { array, number, object, string } from 'yup';
 
 import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
-import { parseDecimal } from '@/lib/parse-decimal';
-import { UserError } from '@/lib/user-error';
+import { fromTypedText, requireValid } from '@/lib/validation';
 
 /** The bounds of a lift's numbers, for its fields and for saving. */
 export const SLOT_RANGES = {
@@ -26,10 +25,11 @@ const between = ({ min, max }: Range) => `Enter ${min} to ${max}.`;
 function decimal(range: Range) {
   const message = between(range);
   return number()
-    .transform((value: number, typed: unknown) => {
-      if (typeof typed !== 'string') return value;
-      return typed.trim() === '' ? null : (parseDecimal(typed) ?? NaN);
-    })
+    .transform((value: number, typed: unknown) =>
+      typeof typed === 'string' && typed.trim() === ''
+        ? null
+        : fromTypedText(value, typed)
+    )
     .typeError(message)
     .min(range.min, message)
     .max(range.max, message)
@@ -92,11 +92,5 @@ export const programSchema = object({
 });
 
 export function checkProgram(program: unknown): void {
-  try {
-    programSchema.validateSync(program);
-  } catch (error) {
-    throw error instanceof ValidationError
-      ? new UserError(error.message)
-      : error;
-  }
+  requireValid(programSchema, program, { strict: false });
 }

@@ -1,22 +1,15 @@
 import { and, eq } from 'drizzle-orm';
-import type { Schema } from 'yup';
 
 import { bodyWeights, goalLifts } from '@/db/schema/tracking.schema';
 import type { Store } from '@/db/store.types';
 import type { Unit } from '@/engine/lift.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { bodyweightSchema, goalSchema } from '@/features/progress/entry.schema';
-import { problemWith } from '@/features/session/set-values.schema';
 import { calendarDay } from '@/lib/calendar-day';
 import { derivedId } from '@/lib/ids';
-import { UserError } from '@/lib/user-error';
+import { requireValid } from '@/lib/validation';
 
 export type EntryTable = typeof bodyWeights | typeof goalLifts;
-
-function check(schema: Schema, value: unknown): void {
-  const problem = problemWith(schema, value);
-  if (problem) throw new UserError(problem);
-}
 
 /** A day has one weight, on every device. `replacedId` is the entry that was edited. */
 export function saveBodyweight(
@@ -25,7 +18,7 @@ export function saveBodyweight(
   replacedId?: string
 ): Promise<void> {
   return store.write(async writer => {
-    check(bodyweightSchema(calendarDay(writer.now())), entry);
+    requireValid(bodyweightSchema(calendarDay(writer.now())), entry);
     if (replacedId) {
       await writer.patch(bodyWeights, replacedId, { deleted: true });
     }
@@ -42,7 +35,7 @@ export function saveGoal(
   return store.write(async writer => {
     const { exerciseId } = goal;
     const exercise = (await loadExerciseLookup(writer)).get(exerciseId);
-    check(goalSchema, { ...goal, exercise });
+    requireValid(goalSchema, { ...goal, exercise });
     // A merge of exercises can leave a goal under another lift's id.
     const [saved] = await writer.db
       .select({ id: goalLifts.id })

@@ -3,22 +3,14 @@ import { mixed, number, object } from 'yup';
 import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import type { LiftTraits } from '@/engine/lift.types';
 import { hasEstimate } from '@/features/progress/lifts/lift-series';
-import { parseDecimal } from '@/lib/parse-decimal';
+import { numberBetween } from '@/lib/validation';
 
 const DATE_MESSAGE = 'Enter a date after 1970.';
 
 /** A form gives the text as typed, and a command a number. */
 function weight(name: string) {
   const { max } = ENTRY_LIMITS.weight;
-  const message = `${name} must be from 1 to ${max}.`;
-  return number()
-    .transform((value, typed) =>
-      typeof typed === 'string' ? (parseDecimal(typed) ?? NaN) : value
-    )
-    .typeError(message)
-    .required(message)
-    .min(1, message)
-    .max(max, message);
+  return numberBetween(1, max, `${name} must be from 1 to ${max}.`);
 }
 
 export function bodyweightSchema(today: number) {

@@ -4,10 +4,11 @@ import { builtOnce } from '@/db/built-once';
 import { liftEvents, sessions } from '@/db/schema/history.schema';
 import type { Reader, Writer } from '@/db/store.types';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { MINUTE_MS } from '@/lib/durations';
 
 // History is replayed by time, so what is done later must be stamped later, whatever the clock says.
 
-const SESSION_GAP_MS = 60_000;
+const SESSION_GAP_MS = MINUTE_MS;
 
 const latestStartOf = (state: 'active' | 'finished') =>
   builtOnce(db =>

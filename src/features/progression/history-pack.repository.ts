@@ -9,8 +9,9 @@ import {
   unpackSessions
 } from '@/features/progression/history-pack';
 import { loadSessionTuples } from '@/features/progression/replay-input.repository';
+import { DAY_MS } from '@/lib/durations';
 
-const PERIOD_MS = 256 * 86_400_000;
+const PERIOD_MS = 256 * DAY_MS;
 const periodOfSession = sql.raw(`cast(s.started_at / ${PERIOD_MS} as integer)`);
 
 /** Only a pack that was just made carries its text. */

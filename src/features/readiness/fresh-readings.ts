@@ -3,8 +3,9 @@ import { readReadiness } from '@/features/readiness/health-data.store';
 import { refreshReadings } from '@/features/readiness/health.commands';
 import type { HealthSource } from '@/features/readiness/health/health-source.types';
 import { calendarDay } from '@/lib/calendar-day';
+import { MINUTE_MS } from '@/lib/durations';
 
-const FRESH_MS = 10 * 60_000;
+const FRESH_MS = 10 * MINUTE_MS;
 const PATIENCE_MS = 3000;
 
 const catchUps = new WeakMap<Store, () => Promise<void>>();

@@ -1,5 +1,4 @@
 import type { Store } from '@/db/store.types';
-import { HOUR_MS } from '@/engine/recovery/fatigue';
 import {
   BASELINE_DAYS,
   READINESS_INPUTS
@@ -11,6 +10,7 @@ import {
 import { dailyReadings } from '@/features/readiness/health/daily-readings';
 import type { HealthSource } from '@/features/readiness/health/health-source.types';
 import { calendarDay, dateOfDay } from '@/lib/calendar-day';
+import { HOUR_MS } from '@/lib/durations';
 
 /** Takes in the first night, and stays inside the 30 days that Health Connect allows. */
 const EVENING_BEFORE_MS = 6 * HOUR_MS;

@@ -4,6 +4,7 @@ import {
   type Readiness,
   type ReadinessInput
 } from '@/engine/recovery/readiness-score';
+import { rounded } from '@/lib/numbers';
 
 export const INPUT_NAMES: Record<
   ReadinessInput,
@@ -35,7 +36,7 @@ export function formatReading(
   value: number | null | undefined
 ): string {
   if (value == null) return '–';
-  const figure = Number(value.toFixed(input === 'sleepHours' ? 1 : 0));
+  const figure = rounded(value, input === 'sleepHours' ? 1 : 0);
   return `${figure} ${INPUT_NAMES[input].unit}`;
 }
 

@@ -5,15 +5,18 @@ import {
   type ReadinessInput,
   type Readings
 } from '@/engine/recovery/readiness-score';
-import { problemWith } from '@/features/session/set-values.schema';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { numberBetween, problemWith } from '@/lib/validation';
 
 export type TypedDay = Record<ReadinessInput, string> & { day: number };
 export type DayProblems = Partial<Record<ReadinessInput, string>>;
 
 function between(name: string, min: number, max: number, unit: string) {
-  const message = `${name} must be from ${min} to ${max} ${unit}.`;
-  return number().required(message).min(min, message).max(max, message);
+  return numberBetween(
+    min,
+    max,
+    `${name} must be from ${min} to ${max} ${unit}.`
+  );
 }
 
 const SCHEMAS = {

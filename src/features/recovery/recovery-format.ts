@@ -15,11 +15,6 @@ export const SORENESS_LABELS: Record<Soreness, string> = {
   sore: 'Sore'
 };
 
-/** "4.5", "52.8" or "48". */
-export function rounded(value: number, decimals = 1): number {
-  return Number(value.toFixed(decimals));
-}
-
 /** "Quads, glutes, lower back". */
 export function listMuscles(muscles: readonly Muscle[]): string {
   return muscles

@@ -3,7 +3,6 @@ import { MUSCLES, type Muscle } from '@/engine/muscle.types';
 import {
   fatigueAt,
   fatigueMemoryMs,
-  HOUR_MS,
   hoursUntilFresh,
   perMuscle,
   setsFor,
@@ -14,8 +13,9 @@ import {
 } from '@/engine/recovery/fatigue';
 import { loadHalfLives } from '@/features/recovery/half-life.repository';
 import { loadWork } from '@/features/recovery/work.repository';
+import { DAY_MS } from '@/lib/durations';
 
-const WEEK_MS = 7 * 24 * HOUR_MS;
+const WEEK_MS = 7 * DAY_MS;
 
 export interface MuscleRecovery {
   muscle: Muscle;

@@ -1,13 +1,11 @@
 import {
   inWeekOrder,
-  weekdayName,
+  shortWeekday,
   weekdayOf
 } from '@/features/programs/weekdays';
 import type { Reminders } from '@/features/reminders/hooks/use-reminders';
-import { calendarDay, clockTime } from '@/lib/calendar-day';
-
-export const shortWeekday = (weekday: number) =>
-  weekdayName(weekday).slice(0, 3);
+import { calendarDay } from '@/lib/calendar-day';
+import { clockTime } from '@/lib/date-format';
 
 export function formatWeekdays(weekdays: readonly number[]): string {
   const names = inWeekOrder(weekdays.map(weekday => ({ weekday }))).map(

@@ -1,11 +1,11 @@
 import type { Reader } from '@/db/store.types';
 import { loadSessionDays } from '@/features/history/history.repository';
 import { loadProgram } from '@/features/programs/program.repository';
+import { trainingSpread } from '@/features/programs/weekdays';
 import { reminderTimes } from '@/features/reminders/reminder-times';
 import { loadOpenSessionRow } from '@/features/session/session.repository';
 import { readSettings } from '@/features/settings/settings.store';
 import { loadIsAway } from '@/features/weekly-target/away.repository';
-import { trainingSpread } from '@/features/weekly-target/training-spread';
 
 export interface ReminderPlan {
   state: 'on' | 'off' | 'muted';

@@ -1,5 +1,6 @@
 import type { Store } from '@/db/store.types';
 import { storedValue } from '@/db/values';
+import { MINUTE_MS } from '@/lib/durations';
 
 export const REST_STEP_SECONDS = 15;
 export const MAX_REST_SECONDS = 900;
@@ -58,7 +59,7 @@ export function shiftRest(source: Source, seconds: number): void {
   else storedRest.keep(source, { ...rest, endsAt, over: false });
 }
 
-const STALE_MS = 10 * 60_000;
+const STALE_MS = 10 * MINUTE_MS;
 
 /** Notes that the rest has ended. Gives how many ms ago, once per rest, and otherwise null. */
 export function settleRest(source: Source): number | null {

@@ -8,6 +8,7 @@ import {
 import { loadOpenLift } from '@/features/session/lift-change.repository';
 import { nextSet, type SetPlace } from '@/features/session/next-set';
 import type { SessionLift } from '@/features/session/session.repository';
+import { clamp } from '@/lib/numbers';
 
 const WARMUP_REST_SECONDS = 60;
 
@@ -33,9 +34,10 @@ export function shiftRestLength(
   return store.write(async writer => {
     const { lift } = await loadOpenLift(writer, liftId);
     const chosen = chosenRests.read(writer);
-    const restSeconds = Math.min(
-      MAX_REST_SECONDS,
-      Math.max(0, restLength(lift, chosen) + seconds)
+    const restSeconds = clamp(
+      restLength(lift, chosen) + seconds,
+      0,
+      MAX_REST_SECONDS
     );
     if (lift.slot && lift.slot.restSeconds !== null) {
       await writer.patch(sessionLifts, liftId, {

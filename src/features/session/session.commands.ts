@@ -18,12 +18,13 @@ import {
   loadSessionRow
 } from '@/features/session/session.repository';
 import { calendarDay } from '@/lib/calendar-day';
+import { HOUR_MS } from '@/lib/durations';
 import { childId } from '@/lib/ids';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 
 /** A session left open this long ended at its last set, not when Finish was pressed. */
-const FORGOTTEN_MS = 2 * 3_600_000;
+const FORGOTTEN_MS = 2 * HOUR_MS;
 
 export interface SessionRequest {
   name: string;

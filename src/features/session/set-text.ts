@@ -1,12 +1,12 @@
 import type { Loading } from '@/engine/lift.types';
 import { countOf } from '@/features/session/set-format';
 import {
-  problemWith,
   repsSchema,
   secondsSchema,
   weightSchema
 } from '@/features/session/set-values.schema';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { problemWith } from '@/lib/validation';
 
 /** A set's fields as typed. `count` is reps, or seconds for a hold. */
 export interface SetText {

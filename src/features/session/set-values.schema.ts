@@ -1,7 +1,7 @@
-import { number, object, ValidationError, type Schema } from 'yup';
+import { number, object } from 'yup';
 
 import { ENTRY_LIMITS, isWithinLimits } from '@/engine/entry-limits';
-import { UserError } from '@/lib/user-error';
+import { requireValid } from '@/lib/validation';
 
 function limited(
   field: keyof typeof ENTRY_LIMITS,
@@ -32,26 +32,10 @@ const setValuesSchema = object({
   rpe: rpeSchema.notRequired()
 });
 
-/** What is wrong with a value, in words to show at its field. */
-export function problemWith(schema: Schema, value: unknown): string | null {
-  try {
-    schema.validateSync(value, { strict: true });
-    return null;
-  } catch (error) {
-    if (error instanceof ValidationError) return error.message;
-    throw error;
-  }
-}
-
-function check(schema: Schema, value: unknown): void {
-  const problem = problemWith(schema, value);
-  if (problem) throw new UserError(problem);
-}
-
 export function checkSetValues(values: object): void {
-  check(setValuesSchema, values);
+  requireValid(setValuesSchema, values);
 }
 
 export function checkWeight(weight: number): void {
-  check(weightSchema, weight);
+  requireValid(weightSchema, weight);
 }

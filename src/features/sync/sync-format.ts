@@ -1,7 +1,7 @@
 import { format, isSameDay } from 'date-fns';
 
 import type { SyncStatus } from '@/features/sync/sync-status.store';
-import { clockTime } from '@/lib/calendar-day';
+import { clockTime } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 export interface SyncState extends SyncStatus {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/lib/durations';
 import { UserError } from '@/lib/user-error';
 
 export type Tier = 'trial' | 'free' | 'pro';
@@ -16,7 +17,6 @@ export type PaidFeature = keyof typeof PAID_FEATURES;
 const TRIAL_DAYS = 14;
 export const FREE_HISTORY_DAYS = 90;
 const FREE_CUSTOM_PROGRAMS = 1;
-const DAY_MS = 86_400_000;
 
 export interface Access {
   trialStart: number;

@@ -2,13 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import { trialArcs } from '@/db/schema/tracking.schema';
 import type { Store, Writer } from '@/db/store.types';
-import { problemWith } from '@/features/session/set-values.schema';
 import { readSettings } from '@/features/settings/settings.store';
 import { loadArc } from '@/features/trial-arcs/arc.repository';
 import { arcSchema } from '@/features/trial-arcs/arc.schema';
 import { calendarDay } from '@/lib/calendar-day';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
+import { requireValid } from '@/lib/validation';
 
 // All of them, since two devices may each have started one.
 const putAway = (writer: Writer) =>
@@ -24,8 +24,7 @@ async function makeRoom(writer: Writer): Promise<void> {
 
 export function startArc(store: Store, lengthDays: number): Promise<void> {
   return store.write(async writer => {
-    const problem = problemWith(arcSchema, { lengthDays });
-    if (problem) throw new UserError(problem);
+    requireValid(arcSchema, { lengthDays });
     await makeRoom(writer);
     await writer.put(trialArcs, {
       id: randomId(),

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
 
-import { showSnackbar } from '@/components/ui/snackbar';
+import { offerUndo } from '@/components/ui/snackbar';
 import type { Done } from '@/features/voice/voice.commands';
 
 export function showDone(
@@ -9,6 +8,5 @@ export function showDone(
   open = router.navigate
 ): void {
   open('/session');
-  showSnackbar({ message, action: { label: 'Undo', onPress: undo } });
-  AccessibilityInfo.announceForAccessibility(message);
+  offerUndo(message, undo);
 }

@@ -8,6 +8,7 @@ import {
   startWorkout,
   type Done
 } from '@/features/voice/voice.commands';
+import { MINUTE_MS } from '@/lib/durations';
 import { UserError } from '@/lib/user-error';
 
 export const requestSchema = object({
@@ -18,7 +19,7 @@ export const requestSchema = object({
   weight: number()
 }).required();
 
-const STALE_MS = 2 * 60_000;
+const STALE_MS = 2 * MINUTE_MS;
 const handled = storedValue<string[]>('siri-requests', []);
 
 /** Acts on a request once. A repeat gives null, and a refusal throws. */

@@ -29,6 +29,7 @@ import { startArc } from '@/features/trial-arcs/arc.commands';
 import { runSiriRequest } from '@/features/voice/siri-request';
 import { setAway } from '@/features/weekly-target/away.commands';
 import { calendarDay } from '@/lib/calendar-day';
+import { DAY_MS } from '@/lib/durations';
 import { randomId } from '@/lib/random-id';
 import { AWKWARD } from '@tests/durability/awkward-text';
 import {
@@ -41,7 +42,7 @@ import {
 import { SCORES_30, wakeUp } from '@tests/readiness/readings-fixtures';
 import { answers } from '@tests/support/onboarded-store';
 import { createSyncStandIn } from '@tests/support/sync-stand-in';
-import { DAY_MS, SQUAT } from '@tests/support/test-store';
+import { SQUAT } from '@tests/support/test-store';
 import { planText } from '@tools/csv/import-text';
 import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
 import { signIn } from '@/features/sync/account/account.commands';

@@ -3,6 +3,7 @@ import { it } from 'node:test';
 
 import * as v from 'valibot';
 
+import { DAY_MS } from '@/lib/durations';
 import { tokensSchema } from '@/sync-protocol/auth.schema';
 import { LOCAL_TIER_HEADER } from '@/sync-protocol/refusals';
 import {
@@ -10,7 +11,6 @@ import {
   newCredentials,
   note
 } from '@tests/server/support/api-client';
-import { DAY_MS } from '@tests/support/test-store';
 
 export function accountsContract(api, clock) {
   it('signs a second device in, however the email and accents are typed', async () => {

@@ -3,17 +3,13 @@ import { it } from 'node:test';
 
 import * as v from 'valibot';
 
+import { DAY_MS } from '@/lib/durations';
 import {
   pullReplySchema,
   pushReplySchema
 } from '@/sync-protocol/changes.schema';
 import { assertRefused, note } from '@tests/server/support/api-client';
-import {
-  DAY_MS,
-  linearLift,
-  openTestStore,
-  train
-} from '@tests/support/test-store';
+import { linearLift, openTestStore, train } from '@tests/support/test-store';
 import { changesOf } from '@tools/bench/sample-changes';
 import { writeSampleHistory } from '@tools/bench/sample-history';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
+import { DAY_MS } from '@/lib/durations';
 import { assertRefused } from '@tests/server/support/api-client';
-import { DAY_MS } from '@tests/support/test-store';
 
 const assertSignedOut = async reply =>
   assertRefused(await reply, 401, 'unauthorized');

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
@@ -15,6 +15,7 @@ import {
   localAccount,
   type LocalAccount
 } from '@/features/billing/local-billing';
+import { onForeground } from '@/lib/foreground';
 
 const BUILD = { platform: Platform.OS, development: __DEV__ };
 
@@ -56,9 +57,6 @@ export function useFreshEntitlement(): void {
     const refresh = () =>
       refreshEntitlement(store, chooseBilling(store, BUILD)).catch(() => null);
     void refresh();
-    const listener = AppState.addEventListener('change', state => {
-      if (state === 'active') void refresh();
-    });
-    return () => listener.remove();
+    return onForeground(refresh);
   }, [store]);
 }

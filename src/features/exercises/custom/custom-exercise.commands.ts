@@ -1,5 +1,3 @@
-import { ValidationError } from 'yup';
-
 import { exerciseDefaults } from '@/catalog/exercise-defaults';
 import type { Exercise } from '@/catalog/exercise.types';
 import { customExercises } from '@/db/schema/planning.schema';
@@ -20,6 +18,7 @@ import {
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
+import { requireValid } from '@/lib/validation';
 
 export const LOADING_IS_FIXED =
   'It is in your sessions or programs, so a change can’t alter what their numbers mean.';
@@ -36,11 +35,7 @@ export async function putCustomExercise(
   const usual = USUAL_SETUPS[given.equipment ?? BLANK_EXERCISE.equipment];
   const values = { ...BLANK_EXERCISE, ...usual, aliases: [], ...given };
   const schema = customExerciseSchema(await loadTakenNames(writer, id));
-  await schema.validate(values).catch((error: unknown) => {
-    throw error instanceof ValidationError
-      ? new UserError(error.message)
-      : error;
-  });
+  requireValid(schema, values, { strict: false });
 
   const {
     aliases,

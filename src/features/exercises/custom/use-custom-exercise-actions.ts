@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { confirm } from '@/components/ui/confirm';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import { setArchived } from '@/features/exercises/custom/custom-exercise.commands';
@@ -22,10 +22,7 @@ export function useCustomExerciseActions() {
 
   async function archive({ id, name }: Exercise) {
     await setArchived(store, id, true);
-    showSnackbar({
-      message: `Archived ${name}`,
-      action: { label: 'Undo', onPress: () => setArchived(store, id, false) }
-    });
+    offerUndo(`Archived ${name}`, () => setArchived(store, id, false));
   }
 
   async function restore({ id, name }: Exercise) {

@@ -9,7 +9,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Disclosure } from '@/components/ui/disclosure';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { offerUndo } from '@/components/ui/snackbar';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { WeightsSheet } from '@/features/gyms/components/weights-sheet';
 import {
@@ -39,10 +39,7 @@ export function DumbbellSection({ form }: { form: GymFormState }) {
 
   function removeAll() {
     change();
-    showSnackbar({
-      message: 'Removed the dumbbells',
-      action: { label: 'Undo', onPress: () => change(dumbbells) }
-    });
+    offerUndo('Removed the dumbbells', () => change(dumbbells));
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { Gym } from '@/catalog/gym.types';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import type { Unit } from '@/engine/lift.types';
 import {
@@ -51,10 +51,7 @@ export function useGymActions() {
           await saveGym(store, gym);
           if (isCurrent) choose(gym);
         };
-        showSnackbar({
-          message: `Deleted ${gym.name}`,
-          action: { label: 'Undo', onPress: undo }
-        });
+        offerUndo(`Deleted ${gym.name}`, undo);
       })
   };
 }

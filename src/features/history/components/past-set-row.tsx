@@ -14,6 +14,7 @@ import {
   SET_KIND_LABELS
 } from '@/features/session/set-format';
 import { useSettings } from '@/features/settings/hooks/use-settings';
+import { rounded } from '@/lib/numbers';
 
 interface PastSetRowProps {
   lift: SessionLift;
@@ -28,7 +29,7 @@ export function PastSetRow({ lift, set, number }: PastSetRowProps) {
   const { loading } = lift.exercise;
   const converted = set.unit !== unit && set.weight > 0;
   const weight = converted
-    ? Math.round(convertWeight(set.weight, set.unit, unit) * 10) / 10
+    ? rounded(convertWeight(set.weight, set.unit, unit), 1)
     : set.weight;
   const working = set.kind === 'working';
   const aside = [

@@ -1,11 +1,11 @@
 import { Button } from '@/components/ui/button';
+import { confirmDiscard } from '@/components/ui/confirm';
 import { TextField } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { WhenFields } from '@/features/history/components/when-fields';
 import { useDetailsForm } from '@/features/history/hooks/use-details-form';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
 import { minutesOf } from '@/features/history/session-details.schema';
-import { mayDiscardEdits } from '@/features/session/may-discard-edits';
 import type { Session } from '@/features/session/session.repository';
 
 interface SessionDetailsSheetProps {
@@ -29,7 +29,7 @@ export function SessionDetailsSheet({
   );
 
   async function askToClose() {
-    if (form.dirty && !(await mayDiscardEdits())) return;
+    if (form.dirty && !(await confirmDiscard())) return;
     onClose();
     form.resetForm();
   }

@@ -1,11 +1,11 @@
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { NumberField } from '@/components/ui/number-field';
 import type { DetailsForm } from '@/features/history/hooks/use-details-form';
-import { dateOfDay } from '@/lib/calendar-day';
+import { endOfDay } from '@/lib/calendar-day';
 import { useToday } from '@/lib/use-now';
 
 export function WhenFields({ form }: { form: DetailsForm }) {
-  const endOfToday = dateOfDay(useToday() + 1).getTime() - 1;
+  const endOfToday = endOfDay(useToday());
   return (
     <>
       <DateTimeField

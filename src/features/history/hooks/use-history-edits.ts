@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Exercise } from '@/catalog/exercise.types';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   changeSessionDetails,
@@ -15,9 +15,6 @@ import type { SessionRequest } from '@/features/session/session.commands';
 import type { SessionLift } from '@/features/session/session.repository';
 import { logSet, type SetToLog } from '@/features/session/set.commands';
 import { goBack } from '@/lib/go-back';
-
-const offerUndo = (message: string, onPress: () => unknown) =>
-  showSnackbar({ message, action: { label: 'Undo', onPress } });
 
 /** Changes to finished sessions. Each shows its own failure, and says whether it worked. */
 export function useHistoryEdits() {

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,14 +12,13 @@ import {
   type ImportPlan
 } from '@/features/import/import-plan.repository';
 import type { Match } from '@/features/import/match-lifts';
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatDay } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 /** The dates let the lifter see at once whether day and month were read right. */
 function describeDays({ additions }: ImportPlan): string {
   const days = [additions[0], additions[additions.length - 1]].flatMap(
-    addition =>
-      addition ? format(dateOfDay(addition.session.day), 'd MMM yyyy') : []
+    addition => (addition ? formatDay(addition.session.day) : [])
   );
   return [...new Set(days)].join(' to ');
 }

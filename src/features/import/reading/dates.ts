@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '@/lib/durations';
+
 export type DateOrder = 'day-first' | 'month-first';
 
 export interface FileDate {
@@ -6,7 +8,6 @@ export interface FileDate {
   minute: number;
 }
 
-const DAY_MS = 86_400_000;
 const NOON = 12;
 /** A spreadsheet's day number for 1 January 1970. */
 const SERIAL_EPOCH = 25_569;
@@ -105,11 +106,11 @@ export function readDate(
     return null;
 
   const written = midnight + ((hour * 60 + minute) * 60 + second) * 1000;
-  const fixed = zone ? written - zoneMinutes(zone) * 60_000 : null;
+  const fixed = zone ? written - zoneMinutes(zone) * MINUTE_MS : null;
   return {
     time:
       fixed ?? new Date(year, month - 1, day, hour, minute, second).getTime(),
-    minute: Math.floor((fixed ?? written) / 60_000)
+    minute: Math.floor((fixed ?? written) / MINUTE_MS)
   };
 }
 

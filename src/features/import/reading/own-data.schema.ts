@@ -15,12 +15,13 @@ import type { SlotSettings } from '@/engine/lift.types';
 import type { Prescription } from '@/engine/prescription.types';
 import { RULE_NAMES } from '@/engine/rule-names';
 import { customExerciseSchema } from '@/features/exercises/custom/custom-exercise.schema';
+import { DAY_MS } from '@/lib/durations';
 
 // Roomy bounds: they keep the engine's sums finite and its loops short.
 const MOST_SETS = 200;
 const HEAVIEST = 100_000;
 const LAST_TIME = Date.UTC(2200, 0);
-const LAST_DAY = LAST_TIME / 86_400_000;
+const LAST_DAY = LAST_TIME / DAY_MS;
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 

@@ -11,11 +11,11 @@ import type { OwnSession } from '@/features/import/reading/own-data.schema';
 import { cellAt, type SetRow } from '@/features/import/reading/set-values';
 import { calendarDay } from '@/lib/calendar-day';
 import { cutText } from '@/lib/cut-text';
+import { DAY_MS, HOUR_MS } from '@/lib/durations';
 import { timedId } from '@/lib/ids';
 
-const HOUR_MS = 3_600_000;
 /** A longer workout was left running, so its end is not known. */
-const LONGEST_SESSION_MS = 24 * HOUR_MS;
+const LONGEST_SESSION_MS = DAY_MS;
 const LONGEST_PAUSE_MS = 2 * HOUR_MS;
 const LONGEST_NAME = 80;
 

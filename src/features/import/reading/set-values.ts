@@ -12,11 +12,11 @@ import {
 } from '@/features/import/reading/cells';
 import type { Columns, Field } from '@/features/import/reading/layout.types';
 import {
-  problemWith,
   repsSchema,
   secondsSchema,
   weightSchema
 } from '@/features/session/set-values.schema';
+import { problemWith } from '@/lib/validation';
 
 const CARDIO =
   /\b(run(ning)?|jog(ging)?|sprints?|treadmill|(?<!farmer'?s? )walk(ing)?|hik(e|ing)|cycling|bike|biking|spinning|yoga|backpacking|laufen|laufband|rudergerät|correr|corrida|bicicleta|cinta|esteira|elliptical|rowing|swim(ming)?|stair\w*|jump rope|skipping|cardio|aerobics|hiit|warm ?up)\b/i;

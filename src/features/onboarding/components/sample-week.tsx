@@ -4,8 +4,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { weekdayName, WEEKDAYS } from '@/features/programs/weekdays';
-import { trainingSpread } from '@/features/weekly-target/training-spread';
+import {
+  trainingSpread,
+  weekdayName,
+  WEEKDAYS
+} from '@/features/programs/weekdays';
 import { cn } from '@/lib/cn';
 
 export function SampleWeek({ target }: { target: number }) {

@@ -1,14 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { onDismissKey } from '@/lib/dismiss-key';
 
 /** The steps share one route, so Android's Back would otherwise leave the app. */
 export function useHardwareBack(back: (() => void) | undefined): void {
   useEffect(() => {
-    if (!back || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      back();
-      return true;
-    });
-    return () => listener.remove();
+    if (back && Platform.OS === 'android') return onDismissKey(back);
   }, [back]);
 }

@@ -1,6 +1,6 @@
 import type { ProgramDay, Slot } from '@/engine/program.types';
-import { counted } from '@/features/programs/program-format';
 import { withoutSlot } from '@/features/programs/supersets';
+import { plural } from '@/lib/plural';
 
 /** A lift as it was done, as the slot that would ask for it again. */
 export interface DoneLift {
@@ -66,7 +66,7 @@ export function dayChanges(
       doneIds.push(id);
       offer({
         id: `add:${id}`,
-        label: `Add ${name}, ${counted(done.sets, 'set')}`,
+        label: `Add ${name}, ${plural(done.sets, 'set')}`,
         apply: slots => insertAfter(slots, previousId, lift.slot)
       });
       continue;
@@ -88,7 +88,7 @@ export function dayChanges(
       offer(
         {
           id: `sets:${planned.id}`,
-          label: `${name}: ${counted(done.sets, 'set')} instead of ${planned.sets}`,
+          label: `${name}: ${plural(done.sets, 'set')} instead of ${planned.sets}`,
           apply: patch(planned.id, { sets: done.sets })
         },
         done.sets > planned.sets

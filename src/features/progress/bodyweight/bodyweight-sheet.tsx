@@ -5,7 +5,7 @@ import type { Bodyweight } from '@/features/progress/bodyweight/bodyweight.repos
 import { EntrySheet } from '@/features/progress/components/entry-sheet';
 import { useBodyweightForm } from '@/features/progress/hooks/use-bodyweight';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
-import { calendarDay, dateOfDay } from '@/lib/calendar-day';
+import { calendarDay, dateOfDay, endOfDay } from '@/lib/calendar-day';
 
 export function BodyweightSheet({
   entry,
@@ -39,7 +39,7 @@ export function BodyweightSheet({
       <DateTimeField
         mode="date"
         value={dateOfDay(values.day).getTime()}
-        latest={dateOfDay(today + 1).getTime() - 1}
+        latest={endOfDay(today)}
         error={errors.day}
         onChange={time => void form.setFieldValue('day', calendarDay(time))}
       />

@@ -5,6 +5,7 @@ import type { Reader } from '@/db/store.types';
 import type { Unit } from '@/engine/lift.types';
 import { convertWeight } from '@/engine/units';
 import { formatValue, type Series } from '@/features/progress/chart/series';
+import { mean } from '@/lib/numbers';
 
 const TREND_DAYS = 7;
 const saved = eq(bodyWeights.deleted, false);
@@ -47,7 +48,7 @@ export async function loadBodyweight(
     const week = entries
       .slice(Math.max(0, at + 1 - TREND_DAYS), at + 1)
       .filter(earlier => earlier.day > entry.day - TREND_DAYS);
-    const trend = week.map(shown).reduce((a, b) => a + b) / week.length;
+    const trend = mean(week.map(shown));
     const detail =
       week.length > 1
         ? `7-day average ${formatValue(trend, scale)}`

@@ -13,11 +13,11 @@ import {
   summariseWeek,
   type ChangelogWeek
 } from '@/features/progress/changelog/changelog';
-import { formatDay } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
 import { useChangelog } from '@/features/progress/hooks/use-changelog';
 import { weekStart } from '@/lib/calendar-day';
+import { formatDay } from '@/lib/date-format';
 import { useToday } from '@/lib/use-now';
 
 const MARKS = {

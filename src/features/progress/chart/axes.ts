@@ -1,10 +1,8 @@
 import { format } from 'date-fns';
 
-import {
-  formatShortDay,
-  type SeriesPoint
-} from '@/features/progress/chart/series';
+import type { SeriesPoint } from '@/features/progress/chart/series';
 import { dateOfDay } from '@/lib/calendar-day';
+import { formatShortDay } from '@/lib/date-format';
 
 const MONTH_LABELS_FROM_DAYS = 200;
 

@@ -7,12 +7,12 @@ import { Text } from '@/components/ui/text';
 import {
   describeChange,
   describeSeries,
-  formatDay,
   formatValue,
   nearestPoint,
   type Series,
   type SeriesPoint
 } from '@/features/progress/chart/series';
+import { formatDay } from '@/lib/date-format';
 
 const SeriesCanvas = lazySkia(
   async () =>

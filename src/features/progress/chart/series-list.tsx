@@ -3,11 +3,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import {
-  formatDay,
-  formatValue,
-  type Series
-} from '@/features/progress/chart/series';
+import { formatValue, type Series } from '@/features/progress/chart/series';
+import { formatDay } from '@/lib/date-format';
 
 const PAGE_ROWS = 15;
 

@@ -1,6 +1,5 @@
-import { format } from 'date-fns';
-
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatDay } from '@/lib/date-format';
+import { rounded } from '@/lib/numbers';
 
 export interface SeriesPoint {
   day: number;
@@ -24,16 +23,8 @@ type Scale = Pick<Series, 'unit' | 'decimals'>;
 /** With more points than this, dots on a line run together. */
 export const MOST_DOTS = 40;
 
-export function formatDay(day: number): string {
-  return format(dateOfDay(day), 'd MMM yyyy');
-}
-
-export function formatShortDay(day: number): string {
-  return format(dateOfDay(day), 'd MMM');
-}
-
 export function formatValue(value: number, { unit, decimals }: Scale): string {
-  const figure = Number(value.toFixed(decimals));
+  const figure = rounded(value, decimals);
   return `${figure} ${figure === 1 && unit === 'reps' ? 'rep' : unit}`;
 }
 
@@ -42,7 +33,7 @@ export function describeChange(series: Series): string | null {
   const [first, last] = [series.points[0], series.points.at(-1)];
   if (!first || !last || first === last) return null;
   const shown = ({ trend, value }: SeriesPoint) =>
-    Number((trend ?? value).toFixed(series.decimals));
+    rounded(trend ?? value, series.decimals);
   const change = shown(last) - shown(first);
   const since = `from ${formatDay(first.day)}`;
   if (change === 0) return `No change ${since}`;

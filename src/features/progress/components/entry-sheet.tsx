@@ -2,8 +2,8 @@ import type { FormikProps } from 'formik';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { confirmDiscard } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
-import { mayDiscardEdits } from '@/features/session/may-discard-edits';
 
 interface EntrySheetProps {
   title: string;
@@ -23,7 +23,7 @@ export function EntrySheet({
   ...sheet
 }: EntrySheetProps) {
   async function askToClose() {
-    if (!form.dirty || (await mayDiscardEdits())) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
   return (

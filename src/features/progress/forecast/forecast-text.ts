@@ -2,17 +2,14 @@ import { DUP_DAYS } from '@/engine/dup-days';
 import { DAYS_NEEDED, SESSIONS_NEEDED } from '@/engine/forecast/ceiling';
 import type { ProjectedTurn } from '@/engine/forecast/run-ahead';
 import type { Unit } from '@/engine/lift.types';
-import {
-  formatShortDay,
-  formatValue,
-  type Series
-} from '@/features/progress/chart/series';
+import { formatValue, type Series } from '@/features/progress/chart/series';
 import type { LiftForecast } from '@/features/progress/forecast/forecast.repository';
 import {
   chartLift,
   seriesOf,
   tellingMeasure
 } from '@/features/progress/lifts/lift-series';
+import { formatShortDay } from '@/lib/date-format';
 
 export const DATA_NEEDED = `${SESSIONS_NEEDED} recent sessions over ${DAYS_NEEDED} days`;
 

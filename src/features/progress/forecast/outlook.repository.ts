@@ -10,9 +10,10 @@ import { scheduleDays } from '@/features/progress/forecast/schedule';
 import { toFinishedSession } from '@/features/progression/history-pack';
 import { loadSessionTuples } from '@/features/progression/replay-input.repository';
 import { readSettings } from '@/features/settings/settings.store';
+import { DAY_MS } from '@/lib/durations';
 
 /** Long enough to hold four sessions of a lift that is done once a fortnight. */
-const EVIDENCE_MS = 56 * 86_400_000;
+const EVIDENCE_MS = 56 * DAY_MS;
 
 /** What running the rules forward starts from. */
 export interface Outlook extends Outset {

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { formatWeight } from '@/engine/units';
-import { formatDay, formatValue } from '@/features/progress/chart/series';
+import { formatValue } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
 import { QueryState } from '@/features/progress/components/query-state';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
@@ -13,6 +13,7 @@ import type { Goal } from '@/features/progress/goals/goal.repository';
 import { useGoalEntry, useGoals } from '@/features/progress/hooks/use-goals';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
+import { formatDay } from '@/lib/date-format';
 
 function describeDate(date: Goal['date'], firstVisibleDay: number): string {
   switch (date.kind) {

@@ -10,12 +10,12 @@ import {
   loadWeighedSpan,
   type Bodyweight
 } from '@/features/progress/bodyweight/bodyweight.repository';
-import { formatDay } from '@/features/progress/chart/series';
 import { saveBodyweight } from '@/features/progress/entry.commands';
 import { bodyweightSchema } from '@/features/progress/entry.schema';
 import { useEntry } from '@/features/progress/hooks/use-entry';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
+import { formatDay } from '@/lib/date-format';
 import { useToday } from '@/lib/use-now';
 
 /** The day of the last entry, and whether the tier hides any. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   setEntryDeleted,
@@ -24,13 +24,7 @@ export function useEntry<Entry extends { id: string }>(
   async function remove(id: string) {
     if (!(await attempt(() => setEntryDeleted(store, table, id, true)))) return;
     onClose();
-    showSnackbar({
-      message: deletedMessage,
-      action: {
-        label: 'Undo',
-        onPress: () => setEntryDeleted(store, table, id, false)
-      }
-    });
+    offerUndo(deletedMessage, () => setEntryDeleted(store, table, id, false));
   }
 
   return {

@@ -8,8 +8,8 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { EmptyState } from '@/components/ui/states';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
-import { formatDay } from '@/features/progress/chart/series';
 import type { TrainedLift } from '@/features/progress/lifts/lift-chart.repository';
+import { formatDay } from '@/lib/date-format';
 
 interface LiftChoiceProps {
   lifts: readonly TrainedLift[];

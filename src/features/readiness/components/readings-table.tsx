@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,14 +9,12 @@ import {
   type ReadinessInput
 } from '@/engine/recovery/readiness-score';
 import { INPUT_NAMES } from '@/features/readiness/readiness-format';
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatShortDay } from '@/lib/date-format';
 
 /** Today and its baseline, the latest first. */
 export function scoredDays(today: number): number[] {
   return Array.from({ length: BASELINE_DAYS + 1 }, (_, back) => today - back);
 }
-
-export const dayName = (day: number) => format(dateOfDay(day), 'd MMM');
 
 function Row({
   heading,
@@ -60,7 +57,7 @@ export function ReadingsTable({ days, cell, problems }: ReadingsTableProps) {
       {days.map((day, index) => (
         <View key={day} className="gap-1">
           <Row
-            heading={index === 0 ? 'Today' : dayName(day)}
+            heading={index === 0 ? 'Today' : formatShortDay(day)}
             cell={input => cell(input, day, index)}
           />
           {problems?.(index).map(problem => (

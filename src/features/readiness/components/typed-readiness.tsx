@@ -10,13 +10,13 @@ import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { ReadinessFrame } from '@/features/readiness/components/readiness-frame';
 import { ReadinessSummary } from '@/features/readiness/components/readiness-summary';
 import {
-  dayName,
   ReadingsTable,
   scoredDays
 } from '@/features/readiness/components/readings-table';
 import { useReadingsForm } from '@/features/readiness/hooks/use-readings-form';
 import { INPUT_NAMES } from '@/features/readiness/readiness-format';
 import { cn } from '@/lib/cn';
+import { formatShortDay } from '@/lib/date-format';
 import { goBack } from '@/lib/go-back';
 import { useToday } from '@/lib/use-now';
 
@@ -59,7 +59,7 @@ export function TypedReadiness() {
               )}
             >
               <Input
-                aria-label={`${INPUT_NAMES[input].label} on ${dayName(day)}`}
+                aria-label={`${INPUT_NAMES[input].label} on ${formatShortDay(day)}`}
                 aria-invalid={Boolean(problemsOn(index)[input])}
                 inputMode="decimal"
                 maxLength={6}

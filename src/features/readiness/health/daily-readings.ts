@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@/engine/recovery/fatigue';
 import type { Readings } from '@/engine/recovery/readiness-score';
 import type {
   HealthSamples,
@@ -6,6 +5,7 @@ import type {
   Span
 } from '@/features/readiness/health/health-source.types';
 import { calendarDay } from '@/lib/calendar-day';
+import { HOUR_MS } from '@/lib/durations';
 
 /** Awake for less than this, it is still the same night. */
 const NIGHT_GAP_MS = 3 * HOUR_MS;

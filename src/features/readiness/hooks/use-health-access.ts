@@ -12,6 +12,7 @@ import {
 } from '@/features/readiness/health-data.store';
 import { connectHealth } from '@/features/readiness/health.commands';
 import { healthSource } from '@/features/readiness/health/health-source';
+import { onForeground } from '@/lib/foreground';
 
 export function useHealthAccess() {
   const store = useStore();
@@ -37,9 +38,6 @@ export function useFreshReadings(): void {
     if (!healthSource) return;
     const read = followHealth(store, healthSource);
     if (AppState.currentState !== 'background') void read();
-    const listener = AppState.addEventListener('change', state => {
-      if (state === 'active') void read();
-    });
-    return () => listener.remove();
+    return onForeground(read);
   }, [store]);
 }

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
@@ -16,7 +15,7 @@ import {
   type MusclePatterns
 } from '@/features/recovery/muscle-detail.repository';
 import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatShortDay } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 function Patterns({ patterns }: { patterns: MusclePatterns }) {
@@ -45,7 +44,7 @@ function Patterns({ patterns }: { patterns: MusclePatterns }) {
           detail={
             lastPainDay === null
               ? period
-              : `Last on ${format(dateOfDay(lastPainDay), 'd MMM')}`
+              : `Last on ${formatShortDay(lastPainDay)}`
           }
         />
       </View>

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,13 +12,11 @@ import type { Muscle } from '@/engine/muscle.types';
 import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thumbnail';
 import { useMuscleWeeks } from '@/features/recovery/hooks/use-recovery';
 import type { MuscleWeek } from '@/features/recovery/muscle-detail.repository';
-import { dateOfDay } from '@/lib/calendar-day';
 import { cn } from '@/lib/cn';
+import { formatShortDay } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 const TALLEST_BAR = 72;
-
-const dateOf = (week: MuscleWeek) => format(dateOfDay(week.firstDay), 'd MMM');
 
 interface WeekBarsProps {
   weeks: readonly MuscleWeek[];
@@ -36,7 +33,7 @@ function WeekBars({ weeks, chosen, onChoose }: WeekBarsProps) {
           key={week.firstDay}
           role="radio"
           aria-checked={week === chosen}
-          aria-label={`Week of ${dateOf(week)}: ${plural(week.sets, 'set')}`}
+          aria-label={`Week of ${formatShortDay(week.firstDay)}: ${plural(week.sets, 'set')}`}
           className="flex-1 items-center justify-end gap-1"
           onPress={() => onChoose(week.firstDay)}
         >
@@ -49,7 +46,7 @@ function WeekBars({ weeks, chosen, onChoose }: WeekBarsProps) {
             style={{ height: 3 + (TALLEST_BAR * week.sets) / most }}
           />
           <Text variant="caption" tone={week === chosen ? 'primary' : 'muted'}>
-            {dateOf(week)}
+            {formatShortDay(week.firstDay)}
           </Text>
         </Touchable>
       ))}
@@ -68,7 +65,10 @@ export function WeeklySets({ muscle }: { muscle: Muscle }) {
     weeks.find(({ firstDay }) => firstDay === picked) ??
     weeks.filter(({ sets }) => sets > 0).at(-1) ??
     thisWeek;
-  const when = chosen === thisWeek ? 'this week' : `week of ${dateOf(chosen)}`;
+  const when =
+    chosen === thisWeek
+      ? 'this week'
+      : `week of ${formatShortDay(chosen.firstDay)}`;
 
   return (
     <>

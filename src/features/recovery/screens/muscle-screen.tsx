@@ -12,7 +12,8 @@ import { DEFAULT_HALF_LIFE } from '@/engine/recovery/soreness';
 import { PatternsSection } from '@/features/recovery/components/patterns-section';
 import { WeeklySets } from '@/features/recovery/components/weekly-sets';
 import { useRecovery } from '@/features/recovery/hooks/use-recovery';
-import { rounded, STATUS_LOOKS } from '@/features/recovery/recovery-format';
+import { STATUS_LOOKS } from '@/features/recovery/recovery-format';
+import { rounded } from '@/lib/numbers';
 
 function MuscleDetail({ muscle }: { muscle: Muscle }) {
   const { muscles, error, retry } = useRecovery();
@@ -35,7 +36,7 @@ function MuscleDetail({ muscle }: { muscle: Muscle }) {
         />
         <StatTile
           label="Half-life"
-          value={`${rounded(halfLife)} h`}
+          value={`${rounded(halfLife, 1)} h`}
           detail={
             halfLife === DEFAULT_HALF_LIFE
               ? 'The starting value'

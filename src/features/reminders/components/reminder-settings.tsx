@@ -14,7 +14,7 @@ import {
 import { timeOnDay } from '@/features/reminders/reminder-times';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
-import { clockTime } from '@/lib/calendar-day';
+import { clockTime } from '@/lib/date-format';
 import { notifier } from '@/lib/notifications/device-notifier';
 import { useToday } from '@/lib/use-now';
 

@@ -3,8 +3,11 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { weekdayName, WEEKDAYS } from '@/features/programs/weekdays';
-import { shortWeekday } from '@/features/reminders/reminder-format';
+import {
+  shortWeekday,
+  weekdayName,
+  WEEKDAYS
+} from '@/features/programs/weekdays';
 import { timeOnDay } from '@/features/reminders/reminder-times';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useStore } from '@/db/hooks/use-store';
 import {
@@ -7,6 +6,7 @@ import {
   useNotificationAccess
 } from '@/features/reminders/hooks/use-notification-access';
 import { keepReminders } from '@/features/reminders/keep-reminders';
+import { onForeground } from '@/lib/foreground';
 import { notifier } from '@/lib/notifications/device-notifier';
 
 /** Call it once, at the root. */
@@ -19,8 +19,7 @@ export function useScheduledReminders(): void {
     const unwatch = useNotificationAccess.subscribe((_, before) => {
       if (before !== null) refresh();
     });
-    const waking = AppState.addEventListener('change', state => {
-      if (state !== 'active') return;
+    const stopWaking = onForeground(() => {
       rereadAccess().catch(console.warn);
       refresh();
     });
@@ -28,7 +27,7 @@ export function useScheduledReminders(): void {
     return () => {
       stop();
       unwatch();
-      waking.remove();
+      stopWaking();
     };
   }, [store]);
 }

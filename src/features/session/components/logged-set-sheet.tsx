@@ -3,13 +3,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { confirmDiscard } from '@/components/ui/confirm';
 import { Field, TextField } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import type { SetEntry } from '@/db/schema/history.schema';
 import { EffortChips } from '@/features/session/components/effort-chips';
 import { SetFields } from '@/features/session/components/set-fields';
 import { useSetChanges } from '@/features/session/hooks/use-set-changes';
-import { mayDiscardEdits } from '@/features/session/may-discard-edits';
 import type { SessionLift } from '@/features/session/session.repository';
 import { SET_KIND_LABELS } from '@/features/session/set-format';
 import {
@@ -59,7 +59,7 @@ export function LoggedSetSheet({
   }
 
   async function askToClose() {
-    if (!changed || (await mayDiscardEdits())) close();
+    if (!changed || (await confirmDiscard())) close();
   }
 
   async function save() {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/button';
+import { confirmDiscard } from '@/components/ui/confirm';
 import { TextField } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { mayDiscardEdits } from '@/features/session/may-discard-edits';
 import {
   MAX_NOTE_LENGTH,
   MAX_SESSION_NAME_LENGTH
@@ -47,7 +47,7 @@ export function NoteSheet({
   return (
     <Sheet
       {...sheet}
-      onClose={async () => (!changed || (await mayDiscardEdits())) && close()}
+      onClose={async () => (!changed || (await confirmDiscard())) && close()}
       footer={
         <Button
           label="Save"

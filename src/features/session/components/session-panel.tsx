@@ -19,14 +19,13 @@ import { useSessionActions } from '@/features/session/hooks/use-session-actions'
 import { countSets } from '@/features/session/next-set';
 import { closeSheet, openSheet } from '@/features/session/session-view.store';
 import type { Session } from '@/features/session/session.repository';
+import { formatMinutes } from '@/lib/date-format';
+import { MINUTE_MS } from '@/lib/durations';
 import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/use-now';
 
 function formatElapsed(ms: number): string {
-  const minutes = Math.max(0, Math.floor(ms / 60_000));
-  return minutes < 60
-    ? `${minutes} min`
-    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return formatMinutes(Math.max(0, Math.floor(ms / MINUTE_MS)));
 }
 
 const openPicker = () => openSheet({ kind: 'picker' });

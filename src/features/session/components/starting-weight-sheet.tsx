@@ -6,11 +6,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { stepWeight } from '@/engine/loads';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { weightLabel } from '@/features/session/set-format';
-import {
-  problemWith,
-  weightSchema
-} from '@/features/session/set-values.schema';
+import { weightSchema } from '@/features/session/set-values.schema';
+import { rounded } from '@/lib/numbers';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { problemWith } from '@/lib/validation';
 
 interface StartingWeightSheetProps {
   exercise: Exercise;
@@ -27,7 +26,7 @@ export function StartingWeightSheet({
   onSave,
   ...sheet
 }: StartingWeightSheetProps) {
-  const [text, setText] = useState(String(Number(plan.base.toFixed(1))));
+  const [text, setText] = useState(String(rounded(plan.base, 1)));
   const weight = parseDecimal(text);
   const problem = problemWith(weightSchema, weight);
   const fromMax = plan.dupDay !== undefined;

@@ -1,5 +1,5 @@
 import type { Exercise } from '@/catalog/exercise.types';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { useStoredValue } from '@/db/hooks/use-stored-value';
 import { forgetLiftDrafts } from '@/features/session/drafts.store';
@@ -25,9 +25,6 @@ import {
   releaseFocus
 } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
-
-const offerUndo = (message: string, onPress: () => unknown) =>
-  showSnackbar({ message, action: { label: 'Undo', onPress } });
 
 export function useLiftActions(lift: SessionLift) {
   const store = useStore();

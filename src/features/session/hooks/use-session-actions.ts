@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 
 import type { Gym } from '@/catalog/gym.types';
 import { confirm } from '@/components/ui/confirm';
-import { attempt, hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
+import {
+  attempt,
+  hideSnackbar,
+  offerUndo,
+  showSnackbar
+} from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   draftsOf,
@@ -38,14 +43,9 @@ export function useSessionActions({ id, lifts }: Session) {
     return attempt(async () => {
       await discardSession(store, id);
       router.dismissTo('/');
-      showSnackbar({
-        message: 'Session discarded',
-        action: {
-          label: 'Undo',
-          onPress: () =>
-            undoDiscard(store, id).then(() => router.navigate('/session'))
-        }
-      });
+      offerUndo('Session discarded', () =>
+        undoDiscard(store, id).then(() => router.navigate('/session'))
+      );
     });
   }
 

@@ -1,4 +1,4 @@
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import type { SetEntry } from '@/db/schema/history.schema';
 import { forgetSetDraft } from '@/features/session/drafts.store';
@@ -23,13 +23,9 @@ export function useSetChanges() {
       attempt(async () => {
         await changeSet(store, setId, { deleted: true });
         forgetSetDraft(liftId, setId);
-        showSnackbar({
-          message: 'Set deleted',
-          action: {
-            label: 'Undo',
-            onPress: () => changeSet(store, setId, { deleted: false })
-          }
-        });
+        offerUndo('Set deleted', () =>
+          changeSet(store, setId, { deleted: false })
+        );
       })
   };
 }

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import type { SetKind } from '@/engine/history.types';
 import {
@@ -95,13 +95,9 @@ export function useSetRows(lift: RowLift) {
     focusOn(liftId, id);
     return attempt(async () => {
       await changeSet(store, id, { deleted: true });
-      showSnackbar({
-        message: `${row.name} is no longer logged`,
-        action: {
-          label: 'Undo',
-          onPress: () => changeSet(store, id, { deleted: false })
-        }
-      });
+      offerUndo(`${row.name} is no longer logged`, () =>
+        changeSet(store, id, { deleted: false })
+      );
     });
   }
 
@@ -110,13 +106,9 @@ export function useSetRows(lift: RowLift) {
     if (!target) return forgetSetDraft(liftId, id);
     return attempt(async () => {
       await skipSet(store, liftId, target.index, true);
-      showSnackbar({
-        message: `${name} deleted`,
-        action: {
-          label: 'Undo',
-          onPress: () => skipSet(store, liftId, target.index, false)
-        }
-      });
+      offerUndo(`${name} deleted`, () =>
+        skipSet(store, liftId, target.index, false)
+      );
     });
   }
 

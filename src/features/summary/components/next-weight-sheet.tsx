@@ -7,12 +7,10 @@ import { nearestLoad, stepWeight } from '@/engine/loads';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { formatWeight, isSameWeight } from '@/engine/units';
 import { weightLabel } from '@/features/session/set-format';
-import {
-  problemWith,
-  weightSchema
-} from '@/features/session/set-values.schema';
+import { weightSchema } from '@/features/session/set-values.schema';
 import { topSetIndex } from '@/features/today/target-format';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { problemWith } from '@/lib/validation';
 
 interface NextWeightSheetProps {
   name: string;

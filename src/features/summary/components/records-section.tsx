@@ -7,6 +7,7 @@ import type { Loading } from '@/engine/lift.types';
 import type { BrokenRecord } from '@/engine/outcome.types';
 import { formatWeight } from '@/engine/units';
 import type { Summary } from '@/features/summary/summary.repository';
+import { rounded } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 
 function formatGain(
@@ -16,7 +17,7 @@ function formatGain(
   const gain = value - previous;
   if (kind === 'reps')
     return `+${loading === 'timed' ? `${gain} s` : plural(gain, 'rep')}`;
-  const size = kind === 'e1rm' ? Math.round(gain * 10) / 10 : gain;
+  const size = kind === 'e1rm' ? rounded(gain, 1) : gain;
   return `${gain < 0 ? '−' : '+'}${formatWeight(Math.abs(size), unit)}`;
 }
 

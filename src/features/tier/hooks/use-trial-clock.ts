@@ -4,9 +4,8 @@ import { attempt } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { useTier } from '@/features/tier/hooks/use-tier';
 import { noteTime } from '@/features/tier/tier.store';
+import { HOUR_MS } from '@/lib/durations';
 import { useNow } from '@/lib/use-now';
-
-const HOUR_MS = 3_600_000;
 
 export function useTrialClock(): void {
   const store = useStore();

@@ -7,6 +7,7 @@ import { StepBar } from '@/components/ui/step-bar';
 import { Text } from '@/components/ui/text';
 import { FIRST_GOALS } from '@/features/today/first-sessions';
 import { useFirstSessions } from '@/features/today/hooks/use-first-sessions';
+import { plural } from '@/lib/plural';
 
 export function FirstGoalCard() {
   const { active, finished } = useFirstSessions();
@@ -33,8 +34,7 @@ export function FirstGoalCard() {
         total={FIRST_GOALS.length}
       />
       <Text variant="caption" tone="muted">
-        More appears here as you train: {left}{' '}
-        {left === 1 ? 'session' : 'sessions'} to go
+        More appears here as you train: {plural(left, 'session')} to go
       </Text>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import {
@@ -14,10 +14,9 @@ export function useArc() {
 
   async function end({ id, state }: Arc) {
     if (!(await attempt(() => endArc(store)))) return;
-    showSnackbar({
-      message: state === 'complete' ? 'Trial put away.' : 'Trial ended.',
-      action: { label: 'Undo', onPress: () => restoreArc(store, id) }
-    });
+    offerUndo(state === 'complete' ? 'Trial put away.' : 'Trial ended.', () =>
+      restoreArc(store, id)
+    );
   }
 
   return {

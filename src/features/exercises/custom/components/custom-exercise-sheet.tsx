@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { Button } from '@/components/ui/button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDiscard } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { CustomExerciseFields } from '@/features/exercises/custom/components/custom-exercise-fields';
@@ -29,15 +29,7 @@ function FormSheet({
   });
 
   async function close() {
-    const leave =
-      !form.dirty ||
-      (await confirm({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true
-      }));
-    if (leave) onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
   return (

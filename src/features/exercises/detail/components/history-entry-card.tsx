@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import type { Loading } from '@/engine/lift.types';
 import type { HistoryEntry } from '@/features/exercises/detail/exercise-history.repository';
 import { formatSets, SET_KIND_LABELS } from '@/features/session/set-format';
 import { useSettings } from '@/features/settings/hooks/use-settings';
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatFullDay } from '@/lib/date-format';
 
 export function HistoryEntryCard({
   entry,
@@ -33,7 +32,7 @@ export function HistoryEntryCard({
     >
       <View className="flex-1 gap-1">
         <Text variant="label" tone="muted" numberOfLines={1}>
-          {format(dateOfDay(entry.day), 'EEE d MMM yyyy')} · {entry.name}
+          {formatFullDay(entry.day)} · {entry.name}
         </Text>
         {byKind.map(({ kind, sets }) =>
           kind === 'working' ? (

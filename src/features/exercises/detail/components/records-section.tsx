@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/card';
@@ -8,11 +7,11 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import type { Loading } from '@/engine/lift.types';
 import type { LiftRecords } from '@/engine/records';
-import type { RecordSet } from '@/engine/training-state';
 import { convertWeight, formatWeight } from '@/engine/units';
 import { formatSet } from '@/features/session/set-format';
 import { useSettings } from '@/features/settings/hooks/use-settings';
-import { dateOfDay } from '@/lib/calendar-day';
+import { formatDay } from '@/lib/date-format';
+import { rounded } from '@/lib/numbers';
 
 const BEST_SET_LABELS: Record<Loading, string> = {
   loaded: 'Heaviest set',
@@ -21,8 +20,6 @@ const BEST_SET_LABELS: Record<Loading, string> = {
   bodyweight: 'Most reps',
   timed: 'Longest hold'
 };
-
-const dateOf = ({ day }: RecordSet) => format(dateOfDay(day), 'd MMM yyyy');
 
 interface RecordsSectionProps {
   title: string;
@@ -44,12 +41,12 @@ export function RecordsSection({
         <StatTile
           label={BEST_SET_LABELS[loading]}
           value={formatSet(heaviest, loading)}
-          detail={dateOf(heaviest)}
+          detail={formatDay(heaviest.day)}
         />
         {bestE1rm && e1rm !== null && (
           <StatTile
             label="Estimated 1RM"
-            value={formatWeight(Math.round(e1rm * 10) / 10, unit)}
+            value={formatWeight(rounded(e1rm, 1), unit)}
             detail={`From ${formatSet(bestE1rm, loading)}`}
           />
         )}
@@ -65,7 +62,7 @@ export function RecordsSection({
               >
                 <Text tabular>{formatSet(set, loading)}</Text>
                 <Text variant="label" tone="muted">
-                  {dateOf(set)}
+                  {formatDay(set.day)}
                 </Text>
               </View>
             ))}

@@ -19,12 +19,12 @@ import { dayErrors } from '@/features/programs/editor/draft/draft-errors';
 import type { DayDraft } from '@/features/programs/editor/draft/draft.types';
 import type { ProgramForm } from '@/features/programs/editor/hooks/use-program-form';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
-import { weekdayName, WEEKDAYS } from '@/features/programs/weekdays';
+import { shortWeekday, WEEKDAYS } from '@/features/programs/weekdays';
 import { randomId } from '@/lib/random-id';
 
 const WEEKDAY_OPTIONS = WEEKDAYS.map((value: number) => ({
   value,
-  label: weekdayName(value).slice(0, 3)
+  label: shortWeekday(value)
 }));
 
 interface DaySheetProps {

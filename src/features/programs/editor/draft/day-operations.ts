@@ -4,20 +4,11 @@ import type {
 } from '@/features/programs/editor/draft/draft.types';
 import { copyName, PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { TOO_MANY_DAYS } from '@/features/programs/program.schema';
-import { inWeekOrder, WEEKDAYS } from '@/features/programs/weekdays';
+import { inWeekOrder, trainingSpread } from '@/features/programs/weekdays';
 import { moveItem } from '@/lib/move-item';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 
-/** The usual weekdays for each number of days, with rest spread between them. */
-const SPREADS: readonly (readonly number[])[] = [
-  [],
-  [1],
-  [1, 4],
-  [1, 3, 5],
-  [1, 2, 4, 5],
-  [1, 2, 3, 5, 6]
-];
 const NEXT_FREE = [1, 3, 5, 6, 2, 4, 0];
 const WEEK_IS_FULL = 'A week has seven days. Use a rotation for more.';
 
@@ -44,7 +35,7 @@ export function setSchedule(
 ): ProgramDraft {
   if (weekly === onWeekdays(draft)) return draft;
   if (weekly && draft.days.length > 7) throw new UserError(WEEK_IS_FULL);
-  const spread = weekly ? (SPREADS[draft.days.length] ?? WEEKDAYS) : [];
+  const spread = weekly ? trainingSpread(draft.days.length) : [];
   return {
     ...draft,
     days: draft.days.map((day, at) => ({ ...day, weekday: spread[at] ?? null }))

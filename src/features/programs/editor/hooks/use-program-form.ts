@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 
-import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
+import {
+  hideSnackbar,
+  offerUndo,
+  showSnackbar
+} from '@/components/ui/snackbar';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { useStore } from '@/db/hooks/use-store';
 import type { Program } from '@/db/schema/planning.schema';
@@ -103,10 +107,7 @@ export function useProgramForm(
       return false;
     }
     replace(next);
-    if (undoable) {
-      const onPress = () => replace(draft);
-      showSnackbar({ message: undoable, action: { label: 'Undo', onPress } });
-    }
+    if (undoable) offerUndo(undoable, () => replace(draft));
     return true;
   }
 
