@@ -44,6 +44,17 @@ describe('form', () => {
     assert.deepEqual(new Set(rollsWhile(-1)), new Set([-88]));
   });
 
+  it('the bar of a squat stays over the foot', () => {
+    for (const slug of [
+      'barbell-back-squat',
+      'barbell-low-bar-squat',
+      'barbell-front-squat'
+    ]) {
+      const path = scenesOf(demoOf(slug)).map(({ body }) => body.hands[2]);
+      assert.ok(Math.min(...path) > -3 && Math.max(...path) < 8, slug);
+    }
+  });
+
   it('the upper arms are level under a bar in the front rack', () => {
     for (const { shoulder, elbow } of [
       ...leftArms('barbell-front-squat'),

@@ -147,7 +147,7 @@ export const lateralLunge = (load: Load) =>
       lean: curve(t, [0, 1], [0.5, 12], [1, 42]),
       feet: side =>
         side === LEFT
-          ? { foot: [mix(11, 78, gone), lift, 0], toeOut: 10, travels: true }
+          ? { foot: [mix(11, 74, gone), lift, 0], toeOut: 15, travels: true }
           : { foot: [-11, 0, 0], toeOut: 6 }
     };
   });

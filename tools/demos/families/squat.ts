@@ -21,6 +21,8 @@ interface Squat {
   toeOut?: number;
   /** How far ahead of the ankles the load's balance point ends up. */
   over?: number;
+  /** Where the balance point starts, for a bar that must travel in a straight line. */
+  plumbFrom?: number;
   /** The height of what the lifter stands on. */
   floor?: number;
   view?: Demo['view'];
@@ -38,6 +40,7 @@ export function squat({
   width = 20,
   toeOut = 22,
   over = 5,
+  plumbFrom,
   floor = 0,
   view = [46, 10],
   station
@@ -57,10 +60,11 @@ export function squat({
       };
       const ahead = pointIn(trunkAt(ORIGIN, shape).chest, balance)[2];
       const height = mix(standingHeight(width) - 0.2, depth, t);
-      const trunk = trunkAt(
-        [0, floor + height, mix(0, over - ahead, t ** 0.7)],
-        shape
-      );
+      const hips =
+        plumbFrom !== undefined
+          ? mix(plumbFrom, over, t) - ahead
+          : mix(0, over - ahead, t ** 0.7);
+      const trunk = trunkAt([0, floor + height, hips], shape);
       return {
         trunk,
         arms: load.arms(trunk, t),

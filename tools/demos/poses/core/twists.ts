@@ -63,7 +63,7 @@ export const DEMOS: Demos = {
       const posture = standing({ width: 20, sit: 5, lean: 4 });
       return {
         ...posture,
-        arms: claspedHands(posture.trunk, mix(66, 84, t), mix(25, 57, t))
+        arms: claspedHands(posture.trunk, mix(66, 84, t), mix(25, 59, t))
       };
     },
     props: rep =>

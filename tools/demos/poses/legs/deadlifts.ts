@@ -19,8 +19,8 @@ export const DEMOS: Demos = {
   'barbell-sumo-deadlift': deadlift({
     lean: 54,
     grip: 18,
-    width: 42,
-    toeOut: 38,
+    width: 39,
+    toeOut: 42,
     path: [9, 12],
     view: [26, 10]
   }),

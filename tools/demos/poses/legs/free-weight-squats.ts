@@ -116,7 +116,7 @@ const LANDMINE_LENGTH = 203;
 const LANDMINE_HOLD: Vec = [0, 40, 19];
 
 export const DEMOS: Demos = {
-  'barbell-back-squat': squat({ lean: 37, depth: 42 }),
+  'barbell-back-squat': squat({ lean: 37, depth: 42, plumbFrom: 1 }),
   'barbell-low-bar-squat': {
     ...squat({
       load: barOnBack([0, 47, -12.4], 47),
@@ -124,7 +124,8 @@ export const DEMOS: Demos = {
       depth: 43,
       width: 24,
       toeOut: 28,
-      over: 3
+      over: 3,
+      plumbFrom: -2
     }),
     view: [134, 12]
   },
@@ -132,6 +133,7 @@ export const DEMOS: Demos = {
     load: FRONT_BAR,
     lean: 20,
     depth: 39,
+    plumbFrom: 7,
     view: [46, 6]
   }),
   'barbell-box-squat': boxSquat(barOnBack(), 46),

@@ -78,8 +78,8 @@ export const DEMOS: Demos = {
   ),
   'barbell-good-morning': hinge({
     load: barOnBack(),
-    lean: 74,
-    thighs: 34,
+    lean: 70,
+    thighs: 41,
     width: 15
   }),
   'cable-pull-through': hinge({

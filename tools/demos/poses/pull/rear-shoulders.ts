@@ -188,7 +188,7 @@ export const DEMOS: Demos = {
         [0, mix(153, 165, t), mix(55, 3, t)],
         mix(7, 29, t),
         [1, mix(-0.2, -0.1, t), -0.3],
-        [-1, mix(0.6, 0, t), mix(0.3, -0.2, t)]
+        [-1, mix(0.4, 0, t), mix(-0.4, -0.9, t ** 0.5)]
       )
     }),
     props: rep =>

@@ -68,7 +68,7 @@ export const DEMOS: Demos = {
     view: [108, 14],
     thumb: 0.8,
     pose: t => ({
-      trunk: trunkAt([0, mix(46.5, 29, t), 14], {
+      trunk: trunkAt([0, mix(46.5, 25, t), 14], {
         lean: mix(-6, 4, t),
         protract: -1.5
       }),

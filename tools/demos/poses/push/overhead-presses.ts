@@ -147,7 +147,7 @@ export const DEMOS: Demos = {
         {
           hand: step(
             LANDMINE_HINGE,
-            swing(BACKWARD, UP, mix(37.5, 51, t)),
+            swing(BACKWARD, UP, mix(37.5, 52.6, t)),
             218
           ),
           elbow: [0.3, -1, 0],
