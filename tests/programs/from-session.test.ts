@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { exerciseBySlug } from '@/catalog/exercises';
+import { gymFromPreset } from '@/catalog/gym-presets';
+import { saveGym } from '@/features/gyms/gym.commands';
+import { requestToRepeat } from '@/features/history/repeat-request';
 import { dayChanges } from '@/features/programs/from-session/day-changes';
 import {
   saveAsRoutine,
@@ -9,8 +12,16 @@ import {
 } from '@/features/programs/from-session/session-day.commands';
 import { loadUpdateOffer } from '@/features/programs/from-session/session-day.repository';
 import { addLifts, changeLift } from '@/features/session/lift.commands';
+import { setsLeft } from '@/features/session/next-set';
+import {
+  swapLift,
+  switchGym
+} from '@/features/session/prescribe-again.commands';
 import { finishSession } from '@/features/session/session.commands';
-import { loadSession } from '@/features/session/session.repository';
+import {
+  loadOpenSession,
+  loadSession
+} from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
 import {
   beginDay,
@@ -91,6 +102,55 @@ test('a session as planned, or cut short, offers no update', async () => {
   for (const { id } of [whole, short]) {
     assert.equal(await store.read(reader => loadUpdateOffer(reader, id)), null);
   }
+});
+
+/** One set of a day's squats, then a change, then the lift that took over. */
+async function handedOverSession(change) {
+  const { store } = await openTestStore();
+  const day = dayOf('A', [slotOf('barbell-back-squat', { startWeight: 60 })]);
+  const { id, lifts } = await beginDay(
+    store,
+    await createProgram(store, [day]),
+    day
+  );
+  await logPlanned(store, lifts[0], 0);
+  await change(store, id, lifts[0]);
+  const [, successor] = (await store.read(loadOpenSession))!.lifts;
+  for (const index of setsLeft(successor))
+    await logPlanned(store, successor, index);
+  await finishSession(store, id);
+  return {
+    store,
+    id,
+    offer: await store.read(reader => loadUpdateOffer(reader, id))
+  };
+}
+
+test('a lift swapped part-way is offered as a swap', async () => {
+  const { offer } = await handedOverSession((store, _, lift) =>
+    swapLift(store, lift.id, exerciseBySlug('leg-press').id)
+  );
+  assert.deepEqual(
+    offer!.changes.map(({ label }) => label),
+    ['Swap Barbell Back Squat for Leg Press']
+  );
+});
+
+test('a lift carried on in another gym is still one lift', async () => {
+  const { store, id, offer } = await handedOverSession(async (store, id) => {
+    const gym = gymFromPreset('commercial', 'lb');
+    await saveGym(store, gym);
+    await switchGym(store, id, gym.id);
+  });
+  assert.equal(offer, null);
+
+  const routine = await readProgram(store, await saveAsRoutine(store, id, 'R'));
+  assert.deepEqual(
+    routine.days[0].slots.map(({ sets }) => sets),
+    [3]
+  );
+  const session = await store.read(reader => loadSession(reader, id));
+  assert.equal(requestToRepeat(session!).lifts.length, 1);
 });
 
 test('a swap, extra sets and a new order are each a change', () => {

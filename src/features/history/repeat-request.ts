@@ -1,13 +1,11 @@
+import { joinedLifts } from '@/features/session/joined-lifts';
 import type { SessionRequest } from '@/features/session/session.commands';
 import type { Session } from '@/features/session/session.repository';
 
 /** The lifts that a session did, to be prescribed again from where they stand now. */
-export function requestToRepeat({
-  name,
-  programId,
-  programDayId,
-  lifts
-}: Session): SessionRequest {
+export function requestToRepeat(session: Session): SessionRequest {
+  const { name, programId, programDayId } = session;
+  const lifts = joinedLifts(session.lifts);
   const done = (index: number) => Boolean(lifts[index]?.sets.length);
   return {
     name,

@@ -54,12 +54,13 @@ async function handOver(
 ): Promise<string> {
   const id = randomId();
   const index = lifts.indexOf(lift);
-  const { sessionId, supersetWithNext } = lift;
+  const { sessionId, slotId, supersetWithNext } = lift;
   // Doubling the places leaves a gap after every lift, however many hand over at once.
   await writer.put(sessionLifts, {
     ...successor,
     id,
     sessionId,
+    slotId,
     supersetWithNext,
     position: index * 2 + 1
   });

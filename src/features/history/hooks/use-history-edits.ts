@@ -10,7 +10,11 @@ import {
 } from '@/features/history/history.commands';
 import { logPastSession } from '@/features/history/past-session.commands';
 import type { SessionDetails } from '@/features/history/session-details.schema';
-import { addLifts, changeLift } from '@/features/session/lift.commands';
+import {
+  addLifts,
+  removeLift,
+  restoreLift
+} from '@/features/session/lift.commands';
 import type { SessionRequest } from '@/features/session/session.commands';
 import type { SessionLift } from '@/features/session/session.repository';
 import { logSet, type SetToLog } from '@/features/session/set.commands';
@@ -33,9 +37,9 @@ export function useHistoryEdits() {
       }),
     removeLift: ({ id, exercise }: SessionLift) =>
       attempt(async () => {
-        await changeLift(store, id, { deleted: true });
+        const removal = await removeLift(store, id);
         offerUndo(`${exercise.name} removed`, () =>
-          changeLift(store, id, { deleted: false })
+          restoreLift(store, removal)
         );
       }),
     deleteSession: (sessionId: string) =>

@@ -10,6 +10,7 @@ import {
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { loadProgram } from '@/features/programs/program.repository';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
+import { joinedLifts } from '@/features/session/joined-lifts';
 import {
   loadSession,
   type Session,
@@ -25,7 +26,7 @@ export async function loadDoneLifts(
   session: Session
 ): Promise<DoneLift[]> {
   const prescribe = await loadPrescriber(reader, { day: session.day });
-  const done = session.lifts.filter(lift => workingSets(lift) > 0);
+  const done = joinedLifts(session.lifts).filter(lift => workingSets(lift) > 0);
 
   return done.map(lift => {
     const settings = lift.slot ?? prescribe(lift.exerciseId, null).plan.slot;
