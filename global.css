@@ -90,3 +90,12 @@
     content-visibility: hidden;
   }
 }
+
+/* A phone scales text by itself. A browser is told the scale by src/theme/text-scale.tsx. */
+@utility text-* {
+  @variant web {
+    font-size: calc(
+      --value(--text- *, [length]) * var(--text-scale, 1)
+    ) !important;
+  }
+}

@@ -8,6 +8,8 @@ import { VariableContextProvider } from 'nativewind';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { palettes, type Palette } from '@/theme/palette';
+import { MAX_TEXT_SCALE, TextScaleContext } from '@/theme/text-scale';
+import { useFontScale } from '@/theme/use-font-scale.hook';
 
 type Scheme = keyof typeof palettes;
 
@@ -37,6 +39,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? system : preference;
   const colors = palettes[scheme];
+  const textScale = Math.min(useFontScale(), MAX_TEXT_SCALE);
 
   // The keyboard, pickers and scroll bars are drawn by the system.
   useEffect(() => {
@@ -66,8 +69,10 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
     <SchemeContext value={scheme}>
       <NavigationThemeProvider value={navigationTheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <VariableContextProvider value={cssVariables(colors)}>
-          {children}
+        <VariableContextProvider
+          value={{ ...cssVariables(colors), '--text-scale': String(textScale) }}
+        >
+          <TextScaleContext value={textScale}>{children}</TextScaleContext>
         </VariableContextProvider>
       </NavigationThemeProvider>
     </SchemeContext>

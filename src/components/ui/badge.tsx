@@ -22,7 +22,7 @@ export function Badge({
     <View className={cn('flex-row', className)}>
       <View
         className={cn(
-          'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',
+          'shrink flex-row items-center gap-1 rounded-lg px-2.5 py-1',
           statusFills[tone]
         )}
       >

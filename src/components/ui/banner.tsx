@@ -6,6 +6,7 @@ import { Icon, type IconGlyph } from '@/components/ui/icon';
 import { statusFills, type StatusTone } from '@/components/ui/status-tone';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
 
 interface BannerProps {
   message: string;
@@ -25,6 +26,16 @@ export function Banner({
   className
 }: BannerProps) {
   const isProblem = tone === 'danger' || tone === 'warning';
+  const large = useLargeText();
+  const button = action && (
+    <Button
+      variant="ghost"
+      size="sm"
+      tone={tone}
+      className={large ? '-mb-2 -ml-3 self-start' : 'max-w-[45%]'}
+      {...action}
+    />
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -46,16 +57,9 @@ export function Banner({
         <Text variant="label" tone={title ? 'secondary' : 'default'}>
           {message}
         </Text>
+        {large && button}
       </View>
-      {action && (
-        <Button
-          variant="ghost"
-          size="sm"
-          tone={tone}
-          className="max-w-[45%]"
-          {...action}
-        />
-      )}
+      {!large && button}
     </View>
   );
 }

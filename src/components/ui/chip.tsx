@@ -30,7 +30,7 @@ export function Chip({
     <Touchable
       haptic="select"
       className={cn(
-        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2',
+        'min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2',
         selected ? 'border-primary bg-primary' : 'border-border bg-card',
         className
       )}

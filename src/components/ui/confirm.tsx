@@ -5,6 +5,7 @@ import { Layer } from '@/components/ui/layer';
 import { useOverlayLayer } from '@/components/ui/overlay.store';
 import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
+import { SCROLLS_BY_KEYBOARD } from '@/components/ui/scrolls-by-keyboard';
 
 interface Question {
   title: string;
@@ -72,7 +73,7 @@ export function ConfirmHost() {
     >
       <Scrim onPress={decline} />
       <View className="w-full max-w-96 shrink gap-5 rounded-xl border border-border bg-raised p-5 shadow-lg">
-        <ScrollView contentContainerClassName="gap-2">
+        <ScrollView {...SCROLLS_BY_KEYBOARD} contentContainerClassName="gap-2">
           <Text
             role="heading"
             aria-level={2}

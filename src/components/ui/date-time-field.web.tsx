@@ -6,6 +6,7 @@ import {
 import { Field } from '@/components/ui/field';
 import { cn } from '@/lib/cn';
 import { useTheme } from '@/theme/theme-provider';
+import { useTextScale } from '@/theme/text-scale';
 
 const INPUTS = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
@@ -21,6 +22,8 @@ export function DateTimeField({
   error
 }: DateTimeFieldProps) {
   const { scheme } = useTheme();
+  // The browser keeps a date and its time on one line.
+  const { scaleStyle } = useTextScale(1.3);
   const label = MODE_LABELS[mode];
   const { type, pattern } = INPUTS[mode];
   const asText = (time: number) =>
@@ -36,7 +39,7 @@ export function DateTimeField({
         onChange={event =>
           onChange(parse(event.target.value, pattern, Date.now()).getTime())
         }
-        style={{ colorScheme: scheme }}
+        style={{ ...scaleStyle, colorScheme: scheme }}
         className={cn(
           'min-h-12 w-full rounded-md border bg-card px-3 font-normal text-[16px] text-foreground outline-none',
           error ? 'border-danger' : 'border-border focus:border-primary'

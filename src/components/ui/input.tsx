@@ -7,6 +7,7 @@ import type { Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { cn } from '@/lib/cn';
 import { useTheme } from '@/theme/theme-provider';
+import { useTextScale } from '@/theme/text-scale';
 
 // Gorhom's input lifts its sheet above the keyboard, but throws on blur in a browser.
 const SheetInput =
@@ -34,13 +35,15 @@ export interface InputProps extends TextInputProps {
 /** A bare text input in the app's type and colours, on a screen or in a sheet. */
 export function Input({ className, ...props }: InputProps) {
   const { colors } = useTheme();
+  const { limit, scaleStyle } = useTextScale();
   const Base = useBottomSheetInternal(true) ? SheetInput : TextInput;
   return (
     <Base
       placeholderTextColor={colors.mutedForeground}
       selectionColor={colors.primaryBorder}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={limit}
+      style={scaleStyle}
       {...splitAlignment(
         cn(
           'min-w-0 font-normal text-[16px] text-foreground web:outline-none',

@@ -5,6 +5,9 @@ import { Icon, type IconGlyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
+import { Badge } from '@/components/ui/badge';
+import type { StatusTone } from '@/components/ui/status-tone';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -14,6 +17,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   /** Muted text at the end of the row. */
   value?: string;
+  /** In place of the chevron. Like `value`, it goes under large text. */
+  badge?: { label: string; tone?: StatusTone } | false;
   /** Replaces the chevron. In a row with `onPress` it must not be a control. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -25,11 +30,13 @@ export function ListRow({
   icon,
   leading,
   value,
+  badge,
   trailing,
   destructive,
   className,
   ...props
 }: ListRowProps) {
+  const large = useLargeText();
   const classes = cn('min-h-14 flex-row items-center gap-3 py-2.5', className);
   const content = (
     <>
@@ -44,13 +51,16 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && large ? <Text tone="muted">{value}</Text> : null}
+        {badge && large && <Badge {...badge} />}
       </View>
-      {value ? (
+      {value && !large ? (
         <Text tone="muted" className="max-w-[50%] text-right">
           {value}
         </Text>
       ) : null}
-      {trailing === undefined && props.onPress ? (
+      {badge && !large && <Badge {...badge} />}
+      {trailing === undefined && !badge && props.onPress ? (
         <Icon as={ChevronRight} size={18} tone="muted" />
       ) : (
         trailing

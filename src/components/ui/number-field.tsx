@@ -5,6 +5,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { stepNumber, type Stepping } from '@/lib/step-number';
+import { useLargeText } from '@/theme/text-scale';
 
 interface NumberFieldProps extends TextFieldProps, Partial<Stepping> {
   /** The text as typed. Read it with `parseDecimal`. */
@@ -22,9 +23,12 @@ export function NumberField({
   max,
   unit,
   integer,
+  className,
   inputClassName,
   ...field
 }: NumberFieldProps) {
+  const large = useLargeText();
+
   function stepper(direction: 1 | -1) {
     if (step === undefined) return null;
     return (
@@ -48,6 +52,8 @@ export function NumberField({
       inputMode={integer ? 'numeric' : 'decimal'}
       selectTextOnFocus
       maxLength={10}
+      // Two in a `flex-wrap` row then take a line each.
+      className={cn(large && 'min-w-[55%]', className)}
       inputClassName={cn(
         'font-medium',
         hasSteppers && 'px-0 text-center',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { CompactText } from '@/theme/text-scale';
 
 interface HeaderProps {
   title?: string;
@@ -12,12 +13,14 @@ interface HeaderProps {
 
 export function LargeTitle({ title, subtitle, actions }: HeaderProps) {
   return (
-    <View className="flex-row items-center gap-1 px-4 pt-6 pb-4">
-      <View className="min-h-11 flex-1 justify-center">
-        <Text variant="title">{title}</Text>
-        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    <View className="px-4 pt-6 pb-4">
+      <View className="min-h-11 flex-row items-center gap-1">
+        <Text variant="title" className="flex-1">
+          {title}
+        </Text>
+        <CompactText>{actions}</CompactText>
       </View>
-      {actions}
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
   );
 }

@@ -7,6 +7,8 @@ import { BackHeader, LargeTitle } from '@/components/ui/screen-header';
 import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/go-back';
 import { useWideLayout } from '@/theme/use-wide-layout.hook';
+import { CompactText } from '@/theme/text-scale';
+import { SCROLLS_BY_KEYBOARD } from '@/components/ui/scrolls-by-keyboard';
 
 interface ScreenProps {
   title?: string;
@@ -42,7 +44,9 @@ function Footer({
       className="border-t border-border bg-background"
       style={{ paddingBottom: bottomInset }}
     >
-      <View className={cn(column, 'gap-2 px-4 py-3')}>{children}</View>
+      <View className={cn(column, 'gap-2 px-4 py-3')}>
+        <CompactText>{children}</CompactText>
+      </View>
     </View>
   );
 }
@@ -97,12 +101,15 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {back && (
           <View className={column}>
-            <BackHeader {...header} onBack={back === true ? goBack : back} />
+            <CompactText>
+              <BackHeader {...header} onBack={back === true ? goBack : back} />
+            </CompactText>
           </View>
         )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            {...SCROLLS_BY_KEYBOARD}
             keyboardShouldPersistTaps="handled"
             className="flex-1"
             contentContainerClassName="grow"

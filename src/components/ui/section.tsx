@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
 
 interface SectionProps {
   title: string;
@@ -13,15 +14,16 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children, className }: SectionProps) {
+  const large = useLargeText();
   return (
     <View className={cn('gap-3 pt-2', className)}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <Text
           role="heading"
           aria-level={2}
           variant="overline"
           tone="muted"
-          className="flex-1"
+          className={large ? 'shrink' : 'flex-1'}
         >
           {title}
         </Text>

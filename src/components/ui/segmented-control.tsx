@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
 
 interface SegmentedControlProps<Value> {
   /** Spoken, not shown. */
@@ -19,12 +20,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className
 }: SegmentedControlProps<Value>) {
+  const large = useLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
       className={cn(
-        'flex-row rounded-md border border-border bg-card p-0.5',
+        'flex-row flex-wrap rounded-md border border-border bg-card p-0.5',
         className
       )}
     >
@@ -38,7 +40,8 @@ export function SegmentedControl<Value extends string | number>({
             haptic="select"
             onPress={() => onChange(option.value)}
             className={cn(
-              'min-h-11 flex-1 items-center justify-center rounded-[9px] border px-1 py-1',
+              'min-h-11 items-center justify-center rounded-[9px] border py-1',
+              large ? 'min-w-11 shrink grow px-2' : 'flex-1 px-1',
               chosen
                 ? 'border-primary-border bg-primary-subtle'
                 : 'border-transparent bg-transparent'

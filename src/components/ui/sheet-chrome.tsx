@@ -9,6 +9,7 @@ import Animated, {
 import { IconButton } from '@/components/ui/button';
 import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
+import { CompactText } from '@/theme/text-scale';
 
 interface SheetChrome {
   title: string;
@@ -30,20 +31,22 @@ export function SheetHeader() {
       <View className="mr-2 h-1 w-9 self-center rounded-full bg-border" />
       <View className="flex-row items-start gap-2 pt-1">
         <View className="flex-1 gap-0.5 py-2.5">
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            numberOfLines={2}
-            className="font-semibold"
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="label" tone="muted">
-              {subtitle}
+          <CompactText>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={3}
+              className="font-semibold"
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="label" tone="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </CompactText>
         </View>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>

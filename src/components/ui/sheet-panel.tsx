@@ -20,9 +20,13 @@ import {
 import { cn } from '@/lib/cn';
 import { motion } from '@/lib/motion';
 import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { SCROLLS_BY_KEYBOARD } from '@/components/ui/scrolls-by-keyboard';
+import { CompactText } from '@/theme/text-scale';
 
 const MAX_WIDTH = 560;
 const TOP_GAP = 24;
+// When the window changes size, Gorhom won't move a sheet to the very top, so it stops just short.
+const SHORT_OF_TOP = 2;
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: motion.changeMs, easing: Easing.out(Easing.cubic) };
 
@@ -85,12 +89,18 @@ export function SheetPanel({
     <View
       className={cn(tall && 'flex-1')}
       style={{
-        maxHeight: window.height - topInset - headerHeight - keyboardHeight,
+        maxHeight:
+          window.height -
+          topInset -
+          SHORT_OF_TOP -
+          headerHeight -
+          keyboardHeight,
         paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom
       }}
     >
       {scroll ? (
         <ScrollView
+          {...SCROLLS_BY_KEYBOARD}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={contentClasses}
         >
@@ -108,7 +118,9 @@ export function SheetPanel({
         </View>
       )}
       {footer ? (
-        <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+        <View className="gap-2 border-t border-border px-4 py-3">
+          <CompactText>{footer}</CompactText>
+        </View>
       ) : null}
     </View>
   );

@@ -13,6 +13,7 @@ import {
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { CompactText } from '@/theme/text-scale';
 
 const READ_MS = 4000;
 const DECIDE_MS = 10_000;
@@ -60,18 +61,20 @@ export function SnackbarHost() {
             tone === 'danger' ? 'bg-danger' : 'bg-primary'
           )}
         />
-        <Text className="flex-1 p-3">{message}</Text>
-        {action && (
-          <Button
-            variant="ghost"
-            size="sm"
-            label={action.label}
-            onPress={() => {
-              hideSnackbar();
-              void attempt(action.onPress);
-            }}
-          />
-        )}
+        <CompactText>
+          <Text className="flex-1 p-3">{message}</Text>
+          {action && (
+            <Button
+              variant="ghost"
+              size="sm"
+              label={action.label}
+              onPress={() => {
+                hideSnackbar();
+                void attempt(action.onPress);
+              }}
+            />
+          )}
+        </CompactText>
         <IconButton
           icon={X}
           label="Dismiss"

@@ -2,6 +2,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import type { Tone } from '@/theme/palette';
+import { useLargeText } from '@/theme/text-scale';
 
 interface StatTileProps {
   label: string;
@@ -11,7 +12,7 @@ interface StatTileProps {
   className?: string;
 }
 
-/** Tiles share the width of a `flex-row gap-2` parent. */
+/** Tiles share the width of a `flex-row flex-wrap gap-2` parent. */
 export function StatTile({
   label,
   value,
@@ -19,8 +20,17 @@ export function StatTile({
   tone,
   className
 }: StatTileProps) {
+  const large = useLargeText();
   return (
-    <Card accessible className={cn('flex-1 gap-1 p-3', className)}>
+    <Card
+      accessible
+      className={cn(
+        'flex-1 gap-1 p-3',
+        large &&
+          'min-w-[55%] flex-row flex-wrap items-baseline justify-between gap-x-3',
+        className
+      )}
+    >
       <Text variant="caption" tone="muted">
         {label}
       </Text>

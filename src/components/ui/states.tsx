@@ -32,7 +32,12 @@ export function EmptyState({
         </View>
       )}
       <View className="w-full max-w-80 gap-1">
-        <Text variant="heading" className="text-center">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          className="text-center"
+        >
           {title}
         </Text>
         {message ? (

@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps
 } from 'react-native';
 import { cn } from '@/lib/cn';
+import { useTextScale } from '@/theme/text-scale';
 
 const textClasses = cva('', {
   variants: {
@@ -38,22 +39,37 @@ interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {
   tabular?: boolean;
 }
 
+// Big type grows less than small, as in the phones' own apps.
+const SCALE_LIMITS: Record<string, number> = {
+  readout: 1.2,
+  title: 1.45,
+  section: 1.5,
+  heading: 1.7
+};
+
 export function Text({
   variant,
   tone,
   tabular,
   className,
   style,
+  maxFontSizeMultiplier,
+  numberOfLines,
   ...props
 }: TextProps) {
+  const { limit, large, scaleStyle } = useTextScale(
+    maxFontSizeMultiplier ?? SCALE_LIMITS[variant ?? 'body']
+  );
   return (
     <NativeText
       role={
         variant === 'title' || variant === 'section' ? 'heading' : undefined
       }
-      maxFontSizeMultiplier={variant === 'readout' ? 1.2 : 2}
+      maxFontSizeMultiplier={limit}
+      // Large text needs twice the lines to say as much.
+      numberOfLines={numberOfLines && large ? numberOfLines * 2 : numberOfLines}
       className={cn(textClasses({ variant, tone }), className)}
-      style={tabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      style={[tabular && { fontVariant: ['tabular-nums'] }, scaleStyle, style]}
       {...props}
     />
   );

@@ -40,8 +40,8 @@ export function formatEquipment(gym: Gym): string {
       ...(parts.length > 0 ? parts : [`No free weights (${unit})`]),
       plural(stations.length, 'station')
     ]
-      // No-break spaces, so that a line wraps only between parts.
-      .map(part => part.replace(/ /g, '\u00a0'))
+      // No-break spaces, so that a figure stays with its unit.
+      .map(part => part.replace(/(\d) /g, '$1\u00a0'))
       .join(' · ')
   );
 }

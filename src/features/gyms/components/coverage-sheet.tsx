@@ -62,7 +62,7 @@ function CoverageReport({
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {(['full', 'partial', 'none'] as const).map(level => (
           <StatTile
             key={level}

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 
 import type { Gym } from '@/catalog/gym.types';
 import { ActionSheet } from '@/components/ui/action-sheet';
-import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -36,7 +35,8 @@ export function GymCard({ gym, current, only }: GymCardProps) {
           <ListRow
             title={gym.name}
             subtitle={formatEquipment(gym)}
-            trailing={current ? <Badge label="Current" tone="primary" /> : null}
+            badge={current && { label: 'Current', tone: 'primary' }}
+            trailing={null}
             className="flex-1 py-3"
             onPress={edit}
           />

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { SessionDigest } from '@/features/history/history.repository';
 import { formatTotals } from '@/features/history/session-format';
 import { dateOfDay } from '@/lib/calendar-day';
+import { CompactText } from '@/theme/text-scale';
 
 interface SessionCardProps {
   session: SessionDigest;
@@ -26,15 +27,17 @@ export function SessionCard({ session, showMonth }: SessionCardProps) {
       onPress={() => router.navigate(`/history/${session.id}`)}
     >
       <View className="min-h-14 min-w-12 items-center justify-center rounded-sm bg-muted px-1">
-        <Text variant="overline" tone="muted">
-          {format(date, showMonth ? 'MMM' : 'EEE')}
-        </Text>
-        <Text variant="heading" className="font-semibold">
-          {format(date, 'd')}
-        </Text>
+        <CompactText>
+          <Text variant="overline" tone="muted">
+            {format(date, showMonth ? 'MMM' : 'EEE')}
+          </Text>
+          <Text variant="heading" className="font-semibold">
+            {format(date, 'd')}
+          </Text>
+        </CompactText>
       </View>
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {session.name}
         </Text>
         <Text variant="label" tone="secondary">

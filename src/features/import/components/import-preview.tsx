@@ -58,7 +58,7 @@ export function ImportPreview({ plan, onRematch }: ImportPreviewProps) {
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile label="Sessions" value={String(plan.additions.length)} />
         <StatTile label="Sets" value={String(plan.newSets)} />
         <StatTile

@@ -7,6 +7,7 @@ import { DemoButton } from '@/features/exercises/components/demo-button';
 import type { OpeningLift } from '@/features/onboarding/first-plan';
 import { describeSlot } from '@/features/programs/program-format';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
 
 interface StartingWeightRowProps {
   lift: OpeningLift;
@@ -31,13 +32,14 @@ export function StartingWeightRow({
   error,
   onChange
 }: StartingWeightRowProps) {
+  const large = useLargeText();
   const { exercise, slot, suggestion } = lift;
   const [scheme] = describeSlot(slot, exercise.loading).split(' · ');
   return (
     <View className="gap-1 py-2.5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <DemoButton exercise={exercise} />
-        <View className="flex-1 gap-0.5">
+        <View className={cn('flex-1 gap-0.5', large && 'min-w-[70%]')}>
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="label" tone="muted">
             {[scheme, suggestion !== null && whatTheWeightIs(lift)]

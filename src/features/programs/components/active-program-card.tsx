@@ -42,7 +42,7 @@ export function ActiveProgramCard({ next }: { next: NextDay }) {
       {program.days.map(day => (
         <View
           key={day.id}
-          className="min-h-11 flex-row items-center gap-2 border-t border-border py-2"
+          className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2 border-t border-border py-2"
         >
           <Text variant="strong" className="shrink">
             {day.name}

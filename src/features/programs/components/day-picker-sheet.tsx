@@ -1,4 +1,3 @@
-import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -35,11 +34,7 @@ export function DayPickerSheet({ open, onClose, onPick }: DayPickerSheetProps) {
         key={day.id}
         title={program.kind === 'routine' ? program.name : day.name}
         subtitle={describeDay(day)}
-        trailing={
-          day.id === next?.day.id ? (
-            <Badge label="Next" tone="primary" />
-          ) : undefined
-        }
+        badge={day.id === next?.day.id && { label: 'Next', tone: 'primary' }}
         onPress={() => {
           onClose();
           onPick(program, day);

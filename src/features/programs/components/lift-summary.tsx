@@ -9,6 +9,8 @@ import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thum
 import { describeSlot } from '@/features/programs/program-format';
 import { formatSets } from '@/features/session/set-format';
 import { memoByValue } from '@/lib/memo-by-value';
+import { useLargeText } from '@/theme/text-scale';
+import { cn } from '@/lib/cn';
 
 export interface LiftSummaryProps {
   exercise: Exercise;
@@ -28,11 +30,12 @@ function Summary({
   warning,
   problem
 }: LiftSummaryProps) {
+  const large = useLargeText();
   const dupDay = next?.dupDay === undefined ? null : DUP_DAYS[next.dupDay];
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={large ? 'gap-2' : 'flex-row items-center gap-3'}>
       <ExerciseThumbnail exercise={exercise} size={48} />
-      <View className="flex-1 gap-0.5">
+      <View className={cn('gap-0.5', !large && 'flex-1')}>
         {tag ? (
           <Text variant="caption" tone="info">
             Superset {tag}

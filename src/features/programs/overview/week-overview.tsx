@@ -18,6 +18,7 @@ import {
 import type { PlanningContext } from '@/features/programs/planning-context.repository';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { memoByValue } from '@/lib/memo-by-value';
+import { CompactText } from '@/theme/text-scale';
 
 interface Amount {
   key: string;
@@ -34,22 +35,24 @@ const AmountsCard = memoByValue(function AmountsCard(props: {
   return (
     <Card role="group" aria-label={props.title} className="gap-2">
       <Text variant="strong">{props.title}</Text>
-      {props.amounts.map(({ key, label, value }) => (
-        <View key={key} accessible className="flex-row items-center gap-3">
-          <Text variant="label" tone="secondary" className="w-[32%]">
-            {label}
-          </Text>
-          <View className="h-2 flex-1 overflow-hidden rounded-full bg-muted">
-            <View
-              className="h-2 rounded-full bg-muted-foreground"
-              style={{ width: `${(value / most) * 100}%` }}
-            />
+      <CompactText>
+        {props.amounts.map(({ key, label, value }) => (
+          <View key={key} accessible className="flex-row items-center gap-3">
+            <Text variant="label" tone="secondary" className="w-[45%]">
+              {label}
+            </Text>
+            <View className="h-2 flex-1 overflow-hidden rounded-full bg-muted">
+              <View
+                className="h-2 rounded-full bg-muted-foreground"
+                style={{ width: `${(value / most) * 100}%` }}
+              />
+            </View>
+            <Text variant="label" tabular className="min-w-8 text-right">
+              {value}
+            </Text>
           </View>
-          <Text variant="label" tabular className="min-w-8 text-right">
-            {value}
-          </Text>
-        </View>
-      ))}
+        ))}
+      </CompactText>
       {props.note ? (
         <Text variant="label" tone="muted" className="pt-1">
           {props.note}

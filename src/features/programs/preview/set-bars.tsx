@@ -8,6 +8,7 @@ import {
   hasWeight
 } from '@/features/session/set-format';
 import { cn } from '@/lib/cn';
+import { CompactText } from '@/theme/text-scale';
 
 const TALLEST = 48;
 const PER_LEVEL = 11;
@@ -29,31 +30,34 @@ export function SetBars({ plan }: { plan: LiftPlan }) {
         crowded ? 'gap-0.5' : 'gap-2'
       )}
     >
-      {sets.map(({ weight, reps }, index) => {
-        const level = levels.indexOf(weight);
-        const plus = slot.lastSetAmrap && index === sets.length - 1 ? '+' : '';
-        return (
-          <View key={index} className="max-w-16 flex-1 items-center gap-1">
-            {hasWeight(loading) && (
-              <Text variant={crowded ? 'caption' : 'strong'} tabular>
-                {formatLoad(weight, loading)}
-              </Text>
-            )}
-            <View
-              className={cn(
-                'w-full rounded-t-sm',
-                level > 0 ? 'bg-primary-border' : 'bg-primary'
+      <CompactText>
+        {sets.map(({ weight, reps }, index) => {
+          const level = levels.indexOf(weight);
+          const plus =
+            slot.lastSetAmrap && index === sets.length - 1 ? '+' : '';
+          return (
+            <View key={index} className="max-w-16 flex-1 items-center gap-1">
+              {hasWeight(loading) && (
+                <Text variant={crowded ? 'caption' : 'strong'} tabular>
+                  {formatLoad(weight, loading)}
+                </Text>
               )}
-              style={{ height: TALLEST - level * PER_LEVEL }}
-            />
-            <Text variant="caption" tone="muted" tabular>
-              {loading === 'timed'
-                ? `${reps} s`
-                : `${crowded ? '' : '× '}${reps}${plus}`}
-            </Text>
-          </View>
-        );
-      })}
+              <View
+                className={cn(
+                  'w-full rounded-t-sm',
+                  level > 0 ? 'bg-primary-border' : 'bg-primary'
+                )}
+                style={{ height: TALLEST - level * PER_LEVEL }}
+              />
+              <Text variant="caption" tone="muted" tabular>
+                {loading === 'timed'
+                  ? `${reps} s`
+                  : `${crowded ? '' : '× '}${reps}${plus}`}
+              </Text>
+            </View>
+          );
+        })}
+      </CompactText>
     </View>
   );
 }

@@ -17,6 +17,7 @@ import {
   useNextDay,
   usePrograms
 } from '@/features/programs/hooks/use-programs';
+import { CompactText } from '@/theme/text-scale';
 
 const SHORTCUTS = [
   { label: 'Templates', icon: LayoutList, href: '/templates' },
@@ -57,18 +58,20 @@ export function PlanScreen() {
         </Card>
       )}
       <View className="flex-row gap-2">
-        {SHORTCUTS.map(({ label, icon, href }) => (
-          <Card
-            key={href}
-            className="flex-1 items-center gap-1.5 px-1 py-3"
-            onPress={() => router.navigate(href)}
-          >
-            <Icon as={icon} tone="primary" />
-            <Text variant="label" className="text-center font-medium">
-              {label}
-            </Text>
-          </Card>
-        ))}
+        <CompactText>
+          {SHORTCUTS.map(({ label, icon, href }) => (
+            <Card
+              key={href}
+              className="flex-1 items-center gap-1.5 px-1 py-3"
+              onPress={() => router.navigate(href)}
+            >
+              <Icon as={icon} tone="primary" />
+              <Text variant="label" className="text-center font-medium">
+                {label}
+              </Text>
+            </Card>
+          ))}
+        </CompactText>
       </View>
       <ProgramLists
         programs={programs.filter(({ id }) => id !== next?.program.id)}

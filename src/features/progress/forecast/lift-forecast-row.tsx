@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -32,10 +31,10 @@ export function LiftForecastRow({
       <ListRow
         title={exercise.name}
         subtitle={describeEnds(lift, series)}
-        trailing={
-          deloadWeek ? (
-            <Badge tone="warning" label={`Week ${deloadWeek}`} />
-          ) : undefined
+        badge={
+          deloadWeek
+            ? { label: `Week ${deloadWeek}`, tone: 'warning' }
+            : undefined
         }
         onPress={() => setOpen(true)}
       />

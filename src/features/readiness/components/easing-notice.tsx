@@ -23,7 +23,7 @@ interface SideProps {
 function Side({ label, name, plan }: SideProps) {
   const tone = label === 'Before' ? 'secondary' : 'primary';
   return (
-    <View accessible className="flex-1 gap-0.5">
+    <View accessible className="min-w-[40%] shrink gap-0.5">
       <Text variant="caption" tone="muted">
         {hasWeight(plan.loading) ? `${label} (${plan.unit})` : label}
       </Text>
@@ -51,7 +51,7 @@ function LiftDiff({ lift }: { lift: EasingDiff['lifts'][number] }) {
     <View role="group" aria-label={name} className="gap-1.5">
       <Divider className="mb-1.5" />
       <Text variant="strong">{name}</Text>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-8 gap-y-1.5">
         <Side label="Before" name={false} plan={before.plan} />
         <Side
           label="After"

@@ -10,6 +10,7 @@ import {
 } from '@/engine/recovery/readiness-score';
 import { INPUT_NAMES } from '@/features/readiness/readiness-format';
 import { formatShortDay } from '@/lib/date-format';
+import { CompactText } from '@/theme/text-scale';
 
 /** Today and its baseline, the latest first. */
 export function scoredDays(today: number): number[] {
@@ -25,7 +26,7 @@ function Row({
 }) {
   return (
     <View className="flex-row items-center gap-2">
-      <Text variant="label" tone="secondary" className="w-14">
+      <Text variant="label" tone="secondary" className="w-16">
         {heading}
       </Text>
       {READINESS_INPUTS.map(input => (
@@ -46,27 +47,29 @@ interface ReadingsTableProps {
 export function ReadingsTable({ days, cell, problems }: ReadingsTableProps) {
   return (
     <Card className="gap-2 p-3">
-      <Row
-        heading=""
-        cell={input => (
-          <Text variant="caption" tone="muted" className="text-center">
-            {`${INPUT_NAMES[input].label}\n${INPUT_NAMES[input].unit}`}
-          </Text>
-        )}
-      />
-      {days.map((day, index) => (
-        <View key={day} className="gap-1">
-          <Row
-            heading={index === 0 ? 'Today' : formatShortDay(day)}
-            cell={input => cell(input, day, index)}
-          />
-          {problems?.(index).map(problem => (
-            <Text key={problem} role="alert" variant="label" tone="danger">
-              {problem}
+      <CompactText>
+        <Row
+          heading=""
+          cell={input => (
+            <Text variant="caption" tone="muted" className="text-center">
+              {`${INPUT_NAMES[input].label}\n${INPUT_NAMES[input].unit}`}
             </Text>
-          ))}
-        </View>
-      ))}
+          )}
+        />
+        {days.map((day, index) => (
+          <View key={day} className="gap-1">
+            <Row
+              heading={index === 0 ? 'Today' : formatShortDay(day)}
+              cell={input => cell(input, day, index)}
+            />
+            {problems?.(index).map(problem => (
+              <Text key={problem} role="alert" variant="label" tone="danger">
+                {problem}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </CompactText>
     </Card>
   );
 }

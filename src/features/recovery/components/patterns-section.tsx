@@ -31,7 +31,7 @@ function Patterns({ patterns }: { patterns: MusclePatterns }) {
   const period = `Check-ins in ${PATTERN_WEEKS} weeks`;
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile
           label="Sore"
           value={`${sore} of ${checkins}`}

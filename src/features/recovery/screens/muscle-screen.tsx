@@ -25,7 +25,7 @@ function MuscleDetail({ muscle }: { muscle: Muscle }) {
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile
           label="Now"
           value={label}

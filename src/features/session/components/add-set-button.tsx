@@ -8,11 +8,15 @@ import { addRow } from '@/features/session/hooks/use-set-rows';
 import { openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { haptic } from '@/lib/haptics';
+import { useLargeText } from '@/theme/text-scale';
+import { cn } from '@/lib/cn';
 
 const HOLD_MS = 400;
 
 /** A tap adds a working set. A long press, or the button beside it, offers the other kinds. */
 export function AddSetButton({ lift }: { lift: SessionLift }) {
+  const large = useLargeText();
+  const share = !large && 'flex-1';
   const held = useRef(false);
   const chooseKind = () => openSheet({ kind: 'set-kind', liftId: lift.id });
   const longPress = Gesture.LongPress()
@@ -25,9 +29,9 @@ export function AddSetButton({ lift }: { lift: SessionLift }) {
     });
 
   return (
-    <View className="flex-row gap-1">
+    <View className={cn('gap-1', !large && 'flex-row')}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
-        <View collapsable={false} className="flex-1">
+        <View collapsable={false} className={cn(share)}>
           <Button
             label="Add set"
             icon={Plus}
@@ -46,7 +50,7 @@ export function AddSetButton({ lift }: { lift: SessionLift }) {
         variant="ghost"
         tone="secondary"
         size="sm"
-        className="flex-1"
+        className={cn(share)}
         onPress={chooseKind}
       />
     </View>

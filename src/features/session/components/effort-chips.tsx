@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
+import { CompactText } from '@/theme/text-scale';
 
 const WHOLES = [
   { rpe: 6, word: 'Easy', meaning: '4 or more reps left' },
@@ -53,7 +54,7 @@ const EffortChip = memo(function EffortChip({
       <Text
         variant="caption"
         tone={chosen ? 'onPrimary' : 'muted'}
-        maxFontSizeMultiplier={1.3}
+
         className="-mt-0.5 text-center font-normal"
       >
         {word}
@@ -75,10 +76,12 @@ export function EffortChips({ label, value, onChange }: EffortChipsProps) {
 
   return (
     <View role="radiogroup" aria-label={label} className="gap-1">
-      <View className="flex-row gap-1">{WHOLES.map(chip)}</View>
-      <View className="w-4/5 flex-row gap-1 self-center">
-        {HALVES.map(chip)}
-      </View>
+      <CompactText>
+        <View className="flex-row gap-1">{WHOLES.map(chip)}</View>
+        <View className="w-4/5 flex-row gap-1 self-center">
+          {HALVES.map(chip)}
+        </View>
+      </CompactText>
     </View>
   );
 }

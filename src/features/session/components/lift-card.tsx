@@ -15,6 +15,7 @@ import { focusOn, openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
 import { setRows } from '@/features/session/set-rows';
+import { useLargeText } from '@/theme/text-scale';
 
 interface LiftCardProps {
   lift: SessionLift;
@@ -51,6 +52,7 @@ export const LiftCard = memo(function LiftCard({
   latestSetId,
   partner
 }: LiftCardProps) {
+  const large = useLargeText();
   const { id: liftId, exercise } = lift;
   const { done, total } = countSets([lift]);
 
@@ -74,7 +76,7 @@ export const LiftCard = memo(function LiftCard({
         >
           <View className="flex-1">
             <Text
-              variant={open ? 'heading' : 'strong'}
+              variant={open && !large ? 'heading' : 'strong'}
               tone={lift.skipped ? 'muted' : 'default'}
               numberOfLines={open ? 3 : 2}
               className="font-semibold"

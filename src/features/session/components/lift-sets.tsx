@@ -48,7 +48,7 @@ function ColumnNames({ lift: { exercise, plan } }: { lift: RowLift }) {
   );
   return (
     <View aria-hidden className="flex-row gap-1 pt-1 pr-14">
-      {name('Set', 'w-9 text-center')}
+      {name('Set', '-mr-1 w-11 text-center')}
       {name('Target', 'flex-1')}
       {hasWeight(exercise.loading) &&
         name(plan?.unit ?? '', 'w-15 text-center')}

@@ -41,7 +41,7 @@ export function SetFields({
     (submitted || text[field] !== '') && problems[field];
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {(hasWeight(loading) || text.weight !== '0') && (
         <NumberField
           label={`${weightLabel(loading)} (${unit})`}

@@ -44,8 +44,7 @@ export function SetHeading({ lift, row, last, large }: SetHeadingProps) {
     <>
       <Touchable
         aria-label={`${row.name} options`}
-        hitSlop={{ left: 8 }}
-        className="min-h-11 w-9 items-center justify-center"
+        className="-mr-1 min-h-11 w-11 items-center justify-center"
         onPress={() =>
           openSheet({ ...about, kind: row.logged ? 'logged-set' : 'set-menu' })
         }

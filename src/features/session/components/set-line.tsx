@@ -16,6 +16,7 @@ import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
 import { memoByValue } from '@/lib/memo-by-value';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { CompactText } from '@/theme/text-scale';
 
 interface SetLineProps {
   lift: RowLift;
@@ -70,68 +71,70 @@ function Line({ lift, row, last, record }: SetLineProps) {
       <View
         className={cn('rounded-md p-1 pl-0', logged && 'bg-success-subtle')}
       >
-        <View className="flex-row items-center gap-1">
-          <SetHeading lift={lift} row={row} last={last} />
-          <Touchable
-            aria-label={`Edit ${row.name.toLowerCase()}, ${showsLoad ? `${load} × ` : ''}${count}${logged?.rpe ? ` at RPE ${logged.rpe}` : ''}`}
-            className="flex-row gap-1"
-            onPress={() =>
-              logged
-                ? openSheet({
-                    kind: 'logged-set',
-                    liftId: lift.id,
-                    setId: row.id
-                  })
-                : focusOn(lift.id, row.id)
-            }
-          >
-            {showsLoad && (
-              <Figure logged={logged !== null} className="min-w-15">
-                {load}
-              </Figure>
-            )}
-            <Figure
-              logged={logged !== null}
-              className={showsLoad ? 'min-w-11' : 'min-w-15'}
+        <CompactText>
+          <View className="flex-row items-center gap-1">
+            <SetHeading lift={lift} row={row} last={last} />
+            <Touchable
+              aria-label={`Edit ${row.name.toLowerCase()}, ${showsLoad ? `${load} × ` : ''}${count}${logged?.rpe ? ` at RPE ${logged.rpe}` : ''}`}
+              className="flex-row gap-1"
+              onPress={() =>
+                logged
+                  ? openSheet({
+                      kind: 'logged-set',
+                      liftId: lift.id,
+                      setId: row.id
+                    })
+                  : focusOn(lift.id, row.id)
+              }
             >
-              {count}
-            </Figure>
-          </Touchable>
-          <Touchable
-            role="checkbox"
-            aria-checked={logged !== null}
-            aria-label={
-              logged ? `${row.name} logged` : `Log ${row.name.toLowerCase()}`
-            }
-            className={cn(
-              'min-h-11 w-12 items-center justify-center rounded-sm',
-              !logged && 'border border-border'
-            )}
-            onPress={event => {
-              shieldTap(event);
-              void (logged ? rows.unlog(row) : rows.log(row));
-            }}
-          >
-            <Icon
-              as={Check}
-              tone={logged ? 'success' : 'muted'}
-              strokeWidth={logged ? 3 : 2}
-            />
-            {logged?.rpe ? (
-              <Text
-                variant="caption"
-                tone="success"
-                maxFontSizeMultiplier={1.3}
-                className="-mt-0.5"
+              {showsLoad && (
+                <Figure logged={logged !== null} className="min-w-15">
+                  {load}
+                </Figure>
+              )}
+              <Figure
+                logged={logged !== null}
+                className={showsLoad ? 'min-w-11' : 'min-w-15'}
               >
-                @{logged.rpe}
-              </Text>
-            ) : null}
-          </Touchable>
-        </View>
-        {record && <RecordNote text={record} className="pb-1 pl-10" />}
+                {count}
+              </Figure>
+            </Touchable>
+            <Touchable
+              role="checkbox"
+              aria-checked={logged !== null}
+              aria-label={
+                logged ? `${row.name} logged` : `Log ${row.name.toLowerCase()}`
+              }
+              className={cn(
+                'min-h-11 w-12 items-center justify-center rounded-sm',
+                !logged && 'border border-border'
+              )}
+              onPress={event => {
+                shieldTap(event);
+                void (logged ? rows.unlog(row) : rows.log(row));
+              }}
+            >
+              <Icon
+                as={Check}
+                tone={logged ? 'success' : 'muted'}
+                strokeWidth={logged ? 3 : 2}
+              />
+              {logged?.rpe ? (
+                <Text
+                  variant="caption"
+                  tone="success"
+
+                  className="-mt-0.5"
+                >
+                  @{logged.rpe}
+                </Text>
+              ) : null}
+            </Touchable>
+          </View>
+        </CompactText>
+        {record && <RecordNote text={record} className="pb-1 pl-11" />}
         {logged?.notes ? (
-          <Text variant="label" tone="secondary" className="pb-1 pl-10">
+          <Text variant="label" tone="secondary" className="pb-1 pl-11">
             {logged.notes}
           </Text>
         ) : null}

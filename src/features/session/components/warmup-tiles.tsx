@@ -15,6 +15,7 @@ import type { SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
 import { childId } from '@/lib/ids';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { useLargeText } from '@/theme/text-scale';
 
 /** Suggested warm-ups take derived ids from here up, clear of any working set's. */
 const FIRST_WARMUP_INDEX = 1000;
@@ -25,10 +26,12 @@ function Tile({
   done,
   ...press
 }: TouchableProps & { figures: string; detail: string; done?: boolean }) {
+  const large = useLargeText();
   return (
     <Touchable
       className={cn(
-        'min-h-11 w-[23.5%] items-center justify-center rounded-md border p-1',
+        'min-h-11 items-center justify-center rounded-md border p-1',
+        large ? 'w-[49%]' : 'w-[23.5%]',
         done ? 'border-success-subtle bg-success-subtle' : 'border-border'
       )}
       {...press}

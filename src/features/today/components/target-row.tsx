@@ -10,6 +10,8 @@ import type { Prescription } from '@/engine/prescription.types';
 import { DemoButton } from '@/features/exercises/components/demo-button';
 import { ExplanationSheet } from '@/features/session/components/explanation-sheet';
 import { describeTarget, topSetIndex } from '@/features/today/target-format';
+import { useLargeText } from '@/theme/text-scale';
+import { cn } from '@/lib/cn';
 
 const TONES = {
   progression: 'primary',
@@ -27,6 +29,7 @@ interface TargetRowProps {
 /** What a lift asks for and why. Tapping it opens the Explanation. */
 export function TargetRow({ target, change, warning }: TargetRowProps) {
   const [explaining, setExplaining] = useState(false);
+  const large = useLargeText();
   const { exercise, plan, explanation } = target;
   const { figure, scheme, eachSet } = describeTarget(plan);
   const tone = change && TONES[change.type];
@@ -37,13 +40,11 @@ export function TargetRow({ target, change, warning }: TargetRowProps) {
       <DemoButton exercise={exercise} />
       <Touchable
         accessibilityHint="Shows the rule behind this target"
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5"
+        className="min-h-16 flex-1 flex-row flex-wrap content-center items-center gap-x-3 py-2.5"
         onPress={() => setExplaining(true)}
       >
-        <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={2}>
-            {exercise.name}
-          </Text>
+        <View className={cn('gap-0.5', large ? 'w-full' : 'flex-1')}>
+          <Text variant="strong">{exercise.name}</Text>
           {eachSet && (
             <Text variant="label" tone="secondary">
               {eachSet}
@@ -58,7 +59,13 @@ export function TargetRow({ target, change, warning }: TargetRowProps) {
             </Text>
           )}
         </View>
-        <View className="items-end gap-0.5">
+        <View
+          className={
+            large
+              ? 'shrink flex-row flex-wrap items-baseline gap-x-3'
+              : 'items-end gap-0.5'
+          }
+        >
           <Text
             tone={onlyRepsMoved ? undefined : tone}
             className="font-semibold"

@@ -68,8 +68,8 @@ export function UpcomingCard({
           </View>
         ))}
         {spareLifts > 0 && (
-          <View className="flex-row items-center gap-2 border-t border-border pt-1">
-            <Text variant="label" tone="muted" className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pt-1">
+            <Text variant="label" tone="muted" className="min-w-[45%] flex-1">
               {isShort
                 ? `A short start: ${plural(spareLifts, 'more lift')} later`
                 : 'Every lift of the day'}

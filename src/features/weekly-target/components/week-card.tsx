@@ -10,6 +10,7 @@ import { useSetAway } from '@/features/weekly-target/hooks/use-week';
 import type { Week } from '@/features/weekly-target/week.repository';
 import { cn } from '@/lib/cn';
 import { plural } from '@/lib/plural';
+import { CompactText } from '@/theme/text-scale';
 
 function Legend({ dot, label }: { dot: string; label: string }) {
   return (
@@ -35,9 +36,11 @@ function AwaySwitch({ away }: { away: boolean }) {
       onPress={() => setAway(!away)}
     >
       <SwitchTrack on={away} />
-      <Text variant="caption" tone={away ? 'primary' : 'muted'}>
-        Away
-      </Text>
+      <CompactText>
+        <Text variant="caption" tone={away ? 'primary' : 'muted'}>
+          Away
+        </Text>
+      </CompactText>
     </Touchable>
   );
 }

@@ -12,11 +12,14 @@ import {
   useCustomExerciseActions
 } from '@/features/exercises/custom/use-custom-exercise-actions';
 import { exerciseSummary } from '@/features/exercises/exercise-format';
+import { useLargeText } from '@/theme/text-scale';
+import { cn } from '@/lib/cn';
 
 /** A header button and its sheet, there only while something is archived. */
 export function ArchivedExercises() {
   const archived = useArchivedExercises();
   const { restore } = useCustomExerciseActions();
+  const large = useLargeText();
   const [open, setOpen] = useState(false);
   if (open && archived.length === 0) setOpen(false);
 
@@ -36,13 +39,16 @@ export function ArchivedExercises() {
         contentClassName="gap-0"
       >
         {archived.map(exercise => (
-          <View key={exercise.id} className="flex-row items-center gap-2">
+          <View
+            key={exercise.id}
+            className={cn('gap-2', !large && 'flex-row items-center')}
+          >
             <ListRow
               title={exercise.name}
               subtitle={exerciseSummary(exercise)}
               leading={<ExerciseThumbnail exercise={exercise} size={48} />}
               trailing={null}
-              className="flex-1"
+              className={cn(!large && 'flex-1')}
               onPress={() => {
                 setOpen(false);
                 router.push(`/exercises/${exercise.id}`);

@@ -37,7 +37,7 @@ export function RecordsSection({
 
   return (
     <Section title={title} className="pt-0">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile
           label={BEST_SET_LABELS[loading]}
           value={formatSet(heaviest, loading)}

@@ -20,6 +20,7 @@ import type { ProgramForm } from '@/features/programs/editor/hooks/use-program-f
 import { describeDay } from '@/features/programs/program-format';
 import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { randomId } from '@/lib/random-id';
+import { useLargeText } from '@/theme/text-scale';
 
 const SCHEDULES = [
   { value: 'rotation', label: 'In rotation' },
@@ -66,6 +67,7 @@ export function EditorHeader({
   onEditDay
 }: EditorHeaderProps) {
   const { draft, edit, errors, triedToSave } = form;
+  const large = useLargeText();
   const isProgram = draft.kind === 'program';
   const schedule = onWeekdays(draft) ? 'weekdays' : 'rotation';
   const nameError = dayErrors(errors, draft.days.indexOf(day)).name;
@@ -118,8 +120,8 @@ export function EditorHeader({
           </ChipRow>
         </>
       )}
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className={large ? 'w-full' : 'flex-1'}>
           <Text role="heading" aria-level={2} variant="heading">
             {isProgram ? day.name.trim() || 'Unnamed' : 'Lifts'}
           </Text>
@@ -133,7 +135,7 @@ export function EditorHeader({
             size="sm"
             icon={Pencil}
             label="Edit day"
-            className="-mr-3"
+            className={large ? '-ml-3' : '-mr-3'}
             onPress={onEditDay}
           />
         )}

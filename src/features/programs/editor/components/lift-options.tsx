@@ -37,7 +37,7 @@ export function LiftOptions({ form }: { form: LiftForm }) {
       )}
     >
       {((weighted && slot.repPattern !== 'none') || patternError) && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <SlotNumberField
             form={form}
             name="patternWeightStep"

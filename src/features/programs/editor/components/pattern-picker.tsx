@@ -9,6 +9,7 @@ import {
   PATTERN_NAMES
 } from '@/features/programs/slot-labels';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/theme/text-scale';
 
 const BAR_HEIGHTS: Record<RepPattern, readonly number[]> = {
   none: [20, 20, 20],
@@ -29,6 +30,7 @@ export function PatternPicker({
   flattened,
   onChange
 }: PatternPickerProps) {
+  const large = useLargeText();
   return (
     <Field
       label="Rep pattern"
@@ -42,7 +44,7 @@ export function PatternPicker({
       <View
         role="radiogroup"
         aria-label="Rep pattern"
-        className="flex-row gap-1.5"
+        className="flex-row flex-wrap gap-1.5"
       >
         {REP_PATTERNS.map(pattern => {
           const chosen = pattern === value;
@@ -55,6 +57,7 @@ export function PatternPicker({
               onPress={() => onChange(pattern)}
               className={cn(
                 'flex-1 items-center gap-1.5 rounded-md border px-1 pt-2.5 pb-2',
+                large && 'min-w-[45%]',
                 chosen
                   ? 'border-primary-border bg-primary-subtle'
                   : 'border-border bg-card'

@@ -71,7 +71,7 @@ export function SchemeFields({ form }: { form: LiftForm }) {
         />
       )}
       {model === 'double' && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <SlotNumberField
             {...count}
             name="repMin"

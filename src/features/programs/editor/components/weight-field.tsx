@@ -10,6 +10,7 @@ import type { LiftForm } from '@/features/programs/editor/components/lift-form.t
 import { chosenWeight } from '@/features/programs/editor/draft/slot-draft';
 import type { LiftPreview } from '@/features/programs/preview/program-preview';
 import { SLOT_RANGES } from '@/features/programs/program.schema';
+import { useLargeText } from '@/theme/text-scale';
 
 const NOUNS: Partial<Record<Loading, string>> = {
   weighted: 'added weight',
@@ -45,6 +46,7 @@ interface WeightFieldProps {
 
 /** Shows where the lift stands until the lifter types another weight. */
 export function WeightField({ form, beside }: WeightFieldProps) {
+  const large = useLargeText();
   const { slot, exercise, gymUnit, errors } = form;
   // The field holds still while another one is half typed.
   const [preview, setPreview] = useState(form.preview);
@@ -60,8 +62,8 @@ export function WeightField({ form, beside }: WeightFieldProps) {
       hideLabel
       hint={form.preview && hintFor(form.preview, chosenWeight(slot))}
     >
-      <View className="flex-row gap-3">
-        <View className="flex-[5]">{beside}</View>
+      <View className="flex-row flex-wrap gap-3">
+        <View className={large ? 'w-full' : 'flex-[5]'}>{beside}</View>
         <NumberField
           label={label}
           className="flex-[7]"
