@@ -1,6 +1,7 @@
 import type { Exercise } from '@/catalog/exercise.types';
 import { isCompound, type MovementPattern } from '@/catalog/movement-patterns';
 import { prominence } from '@/catalog/staples';
+import { measuredAlike } from '@/engine/loading/difficulty';
 import type { Muscle } from '@/engine/muscle.types';
 
 const WEIGHTS = {
@@ -40,11 +41,6 @@ function patternLikeness(a: MovementPattern, b: MovementPattern): number {
   return isCompound(a) === isCompound(b) ? 0.2 : 0;
 }
 
-function measure({ loading }: Exercise): 'seconds' | 'reps' | 'weight' {
-  if (loading === 'timed') return 'seconds';
-  return loading === 'bodyweight' ? 'reps' : 'weight';
-}
-
 function likeness(exercise: Exercise, other: Exercise): number {
   const muscles = (each: Exercise) => [
     ...each.primaryMuscles,
@@ -55,7 +51,7 @@ function likeness(exercise: Exercise, other: Exercise): number {
       overlap(exercise.primaryMuscles, other.primaryMuscles) +
     WEIGHTS.allMuscles * overlap(muscles(exercise), muscles(other)) +
     WEIGHTS.pattern * patternLikeness(exercise.pattern, other.pattern) +
-    WEIGHTS.loading * Number(measure(exercise) === measure(other)) +
+    WEIGHTS.loading * Number(measuredAlike(exercise.loading, other.loading)) +
     WEIGHTS.prominence * prominence(other)
   );
 }

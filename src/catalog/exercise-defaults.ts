@@ -2,6 +2,7 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { isCompound } from '@/catalog/movement-patterns';
 import type { Station } from '@/catalog/stations';
 import type { Unit } from '@/engine/lift.types';
+import { isUnloaded } from '@/engine/loading/difficulty';
 
 type Weights = Record<Unit, number>;
 type Setup = Pick<Exercise, 'equipment' | 'loading' | 'pattern' | 'stations'>;
@@ -15,14 +16,14 @@ const OWN_BARS: Partial<Record<Station, Weights>> = {
 };
 
 function defaultIncrement({ loading, stations }: Setup): Weights {
-  if (loading === 'bodyweight' || loading === 'timed') return { kg: 0, lb: 0 };
+  if (isUnloaded(loading)) return { kg: 0, lb: 0 };
   return stations.includes('leg-press')
     ? { kg: 5, lb: 10 }
     : { kg: 2.5, lb: 5 };
 }
 
 function defaultRestSeconds({ equipment, loading, pattern }: Setup): number {
-  const unloaded = loading === 'bodyweight' || loading === 'timed';
+  const unloaded = isUnloaded(loading);
   if (!isCompound(pattern)) return unloaded ? 60 : 90;
   if (equipment === 'barbell') return 180;
   return unloaded ? 90 : 120;

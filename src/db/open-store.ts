@@ -16,6 +16,7 @@ import { SYNCED_TABLES } from '@/db/synced-tables';
 import { inTransaction } from '@/db/transaction';
 import { createValues } from '@/db/values';
 import { createWriter } from '@/db/writer';
+import { createTurnQueue } from '@/lib/turn-queue';
 
 const TABLE_NAMES = [...SYNCED_TABLES, historyRevision].map(getTableName);
 const WRITING_STATEMENT = /^\s*(insert|update|delete)/i;
@@ -83,18 +84,16 @@ export async function openStore({
     health: watched(health)
   };
 
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurnQueue();
   function takeTurn<T>(
     work: () => Promise<T>,
     topics?: Set<string>
   ): Promise<T> {
-    const turn = queue.then(() => {
+    return inTurn(() => {
       topicsRead = topics;
       tablesWritten = new Set();
       return work();
     });
-    queue = turn.catch(() => undefined);
-    return turn;
   }
 
   return {

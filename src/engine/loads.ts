@@ -1,5 +1,6 @@
 import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import type { GymLoads, LiftTraits } from '@/engine/lift.types';
+import { isUnloaded } from '@/engine/loading/difficulty';
 import {
   loadAtOrAbove,
   loadAtOrBelow,
@@ -44,7 +45,7 @@ function solveLoads(exercise: LiftTraits, gym: GymLoads): Loads {
   // A lift that the gym has no equipment for still gets usable steps.
   const step = ownStep || gym.stackStep || (gym.unit === 'kg' ? 2.5 : 5);
 
-  if (loading === 'bodyweight' || loading === 'timed') return NO_LOAD;
+  if (isUnloaded(loading)) return NO_LOAD;
   if (loading === 'assisted') return evenLoads(0, step);
   if (loading === 'weighted' || equipment === 'bodyweight') {
     return ownStep ? evenLoads(0, step) : addedLoads(gym);

@@ -6,6 +6,7 @@ import type { GymLoads } from '@/engine/lift.types';
 import { planLift } from '@/engine/planning/plan-lift';
 import type { LiftRequest } from '@/engine/planning/planning.types';
 import type { LiftPlan } from '@/engine/prescription.types';
+import { countFields } from '@/engine/set-count';
 import type { TrainingState } from '@/engine/training-state';
 
 interface DaysRequest {
@@ -16,22 +17,14 @@ interface DaysRequest {
   sessions: readonly (readonly Pick<LiftRequest, 'exercise' | 'slot'>[])[];
 }
 
-interface PreviewRequest extends Omit<LiftRequest, 'day' | 'easing'> {
-  count: number;
-  /** Today. With it, a lifter back from a break sees the ramp. */
-  day?: number;
-}
-
 /** The sets of a lifter who does exactly what the plan asks. */
 export function setsAsPlanned(plan: LiftPlan): LoggedSet[] {
-  const timed = plan.loading === 'timed';
   return plan.sets.map(({ weight, reps }, plannedIndex) => ({
     kind: 'working',
     plannedIndex,
     weight,
     unit: plan.unit,
-    reps: timed ? 0 : reps,
-    seconds: timed ? reps : null,
+    ...countFields(reps, plan.loading),
     rpe: null,
     adjustmentUndone: false
   }));
@@ -60,12 +53,4 @@ export function previewDays(request: DaysRequest): LiftPlan[][] {
       return plan;
     });
   });
-}
-
-/** The plans of one lift's next `count` sessions. */
-export function previewSessions(request: PreviewRequest): LiftPlan[] {
-  const { state, gym, count } = request;
-  const day = request.day ?? state.lastSession?.day ?? 0;
-  const sessions = Array.from({ length: count }, () => [request]);
-  return previewDays({ state, gym, day, sessions }).flat();
 }

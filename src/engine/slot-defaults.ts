@@ -1,4 +1,5 @@
 import type { LiftTraits, SlotSettings, Unit } from '@/engine/lift.types';
+import { measuredAlike } from '@/engine/loading/difficulty';
 
 /** Only the big lifts rest this long, and they suit fives and a warm-up. */
 const BIG_LIFT_REST_SECONDS = 150;
@@ -45,16 +46,13 @@ export function defaultSlot(
   };
 }
 
-const measureOf = ({ loading }: LiftTraits) =>
-  loading === 'timed' || loading === 'bodyweight' ? loading : 'weight';
-
 /** Keeps the scheme where the new exercise is measured the same way, and never the weights. */
 export function swappedSlot(
   slot: SlotSettings,
   from: LiftTraits,
   to: LiftTraits
 ): SlotSettings {
-  return measureOf(from) === measureOf(to)
+  return measuredAlike(from.loading, to.loading)
     ? { ...slot, startWeight: null, increment: null }
     : defaultSlot(to, slot.unit, { sets: slot.sets });
 }

@@ -5,7 +5,6 @@ import { createCustomExercise } from '@/features/exercises/custom/custom-exercis
 import { loadHistoryCsv } from '@/features/export/history-csv';
 import { freeGymName } from '@/features/gyms/gym.commands';
 import { saveImport } from '@/features/import/import.commands';
-import { copyName } from '@/features/programs/program-limits';
 import {
   describeSession,
   loadExerciseNote,
@@ -13,6 +12,7 @@ import {
 } from '@/features/session/notes.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { changeSet } from '@/features/session/set.commands';
+import { copyName } from '@/lib/free-name';
 import { AWKWARD } from '@tests/durability/awkward-text';
 import { loadAllSessions } from '@tests/durability/journey';
 import {

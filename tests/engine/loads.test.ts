@@ -8,7 +8,6 @@ import {
   platesPerSide,
   stepWeight
 } from '@/engine/loads';
-import { previewSessions } from '@/engine/preview';
 import { suggestStartingWeight } from '@/engine/starting-weight';
 import { formatWeight } from '@/engine/units';
 import { warmupSets } from '@/engine/warmups';
@@ -24,6 +23,7 @@ import {
   POUND_GYM,
   written
 } from '@tests/engine/lifter';
+import { previewLift } from '@tests/support/preview-lift';
 
 const nearest = (exercise, gym, weight) =>
   nearestLoad(loadableWeights(exercise, gym), weight);
@@ -118,7 +118,7 @@ describe('around the working sets', () => {
       const { state, exercise, gym } = lifter;
       const { slot } = lifter.prescribe().plan;
       const before = JSON.stringify(state);
-      const plans = previewSessions({
+      const plans = previewLift({
         state,
         exercise,
         gym,

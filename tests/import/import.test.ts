@@ -8,9 +8,12 @@ import { loadCustomExerciseRows } from '@/features/export/export.repository';
 import { loadHistoryCsv } from '@/features/export/history-csv';
 import { checkFileSize } from '@/features/import/import-limits';
 import { saveImport, undoImport } from '@/features/import/import.commands';
-import { loadFinishedSessions } from '@/features/progression/history-pack.repository';
 import { freshStore, importInto, savedSets } from '@tests/support/import-text';
-import { linearLift, train } from '@tests/support/test-store';
+import {
+  linearLift,
+  loadFinishedSessions,
+  train
+} from '@tests/support/test-store';
 import { loadTotals, planText } from '@tools/csv/import-text';
 
 const HEADER =

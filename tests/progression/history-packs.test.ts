@@ -14,7 +14,6 @@ import {
 } from '@/db/schema/history.schema';
 import { replayHistory } from '@/engine/replay';
 import { toFinishedSession } from '@/features/progression/history-pack';
-import { loadFinishedSessions } from '@/features/progression/history-pack.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import {
   chooseForLift,
@@ -28,6 +27,7 @@ import { loadTrainingState } from '@/features/progression/training-state.reposit
 import { DAY_MS } from '@/lib/durations';
 import {
   linearLift,
+  loadFinishedSessions,
   nextWeight,
   openTestStore,
   train

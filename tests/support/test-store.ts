@@ -2,6 +2,10 @@ import { exerciseBySlug } from '@/catalog/exercises';
 import { STATIONS } from '@/catalog/stations';
 import { gyms } from '@/db/schema/planning.schema';
 import { defaultSlot } from '@/engine/slot-defaults';
+import {
+  loadPackedSessions,
+  loadPacks
+} from '@/features/progression/history-pack.repository';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import {
   finishSession,
@@ -98,4 +102,8 @@ export async function trainTimes({ store, passDays }, lifts, times) {
     passDays(2);
   }
   return sessions;
+}
+
+export async function loadFinishedSessions(reader) {
+  return loadPackedSessions(reader, await loadPacks(reader));
 }

@@ -9,8 +9,8 @@ import { TEMPLATES } from '@/catalog/templates/templates';
 import { UNITS } from '@/engine/lift.types';
 import { isUnloaded } from '@/engine/loading/difficulty';
 import { heaviestLoad } from '@/engine/loading/load-runs';
-import { previewSessions } from '@/engine/preview';
 import { emptyTrainingState } from '@/engine/training-state';
+import { previewLift } from '@tests/support/preview-lift';
 
 const HOME_PRESETS = {
   full: ['commercial'],
@@ -84,7 +84,7 @@ for (const template of TEMPLATES) {
           // From the empty bar, DUP's light day would wait at the bar's weight.
           const startWeight =
             slot.model === 'dup' ? { kg: 60, lb: 135 }[unit] : null;
-          const plans = previewSessions({
+          const plans = previewLift({
             state,
             exercise,
             gym,

@@ -3,14 +3,15 @@ import { gymKits } from '@/catalog/templates/template-kits';
 import type {
   Template,
   TemplateGoal,
-  TemplateKit,
-  TemplateLevel
+  TemplateKit
 } from '@/catalog/templates/template.types';
 import { TEMPLATES } from '@/catalog/templates/templates';
+import type { Experience } from '@/engine/starting-weight';
+import { ranked } from '@/lib/ranked';
 
 interface Lifter {
   goal: TemplateGoal;
-  experience: TemplateLevel;
+  experience: Experience;
   gym: GymEquipment;
   weeklyTarget: number;
 }
@@ -21,7 +22,7 @@ const GOAL_PHRASES: Record<TemplateGoal, string> = {
   general: 'all-round fitness'
 };
 
-const LEVEL_PHRASES: Record<TemplateLevel, string> = {
+const LEVEL_PHRASES: Record<Experience, string> = {
   beginner: 'a beginner',
   intermediate: 'an intermediate lifter',
   advanced: 'an advanced lifter'
@@ -53,21 +54,16 @@ function misfits(template: Template, lifter: Lifter, kits: TemplateKit[]) {
   ];
 }
 
-function compare(a: number[], b: number[]): number {
-  return a.map((value, place) => value - (b[place] ?? 0)).find(Boolean) ?? 0;
-}
-
 /** The template that best suits a lifter, and why in one line. */
 export function pickTemplate(lifter: Lifter): {
   template: Template;
   reason: string;
 } {
   const kits = gymKits(lifter.gym);
-  const { template } = TEMPLATES.filter(({ kit }) => kits.includes(kit))
-    .map(each => ({ template: each, misfits: misfits(each, lifter, kits) }))
-    .reduce((best, next) =>
-      compare(next.misfits, best.misfits) < 0 ? next : best
-    );
+  const template = ranked(
+    TEMPLATES.filter(({ kit }) => kits.includes(kit)),
+    each => misfits(each, lifter, kits)
+  )[0]!;
   const { goal, experience, weeklyTarget } = lifter;
   return {
     template,

@@ -1,7 +1,7 @@
 import type { SlotSettings } from '@/engine/lift.types';
+import type { Experience } from '@/engine/starting-weight';
 
 export type TemplateGoal = 'strength' | 'hypertrophy' | 'general';
-export type TemplateLevel = 'beginner' | 'intermediate' | 'advanced';
 
 /** The equipment that a template is written for. */
 export type TemplateKit =
@@ -37,7 +37,7 @@ export interface Template {
   kit: TemplateKit;
   /** Best suited first. */
   goals: readonly TemplateGoal[];
-  levels: readonly TemplateLevel[];
+  levels: readonly Experience[];
   /** The days rotate in order, so any number of sessions in this range works. */
   daysPerWeek: { min: number; max: number };
   days: readonly TemplateDay[];

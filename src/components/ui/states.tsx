@@ -93,3 +93,15 @@ export function ErrorState({
     </View>
   );
 }
+
+interface Query {
+  data: unknown;
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** A query's failure, or a spinner while it loads. Nothing once it has an answer. */
+export function QueryState({ query }: { query: Query }) {
+  if (query.error) return <ErrorState onRetry={() => void query.refetch()} />;
+  return query.data === undefined ? <LoadingState /> : null;
+}

@@ -1,10 +1,10 @@
 // An engine fed only hits never deloads, so each lift gets a limit that sets can miss.
 import type { FinishedSession, LoggedSet } from '@/engine/history.types';
 import { workingSets } from '@/engine/history/apply-lift';
-import { countOf } from '@/engine/history/best-sets';
 import type { LiftTraits, Loading, Unit } from '@/engine/lift.types';
 import { epleyFactor } from '@/engine/one-rep-max';
 import type { LiftPlan } from '@/engine/prescription.types';
+import { countOf } from '@/engine/set-count';
 import { convertWeight, isSameWeight, TOLERANCE } from '@/engine/units';
 import { clamp, mean } from '@/lib/numbers';
 

@@ -1,5 +1,5 @@
 import type { LoggedSet, PerformedLift } from '@/engine/history.types';
-import { countOf, noteBestSets } from '@/engine/history/best-sets';
+import { noteBestSets } from '@/engine/history/best-sets';
 import { newScheme, schemeInUnit } from '@/engine/history/drafts';
 import { noteEpleys } from '@/engine/history/recent-epleys';
 import { planAsPerformed } from '@/engine/judging/first-plan';
@@ -8,6 +8,7 @@ import { readPerformance } from '@/engine/judging/performance';
 import type { Turn } from '@/engine/judging/turn';
 import { isHarder } from '@/engine/loading/difficulty';
 import type { LiftPlan } from '@/engine/prescription.types';
+import { countOf } from '@/engine/set-count';
 import type {
   LatestWork,
   LiftState,

@@ -3,6 +3,7 @@ import type { Loading } from '@/engine/lift.types';
 import { isUnloaded } from '@/engine/loading/difficulty';
 import { epleyFactor, estimateOneRepMax } from '@/engine/one-rep-max';
 import type { BrokenRecord } from '@/engine/outcome.types';
+import { countOf } from '@/engine/set-count';
 import type { LiftState, RecordSet } from '@/engine/training-state';
 import { convertWeight, tidy } from '@/engine/units';
 import { recordText } from '@/engine/wording/record-text';
@@ -11,11 +12,6 @@ type Bests = Pick<LiftState, 'loading' | 'bestSets' | 'bestEpleySet'>;
 
 /** In kg. Wide enough that 220.46 lb does not beat 100 kg. */
 const MARGIN = 0.01;
-
-/** Reps, or seconds on a timed lift. */
-export function countOf(set: LoggedSet, loading: Loading): number {
-  return loading === 'timed' ? (set.seconds ?? set.reps) : set.reps;
-}
 
 /** Straight sets mostly repeat, and a replay does its sums once for each run of them. */
 function repeats(set: LoggedSet, before: LoggedSet | undefined): boolean {

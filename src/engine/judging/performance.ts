@@ -1,8 +1,8 @@
 import type { LoggedSet } from '@/engine/history.types';
-import { countOf } from '@/engine/history/best-sets';
 import { easierOf, isHarder } from '@/engine/loading/difficulty';
 import { walkSets } from '@/engine/live/walk-sets';
 import type { LiftPlan } from '@/engine/prescription.types';
+import { countOf } from '@/engine/set-count';
 import { isSameWeight } from '@/engine/units';
 
 /** What the planned working sets of one lift came to. */

@@ -9,6 +9,11 @@ export function isUnloaded(loading: Loading): boolean {
   return loading === 'bodyweight' || loading === 'timed';
 }
 
+/** Both take a weight, or both are counted in reps alone, or both in seconds. */
+export function measuredAlike(a: Loading, b: Loading): boolean {
+  return a === b || !(isUnloaded(a) || isUnloaded(b));
+}
+
 /** The way that the weight moves when the lift gets harder. */
 export function harderWay(loading: Loading): 1 | -1 {
   return loading === 'assisted' ? -1 : 1;

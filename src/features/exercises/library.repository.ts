@@ -2,10 +2,11 @@ import { and, asc, desc, eq, exists } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import type { Gym } from '@/catalog/gym.types';
+import { isFinished, setOfLift } from '@/db/history-filters';
 import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import { loadExercises } from '@/features/exercises/exercise.repository';
-import { loadGym, loadGyms } from '@/features/gyms/gym.repository';
+import { loadGymIfAny } from '@/features/gyms/gym.repository';
 
 const RECENT_SESSIONS = 12;
 
@@ -20,7 +21,7 @@ async function loadRecentIds({ db }: Reader): Promise<string[]> {
   const latest = db
     .select({ id: sessions.id, startedAt: sessions.startedAt })
     .from(sessions)
-    .where(and(eq(sessions.state, 'finished'), eq(sessions.deleted, false)))
+    .where(isFinished)
     .orderBy(desc(sessions.startedAt))
     .limit(RECENT_SESSIONS)
     .as('latest');
@@ -32,29 +33,12 @@ async function loadRecentIds({ db }: Reader): Promise<string[]> {
       and(
         eq(sessionLifts.deleted, false),
         exists(
-          db
-            .select({ id: setEntries.id })
-            .from(setEntries)
-            .where(
-              and(
-                eq(setEntries.liftId, sessionLifts.id),
-                eq(setEntries.deleted, false)
-              )
-            )
+          db.select({ id: setEntries.id }).from(setEntries).where(setOfLift)
         )
       )
     )
     .orderBy(desc(latest.startedAt), asc(sessionLifts.position));
   return [...new Set(lifts.map(({ exerciseId }) => exerciseId))];
-}
-
-/** The library can be read before any gym is set up. */
-export async function loadGymIfAny(
-  reader: Reader,
-  gymId: string | null = null
-): Promise<Gym | null> {
-  const gyms = await loadGyms(reader);
-  return gyms.length > 0 ? loadGym(reader, gymId) : null;
 }
 
 export async function loadLibrary(

@@ -1,6 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { customExercises, exerciseNotes } from '@/db/schema/planning.schema';
+import { exerciseNotes } from '@/db/schema/planning.schema';
 import type { Reader } from '@/db/store.types';
 
 export type SessionRecord = [
@@ -96,13 +96,6 @@ export async function loadFinishedIds({ db }: Reader): Promise<string[]> {
     select json_group_array(id order by started_at, id) from sessions
     where state = 'finished' and deleted = 0`);
   return JSON.parse(row?.[0] ?? '[]') as string[];
-}
-
-export function loadCustomExerciseRows({ db }: Reader) {
-  return db
-    .select()
-    .from(customExercises)
-    .where(eq(customExercises.deleted, false));
 }
 
 export function loadExerciseNotes({ db }: Reader) {

@@ -1,8 +1,8 @@
 import type { Reader } from '@/db/store.types';
+import { loadCustomRows } from '@/features/exercises/custom/custom-exercise.repository';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { EXPORT_COLUMNS, guardFormula } from '@/features/export/export-format';
 import {
-  loadCustomExerciseRows,
   loadExerciseNotes,
   loadExportedSessions,
   loadFinishedIds,
@@ -105,7 +105,7 @@ async function recordRows(
   reader: Reader,
   nameOf: (exerciseId: string) => string
 ): Promise<string[]> {
-  const exercises = (await loadCustomExerciseRows(reader)).map(
+  const exercises = (await loadCustomRows(reader)).map(
     ({ id, archived, definition }) =>
       recordRow(
         jsonCell({ exercise: { ...definition, id, archived } }),

@@ -2,12 +2,12 @@ import { MUSCLE_LABELS } from '@/catalog/labels';
 import { isCompound } from '@/catalog/movement-patterns';
 import {
   pickLift,
-  ranked,
   type PickedLift,
   type PickingContext
 } from '@/features/generate/pick-lift';
 import type { Settings } from '@/features/settings/settings.store';
 import { plural } from '@/lib/plural';
+import { ranked } from '@/lib/ranked';
 
 const SESSION_SHAPES = {
   beginner: ['large', 'large', 'large', 'small'],

@@ -3,6 +3,7 @@ import { isCompound } from '@/catalog/movement-patterns';
 import { prominence } from '@/catalog/staples';
 import { MUSCLES, type Muscle } from '@/engine/muscle.types';
 import type { MuscleLoads } from '@/features/recovery/recovery.repository';
+import { ranked } from '@/lib/ranked';
 
 export interface PickingContext {
   muscles: MuscleLoads;
@@ -33,19 +34,6 @@ const TIE_ORDER = [...new Set([...MAIN, ...MUSCLES])];
 export interface PickedLift {
   muscle: Muscle;
   exercise: Exercise;
-}
-
-/** Lowest keys first: each key only settles ties in those before it, and then the order given does. */
-export function ranked<T>(
-  items: readonly T[],
-  keysOf: (item: T) => (number | boolean)[]
-): T[] {
-  return items
-    .map(item => ({ item, keys: keysOf(item).map(Number) }))
-    .sort((a, b) =>
-      a.keys.reduce((order, key, at) => order || key - (b.keys[at] ?? 0), 0)
-    )
-    .map(({ item }) => item);
 }
 
 export function countFatigued(

@@ -9,7 +9,7 @@ import {
   readSettings,
   updateSettings
 } from '@/features/settings/settings.store';
-import { cutText } from '@/lib/cut-text';
+import { freeName } from '@/lib/free-name';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 
@@ -18,17 +18,17 @@ export function saveGym(store: Store, gym: Gym): Promise<void> {
   return store.write(writer => writer.put(gyms, gym));
 }
 
-/** The name and its ending within the length limit, numbered if another gym has it. */
 export function freeGymName(
   all: readonly Gym[],
   base: string,
   ending = ''
 ): string {
-  for (let count = 1; ; count++) {
-    const suffix = count === 1 ? ending : `${ending} ${count}`;
-    const name = cutText(base, GYM_LIMITS.nameLength - suffix.length) + suffix;
-    if (!all.some(gym => gym.name === name)) return name;
-  }
+  return freeName(
+    base,
+    ending,
+    all.map(({ name }) => name),
+    GYM_LIMITS.nameLength
+  );
 }
 
 async function putCopy(writer: Writer, gym: Gym, ending: string): Promise<Gym> {

@@ -15,16 +15,25 @@ export function loadGyms({ db }: Reader): Promise<Gym[]> {
 }
 
 /** The gym with this id, or else the one chosen in settings, or else any. */
+export async function loadGymIfAny(
+  reader: Reader,
+  gymId: string | null = null
+): Promise<Gym | null> {
+  const all = await loadGyms(reader);
+  const chosenId = readSettings(reader).gymId;
+  return (
+    all.find(({ id }) => id === gymId) ??
+    all.find(({ id }) => id === chosenId) ??
+    all[0] ??
+    null
+  );
+}
+
 export async function loadGym(
   reader: Reader,
   gymId: string | null = null
 ): Promise<Gym> {
-  const all = await loadGyms(reader);
-  const chosenId = readSettings(reader).gymId;
-  const gym =
-    all.find(({ id }) => id === gymId) ??
-    all.find(({ id }) => id === chosenId) ??
-    all[0];
+  const gym = await loadGymIfAny(reader, gymId);
   if (!gym) throw new UserError('Add a gym in Settings first.');
   return gym;
 }
@@ -32,6 +41,5 @@ export async function loadGym(
 export async function loadGymList(
   reader: Reader
 ): Promise<{ gyms: Gym[]; current: Gym | null }> {
-  const all = await loadGyms(reader);
-  return { gyms: all, current: all.length > 0 ? await loadGym(reader) : null };
+  return { gyms: await loadGyms(reader), current: await loadGymIfAny(reader) };
 }

@@ -8,6 +8,7 @@ import {
   type SessionRow
 } from '@/db/schema/history.schema';
 import type { Store, Writer } from '@/db/store.types';
+import { measuredAlike } from '@/engine/loading/difficulty';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   checkDetails,
@@ -17,7 +18,6 @@ import {
 import { reviseHistory } from '@/features/progression/history-revision.repository';
 import { beginLiftChange } from '@/features/session/lift-change.repository';
 import { loadSessionRow } from '@/features/session/session.repository';
-import { hasWeight } from '@/features/session/set-format';
 import { calendarDay } from '@/lib/calendar-day';
 import { UserError } from '@/lib/user-error';
 
@@ -126,10 +126,7 @@ export function refileLift(
       (await beginLiftChange(writer, liftId)).exerciseId
     );
     const to = exercises.get(exerciseId);
-    const countedAlike = hasWeight(from.loading)
-      ? hasWeight(to.loading)
-      : from.loading === to.loading;
-    if (!countedAlike) {
+    if (!measuredAlike(from.loading, to.loading)) {
       throw new UserError(
         `${to.name} is logged in another way. Add it as a new lift.`
       );

@@ -1,6 +1,15 @@
 import { startOfMonth } from 'date-fns';
-import { and, asc, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, asc, desc, gte, type SQL } from 'drizzle-orm';
 
+import {
+  beforeDay,
+  fromDay,
+  isFinished,
+  liftOfSession,
+  setOfLift,
+  startedBefore,
+  startedSince
+} from '@/db/history-filters';
 import {
   sessionLifts,
   sessions,
@@ -15,7 +24,6 @@ import {
   type SessionTotals
 } from '@/features/history/session-totals';
 import { readSettings } from '@/features/settings/settings.store';
-import { DAY_MS } from '@/lib/durations';
 
 /** What a list shows of a finished session. */
 export interface SessionDigest
@@ -33,17 +41,6 @@ export interface HistoryPage {
 
 const PAGE_SESSIONS = 20;
 
-const finished = and(
-  eq(sessions.state, 'finished'),
-  eq(sessions.deleted, false)
-);
-
-// The index is on the time, which no time zone puts a whole day from its calendar day.
-export const fromDay = (day: number) =>
-  and(gte(sessions.startedAt, (day - 1) * DAY_MS), gte(sessions.day, day));
-export const beforeDay = (day: number) =>
-  and(lt(sessions.startedAt, (day + 1) * DAY_MS), lt(sessions.day, day));
-
 async function loadStartTimes(
   { db }: Reader,
   within: SQL | undefined,
@@ -52,7 +49,7 @@ async function loadStartTimes(
   const rows = await db
     .select({ startedAt: sessions.startedAt })
     .from(sessions)
-    .where(and(finished, within))
+    .where(and(isFinished, within))
     .orderBy(desc(sessions.startedAt))
     .limit(limit);
   return rows.map(({ startedAt }) => startedAt);
@@ -64,7 +61,7 @@ async function loadDigests(
 ): Promise<SessionDigest[]> {
   const { id, name, day, startedAt, endedAt } = sessions;
   const { kind, weight, unit, reps } = setEntries;
-  const wanted = and(finished, within);
+  const wanted = and(isFinished, within);
   const rows = await reader.db
     .select({ id, name, day, startedAt, endedAt })
     .from(sessions)
@@ -77,15 +74,9 @@ async function loadDigests(
       set: { kind, weight, unit, reps }
     })
     .from(sessions)
-    .innerJoin(sessionLifts, eq(sessionLifts.sessionId, id))
-    .innerJoin(setEntries, eq(setEntries.liftId, sessionLifts.id))
-    .where(
-      and(
-        wanted,
-        eq(sessionLifts.deleted, false),
-        eq(setEntries.deleted, false)
-      )
-    )
+    .innerJoin(sessionLifts, liftOfSession)
+    .innerJoin(setEntries, setOfLift)
+    .where(wanted)
     .orderBy(asc(sessionLifts.position));
   const exercises = await loadExerciseLookup(reader);
 
@@ -119,10 +110,7 @@ export async function loadHistoryPage(
   before: number | null,
   firstVisibleDay: number
 ): Promise<HistoryPage> {
-  const within = and(
-    fromDay(firstVisibleDay),
-    before === null ? undefined : lt(sessions.startedAt, before)
-  );
+  const within = and(fromDay(firstVisibleDay), startedBefore(before));
   const times = await loadStartTimes(reader, within, PAGE_SESSIONS);
   const oldest = times.at(-1);
   if (oldest === undefined) return { sessions: [], next: null };
@@ -132,9 +120,8 @@ export async function loadHistoryPage(
     sessions: await loadDigests(
       reader,
       and(
-        gte(sessions.startedAt, from),
-        lt(sessions.startedAt, before ?? Number.MAX_SAFE_INTEGER),
-        gte(sessions.day, firstVisibleDay)
+        startedSince(from, firstVisibleDay),
+        startedBefore(before ?? Number.MAX_SAFE_INTEGER)
       )
     ),
     next: times.length === PAGE_SESSIONS ? from : null
@@ -152,7 +139,7 @@ export async function loadRecentSessions(
   if (oldest === undefined) return [];
   const digests = await loadDigests(
     reader,
-    and(gte(sessions.startedAt, oldest), gte(sessions.day, firstVisibleDay))
+    startedSince(oldest, firstVisibleDay)
   );
   return digests.slice(0, limit);
 }
@@ -174,7 +161,7 @@ export async function loadSessionDays(
   const rows = await db
     .select({ day: sessions.day })
     .from(sessions)
-    .where(and(finished, fromDay(from), beforeDay(until)));
+    .where(and(isFinished, fromDay(from), beforeDay(until)));
   return rows.map(({ day }) => day);
 }
 

@@ -1,5 +1,6 @@
 import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
+import { countFields } from '@/engine/set-count';
 import { loadGym } from '@/features/gyms/gym.repository';
 import {
   checkDetails,
@@ -52,7 +53,7 @@ export function logPastSession(
         plan,
         explanation
       });
-      const timed = plan.loading === 'timed';
+
       for (const [index, { weight, reps }] of plan.sets.entries()) {
         await writer.put(setEntries, {
           id: childId(liftId, 'set', index),
@@ -64,8 +65,7 @@ export function logPastSession(
           prescribedReps: reps,
           weight,
           unit: plan.unit,
-          reps: timed ? 0 : reps,
-          seconds: timed ? reps : null
+          ...countFields(reps, plan.loading)
         });
       }
     }

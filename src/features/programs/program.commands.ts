@@ -1,7 +1,7 @@
 import { programs, type Program } from '@/db/schema/planning.schema';
 import type { Reader, Store, Writer } from '@/db/store.types';
 import type { ProgramDay } from '@/engine/program.types';
-import { copyName, PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { restructures } from '@/features/programs/program-structure';
 import {
   loadCustomCount,
@@ -20,6 +20,7 @@ import {
 } from '@/features/tier/tier.policy';
 import { readTier } from '@/features/tier/tier.store';
 import { calendarDay } from '@/lib/calendar-day';
+import { copyName } from '@/lib/free-name';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
 

@@ -123,9 +123,3 @@ export async function loadPackedSessions(
     unpackSessions(pack.packed ?? texts.get(pack.period)!)
   );
 }
-
-export async function loadFinishedSessions(
-  reader: Reader
-): Promise<FinishedSession[]> {
-  return loadPackedSessions(reader, await loadPacks(reader));
-}

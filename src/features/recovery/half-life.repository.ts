@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, max, ne } from 'drizzle-orm';
 
+import { isFinished } from '@/db/history-filters';
 import { sessions } from '@/db/schema/history.schema';
 import { sorenessCheckins } from '@/db/schema/tracking.schema';
 import type { Reader, Writer } from '@/db/store.types';
@@ -44,8 +45,7 @@ function loadCorrections({ db }: Reader, sessionId?: string) {
         ne(answer, guess),
         eq(sorenessCheckins.deleted, false),
         eq(sessions.id, sorenessCheckins.sessionId),
-        eq(sessions.state, 'finished'),
-        eq(sessions.deleted, false)
+        isFinished
       )
     )
     .orderBy(asc(sessions.startedAt), asc(sessions.id));
@@ -63,7 +63,7 @@ export async function loadHalfLives(
   const [newest] = await reader.db
     .select({ id: sessions.id, startedAt: sessions.startedAt })
     .from(sessions)
-    .where(and(eq(sessions.state, 'finished'), eq(sessions.deleted, false)))
+    .where(isFinished)
     .orderBy(desc(sessions.startedAt), desc(sessions.id))
     .limit(1);
   const own = newest ? await loadCorrections(reader, newest.id) : [];

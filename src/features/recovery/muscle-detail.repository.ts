@@ -1,13 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
+import { fromDay, isFinished } from '@/db/history-filters';
 import { sessions } from '@/db/schema/history.schema';
 import { sorenessCheckins } from '@/db/schema/tracking.schema';
 import type { Reader } from '@/db/store.types';
 import type { Muscle } from '@/engine/muscle.types';
 import { setsFor } from '@/engine/recovery/fatigue';
 import type { Soreness } from '@/engine/recovery/soreness';
-import { fromDay } from '@/features/history/history.repository';
 import {
   loadWork,
   type SessionWork
@@ -106,8 +106,7 @@ export async function loadMusclePatterns(
     .crossJoin(sorenessCheckins)
     .where(
       and(
-        eq(sessions.state, 'finished'),
-        eq(sessions.deleted, false),
+        isFinished,
         fromDay(start),
         eq(sessionId, sessions.id),
         eq(sorenessCheckins.muscle, muscle),

@@ -1,6 +1,11 @@
-import { and, asc, eq, gte, inArray, ne, sql } from 'drizzle-orm';
+import { and, asc, gte, ne, sql } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
+import {
+  isOpenOrFinished,
+  liftOfSession,
+  setOfLift
+} from '@/db/history-filters';
 import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import type { Work } from '@/engine/recovery/fatigue';
@@ -34,13 +39,10 @@ export async function loadWork(
     .crossJoin(setEntries)
     .where(
       and(
-        inArray(sessions.state, ['active', 'finished']),
-        eq(sessions.deleted, false),
+        isOpenOrFinished,
         gte(sessions.startedAt, since),
-        eq(sessionLifts.sessionId, sessions.id),
-        eq(sessionLifts.deleted, false),
-        eq(setEntries.liftId, sessionLifts.id),
-        eq(setEntries.deleted, false),
+        liftOfSession,
+        setOfLift,
         ne(setEntries.kind, 'warmup')
       )
     )

@@ -75,10 +75,9 @@ export function addLifts(
 }
 
 type LiftChanges = Partial<
-  Pick<SessionLiftRow, 'skipped' | 'deleted' | 'supersetWithNext' | 'notes'>
+  Pick<SessionLiftRow, 'skipped' | 'supersetWithNext' | 'notes'>
 >;
 
-/** A deleted lift keeps its sets, so `{ deleted: false }` brings it back whole. */
 export function changeLift(
   store: Store,
   liftId: string,
@@ -134,7 +133,7 @@ async function markRemoved(
     await writer.patch(sessionLifts, partnerId, { supersetWithNext: !deleted });
 }
 
-/** Gives what `restoreLift` needs to undo it. */
+/** The lift keeps its sets. Gives what `restoreLift` needs to undo it. */
 export function removeLift(store: Store, liftId: string): Promise<Removal> {
   return store.write(async writer => {
     const lift = await beginLiftChange(writer, liftId);

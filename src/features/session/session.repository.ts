@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
+import { isOpen } from '@/db/history-filters';
 import {
   sessionLifts,
   sessions,
@@ -38,7 +39,7 @@ export async function loadOpenSessionRow({
   const [row] = await db
     .select()
     .from(sessions)
-    .where(and(eq(sessions.state, 'active'), eq(sessions.deleted, false)))
+    .where(isOpen)
     .orderBy(desc(sessions.startedAt))
     .limit(1);
   return row ?? null;

@@ -1,5 +1,7 @@
 import type { SetKind } from '@/engine/history.types';
 import type { Loading, Unit } from '@/engine/lift.types';
+import { isUnloaded } from '@/engine/loading/difficulty';
+import { countOf } from '@/engine/set-count';
 import { formatWeight } from '@/engine/units';
 
 /** A logged set, or a planned one, which has no unit and keeps its seconds in `reps`. */
@@ -25,12 +27,7 @@ const SIGNS: Partial<Record<Loading, string>> = {
 };
 
 export function hasWeight(loading: Loading): boolean {
-  return loading !== 'bodyweight' && loading !== 'timed';
-}
-
-/** Reps, or seconds for a hold. */
-export function countOf(set: ShownSet, loading: Loading): number {
-  return loading === 'timed' ? (set.seconds ?? set.reps) : set.reps;
+  return !isUnloaded(loading);
 }
 
 /** "60", "+10" added, "−20" assisted, or "BW" for the body alone. */

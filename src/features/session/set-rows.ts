@@ -2,10 +2,11 @@ import type { SetEntry } from '@/db/schema/history.schema';
 import type { SetKind } from '@/engine/history.types';
 import { liveLift } from '@/engine/live-sets';
 import type { LiveLift, LiveSet } from '@/engine/live.types';
+import { countOf } from '@/engine/set-count';
 import { waitingExtras, type ExtraSet } from '@/features/session/drafts.store';
 import { setsLeft } from '@/features/session/next-set';
 import type { SessionLift } from '@/features/session/session.repository';
-import { countOf, SET_KIND_LABELS } from '@/features/session/set-format';
+import { SET_KIND_LABELS } from '@/features/session/set-format';
 import { childId } from '@/lib/ids';
 
 /** One line of a lift's card: a set that is logged, planned or added. */

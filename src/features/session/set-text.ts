@@ -1,5 +1,5 @@
 import type { Loading } from '@/engine/lift.types';
-import { countOf } from '@/features/session/set-format';
+import { countFields, countOf } from '@/engine/set-count';
 import {
   repsSchema,
   secondsSchema,
@@ -26,7 +26,7 @@ export function readSetText(text: SetText, loading: Loading) {
   const values =
     weight === null || count === null || problems.weight || problems.count
       ? null
-      : { weight, reps: timed ? 0 : count, seconds: timed ? count : null };
+      : { weight, ...countFields(count, loading) };
   return { values, problems };
 }
 

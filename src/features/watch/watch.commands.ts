@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { sessionLifts } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
 import { storedValue } from '@/db/values';
+import { countFields } from '@/engine/set-count';
 import {
   shiftRest,
   stopRest,
@@ -48,7 +49,7 @@ export async function logFromWatch(
   ) {
     throw new UserError('That set is no longer in the session.');
   }
-  const timed = lift.plan.loading === 'timed';
+
   const restBefore = storedRest.read(store);
   const setId = await logSet(store, {
     liftId,
@@ -56,8 +57,7 @@ export async function logFromWatch(
     weight,
     unit,
     seenChange,
-    reps: timed ? 0 : count,
-    seconds: timed ? count : null
+    ...countFields(count, lift.plan.loading)
   });
 
   // The rest began on the wrist, however long the message took.

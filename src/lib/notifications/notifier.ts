@@ -1,3 +1,5 @@
+import { createTurnQueue } from '@/lib/turn-queue';
+
 import type * as Expo from 'expo-notifications';
 
 // iOS refuses a date that is under a second away.
@@ -31,12 +33,7 @@ export function createNotifier(
   now: () => number = Date.now
 ): Notifier {
   // In order, or a slow schedule could outlive the cancel that followed it.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = queue.then(work);
-    queue = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = createTurnQueue();
 
   async function access(): Promise<NotificationAccess> {
     const { granted, canAskAgain } = await expo.getPermissionsAsync();

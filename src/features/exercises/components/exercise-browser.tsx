@@ -12,6 +12,7 @@ import {
   ExerciseGroups,
   type RowBehaviour
 } from '@/features/exercises/components/exercise-groups';
+import { nameKey } from '@/features/exercises/custom/custom-exercise.schema';
 import {
   NO_FILTERS,
   type ExerciseFilters,
@@ -53,9 +54,8 @@ export function ExerciseBrowser({
   const groups = finder?.find(filters, { allows, suggested }) ?? [];
   const count = groups.reduce((sum, group) => sum + group.exercises.length, 0);
 
-  const exists = library?.exercises.some(
-    each => each.name.toLowerCase() === name.toLowerCase()
-  );
+  const key = nameKey(name);
+  const exists = library?.exercises.some(each => nameKey(each.name) === key);
 
   const total =
     groups.length > 1 ? `${count} in all` : plural(count, 'exercise');

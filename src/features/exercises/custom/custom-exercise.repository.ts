@@ -18,7 +18,7 @@ export interface ExerciseUsage {
   programs: number;
 }
 
-function loadRows({ db }: Reader) {
+export function loadCustomRows({ db }: Reader) {
   return db
     .select()
     .from(customExercises)
@@ -39,7 +39,7 @@ export async function loadTakenNames(
   reader: Reader,
   exceptId: string | null
 ): Promise<TakenName[]> {
-  const rows = await loadRows(reader);
+  const rows = await loadCustomRows(reader);
   return [
     ...BUNDLED_EXERCISES.map(({ id, name }) => ({ id, name, archived: false })),
     ...rows.map(({ id, definition, archived }) => ({
@@ -53,7 +53,7 @@ export async function loadTakenNames(
 export async function loadArchivedExercises(
   reader: Reader
 ): Promise<Exercise[]> {
-  const rows = await loadRows(reader);
+  const rows = await loadCustomRows(reader);
   return rows.filter(row => row.archived).map(toExercise);
 }
 

@@ -10,7 +10,7 @@ import {
   loadExerciseLookup,
   loadExercises
 } from '@/features/exercises/exercise.repository';
-import { loadGymIfAny } from '@/features/exercises/library.repository';
+import { loadGymIfAny } from '@/features/gyms/gym.repository';
 
 const SIMILAR_SHOWN = 3;
 

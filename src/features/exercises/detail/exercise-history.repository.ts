@@ -5,11 +5,18 @@ import {
   eq,
   exists,
   getTableColumns,
-  gte,
-  lt,
   type SQL
 } from 'drizzle-orm';
 
+import {
+  beforeDay,
+  fromDay,
+  isFinished,
+  liftOfSession,
+  setOfLift,
+  startedBefore,
+  startedSince
+} from '@/db/history-filters';
 import {
   sessionLifts,
   sessions,
@@ -21,7 +28,6 @@ import type { Reader } from '@/db/store.types';
 import { liftRecords, type LiftRecords } from '@/engine/records';
 import { replayHistory } from '@/engine/replay';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
-import { beforeDay, fromDay } from '@/features/history/history.repository';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 
 const PAGE_LIFTS = 20;
@@ -50,17 +56,10 @@ export interface VisibleRecords {
 function finishedLiftsOf(exerciseId: string) {
   return and(
     eq(sessionLifts.exerciseId, exerciseId),
-    eq(sessionLifts.deleted, false),
-    eq(sessions.id, sessionLifts.sessionId),
-    eq(sessions.state, 'finished'),
-    eq(sessions.deleted, false)
+    liftOfSession,
+    isFinished
   );
 }
-
-const setsOfLift = and(
-  eq(setEntries.liftId, sessionLifts.id),
-  eq(setEntries.deleted, false)
-);
 
 async function loadStartTimes(
   { db }: Reader,
@@ -77,7 +76,7 @@ async function loadStartTimes(
         finishedLiftsOf(exerciseId),
         within,
         exists(
-          db.select({ id: setEntries.id }).from(setEntries).where(setsOfLift)
+          db.select({ id: setEntries.id }).from(setEntries).where(setOfLift)
         )
       )
     )
@@ -100,7 +99,7 @@ async function loadEntries(
     .from(sessions)
     .crossJoin(sessionLifts)
     .crossJoin(setEntries)
-    .where(and(finishedLiftsOf(exerciseId), within, setsOfLift))
+    .where(and(finishedLiftsOf(exerciseId), within, setOfLift))
     .orderBy(
       desc(startedAt),
       asc(id),
@@ -124,7 +123,7 @@ export async function loadExerciseHistory(
   exerciseId: string,
   firstVisibleDay: number
 ): Promise<ExerciseHistoryPage> {
-  const upTo = before === null ? undefined : lt(sessions.startedAt, before);
+  const upTo = startedBefore(before);
   const within = and(fromDay(firstVisibleDay), upTo);
   const times = await loadStartTimes(reader, exerciseId, within, PAGE_LIFTS);
   const oldest = times.at(-1);
@@ -133,11 +132,7 @@ export async function loadExerciseHistory(
     entries: await loadEntries(
       reader,
       exerciseId,
-      and(
-        gte(sessions.startedAt, oldest),
-        upTo,
-        gte(sessions.day, firstVisibleDay)
-      )
+      and(startedSince(oldest, firstVisibleDay), upTo)
     ),
     next: times.length === PAGE_LIFTS ? oldest : null
   };

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useGeneratedSession } from '@/features/generate/hooks/use-generated-session';
 import { listMuscles } from '@/features/recovery/recovery-format';
@@ -21,9 +21,8 @@ function Generated({
 }: {
   query: ReturnType<typeof useGeneratedSession>;
 }) {
-  const { data, error, refetch } = query;
-  if (error) return <ErrorState onRetry={() => void refetch()} />;
-  if (data === undefined) return <LoadingState />;
+  const { data } = query;
+  if (query.error || data === undefined) return <QueryState query={query} />;
   if (data === null) {
     return (
       <EmptyState

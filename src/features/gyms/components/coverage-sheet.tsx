@@ -17,7 +17,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { StatTile } from '@/components/ui/stat-tile';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
 import { plural } from '@/lib/plural';
@@ -104,7 +104,8 @@ interface CoverageSheetProps {
 }
 
 export function CoverageSheet({ gym, onClose }: CoverageSheetProps) {
-  const { data: exercises, error, refetch } = useGymExercises();
+  const query = useGymExercises();
+  const exercises = query.data;
   return (
     <Sheet
       open={gym !== null}
@@ -113,8 +114,7 @@ export function CoverageSheet({ gym, onClose }: CoverageSheetProps) {
       subtitle={gym?.name}
       size="tall"
     >
-      {error && <ErrorState onRetry={() => void refetch()} />}
-      {!error && !exercises && <LoadingState />}
+      <QueryState query={query} />
       {gym && exercises && <CoverageReport gym={gym} exercises={exercises} />}
     </Sheet>
   );

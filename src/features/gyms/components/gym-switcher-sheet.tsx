@@ -5,7 +5,7 @@ import type { Gym } from '@/catalog/gym.types';
 import { Button } from '@/components/ui/button';
 import { OptionCard } from '@/components/ui/option-card';
 import { Sheet } from '@/components/ui/sheet';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { QueryState } from '@/components/ui/states';
 import { formatEquipment } from '@/features/gyms/gym-format';
 import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 
@@ -23,7 +23,8 @@ export function GymSwitcherSheet({
   gymId,
   onPick
 }: GymSwitcherSheetProps) {
-  const { data, error, refetch } = useGymList();
+  const query = useGymList();
+  const { data } = query;
   return (
     <Sheet
       open={open}
@@ -31,8 +32,7 @@ export function GymSwitcherSheet({
       title="Switch gym"
       subtitle="Weights fit the gym. Progress is kept."
     >
-      {error && <ErrorState onRetry={() => void refetch()} />}
-      {!error && !data && <LoadingState />}
+      <QueryState query={query} />
       <View role="radiogroup" aria-label="Gym" className="gap-2">
         {data?.gyms.map(gym => (
           <OptionCard

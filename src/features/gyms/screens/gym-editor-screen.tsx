@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { GYM_PRESETS, gymFromPreset } from '@/catalog/gym-presets';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, QueryState } from '@/components/ui/states';
 import { GymForm } from '@/features/gyms/components/gym-form';
 import { freeGymName } from '@/features/gyms/gym.commands';
 import { useGymList } from '@/features/gyms/hooks/use-gym-list';
@@ -16,7 +16,8 @@ export function GymEditorScreen() {
     id: string;
     preset?: string;
   }>();
-  const { data, error, refetch } = useGymList();
+  const query = useGymList();
+  const { data } = query;
   const { unit } = useSettings();
   const actions = useGymActions();
   const presetId = GYM_PRESETS.find(each => each.id === preset)?.id;
@@ -32,8 +33,7 @@ export function GymEditorScreen() {
   if (!gym) {
     return (
       <Screen title={title} back>
-        {error && <ErrorState onRetry={() => void refetch()} />}
-        {!error && !data && <LoadingState />}
+        <QueryState query={query} />
         {data && (
           <EmptyState
             title="This gym was deleted"

@@ -6,13 +6,14 @@ import { GYM_PRESETS } from '@/catalog/gym-presets';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, QueryState } from '@/components/ui/states';
 import { GymCard } from '@/features/gyms/components/gym-card';
 import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 
 export function GymsScreen() {
   const [adding, setAdding] = useState(false);
-  const { data, error, refetch } = useGymList();
+  const query = useGymList();
+  const { data } = query;
 
   return (
     <Screen
@@ -28,8 +29,7 @@ export function GymsScreen() {
         />
       }
     >
-      {error && <ErrorState onRetry={() => void refetch()} />}
-      {!error && !data && <LoadingState />}
+      <QueryState query={query} />
       {data?.gyms.length === 0 && (
         <EmptyState
           title="No gym yet"

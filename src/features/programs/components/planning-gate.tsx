@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, QueryState } from '@/components/ui/states';
 import {
   usePlanning,
   type Planning
@@ -19,7 +19,8 @@ export function PlanningGate({
   programId,
   children
 }: PlanningGateProps) {
-  const { data, error, refetch } = usePlanning(programId);
+  const query = usePlanning(programId);
+  const { data } = query;
   if (data && (data.program || programId === null)) return children(data);
 
   return (
@@ -30,7 +31,7 @@ export function PlanningGate({
           message="Its sessions are still in your history."
         />
       )}
-      {!data && (error ? <ErrorState onRetry={refetch} /> : <LoadingState />)}
+      <QueryState query={query} />
     </Screen>
   );
 }

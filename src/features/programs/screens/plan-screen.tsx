@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { ActiveProgramCard } from '@/features/programs/components/active-program-card';
 import { ProgramLists } from '@/features/programs/components/program-lists';
@@ -26,14 +26,15 @@ const SHORTCUTS = [
 ] as const;
 
 export function PlanScreen() {
-  const { data: programs, error, refetch } = usePrograms();
+  const query = usePrograms();
+  const programs = query.data;
   const { data: next } = useNextDay();
   const drafts = useDrafts(programs ?? []);
 
   if (!programs) {
     return (
       <Screen title="Plan">
-        {error ? <ErrorState onRetry={refetch} /> : <LoadingState />}
+        <QueryState query={query} />
       </Screen>
     );
   }

@@ -1,13 +1,13 @@
 import { Card } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Section } from '@/components/ui/section';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { BodyweightSheet } from '@/features/progress/bodyweight/bodyweight-sheet';
 import { SeriesChart } from '@/features/progress/chart/series-chart';
 import { SeriesList } from '@/features/progress/chart/series-list';
 import { useRange } from '@/features/progress/hooks/use-range';
 import { NoteCard } from '@/features/progress/components/note-card';
-import { QueryState } from '@/features/progress/components/query-state';
 import {
   useBodyweight,
   useBodyweightEntry,

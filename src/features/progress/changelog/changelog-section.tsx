@@ -8,13 +8,13 @@ import { ListCard } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import {
   summariseWeek,
   type ChangelogWeek
 } from '@/features/progress/changelog/changelog';
 import { NoteCard } from '@/features/progress/components/note-card';
-import { QueryState } from '@/features/progress/components/query-state';
 import { useChangelog } from '@/features/progress/hooks/use-changelog';
 import { weekStart } from '@/lib/calendar-day';
 import { formatDay } from '@/lib/date-format';

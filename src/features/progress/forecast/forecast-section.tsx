@@ -6,9 +6,9 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { NoteCard } from '@/features/progress/components/note-card';
-import { QueryState } from '@/features/progress/components/query-state';
 import {
   DATA_NEEDED,
   describeWeek

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { formatWeight } from '@/engine/units';
 import { formatValue } from '@/features/progress/chart/series';
 import { NoteCard } from '@/features/progress/components/note-card';
-import { QueryState } from '@/features/progress/components/query-state';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
 import { GoalSheet } from '@/features/progress/goals/goal-sheet';
 import type { Goal } from '@/features/progress/goals/goal.repository';
@@ -70,7 +70,7 @@ export function GoalsSection() {
       title="Goals"
       action={{ label: 'Add goal', onPress: () => sheet.edit() }}
     >
-      {!goals && <QueryState query={query} />}
+      <QueryState query={query} />
       {goals?.length === 0 && (
         <NoteCard>
           Set a one-rep max to aim for, and see when you could reach it.

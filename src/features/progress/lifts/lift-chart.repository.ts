@@ -1,11 +1,16 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Exercise } from '@/catalog/exercise.types';
+import {
+  fromDay,
+  isOpenOrFinished,
+  liftOfSession,
+  setOfLift
+} from '@/db/history-filters';
 import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import type { Unit } from '@/engine/lift.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
-import { fromDay } from '@/features/history/history.repository';
 import {
   chartLift,
   type ChartedSet,
@@ -28,22 +33,17 @@ async function loadFinishedLifts(
 ): Promise<TrainedLift[]> {
   const { lifts } = await loadTrainingState(reader);
   const exercises = await loadExerciseLookup(reader);
-  const lastIds = Object.values(lifts).flatMap(
-    ({ lastSessionId }) => lastSessionId ?? []
-  );
-  const rows = await reader.db
-    .select({ id: sessions.id, day: sessions.day })
-    .from(sessions)
-    .where(inArray(sessions.id, lastIds));
-  const days = new Map(rows.map(({ id, day }) => [id, day]));
+
   const heaviest = ({ exercise }: TrainedLift) =>
     lifts[exercise.id]?.bestSets[0]?.load ?? 0;
 
   return Object.entries(lifts)
-    .flatMap(([id, { lastSessionId }]) => {
+    .flatMap(([id, { lastSessionId, lastDay }]) => {
       const exercise = exercises.find(id);
-      const lastDay = days.get(lastSessionId ?? '') ?? -1;
-      return exercise && lastDay >= firstDay ? { exercise, lastDay } : [];
+
+      return exercise && lastSessionId && lastDay >= firstDay
+        ? { exercise, lastDay }
+        : [];
     })
     .sort((a, b) => b.lastDay - a.lastDay || heaviest(b) - heaviest(a));
 }
@@ -96,15 +96,12 @@ export async function loadLiftChart(
     .crossJoin(setEntries)
     .where(
       and(
-        inArray(sessions.state, ['active', 'finished']),
-        eq(sessions.deleted, false),
+        isOpenOrFinished,
         fromDay(firstDay),
-        eq(sessionLifts.sessionId, sessions.id),
+        liftOfSession,
         eq(sessionLifts.exerciseId, exerciseId),
-        eq(sessionLifts.deleted, false),
-        eq(setEntries.liftId, sessionLifts.id),
-        eq(setEntries.kind, 'working'),
-        eq(setEntries.deleted, false)
+        setOfLift,
+        eq(setEntries.kind, 'working')
       )
     );
 

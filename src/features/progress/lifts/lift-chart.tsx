@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { Disclosure } from '@/components/ui/disclosure';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SeriesChart } from '@/features/progress/chart/series-chart';
 import { SeriesList } from '@/features/progress/chart/series-list';
 import { useRange } from '@/features/progress/hooks/use-range';
-import { QueryState } from '@/features/progress/components/query-state';
 import { useLiftChart } from '@/features/progress/hooks/use-lifts';
 import type { TrainedLift } from '@/features/progress/lifts/lift-chart.repository';
 import {

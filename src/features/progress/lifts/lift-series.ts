@@ -2,13 +2,14 @@ import type { LoggedSet } from '@/engine/history.types';
 import type { Loading, Unit } from '@/engine/lift.types';
 import { harderWay } from '@/engine/loading/difficulty';
 import { estimateOneRepMax } from '@/engine/one-rep-max';
+import { countOf } from '@/engine/set-count';
 import { convertWeight } from '@/engine/units';
 import {
   MOST_DOTS,
   type Series,
   type SeriesPoint
 } from '@/features/progress/chart/series';
-import { countOf, formatSet, hasWeight } from '@/features/session/set-format';
+import { formatSet, hasWeight } from '@/features/session/set-format';
 
 export type Measure = 'e1rm' | 'weight' | 'count';
 export type ChartedSet = Pick<

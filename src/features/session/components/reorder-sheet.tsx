@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { supersetGroups } from '@/features/session/next-set';
 import type { SessionLift } from '@/features/session/session.repository';
+import { moveItem } from '@/lib/move-item';
 
 interface ReorderSheetProps {
   lifts: readonly SessionLift[];
@@ -23,9 +24,11 @@ export function ReorderSheet({
   const groups = supersetGroups(lifts);
 
   function move(from: number, to: number) {
-    const order = [...groups];
-    order.splice(to, 0, ...order.splice(from, 1));
-    onReorder(order.flat().map(({ id }) => id));
+    onReorder(
+      moveItem(groups, from, to)
+        .flat()
+        .map(({ id }) => id)
+    );
   }
 
   return (

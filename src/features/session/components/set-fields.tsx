@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { NumberField } from '@/components/ui/number-field';
 import type { Exercise } from '@/catalog/exercise.types';
+import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import type { Unit } from '@/engine/lift.types';
 import { stepWeight } from '@/engine/loads';
 import type { Loads } from '@/engine/prescription.types';
@@ -54,7 +55,7 @@ export function SetFields({
               ? (value, direction) => stepWeight(loads, value, direction)
               : exercise.increment[unit] || 1
           }
-          max={1000}
+          max={ENTRY_LIMITS.weight.max}
           returnKeyType="done"
           onChangeText={weight => onChange({ weight })}
           onSubmitEditing={onSubmit}
@@ -68,7 +69,7 @@ export function SetFields({
         value={text.count}
         error={error('count')}
         step={timed ? 5 : 1}
-        max={timed ? 3600 : 100}
+        max={ENTRY_LIMITS[timed ? 'seconds' : 'reps'].max}
         returnKeyType="done"
         onChangeText={count => onChange({ count })}
         onSubmitEditing={onSubmit}

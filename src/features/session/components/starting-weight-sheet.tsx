@@ -3,6 +3,7 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { Button } from '@/components/ui/button';
 import { NumberField } from '@/components/ui/number-field';
 import { Sheet } from '@/components/ui/sheet';
+import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import { stepWeight } from '@/engine/loads';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { weightLabel } from '@/features/session/set-format';
@@ -55,7 +56,7 @@ export function StartingWeightSheet({
         value={text}
         error={problem}
         step={(value, direction) => stepWeight(plan.loads, value, direction)}
-        max={1000}
+        max={ENTRY_LIMITS.weight.max}
         onChangeText={setText}
         onSubmitEditing={save}
       />

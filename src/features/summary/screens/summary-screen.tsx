@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { QueryState } from '@/components/ui/states';
 import { FinishedSessionGate } from '@/features/history/components/finished-session-gate';
 import { SessionStats } from '@/features/history/components/session-stats';
 import { formatStart } from '@/features/history/session-format';
@@ -19,17 +19,16 @@ import { useSummary } from '@/features/summary/hooks/use-summary';
 
 function SessionSummary({ session }: { session: Session }) {
   const { from } = useLocalSearchParams<{ from?: string }>();
-  const { data: summary, error, refetch } = useSummary(session.id);
+  const query = useSummary(session.id);
+  const summary = query.data;
   const results = summary ? (
     <>
       <NextTargetsSection sessionId={session.id} summary={summary} />
       <RecordsSection lifts={summary.records} />
       <CheckinCard sessionId={session.id} />
     </>
-  ) : error ? (
-    <ErrorState onRetry={() => void refetch()} />
   ) : (
-    <LoadingState />
+    <QueryState query={query} />
   );
 
   if (from === 'history') {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, QueryState } from '@/components/ui/states';
 import { GenerateButton } from '@/features/generate/components/generate-button';
 import { DayPickerSheet } from '@/features/programs/components/day-picker-sheet';
 import { weekdayName } from '@/features/programs/weekdays';
@@ -43,8 +43,8 @@ export function NextSession({ trainedToday }: { trainedToday: boolean }) {
     if (data && (await start(data.request))) pick(null);
   }
 
-  if (query.error) return <ErrorState onRetry={() => void query.refetch()} />;
-  if (upcoming === undefined) return <LoadingState />;
+  if (query.error || upcoming === undefined)
+    return <QueryState query={query} />;
 
   return (
     <View className="gap-2">

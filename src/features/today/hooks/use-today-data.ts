@@ -5,7 +5,6 @@ import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { loadRecentSessions } from '@/features/history/history.repository';
-import { loadOpenSession } from '@/features/session/session.repository';
 import { updateSettings } from '@/features/settings/settings.store';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 import { wantsWholeDays } from '@/features/today/first-sessions';
@@ -16,10 +15,6 @@ import {
 import { useToday } from '@/lib/use-now';
 
 const RECENT_SESSIONS = 3;
-
-export function useOpenSession() {
-  return useQuery(loadOpenSession);
-}
 
 export function useRecentSessions() {
   return useQuery(loadRecentSessions, useFirstVisibleDay(), RECENT_SESSIONS);

@@ -3,6 +3,7 @@ import { format } from 'date-fns';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { ReadinessCard } from '@/features/readiness/components/readiness-card';
+import { useOpenSession } from '@/features/session/hooks/use-open-session';
 import { ClockBehindBanner } from '@/features/today/components/clock-behind-banner';
 import { DoneTodayCard } from '@/features/today/components/done-today-card';
 import { FirstGoalCard } from '@/features/today/components/first-goal-card';
@@ -10,10 +11,7 @@ import { GymSwitch } from '@/features/today/components/gym-switch';
 import { NextSession } from '@/features/today/components/next-session';
 import { RecentSessions } from '@/features/today/components/recent-sessions';
 import { ResumeCard } from '@/features/today/components/resume-card';
-import {
-  useOpenSession,
-  useRecentSessions
-} from '@/features/today/hooks/use-today-data';
+import { useRecentSessions } from '@/features/today/hooks/use-today-data';
 import { ArcCard } from '@/features/trial-arcs/components/arc-card';
 import { WeekCard } from '@/features/weekly-target/components/week-card';
 import { useWeek } from '@/features/weekly-target/hooks/use-week';

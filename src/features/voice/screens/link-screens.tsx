@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SetFields } from '@/features/session/components/set-fields';
 import type { SetText } from '@/features/session/set-text';
@@ -68,13 +68,12 @@ function Confirmation({ set }: { set: SpokenSet }) {
 }
 
 export function LogLinkScreen() {
-  const { data: set, isError, refetch } = useSpokenSet();
+  const query = useSpokenSet();
+  const set = query.data;
   return (
     <Screen back title="Log a set?">
-      {isError ? (
-        <ErrorState onRetry={refetch} />
-      ) : set === undefined ? (
-        <LoadingState />
+      {query.error || set === undefined ? (
+        <QueryState query={query} />
       ) : typeof set === 'string' ? (
         <Banner message={set} />
       ) : (

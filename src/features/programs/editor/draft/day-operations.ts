@@ -2,9 +2,10 @@ import type {
   DayDraft,
   ProgramDraft
 } from '@/features/programs/editor/draft/draft.types';
-import { copyName, PROGRAM_LIMITS } from '@/features/programs/program-limits';
+import { PROGRAM_LIMITS } from '@/features/programs/program-limits';
 import { TOO_MANY_DAYS } from '@/features/programs/program.schema';
 import { inWeekOrder, trainingSpread } from '@/features/programs/weekdays';
+import { copyName } from '@/lib/free-name';
 import { moveItem } from '@/lib/move-item';
 import { randomId } from '@/lib/random-id';
 import { UserError } from '@/lib/user-error';
