@@ -9,11 +9,29 @@ const BUNDLED_BY_ID = new Map<string, Exercise>(
   BUNDLED_EXERCISES.map(exercise => [exercise.id, exercise])
 );
 
+const NOT_SYNCED_YET: Omit<Exercise, 'id'> = {
+  name: 'Exercise not synced yet',
+  aliases: [],
+  equipment: 'machine',
+  loading: 'loaded',
+  primaryMuscles: [],
+  secondaryMuscles: [],
+  stations: [],
+  pattern: 'other',
+  perSide: false,
+  increment: { kg: 0, lb: 0 },
+  restSeconds: 0,
+  demo: null,
+  custom: true
+};
+
 const customRows = builtOnce(db => db.select().from(customExercises).prepare());
 
 export interface ExerciseLookup {
   find(id: string): Exercise | undefined;
   get(id: string): Exercise;
+  /** For showing history, which a sync cut short may have brought ahead of its exercise. */
+  shown(id: string): Exercise;
   custom: Exercise[];
 }
 
@@ -31,6 +49,7 @@ export async function loadExerciseLookup(
 
   return {
     find,
+    shown: id => find(id) ?? { ...NOT_SYNCED_YET, id },
     custom: [...custom.values()],
     get(id) {
       const exercise = find(id);

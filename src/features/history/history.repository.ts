@@ -86,7 +86,7 @@ async function loadDigests(
   for (const { sessionId, exerciseId, set } of sets) {
     const lifts = work.get(sessionId);
     const lift = lifts?.get(exerciseId) ?? {
-      exercise: exercises.get(exerciseId),
+      exercise: exercises.shown(exerciseId),
       sets: []
     };
     lift.sets.push(set);

@@ -79,7 +79,7 @@ export async function loadLifts(
 
   return lifts.map(lift => ({
     ...lift,
-    exercise: exercises.get(lift.exerciseId),
+    exercise: exercises.shown(lift.exerciseId),
     sets: sets.filter(set => set.liftId === lift.id)
   }));
 }
