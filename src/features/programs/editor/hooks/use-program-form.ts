@@ -64,7 +64,16 @@ export function useProgramForm(
   const differs = (draft: ProgramDraft) =>
     JSON.stringify(draft) !== JSON.stringify(original);
 
-  const form = useFormik({
+  // Taken apart, because Formik gives a new object at every render.
+  const {
+    values: draft,
+    errors,
+    submitCount,
+    isSubmitting,
+    setValues,
+    submitForm,
+    validateForm
+  } = useFormik<ProgramDraft>({
     initialValues: restored ?? original,
     validationSchema: programSchema,
     validateOnMount: restored !== undefined,
@@ -75,7 +84,6 @@ export function useProgramForm(
       leave.now();
     }
   });
-  const draft: ProgramDraft = form.values;
   const leave = useLeaveGuard(
     differs(draft),
     () => (program ? goBack() : router.replace(`/programs/${draft.id}`)),
@@ -86,7 +94,7 @@ export function useProgramForm(
   useEffect(() => hideSnackbar, []);
 
   function replace(next: ProgramDraft) {
-    void form.setValues(next);
+    void setValues(next);
     setTouched(true);
     keepDraft(store, key, differs(next) ? next : null);
   }
@@ -119,14 +127,14 @@ export function useProgramForm(
         current => moveLiftToDay(current, slot, fromDayId, toDayId),
         `Moved to ${draft.days.find(({ id }) => id === toDayId)?.name}`
       ),
-    errors: form.errors,
+    errors,
     /** A missing name or an empty day is only a fault once the lifter tries to save. */
-    triedToSave: form.submitCount > 0,
-    saving: form.isSubmitting,
+    triedToSave: submitCount > 0,
+    saving: isSubmitting,
     /** Gives the faults that stopped it. */
     async save() {
-      await form.submitForm();
-      return form.validateForm();
+      await submitForm();
+      return validateForm();
     },
     justRestored: restored !== undefined && !touched,
     startOver: () => replace(original),
