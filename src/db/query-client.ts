@@ -1,4 +1,5 @@
 import {
+  CancelledError,
   notifyManager,
   QueryClient,
   queryOptions,
@@ -29,7 +30,15 @@ export function loaderQuery<Args extends unknown[], Result>(
 
   return queryOptions({
     queryKey: [known.key, ...args],
-    queryFn: () => store.read(reader => loader(reader, ...args), known.topics),
+    // A read that was cancelled while it waited must not hold up those behind it.
+    queryFn: ({ signal }) =>
+      store.read(
+        reader =>
+          signal.aborted
+            ? Promise.reject(new CancelledError())
+            : loader(reader, ...args),
+        known.topics
+      ),
     meta: { topics: known.topics }
   });
 }

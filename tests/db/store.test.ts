@@ -122,3 +122,16 @@ test('a query goes stale only when something that it read changes', async () => 
   await saveNote(store, 'a', 'new');
   assert.equal(await load(), 3);
 });
+
+test('a query that is cancelled while it waits its turn never runs', async () => {
+  const store = await openNodeStore();
+  const client = createQueryClient(store);
+  let loads = 0;
+  const query = loaderQuery(store, async () => ++loads, []);
+
+  const saving = saveNote(store, 'a', 'first in the queue');
+  void client.prefetchQuery(query);
+  await client.cancelQueries();
+  await saving;
+  assert.equal(await client.fetchQuery(query), 1);
+});

@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery as useCachedQuery,
+  useQueryClient,
   type UseQueryResult
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useStore } from '@/db/hooks/use-store';
 import { loaderQuery, type Loader } from '@/db/query-client';
@@ -17,11 +19,22 @@ export function useQuery<Args extends unknown[], Result>(
   ...args: Args
 ): UseQueryResult<Result> {
   const focused = useIsFocused();
-  return useCachedQuery({
-    ...loaderQuery(useStore(), loader, args),
+  const client = useQueryClient();
+  const query = loaderQuery(useStore(), loader, args);
+  const result = useCachedQuery({
+    ...query,
     enabled: focused,
     // The screen in sight may keep the same query fresh.
     notifyOnChangeProps: focused ? undefined : [],
     placeholderData: keepPreviousData
   });
+
+  // The command that opens a screen often makes the last one's queries stale first.
+  const { queryKey } = query;
+  useEffect(() => {
+    if (!focused)
+      void client.cancelQueries({ queryKey, exact: true, type: 'inactive' });
+  }, [client, focused, queryKey]);
+
+  return result;
 }

@@ -17,9 +17,13 @@ import { RecordsSection } from '@/features/summary/components/records-section';
 import { SummaryHeading } from '@/features/summary/components/summary-heading';
 import { useSummary } from '@/features/summary/hooks/use-summary';
 
-function SessionSummary({ session }: { session: Session }) {
+interface SessionSummaryProps {
+  session: Session;
+  query: ReturnType<typeof useSummary>;
+}
+
+function SessionSummary({ session, query }: SessionSummaryProps) {
   const { from } = useLocalSearchParams<{ from?: string }>();
-  const query = useSummary(session.id);
   const summary = query.data;
   const results = summary ? (
     <>
@@ -62,9 +66,11 @@ function SessionSummary({ session }: { session: Session }) {
 }
 
 export function SummaryScreen() {
+  // Asked for at once, ahead of the reads of the lesser cards.
+  const query = useSummary(useLocalSearchParams<{ id: string }>().id);
   return (
     <FinishedSessionGate>
-      {session => <SessionSummary session={session} />}
+      {session => <SessionSummary session={session} query={query} />}
     </FinishedSessionGate>
   );
 }

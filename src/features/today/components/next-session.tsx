@@ -39,7 +39,9 @@ export function NextSession({ trainedToday }: { trainedToday: boolean }) {
 
   async function startUpcoming() {
     // Just after Today comes back into sight, the card may still show the day that was finished.
-    const { data } = await query.refetch({ cancelRefetch: false });
+    const { data } = query.isStale
+      ? await query.refetch({ cancelRefetch: false })
+      : query;
     if (data && (await start(data.request))) pick(null);
   }
 
