@@ -10,6 +10,10 @@ const ban = (regex, message, allowTypeImports = false) => ({
 
 const everywhere = [
   ban(
+    '^date-fns$',
+    'Import each function by path: the index runs 300 modules at every start.'
+  ),
+  ban(
     '^lucide-react-native$',
     'Import each icon by path: the index adds 2 MB to the bundle.',
     true

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { healthConnectSource } from '@/features/readiness/health/health-connect';
 import { healthKitSource } from '@/features/readiness/health/health-kit';

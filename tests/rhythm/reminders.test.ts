@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { programs } from '@/db/schema/planning.schema';
 import { awayPeriods } from '@/db/schema/tracking.schema';

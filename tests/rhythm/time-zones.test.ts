@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { reminderTimes } from '@/features/reminders/reminder-times';
 import { startArc } from '@/features/trial-arcs/arc.commands';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { Store } from '@/db/store.types';
 import { loadHistoryCsv } from '@/features/export/history-csv';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { SessionDigest } from '@/features/history/history.repository';
 import { dateOfDay } from '@/lib/calendar-day';

@@ -1,4 +1,4 @@
-import { startOfMonth } from 'date-fns';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { and, asc, desc, gte, type SQL } from 'drizzle-orm';
 
 import {

@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';

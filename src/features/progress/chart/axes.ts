@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { SeriesPoint } from '@/features/progress/chart/series';
 import { dateOfDay } from '@/lib/calendar-day';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { Banner } from '@/components/ui/banner';
 import { dateOfDay } from '@/lib/calendar-day';
