@@ -96,7 +96,7 @@ export default defineConfig(
   layer(['src/{catalog,db,lib,theme}/**/*.{ts,tsx}'], [noFeature]),
   layer(['src/components/**/*.{ts,tsx}'], [noFeature, noQuery]),
   layer(
-    ['src/app/**/*.tsx', 'src/features/**/{screens,components}/**/*.{ts,tsx}'],
+    ['src/{app,features}/**/*.tsx', 'src/features/**/components/*.ts'],
     [noQuery],
     [kitOnly]
   ),

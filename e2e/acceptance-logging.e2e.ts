@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  leaveSummary,
-  onboard,
-  startNextSession
-} from '@e2e/support/onboarding-steps';
-import { openApp } from '@e2e/support/open-app';
+import { leaveSummary, startNextSession } from '@e2e/support/onboarding-steps';
 import {
   finishSession,
   loggedSets,
@@ -16,13 +11,7 @@ import {
   waitForTarget,
   weightField
 } from '@e2e/support/session-steps';
-
-async function startSquats(t, weight) {
-  const app = await openApp(t, { now: '2027-01-04T18:00:00Z' });
-  await onboard(app.page, { weights: { 'Back squat': weight } });
-  await startNextSession(app.page);
-  return app;
-}
+import { startSquats } from '@e2e/support/start-squats';
 
 async function logThreeSets(page) {
   for (let set = 0; set < 3; set++) await logSet(page);

@@ -15,16 +15,9 @@ import {
   waitForTarget,
   weightField
 } from '@e2e/support/session-steps';
+import { startSquats } from '@e2e/support/start-squats';
 
 const CURL = 'Dumbbell Curl';
-
-async function startSquats(t, weight = 100) {
-  const app = await openApp(t, { now: '2027-01-04T18:00:00Z' });
-  await onboard(app.page, { weights: { 'Back squat': weight } });
-  await startNextSession(app.page);
-  await weightField(app.page).waitFor();
-  return app;
-}
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 const shows = (page, name) => page.getByRole('button', { name }).waitFor();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { DAY_MS } from '@/lib/durations';
 import {
   leaveSummary,
   onboard,
@@ -12,7 +13,6 @@ import { finishSession, logSet } from '@e2e/support/session-steps';
 import { startServer } from '@server/start-server';
 
 const NOW = Date.parse('2027-03-03T09:00:00Z');
-const DAY_MS = 86_400_000;
 const PASSWORD = 'a long enough one';
 
 let server;

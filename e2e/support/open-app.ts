@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
+import { DAY_MS } from '@/lib/durations';
 import { installClock } from '@e2e/support/clock';
 import { launchChromium } from '@e2e/support/launch-chromium';
 import { serveBuild } from '@e2e/support/serve-build';
-
-const DAY_MS = 86_400_000;
 
 interface AppOptions {
   width?: number;

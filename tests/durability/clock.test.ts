@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { loadNextDay } from '@/features/programs/program.repository';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
 import {
   secondsLeft,
   settleRest,
@@ -24,23 +23,13 @@ import {
   logPlanned,
   nextWeight,
   openTestStore,
-  SQUAT,
+  setByHand,
   train,
   trainTimes
 } from '@tests/support/test-store';
 import { skipFromWatch } from '@/features/watch/watch.commands';
 
 const squat = linearLift(60);
-
-const setByHand = (store, { lifts }, weight) =>
-  chooseForLift(store, {
-    type: 'set-weight',
-    exerciseId: SQUAT.id,
-    scheme: lifts[0].plan.scheme,
-    weight,
-    unit: 'kg',
-    sessionId: null
-  });
 
 for (const days of [0.1, 3, 400]) {
   test(`with the clock ${days} days back, each session still adds one step, and no break is made up`, async () => {
@@ -75,7 +64,7 @@ test('with the clock back, the latest weight set by hand is the target', async (
   const [session] = await trainTimes(opened, [squat], 2);
   for (const weight of [80, 70]) {
     passDays(-5);
-    await setByHand(store, session, weight);
+    await setByHand(store, session, weight, null);
     assert.equal(await nextWeight(store, squat), weight);
   }
 });
@@ -84,7 +73,7 @@ test('a weight set while the clock was a year ahead neither sticks nor moves lat
   const { store, clock, passDays } = await openTestStore();
   const first = await train(store, [squat]);
   passDays(365);
-  await setByHand(store, first, 80);
+  await setByHand(store, first, 80, null);
   passDays(-363);
 
   const second = await train(store, [squat]);

@@ -8,7 +8,7 @@ import {
 import { logPastSession } from '@/features/history/past-session.commands';
 import { saveImport } from '@/features/import/import.commands';
 import { completeOnboarding } from '@/features/onboarding/onboarding.commands';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import {
   finishSession,

@@ -7,9 +7,9 @@ import { freeGymName } from '@/features/gyms/gym.commands';
 import { saveImport } from '@/features/import/import.commands';
 import {
   describeSession,
-  loadExerciseNote,
   saveExerciseNote
-} from '@/features/session/notes.repository';
+} from '@/features/session/notes.commands';
+import { loadExerciseNote } from '@/features/session/notes.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { changeSet } from '@/features/session/set.commands';
 import { copyName } from '@/lib/free-name';

@@ -21,6 +21,7 @@ import {
 } from '@/features/session/session.commands';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   openTestStore,
@@ -28,7 +29,6 @@ import {
   train
 } from '@tests/support/test-store';
 
-const BENCH = exerciseBySlug('barbell-bench-press');
 const CURL = exerciseBySlug('dumbbell-curl');
 const GARAGE = {
   name: 'Garage',

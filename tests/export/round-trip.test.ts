@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { createCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
 import { loadHistoryCsv } from '@/features/export/history-csv';
 import { saveImport } from '@/features/import/import.commands';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import {
   describeSession,
   saveExerciseNote
-} from '@/features/session/notes.repository';
+} from '@/features/session/notes.commands';
 import {
   linearLift,
   nextWeight,

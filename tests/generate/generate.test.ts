@@ -12,8 +12,9 @@ import { generateLifts } from '@/features/generate/generate-lifts';
 import { loadGeneratedSession } from '@/features/generate/generated-session.repository';
 import { sparingLifts } from '@/features/generate/sparing-lifts';
 import { calendarDay } from '@/lib/calendar-day';
-import { BENCH, withSets } from '@tests/recovery/recovery-fixtures';
+import { withSets } from '@tests/recovery/recovery-fixtures';
 import {
+  BENCH,
   linearLift,
   nextWeight,
   openTestStore,

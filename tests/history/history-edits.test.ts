@@ -11,7 +11,6 @@ import {
 import { loadRecentSessions } from '@/features/history/history.repository';
 import { logPastSession } from '@/features/history/past-session.commands';
 import { requestToRepeat } from '@/features/history/repeat-request';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
 import { loadLiftEvents } from '@/features/progression/replay-input.repository';
 import { finishSession } from '@/features/session/session.commands';
 import { loadSession } from '@/features/session/session.repository';
@@ -20,27 +19,19 @@ import { calendarDay } from '@/lib/calendar-day';
 import { DAY_MS } from '@/lib/durations';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   nextWeight,
   openTestStore,
-  SQUAT,
+  setByHand,
   train,
   trainTimes
 } from '@tests/support/test-store';
 
 const squat = linearLift(60);
-const bench = linearLift(40, exerciseBySlug('barbell-bench-press'));
+const bench = linearLift(40, BENCH);
 const reload = (store, { id }) => store.read(reader => loadSession(reader, id));
-const setByHand = (store, session, weight) =>
-  chooseForLift(store, {
-    type: 'set-weight',
-    exerciseId: SQUAT.id,
-    scheme: session.lifts[0].plan.scheme,
-    weight,
-    unit: 'kg',
-    sessionId: session.id
-  });
 
 test('deleting the last of 60, 62.5 and 65 gives 65, and Undo gives 67.5', async () => {
   const app = await openTestStore();

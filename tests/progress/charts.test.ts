@@ -10,9 +10,9 @@ import {
 import { chartLift, pastOf } from '@/features/progress/lifts/lift-series';
 import { discardSession } from '@/features/session/session.commands';
 import { changeSet } from '@/features/session/set.commands';
-import { BENCH } from '@tests/recovery/recovery-fixtures';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   openTestStore,

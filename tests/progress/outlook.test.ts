@@ -13,7 +13,7 @@ import {
 } from '@/features/progress/forecast/forecast-text';
 import { loadForecast } from '@/features/progress/forecast/forecast.repository';
 import { loadGoals } from '@/features/progress/goals/goal.repository';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { finishSession } from '@/features/session/session.commands';
 import { calendarDay } from '@/lib/calendar-day';
 import { BARBELL, DUP, Lifter } from '@tests/engine/lifter';
@@ -23,9 +23,9 @@ import {
   slotOf,
   trainDay
 } from '@tests/programs/program-fixtures';
-import { BENCH } from '@tests/recovery/recovery-fixtures';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   openTestStore,

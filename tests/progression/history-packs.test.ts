@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { isNotNull, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
-import { exerciseBySlug } from '@/catalog/exercises';
 import { historyPacks } from '@/db/schema/bookkeeping.schema';
 import {
   liftEvents,
@@ -15,10 +14,7 @@ import {
 import { replayHistory } from '@/engine/replay';
 import { toFinishedSession } from '@/features/progression/history-pack';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
-import {
-  chooseForLift,
-  undoLiftChoice
-} from '@/features/progression/lift-event.repository';
+import { undoLiftChoice } from '@/features/progression/lift-event.commands';
 import {
   loadLiftEvents,
   loadSessionTuples
@@ -26,10 +22,12 @@ import {
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import { DAY_MS } from '@/lib/durations';
 import {
+  BENCH,
   linearLift,
   loadFinishedSessions,
   nextWeight,
   openTestStore,
+  setByHand,
   train
 } from '@tests/support/test-store';
 
@@ -54,19 +52,8 @@ test('packed history and the state from its checkpoint equal the rows after any 
   const { store, passDays } = await openTestStore();
   for (let count = 0; count < 10; count++) {
     // A lift that is soon dropped keeps its state in the checkpoint alone.
-    const lift = linearLift(
-      60,
-      count < 2 ? exerciseBySlug('barbell-bench-press') : undefined
-    );
-    const [{ exerciseId, plan }] = (await train(store, [lift])).lifts;
-    await chooseForLift(store, {
-      type: 'set-weight',
-      exerciseId,
-      scheme: plan.scheme,
-      weight: 70,
-      unit: 'kg',
-      sessionId: null
-    });
+    const lift = linearLift(60, count < 2 ? BENCH : undefined);
+    await setByHand(store, await train(store, [lift]), 70, null);
     passDays(120);
   }
 
@@ -104,16 +91,8 @@ test('packed history and the state from its checkpoint equal the rows after any 
 
 test('undoing a choice from years ago changes the target behind the checkpoint', async () => {
   const { store, passDays } = await openTestStore();
-  const bench = linearLift(60, exerciseBySlug('barbell-bench-press'));
-  const [{ exerciseId, plan }] = (await train(store, [bench])).lifts;
-  const choice = await chooseForLift(store, {
-    type: 'set-weight',
-    exerciseId,
-    scheme: plan.scheme,
-    weight: 70,
-    unit: 'kg',
-    sessionId: null
-  });
+  const bench = linearLift(60, BENCH);
+  const choice = await setByHand(store, await train(store, [bench]), 70, null);
   for (let count = 0; count < 100; count++) {
     passDays(9);
     await train(store, [linearLift(60)]);

@@ -20,13 +20,10 @@ import {
   SCORES_5,
   wakeUp
 } from '@tests/readiness/readings-fixtures';
-import {
-  BENCH,
-  squatWithExtras,
-  withSets
-} from '@tests/recovery/recovery-fixtures';
+import { squatWithExtras, withSets } from '@tests/recovery/recovery-fixtures';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   nextWeight,

@@ -1,4 +1,3 @@
-import { exerciseBySlug } from '@/catalog/exercises';
 import {
   loadRecentWork,
   recoveryAt
@@ -7,8 +6,6 @@ import { finishSession } from '@/features/session/session.commands';
 import { logSet } from '@/features/session/set.commands';
 import { randomId } from '@/lib/random-id';
 import { begin, linearLift, logPlanned } from '@tests/support/test-store';
-
-export const BENCH = exerciseBySlug('barbell-bench-press');
 
 export function withSets(sets, lift = linearLift(100)) {
   return { ...lift, slot: { ...lift.slot, sets } };

@@ -13,13 +13,10 @@ import {
 import { loadMuscleLoads } from '@/features/recovery/recovery.repository';
 import { discardSession } from '@/features/session/session.commands';
 import { calendarDay } from '@/lib/calendar-day';
-import {
-  BENCH,
-  recoveryOf,
-  squatWithExtras
-} from '@tests/recovery/recovery-fixtures';
+import { recoveryOf, squatWithExtras } from '@tests/recovery/recovery-fixtures';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   openTestStore,

@@ -15,13 +15,14 @@ import { changeSet, logSet } from '@/features/session/set.commands';
 import { randomId } from '@/lib/random-id';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   openTestStore
 } from '@tests/support/test-store';
 
 const squat = linearLift(60);
-const bench = linearLift(40, exerciseBySlug('barbell-bench-press'));
+const bench = linearLift(40, BENCH);
 const deadlift = linearLift(80, exerciseBySlug('barbell-deadlift'));
 const paired = lift => ({ ...lift, supersetWithNext: true });
 

@@ -20,14 +20,13 @@ import { setRows } from '@/features/session/set-rows';
 import { randomId } from '@/lib/random-id';
 import {
   begin,
+  BENCH,
   linearLift,
   logPlanned,
   nextWeight,
   openTestStore,
   train
 } from '@tests/support/test-store';
-
-const BENCH = exerciseBySlug('barbell-bench-press');
 
 /** Each lift's rows, with a tick on those logged. */
 async function shown(store) {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import {
   chooseForLift,
   undoLiftChoice
-} from '@/features/progression/lift-event.repository';
+} from '@/features/progression/lift-event.commands';
 import {
   loadOutcomes,
   loadTrainingState

@@ -6,7 +6,7 @@ import { defaultSlot } from '@/engine/slot-defaults';
 import {
   chooseForLift,
   undoLiftChoice
-} from '@/features/progression/lift-event.repository';
+} from '@/features/progression/lift-event.commands';
 import { finishSession } from '@/features/session/session.commands';
 import { loadSummary } from '@/features/summary/summary.repository';
 import { describeTarget } from '@/features/today/target-format';

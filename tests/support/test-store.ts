@@ -6,6 +6,7 @@ import {
   loadPackedSessions,
   loadPacks
 } from '@/features/progression/history-pack.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import {
   finishSession,
@@ -20,6 +21,7 @@ import { randomId } from '@/lib/random-id';
 import { openNodeStore } from '@tools/node/node-store';
 
 export const SQUAT = exerciseBySlug('barbell-back-squat');
+export const BENCH = exerciseBySlug('barbell-bench-press');
 
 /** A store with one kg gym, and a clock that the test moves. */
 export async function openTestStore(parts = {}) {
@@ -83,6 +85,20 @@ export async function train(store, lifts) {
   }
   await finishSession(store, session.id);
   return session;
+}
+
+/** Sets the next weight of a session's first lift, as its Summary does. Gives the id to undo it by. */
+export function setByHand(store, { id, lifts }, weight, sessionId = id) {
+  const [{ exerciseId, plan }] = lifts;
+  const { scheme, unit } = plan;
+  return chooseForLift(store, {
+    type: 'set-weight',
+    exerciseId,
+    scheme,
+    weight,
+    unit,
+    sessionId
+  });
 }
 
 export function nextWeight(store, { exerciseId, slot }) {

@@ -10,7 +10,7 @@ import { loadGyms } from '@/features/gyms/gym.repository';
 import { loadPrograms } from '@/features/programs/program.repository';
 import { saveBodyweight } from '@/features/progress/entry.commands';
 import { loadRevision } from '@/features/progression/history-revision.repository';
-import { saveExerciseNote } from '@/features/session/notes.repository';
+import { saveExerciseNote } from '@/features/session/notes.commands';
 import { finishSession } from '@/features/session/session.commands';
 import { loadOpenSession } from '@/features/session/session.repository';
 import { changeSet } from '@/features/session/set.commands';

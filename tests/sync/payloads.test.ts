@@ -23,11 +23,11 @@ import {
   renameProgram
 } from '@/features/programs/program.commands';
 import { saveBodyweight, saveGoal } from '@/features/progress/entry.commands';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { readReadiness } from '@/features/readiness/health-data.store';
 import { answerCheckin } from '@/features/recovery/checkin.commands';
 import { addLifts } from '@/features/session/lift.commands';
-import { saveExerciseNote } from '@/features/session/notes.repository';
+import { saveExerciseNote } from '@/features/session/notes.commands';
 import { finishSession } from '@/features/session/session.commands';
 import { storedQueue } from '@/features/sync/queue/queue.store';
 import { setEntitled } from '@/features/tier/tier.store';

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconGlyph } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Subtitle, Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
 import { useLargeText } from '@/theme/text-scale';
@@ -46,11 +46,7 @@ export function ListRow({
         <Text variant="strong" tone={destructive ? 'danger' : 'default'}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="label" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle text={subtitle} />
         {value && large ? <Text tone="muted">{value}</Text> : null}
         {badge && large && <Badge {...badge} />}
       </View>

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/button';
 import { Scrim } from '@/components/ui/scrim';
-import { Text } from '@/components/ui/text';
+import { Subtitle, Text } from '@/components/ui/text';
 import { CompactText } from '@/theme/text-scale';
 
 interface SheetChrome {
@@ -41,11 +41,7 @@ export function SheetHeader() {
             >
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="label" tone="muted">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Subtitle text={subtitle} />
           </CompactText>
         </View>
         <IconButton icon={X} label="Close" onPress={onClose} />

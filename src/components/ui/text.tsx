@@ -74,3 +74,12 @@ export function Text({
     />
   );
 }
+
+/** The muted line under a title. Without words it takes no room. */
+export function Subtitle({ text }: { text?: string | false }) {
+  return text ? (
+    <Text variant="label" tone="muted">
+      {text}
+    </Text>
+  ) : null;
+}

@@ -13,7 +13,7 @@ import { loadableWeights } from '@/engine/loads';
 import { planSets } from '@/engine/planning/planned-sets';
 import type {
   LiftRequest,
-  PlanningContext,
+  SettledRequest,
   SetWorkings
 } from '@/engine/planning/planning.types';
 import { seedScheme } from '@/engine/planning/seed';
@@ -58,7 +58,7 @@ function incrementIn(unit: Unit, slot: SlotSettings, exercise: LiftTraits) {
     : convertWeight(increment, slot.unit, unit);
 }
 
-function currentScheme(context: PlanningContext, key: string): SchemeState {
+function currentScheme(context: SettledRequest, key: string): SchemeState {
   const { lift, gym, exercise } = context;
   const known = lift?.schemes[key];
   if (!lift || !known) return seedScheme(context, undefined);

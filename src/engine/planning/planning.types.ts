@@ -14,7 +14,7 @@ export interface LiftRequest {
 }
 
 /** A request with its slot settled, and its figures in the gym's unit. */
-export interface PlanningContext {
+export interface SettledRequest {
   exercise: LiftTraits;
   gym: GymLoads;
   slot: SlotSettings;

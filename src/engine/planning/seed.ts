@@ -14,7 +14,7 @@ import {
 } from '@/engine/loading/load-runs';
 import { moreReps } from '@/engine/loading/reps-instead';
 import { epleyFactor } from '@/engine/one-rep-max';
-import type { PlanningContext } from '@/engine/planning/planning.types';
+import type { SettledRequest } from '@/engine/planning/planning.types';
 import { suggestStartingWeight } from '@/engine/starting-weight';
 import type { Cause, LatestWork, SchemeState } from '@/engine/training-state';
 import { convertWeight, tidy } from '@/engine/units';
@@ -32,7 +32,7 @@ export function comparableFactor(reps: number): number {
   return epleyFactor(Math.min(reps, MOST_REPS));
 }
 
-function fromNothing(context: PlanningContext): Seed {
+function fromNothing(context: SettledRequest): Seed {
   const { slot, exercise, gym } = context;
   const reps = slot.repMin;
   if (isUnloaded(exercise.loading)) {
@@ -48,7 +48,7 @@ function fromNothing(context: PlanningContext): Seed {
   return { weight, reps, cause: plainCause('suggested', light) };
 }
 
-function equivalent(context: PlanningContext, work: LatestWork): Seed {
+function equivalent(context: SettledRequest, work: LatestWork): Seed {
   const { slot, loads } = context;
   const { loading } = context.exercise;
   const factor =
@@ -66,7 +66,7 @@ function equivalent(context: PlanningContext, work: LatestWork): Seed {
 }
 
 /** Imported work that fits the scheme, taken as the session before this one. */
-function carriedOn(context: PlanningContext, work: LatestWork): Seed {
+function carriedOn(context: SettledRequest, work: LatestWork): Seed {
   const { slot, loads, increment } = context;
   const { loading } = context.exercise;
   const { weight: lifted, weakestReps } = work;
@@ -84,7 +84,7 @@ function carriedOn(context: PlanningContext, work: LatestWork): Seed {
   return { weight, reps: slot.repMin, cause, anchor: lifted };
 }
 
-function workingE1rm(context: PlanningContext, work: LatestWork): Seed {
+function workingE1rm(context: SettledRequest, work: LatestWork): Seed {
   const { lift, day, gym, slot, exercise } = context;
   const reps = slot.repMin;
   const repeated = bestRecentEpley(lift?.repeatedEpleys ?? [], day);
@@ -106,7 +106,7 @@ function workingE1rm(context: PlanningContext, work: LatestWork): Seed {
 }
 
 function fromWork(
-  context: PlanningContext,
+  context: SettledRequest,
   work: LatestWork,
   outdated: boolean
 ): Seed {
@@ -125,7 +125,7 @@ function fromWork(
 
 /** `outdated` is the scheme's state from before a newer import, if it has one. */
 export function seedScheme(
-  context: PlanningContext,
+  context: SettledRequest,
   outdated: SchemeState | undefined
 ): SchemeState {
   const { unit, id } = context.gym;

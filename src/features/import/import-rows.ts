@@ -61,7 +61,7 @@ export function setId(liftId: string, set: FileSet): string {
   return set.id ?? childId(liftId, 'set', set.index);
 }
 
-export function setRows(additions: readonly Addition[]) {
+export function setEntryRows(additions: readonly Addition[]) {
   const rows: (NewRow<typeof setEntries> & { id: string })[] = [];
   for (const lift of additions.flatMap(({ lifts }) => lifts)) {
     for (const set of lift.sets) {

@@ -21,7 +21,7 @@ import {
   choiceRow,
   liftRows,
   sessionRow,
-  setRows
+  setEntryRows
 } from '@/features/import/import-rows';
 import type { FileLift } from '@/features/import/import.types';
 import { describeNew } from '@/features/import/match-lifts';
@@ -113,7 +113,7 @@ export function saveImport(
       await clearRevived(writer, idsOf(rows));
       await insertMany(writer, sessions, rows);
       await insertMany(writer, sessionLifts, liftRows(step, records, ofLift));
-      await insertMany(writer, setEntries, setRows(step));
+      await insertMany(writer, setEntries, setEntryRows(step));
     }
 
     const known = plan.additions.filter(({ isKnown }) => isKnown);
@@ -131,7 +131,7 @@ export function saveImport(
         sessionLifts,
         liftRows(known, records, ofLift)
       ),
-      sets: await addMissing(writer, setEntries, setRows(known)),
+      sets: await addMissing(writer, setEntries, setEntryRows(known)),
       notes: await addMissing(writer, exerciseNotes, notes),
       choices: await addMissing(writer, liftEvents, choices)
     };

@@ -36,3 +36,8 @@ export const EXPERIENCE_CHOICES: Record<Settings['experience'], Choice> = {
 };
 
 export const WEEKLY_TARGETS = [2, 3, 4, 5, 6] as const;
+
+export const WEEKLY_TARGET_OPTIONS = WEEKLY_TARGETS.map((value: number) => ({
+  value,
+  label: String(value)
+}));

@@ -6,6 +6,10 @@ import {
   type ExerciseLookup
 } from '@/features/exercises/exercise.repository';
 import { loadGym } from '@/features/gyms/gym.repository';
+import {
+  loadLastTrained,
+  loadProgram
+} from '@/features/programs/program.repository';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 
 /** What a preview needs besides the program. */
@@ -25,4 +29,15 @@ export async function loadPlanningContext(
     exercises: await loadExerciseLookup(reader),
     at: reader.now()
   };
+}
+
+export async function loadPlanning(
+  reader: Reader,
+  id: string | null,
+  today: number
+) {
+  const program = await loadProgram(reader, id);
+  const last = program && (await loadLastTrained(reader, program.id));
+  const context = await loadPlanningContext(reader);
+  return { program, last, context, today };
 }

@@ -31,7 +31,7 @@ export type SessionTuple = [
 type PlanSetup = Omit<LiftPlan, 'sets' | 'base' | 'aim'>;
 type PackedPlan = [setup: number, targets: number, base: number, aim: number];
 type PackedLift = [exercise: number, plan: number | null, sets: number[]];
-type Pack = [
+type PackLayout = [
   exerciseIds: string[],
   setups: PlanSetup[],
   targets: LiftPlan['sets'][],
@@ -76,7 +76,7 @@ export function packSessions(sessions: readonly SessionTuple[]): string {
     ];
   }
 
-  const pack: Pack = [
+  const pack: PackLayout = [
     exerciseIds.values,
     setups.values,
     targets.values,
@@ -128,7 +128,7 @@ export function toFinishedSession([
 /** Sessions share their equal plans and sets, which the engine never changes. */
 export function unpackSessions(packed: string): FinishedSession[] {
   const [exerciseIds, setups, targets, packedPlans, tuples, sessions] =
-    JSON.parse(packed) as Pack;
+    JSON.parse(packed) as PackLayout;
   const plans = packedPlans.map(([setup, planned, base, aim]): LiftPlan => ({
     sets: targets[planned]!,
     base,

@@ -13,7 +13,7 @@ import {
 } from '@/features/session/session.repository';
 import { randomId } from '@/lib/random-id';
 
-export interface LiftRequest {
+export interface RequestedLift {
   exerciseId: string;
   /** Null for a lift that the lifter adds, which takes its latest scheme. */
   slot: SlotSettings | null;
@@ -28,7 +28,7 @@ type Occasion = Pick<SessionRow, 'id' | 'state' | 'day' | 'gymId'> &
 export async function insertLifts(
   writer: Writer,
   session: Occasion,
-  lifts: readonly (LiftRequest & { id: string; position: number })[]
+  lifts: readonly (RequestedLift & { id: string; position: number })[]
 ): Promise<void> {
   const prescribe =
     session.state === 'active' ? await loadPrescriber(writer, session) : null;

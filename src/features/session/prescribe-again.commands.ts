@@ -4,7 +4,7 @@ import { nearestLoad } from '@/engine/loads';
 import { swappedSlot } from '@/engine/slot-defaults';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
-import { saveLiftEvent } from '@/features/progression/lift-event.repository';
+import { saveLiftEvent } from '@/features/progression/lift-event.commands';
 import {
   loadPrescriber,
   type Prescriber

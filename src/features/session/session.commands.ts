@@ -2,7 +2,7 @@ import { sessions } from '@/db/schema/history.schema';
 import type { Store } from '@/db/store.types';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { claimStartTime } from '@/features/progression/history-order.repository';
-import { reviseForChoicesIn } from '@/features/progression/lift-event.repository';
+import { reviseForChoicesIn } from '@/features/progression/lift-event.commands';
 import { advanceBySession } from '@/features/progression/training-state.repository';
 import { easeSession } from '@/features/readiness/easing/ease-session.commands';
 import { awaitTodaysReadings } from '@/features/readiness/fresh-readings';
@@ -10,7 +10,7 @@ import { advanceHalfLives } from '@/features/recovery/half-life.repository';
 import { stopRest } from '@/features/rest-timer/rest-timer.store';
 import {
   insertLifts,
-  type LiftRequest
+  type RequestedLift
 } from '@/features/session/lift.commands';
 import {
   loadLifts,
@@ -28,7 +28,7 @@ const FORGOTTEN_MS = 2 * HOUR_MS;
 
 export interface SessionRequest {
   name: string;
-  lifts: readonly LiftRequest[];
+  lifts: readonly RequestedLift[];
   programId?: string;
   programDayId?: string;
 }

@@ -12,7 +12,7 @@ import { SidebarLayout } from '@/features/tablet/components/sidebar-layout';
 import { UpgradeSheet } from '@/features/tier/components/upgrade-sheet';
 import { useTrialClock } from '@/features/tier/hooks/use-trial-clock';
 import { useSiri } from '@/features/voice/hooks/use-siri';
-import { useWatch } from '@/features/watch/use-watch';
+import { useWatch } from '@/features/watch/hooks/use-watch';
 import { StoreProvider } from '@/providers/store-provider';
 import { UiProvider } from '@/providers/ui-provider';
 

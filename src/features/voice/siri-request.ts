@@ -2,8 +2,8 @@ import { number, object, string } from 'yup';
 
 import type { Store } from '@/db/store.types';
 import { storedValue } from '@/db/values';
+import { loadSpokenSet } from '@/features/voice/spoken-set.repository';
 import {
-  loadSpokenSet,
   logSpokenSet,
   startWorkout,
   type Done

@@ -1,22 +1,14 @@
-import type { Reader, Store } from '@/db/store.types';
-import { nextSet } from '@/features/session/next-set';
+import type { Store } from '@/db/store.types';
 import {
   discardSession,
   startSession
 } from '@/features/session/session.commands';
-import {
-  loadOpenSession,
-  loadOpenSessionRow
-} from '@/features/session/session.repository';
+import { loadOpenSessionRow } from '@/features/session/session.repository';
 import { formatSet } from '@/features/session/set-format';
-import { liveOf } from '@/features/session/set-rows';
-import {
-  readSetText,
-  textOfSet,
-  type SetText
-} from '@/features/session/set-text';
+import { readSetText, type SetText } from '@/features/session/set-text';
 import { changeSet, logSet } from '@/features/session/set.commands';
 import { loadUpcomingSession } from '@/features/today/upcoming-session.repository';
+import type { SpokenSet } from '@/features/voice/spoken-set.repository';
 import { calendarDay } from '@/lib/calendar-day';
 import { UserError } from '@/lib/user-error';
 
@@ -24,28 +16,6 @@ export interface Done {
   message: string;
   undo(): Promise<void>;
 }
-
-/** The set that a voice command would log, or why there is none. */
-export async function loadSpokenSet(reader: Reader) {
-  const session = await loadOpenSession(reader);
-  if (!session) return 'No session is open. Start a workout first.';
-  const next = nextSet(session);
-  const target = next && liveOf(next.lift).sets[next.plannedIndex];
-  if (!next?.lift.plan || !target) return 'No set is left to log.';
-  const { id: liftId, exercise, plan } = next.lift;
-  return {
-    liftId,
-    exercise,
-    unit: plan.unit,
-    plannedIndex: target.index,
-    text: textOfSet(target, exercise.loading)
-  };
-}
-
-export type SpokenSet = Exclude<
-  Awaited<ReturnType<typeof loadSpokenSet>>,
-  string
->;
 
 /** Whatever was not said is as prescribed. */
 export async function logSpokenSet(

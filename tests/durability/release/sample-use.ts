@@ -9,7 +9,7 @@ import { keepDraft } from '@/features/programs/editor/draft/drafts.store';
 import { blankDraft } from '@/features/programs/editor/draft/program-draft';
 import { activateProgram } from '@/features/programs/program.commands';
 import { saveBodyweight, saveGoal } from '@/features/progress/entry.commands';
-import { chooseForLift } from '@/features/progression/lift-event.repository';
+import { chooseForLift } from '@/features/progression/lift-event.commands';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
 import { denialExplained } from '@/features/readiness/health-data.store';
 import { connectHealth } from '@/features/readiness/health.commands';
@@ -18,7 +18,7 @@ import { loadHalfLives } from '@/features/recovery/half-life.repository';
 import {
   describeSession,
   saveExerciseNote
-} from '@/features/session/notes.repository';
+} from '@/features/session/notes.commands';
 import { shiftRestLength } from '@/features/session/rest.commands';
 import { finishSession } from '@/features/session/session.commands';
 import { changeSet, logSet, rateSet } from '@/features/session/set.commands';

@@ -97,3 +97,11 @@ export async function isInUse(
   const usage = await loadUsage(reader, exerciseId);
   return usage.sessions + usage.programs > 0;
 }
+
+/** What an edit of this exercise, or a new one, has to respect. */
+export async function loadEditLimits(reader: Reader, id: string | null) {
+  return {
+    takenNames: await loadTakenNames(reader, id),
+    inUse: id !== null && (await isInUse(reader, id))
+  };
+}

@@ -8,10 +8,10 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { CustomExerciseMenu } from '@/features/exercises/custom/components/custom-exercise-menu';
-import { useCustomExerciseActions } from '@/features/exercises/custom/use-custom-exercise-actions';
+import { useCustomExerciseActions } from '@/features/exercises/custom/hooks/use-custom-exercise-actions';
 import { GuideTab } from '@/features/exercises/detail/components/guide-tab';
 import { HistoryTab } from '@/features/exercises/detail/components/history-tab';
-import { useExerciseDetail } from '@/features/exercises/detail/use-exercise-detail';
+import { useExerciseDetail } from '@/features/exercises/detail/hooks/use-exercise-detail';
 import { exerciseKind } from '@/features/exercises/exercise-format';
 
 const TABS = [

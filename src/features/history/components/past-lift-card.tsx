@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Subtitle, Text } from '@/components/ui/text';
 import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
 import { DemoButton } from '@/features/exercises/components/demo-button';
 import { AddSetSheet } from '@/features/history/components/add-set-sheet';
@@ -53,11 +53,7 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
           <Text role="heading" aria-level={2} className="font-semibold">
             {exercise.name}
           </Text>
-          {subtitle ? (
-            <Text variant="label" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Subtitle text={subtitle} />
         </View>
         <IconButton
           icon={Ellipsis}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Text } from '@/components/ui/text';
+import { Subtitle, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { SetEntry } from '@/db/schema/history.schema';
 import { convertWeight } from '@/engine/units';
@@ -56,11 +56,7 @@ export function PastSetRow({ lift, set, number }: PastSetRowProps) {
           >
             {formatSet({ ...set, weight }, loading, unit)}
           </Text>
-          {aside ? (
-            <Text variant="label" tone="muted">
-              {aside}
-            </Text>
-          ) : null}
+          <Subtitle text={aside} />
         </View>
         {!working && (
           <Badge

@@ -1,7 +1,5 @@
-import { Button } from '@/components/ui/button';
-import { confirmDiscard } from '@/components/ui/confirm';
 import { TextField } from '@/components/ui/field';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { WhenFields } from '@/features/history/components/when-fields';
 import { useDetailsForm } from '@/features/history/hooks/use-details-form';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
@@ -28,25 +26,18 @@ export function SessionDetailsSheet({
     }
   );
 
-  async function askToClose() {
-    if (form.dirty && !(await confirmDiscard())) return;
+  function close() {
     onClose();
     form.resetForm();
   }
 
   return (
-    <Sheet
+    <FormSheet
       open={open}
-      onClose={askToClose}
+      onClose={close}
+      form={form}
       title="Edit session"
       subtitle="Move it to another date, and your targets follow."
-      footer={
-        <Button
-          label="Save"
-          loading={form.isSubmitting}
-          onPress={() => void form.submitForm()}
-        />
-      }
     >
       <TextField
         label="Name"
@@ -62,6 +53,6 @@ export function SessionDetailsSheet({
         error={form.errors.notes}
         onChangeText={form.handleChange('notes')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

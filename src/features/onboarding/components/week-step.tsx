@@ -4,12 +4,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SampleWeek } from '@/features/onboarding/components/sample-week';
 import { StepFrame } from '@/features/onboarding/components/step-frame';
 import type { Onboarding } from '@/features/onboarding/hooks/use-onboarding';
-import { WEEKLY_TARGETS } from '@/features/onboarding/onboarding-choices';
+import { WEEKLY_TARGET_OPTIONS } from '@/features/onboarding/onboarding-choices';
 
-const TARGET_OPTIONS = WEEKLY_TARGETS.map(value => ({
-  value,
-  label: String(value)
-}));
 const UNIT_OPTIONS = [
   { value: 'kg', label: 'Kilograms (kg)' },
   { value: 'lb', label: 'Pounds (lb)' }
@@ -25,9 +21,9 @@ export function WeekStep({ onboarding }: { onboarding: Onboarding }) {
       footer={<Button label="Continue" size="lg" onPress={next} />}
     >
       <Field label="Days a week">
-        <SegmentedControl<number>
+        <SegmentedControl
           label="Days a week"
-          options={TARGET_OPTIONS}
+          options={WEEKLY_TARGET_OPTIONS}
           value={form.values.weeklyTarget}
           onChange={weeklyTarget => change({ weeklyTarget })}
         />

@@ -6,8 +6,8 @@ import { OptionCard } from '@/components/ui/option-card';
 import { Sheet } from '@/components/ui/sheet';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { updateDayFromSession } from '@/features/programs/from-session/session-day.commands';
-import { useUpdateOffer } from '@/features/programs/from-session/use-update-offer';
 import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
+import { useUpdateOffer } from '@/features/programs/hooks/use-update-offer';
 import type { Session } from '@/features/session/session.repository';
 
 /** Shows nothing unless the session departed from its day. */

@@ -5,6 +5,7 @@ import { MUSCLE_LABELS } from '@/catalog/labels';
 import { MUSCLE_GROUPS } from '@/catalog/muscle-groups';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
+import { Meter } from '@/components/ui/meter';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Program } from '@/db/schema/planning.schema';
@@ -41,12 +42,11 @@ const AmountsCard = memoByValue(function AmountsCard(props: {
             <Text variant="label" tone="secondary" className="w-[45%]">
               {label}
             </Text>
-            <View className="h-2 flex-1 overflow-hidden rounded-full bg-muted">
-              <View
-                className="h-2 rounded-full bg-muted-foreground"
-                style={{ width: `${(value / most) * 100}%` }}
-              />
-            </View>
+            <Meter
+              share={value / most}
+              className="h-2 flex-1"
+              fillClassName="bg-muted-foreground"
+            />
             <Text variant="label" tabular className="min-w-8 text-right">
               {value}
             </Text>

@@ -34,7 +34,7 @@ export interface ProgramPreview {
   ahead(slotId: string): LiftPreview | undefined;
 }
 
-interface Outset {
+interface PreviewStart {
   context: PlanningContext;
   last: LastTrained | null;
   today: number;
@@ -43,7 +43,7 @@ interface Outset {
 /** Runs the program forward from the day that is due, as if it were saved now. */
 export function previewProgram(
   days: readonly ProgramDay[],
-  { context, last, today }: Outset,
+  { context, last, today }: PreviewStart,
   choices: readonly WeightChoice[] = []
 ): ProgramPreview {
   const { gym, exercises } = context;

@@ -12,11 +12,11 @@ import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { ActiveProgramCard } from '@/features/programs/components/active-program-card';
 import { ProgramLists } from '@/features/programs/components/program-lists';
-import { useDrafts } from '@/features/programs/hooks/use-drafts';
 import {
   useNextDay,
   usePrograms
 } from '@/features/programs/hooks/use-programs';
+import { useUnsavedPrograms } from '@/features/programs/hooks/use-unsaved-programs';
 import { CompactText } from '@/theme/text-scale';
 
 const SHORTCUTS = [
@@ -29,7 +29,7 @@ export function PlanScreen() {
   const query = usePrograms();
   const programs = query.data;
   const { data: next } = useNextDay();
-  const drafts = useDrafts(programs ?? []);
+  const drafts = useUnsavedPrograms(programs ?? []);
 
   if (!programs) {
     return (

@@ -1,5 +1,6 @@
 import { Card } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
+import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -7,7 +8,6 @@ import { BodyweightSheet } from '@/features/progress/bodyweight/bodyweight-sheet
 import { SeriesChart } from '@/features/progress/chart/series-chart';
 import { SeriesList } from '@/features/progress/chart/series-list';
 import { useRange } from '@/features/progress/hooks/use-range';
-import { NoteCard } from '@/features/progress/components/note-card';
 import {
   useBodyweight,
   useBodyweightEntry,

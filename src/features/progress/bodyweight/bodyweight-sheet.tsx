@@ -1,8 +1,8 @@
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
 import { formatWeight } from '@/engine/units';
 import type { Bodyweight } from '@/features/progress/bodyweight/bodyweight.repository';
-import { EntrySheet } from '@/features/progress/components/entry-sheet';
 import { useBodyweightForm } from '@/features/progress/hooks/use-bodyweight';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { calendarDay, dateOfDay, endOfDay } from '@/lib/calendar-day';
@@ -19,7 +19,7 @@ export function BodyweightSheet({
   );
 
   return (
-    <EntrySheet
+    <FormSheet
       {...sheet}
       form={form}
       title={entry ? 'Edit bodyweight' : 'Add bodyweight'}
@@ -43,6 +43,6 @@ export function BodyweightSheet({
         error={errors.day}
         onChange={time => void form.setFieldValue('day', calendarDay(time))}
       />
-    </EntrySheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Icon } from '@/components/ui/icon';
+import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -14,7 +15,6 @@ import {
   summariseWeek,
   type ChangelogWeek
 } from '@/features/progress/changelog/changelog';
-import { NoteCard } from '@/features/progress/components/note-card';
 import { useChangelog } from '@/features/progress/hooks/use-changelog';
 import { weekStart } from '@/lib/calendar-day';
 import { formatDay } from '@/lib/date-format';

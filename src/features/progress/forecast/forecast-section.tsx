@@ -1,14 +1,12 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { NoteCard } from '@/features/progress/components/note-card';
 import {
   DATA_NEEDED,
   describeWeek
@@ -19,9 +17,9 @@ import {
 } from '@/features/progress/forecast/forecast.repository';
 import { LiftForecastRow } from '@/features/progress/forecast/lift-forecast-row';
 import { useForecast } from '@/features/progress/hooks/use-forecast';
+import { ProBanner } from '@/features/tier/components/pro-banner';
 import { useTier } from '@/features/tier/hooks/use-tier';
 import { allows } from '@/features/tier/tier.policy';
-import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
 import { cn } from '@/lib/cn';
 
 const FIRST_LIFTS = 4;
@@ -117,10 +115,9 @@ export function ForecastSection() {
       {allowed ? (
         <ForecastCard />
       ) : (
-        <Banner
-          icon={Lock}
+        <ProBanner
+          feature="forecast"
           message="Pro runs your program forward and marks the likely deload week."
-          action={{ label: 'See Pro', onPress: () => showUpgrade('forecast') }}
         />
       )}
     </Section>

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
 import { formatWeight } from '@/engine/units';
 import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
-import { EntrySheet } from '@/features/progress/components/entry-sheet';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { useGoalForm } from '@/features/progress/hooks/use-goals';
 import type { Goal } from '@/features/progress/goals/goal.repository';
@@ -23,7 +23,7 @@ export function GoalSheet({
 
   return (
     <>
-      <EntrySheet
+      <FormSheet
         {...sheet}
         form={form}
         title={entry ? entry.exercise.name : 'Add a goal'}
@@ -54,7 +54,7 @@ export function GoalSheet({
           onChangeText={form.handleChange('target')}
           onSubmitEditing={() => void form.submitForm()}
         />
-      </EntrySheet>
+      </FormSheet>
       <ExercisePickerSheet
         single
         open={picking}

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Meter } from '@/components/ui/meter';
+import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { formatWeight } from '@/engine/units';
 import { formatValue } from '@/features/progress/chart/series';
-import { NoteCard } from '@/features/progress/components/note-card';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
 import { GoalSheet } from '@/features/progress/goals/goal-sheet';
 import type { Goal } from '@/features/progress/goals/goal.repository';
@@ -36,7 +37,7 @@ function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
   const { exercise, target, unit, current, date } = goal;
   const firstVisibleDay = useFirstVisibleDay();
   const reached = date.kind === 'reached';
-  const share = reached ? 1 : Math.min(1, (current ?? 0) / target);
+  const share = reached ? 1 : (current ?? 0) / target;
   return (
     <Card onPress={onPress} className="gap-2">
       <View className="flex-row gap-3">
@@ -45,12 +46,7 @@ function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
         </Text>
         <Text variant="strong">{formatWeight(target, unit)}</Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-muted">
-        <View
-          className="h-full bg-primary"
-          style={{ width: `${share * 100}%` }}
-        />
-      </View>
+      <Meter share={share} className="h-1.5" />
       <Text variant="label" tone={reached ? 'success' : 'secondary'}>
         {current !== null &&
           `Now ${formatValue(current, { unit, decimals: 1 })} · `}

@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
@@ -14,7 +13,7 @@ import {
   PATTERN_WEEKS,
   type MusclePatterns
 } from '@/features/recovery/muscle-detail.repository';
-import { showUpgrade } from '@/features/tier/upgrade-prompt.store';
+import { ProBanner } from '@/features/tier/components/pro-banner';
 import { formatShortDay } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
@@ -79,10 +78,9 @@ export function PatternsSection({ muscle }: { muscle: Muscle }) {
       {patterns ? (
         <Patterns patterns={patterns} />
       ) : (
-        <Banner
-          icon={Lock}
+        <ProBanner
+          feature="patterns"
           message="Pro shows which lifts leave this muscle sore or in pain."
-          action={{ label: 'See Pro', onPress: () => showUpgrade('patterns') }}
         />
       )}
     </Section>

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 import { useSecondsLeft } from '@/features/rest-timer/hooks/use-seconds-left';
 import { formatRest } from '@/features/rest-timer/rest-format';
@@ -21,14 +21,6 @@ export function CountdownLine({ rest }: { rest: Rest }) {
   const share =
     (useSecondsLeft(rest.endsAt) * 1000) / (rest.endsAt - rest.startedAt);
   return (
-    <View
-      aria-hidden
-      className="h-1 self-stretch overflow-hidden rounded-full bg-muted"
-    >
-      <View
-        className="h-1 rounded-full bg-info"
-        style={{ width: `${Math.min(100, share * 100)}%` }}
-      />
-    </View>
+    <Meter share={share} className="self-stretch" fillClassName="bg-info" />
   );
 }

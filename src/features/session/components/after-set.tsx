@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 import { AddSetButton } from '@/features/session/components/add-set-button';
-import {
-  AdjustmentBanner,
-  EffortPrompt
-} from '@/features/session/components/effort-prompt';
-import { RecordNote } from '@/features/session/components/set-line';
+import { AdjustmentBanner } from '@/features/session/components/adjustment-banner';
+import { EffortPrompt } from '@/features/session/components/effort-prompt';
+import { RecordNote } from '@/features/session/components/record-note';
 import { useLiftPast } from '@/features/session/hooks/use-lift-past';
 import { setsLeft } from '@/features/session/next-set';
 import type { SessionLift } from '@/features/session/session.repository';

@@ -1,10 +1,6 @@
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import type { SetEntry } from '@/db/schema/history.schema';
-import type { LiveAdjustment } from '@/engine/live.types';
 import { EffortChips } from '@/features/session/components/effort-chips';
 import { useSetChanges } from '@/features/session/hooks/use-set-changes';
 
@@ -34,21 +30,5 @@ export function EffortPrompt({
         onChange={chosen => sets.rate(id, chosen)}
       />
     </View>
-  );
-}
-
-export function AdjustmentBanner({
-  adjustment: { cause, direction, text }
-}: {
-  adjustment: LiveAdjustment<SetEntry>;
-}) {
-  const sets = useSetChanges();
-  return (
-    <Banner
-      tone={direction === 'down' ? 'warning' : 'success'}
-      icon={direction === 'down' ? TrendingDown : TrendingUp}
-      message={text}
-      action={{ label: 'Undo', onPress: () => sets.undoAdjustment(cause.id) }}
-    />
   );
 }

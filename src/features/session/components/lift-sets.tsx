@@ -2,11 +2,9 @@ import { View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Text } from '@/components/ui/text';
 import { AddSetButton } from '@/features/session/components/add-set-button';
+import { AdjustmentBanner } from '@/features/session/components/adjustment-banner';
 import { AfterSet } from '@/features/session/components/after-set';
-import {
-  AdjustmentBanner,
-  EffortPrompt
-} from '@/features/session/components/effort-prompt';
+import { EffortPrompt } from '@/features/session/components/effort-prompt';
 import { LiftNotices } from '@/features/session/components/lift-notices';
 import { SetEditor } from '@/features/session/components/set-editor';
 import { SetLine } from '@/features/session/components/set-line';

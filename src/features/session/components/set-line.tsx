@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { RecordNote } from '@/features/session/components/record-note';
 import { SetHeading } from '@/features/session/components/set-heading';
 import { shieldTap } from '@/features/session/components/tap-shield';
 import { setActions } from '@/features/session/components/set-actions';
@@ -144,20 +144,3 @@ function Line({ lift, row, last, record }: SetLineProps) {
 }
 
 export const SetLine = memoByValue(Line);
-
-export function RecordNote({
-  text,
-  className
-}: {
-  text: string;
-  className?: string;
-}) {
-  return (
-    <View className={cn('flex-row items-center gap-1', className)}>
-      <Icon as={TrendingUp} size={14} tone="primary" />
-      <Text variant="caption" tone="primary" className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}

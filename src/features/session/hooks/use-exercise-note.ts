@@ -1,10 +1,8 @@
 import { attempt } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
-import {
-  loadExerciseNote,
-  saveExerciseNote
-} from '@/features/session/notes.repository';
+import { saveExerciseNote } from '@/features/session/notes.commands';
+import { loadExerciseNote } from '@/features/session/notes.repository';
 
 export function useExerciseNote(exerciseId: string) {
   const store = useStore();

@@ -17,7 +17,7 @@ import {
 } from '@/features/session/drafts.store';
 import { addLifts, reorderLifts } from '@/features/session/lift.commands';
 import { setsLeft } from '@/features/session/next-set';
-import { describeSession } from '@/features/session/notes.repository';
+import { describeSession } from '@/features/session/notes.commands';
 import { switchGym } from '@/features/session/prescribe-again.commands';
 import { focusOn } from '@/features/session/session-view.store';
 import {

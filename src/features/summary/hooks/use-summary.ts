@@ -7,7 +7,7 @@ import {
   chooseForLift,
   undoLiftChoice,
   type LiftChoice
-} from '@/features/progression/lift-event.repository';
+} from '@/features/progression/lift-event.commands';
 import { loadSummary } from '@/features/summary/summary.repository';
 import { useToday } from '@/lib/use-now';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { AnyHiddenHistory } from '@/features/history/components/hidden-history-banner';
 import { SessionCard } from '@/features/history/components/session-card';
 import type { SessionDigest } from '@/features/history/history.repository';
@@ -28,11 +28,7 @@ export function RecentSessions({
           />
         ))}
         {sessions.length === 0 && (
-          <View className="rounded-md border border-dashed border-border p-4">
-            <Text variant="label" tone="muted" className="text-center">
-              Sessions that you finish are listed here.
-            </Text>
-          </View>
+          <NoteCard>Sessions that you finish are listed here.</NoteCard>
         )}
         {sessions.length === 0 && <AnyHiddenHistory />}
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 import type { Arc } from '@/features/trial-arcs/arc.repository';
 import { plural } from '@/lib/plural';
@@ -46,12 +47,7 @@ export function ArcProgress({ arc, onEnd, onAnother }: ArcProgressProps) {
           <Badge label="Paused" tone="info" />
         )}
       </View>
-      <View aria-hidden className="h-1 rounded-full bg-border">
-        <View
-          className="h-1 rounded-full bg-primary"
-          style={{ width: `${(100 * day) / lengthDays}%` }}
-        />
-      </View>
+      <Meter share={day / lengthDays} className="bg-border" />
       <View className="-mt-2 -mr-3 flex-row items-center justify-end gap-1">
         {note && (
           <Text variant="label" tone="secondary" className="flex-1 py-2">

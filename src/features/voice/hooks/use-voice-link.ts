@@ -8,10 +8,12 @@ import type { SetText } from '@/features/session/set-text';
 import { showDone } from '@/features/voice/show-done';
 import {
   loadSpokenSet,
+  type SpokenSet
+} from '@/features/voice/spoken-set.repository';
+import {
   logSpokenSet,
   startWorkout,
-  type Done,
-  type SpokenSet
+  type Done
 } from '@/features/voice/voice.commands';
 
 export function useSpokenSet() {

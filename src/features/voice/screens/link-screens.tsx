@@ -12,7 +12,7 @@ import {
   useSpokenSet,
   useVoiceLink
 } from '@/features/voice/hooks/use-voice-link';
-import type { SpokenSet } from '@/features/voice/voice.commands';
+import type { SpokenSet } from '@/features/voice/spoken-set.repository';
 
 // Any page can fire a link, so these screens change nothing until their button is pressed.
 

@@ -1,11 +1,9 @@
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { WEEKLY_TARGETS } from '@/features/onboarding/onboarding-choices';
+import { WEEKLY_TARGET_OPTIONS } from '@/features/onboarding/onboarding-choices';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { useWeek } from '@/features/weekly-target/hooks/use-week';
-
-const OPTIONS = WEEKLY_TARGETS.map(value => ({ value, label: String(value) }));
 
 export function WeeklyTargetField() {
   const { weeklyTarget } = useSettings();
@@ -23,7 +21,7 @@ export function WeeklyTargetField() {
     >
       <SegmentedControl
         label="Weekly target"
-        options={OPTIONS}
+        options={WEEKLY_TARGET_OPTIONS}
         value={weeklyTarget}
         onChange={target => change({ weeklyTarget: target })}
       />

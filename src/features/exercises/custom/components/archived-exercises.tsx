@@ -10,7 +10,7 @@ import { ExerciseThumbnail } from '@/features/exercises/components/exercise-thum
 import {
   useArchivedExercises,
   useCustomExerciseActions
-} from '@/features/exercises/custom/use-custom-exercise-actions';
+} from '@/features/exercises/custom/hooks/use-custom-exercise-actions';
 import { exerciseSummary } from '@/features/exercises/exercise-format';
 import { useLargeText } from '@/theme/text-scale';
 import { cn } from '@/lib/cn';

@@ -1,65 +1,60 @@
 import { Chip, ChipRow } from '@/components/ui/chip';
 
-interface ChoiceChipsProps<Choice extends string> {
+interface Choices<Choice extends string> {
   label: string;
   choices: readonly Choice[];
   labels: Record<Choice, string>;
 }
 
-export function OneOfChips<Choice extends string>({
+function Chips<Choice extends string>({
   label,
   choices,
   labels,
-  value,
-  onChange
-}: ChoiceChipsProps<Choice> & {
-  value: Choice;
-  onChange: (value: Choice) => void;
+  role,
+  chosen,
+  onPress
+}: Choices<Choice> & {
+  role: 'radio' | 'checkbox';
+  chosen: readonly Choice[];
+  onPress: (choice: Choice) => void;
 }) {
   return (
     <ChipRow label={label}>
       {choices.map(choice => (
         <Chip
           key={choice}
-          role="radio"
+          role={role}
           label={labels[choice]}
-          selected={choice === value}
+          selected={chosen.includes(choice)}
           className="px-3"
-          onPress={() => onChange(choice)}
+          onPress={() => onPress(choice)}
         />
       ))}
     </ChipRow>
   );
 }
 
-export function AnyOfChips<Choice extends string>({
-  label,
-  choices,
-  labels,
+export function OneOfChips<Choice extends string>({
   value,
-  onChange
-}: ChoiceChipsProps<Choice> & {
+  onChange,
+  ...row
+}: Choices<Choice> & { value: Choice; onChange: (value: Choice) => void }) {
+  return <Chips {...row} role="radio" chosen={[value]} onPress={onChange} />;
+}
+
+export function AnyOfChips<Choice extends string>({
+  value,
+  onChange,
+  ...row
+}: Choices<Choice> & {
   value: readonly Choice[];
   onChange: (value: Choice[]) => void;
 }) {
-  return (
-    <ChipRow label={label}>
-      {choices.map(choice => (
-        <Chip
-          key={choice}
-          role="checkbox"
-          label={labels[choice]}
-          selected={value.includes(choice)}
-          className="px-3"
-          onPress={() =>
-            onChange(
-              value.includes(choice)
-                ? value.filter(each => each !== choice)
-                : [...value, choice]
-            )
-          }
-        />
-      ))}
-    </ChipRow>
-  );
+  const toggle = (choice: Choice) =>
+    onChange(
+      value.includes(choice)
+        ? value.filter(each => each !== choice)
+        : [...value, choice]
+    );
+  return <Chips {...row} role="checkbox" chosen={value} onPress={toggle} />;
 }

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/button';
 import { ExerciseChoiceSheet } from '@/features/exercises/components/exercise-choice-sheet';
 import { CustomExerciseSheet } from '@/features/exercises/custom/components/custom-exercise-sheet';
 import { keepsMeaning } from '@/features/exercises/custom/custom-exercise.schema';
-import { useCustomExerciseActions } from '@/features/exercises/custom/use-custom-exercise-actions';
+import { useCustomExerciseActions } from '@/features/exercises/custom/hooks/use-custom-exercise-actions';
 import { similarGroups } from '@/features/exercises/exercise-suggestions';
 
 interface CustomExerciseMenuProps {

@@ -9,7 +9,7 @@ import { CustomExerciseFields } from '@/features/exercises/custom/components/cus
 import {
   useCustomExerciseForm,
   type FormSubject
-} from '@/features/exercises/custom/use-custom-exercise-form';
+} from '@/features/exercises/custom/hooks/use-custom-exercise-form';
 
 interface CustomExerciseSheetProps extends FormSubject {
   open: boolean;
@@ -17,7 +17,7 @@ interface CustomExerciseSheetProps extends FormSubject {
   onSaved?: (exercise: Exercise) => void;
 }
 
-function FormSheet({
+function OpenedSheet({
   open,
   onClose,
   onSaved,
@@ -65,5 +65,5 @@ export function CustomExerciseSheet(props: CustomExerciseSheetProps) {
   if (props.open !== open) {
     setShown({ open: props.open, openings: openings + Number(props.open) });
   }
-  return openings > 0 ? <FormSheet key={openings} {...props} /> : null;
+  return openings > 0 ? <OpenedSheet key={openings} {...props} /> : null;
 }

@@ -7,7 +7,7 @@ import {
 import { weightEvents } from '@/features/programs/preview/weight-choices';
 import { putProgram } from '@/features/programs/program.commands';
 import { checkProgram } from '@/features/programs/program.schema';
-import { saveLiftEvent } from '@/features/progression/lift-event.repository';
+import { saveLiftEvent } from '@/features/progression/lift-event.commands';
 
 /** Saves the program and the weights typed into it together, or neither. */
 export function saveDraft(store: Store, draft: ProgramDraft): Promise<void> {

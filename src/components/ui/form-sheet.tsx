@@ -5,8 +5,9 @@ import { Button } from '@/components/ui/button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
 
-interface EntrySheetProps {
+interface FormSheetProps {
   title: string;
+  subtitle?: string;
   open: boolean;
   form: Pick<FormikProps<unknown>, 'dirty' | 'isSubmitting' | 'submitForm'>;
   onClose: () => void;
@@ -16,12 +17,12 @@ interface EntrySheetProps {
 }
 
 /** A short form in a sheet, which asks before it drops what was typed. */
-export function EntrySheet({
+export function FormSheet({
   form,
   onClose,
   onDelete,
   ...sheet
-}: EntrySheetProps) {
+}: FormSheetProps) {
   async function askToClose() {
     if (!form.dirty || (await confirmDiscard())) onClose();
   }

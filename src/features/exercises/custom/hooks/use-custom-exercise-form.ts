@@ -5,16 +5,12 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { attempt } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
-import type { Reader } from '@/db/store.types';
 import { LOADINGS } from '@/engine/lift.types';
 import {
   createCustomExercise,
   editCustomExercise
 } from '@/features/exercises/custom/custom-exercise.commands';
-import {
-  isInUse,
-  loadTakenNames
-} from '@/features/exercises/custom/custom-exercise.repository';
+import { loadEditLimits } from '@/features/exercises/custom/custom-exercise.repository';
 import {
   BLANK_EXERCISE,
   customExerciseFormSchema,
@@ -29,19 +25,12 @@ export interface FormSubject {
   name?: string;
 }
 
-async function loadLimits(reader: Reader, id: string | null) {
-  return {
-    takenNames: await loadTakenNames(reader, id),
-    inUse: id !== null && (await isInUse(reader, id))
-  };
-}
-
 export function useCustomExerciseForm(
   { exercise, name = '' }: FormSubject,
   onSaved: (exercise: Exercise) => void
 ) {
   const store = useStore();
-  const { data } = useQuery(loadLimits, exercise?.id ?? null);
+  const { data } = useQuery(loadEditLimits, exercise?.id ?? null);
   const validationSchema = useMemo(
     () => customExerciseFormSchema(data?.takenNames ?? []),
     [data]

@@ -3,7 +3,7 @@ import type { Program } from '@/db/schema/planning.schema';
 import { storedDrafts } from '@/features/programs/editor/draft/drafts.store';
 
 /** The edits that a restart cut short, less those of a program that has gone. */
-export function useDrafts(programs: readonly Program[]) {
+export function useUnsavedPrograms(programs: readonly Program[]) {
   return Object.entries(useStoredValue(storedDrafts)).flatMap(
     ([key, draft]) => {
       const isNew = key === draft.kind;
