@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { exerciseBySlug } from '@/catalog/exercises';
 import { createCustomExercise } from '@/features/exercises/custom/custom-exercise.commands';
+import { loadCustomRows } from '@/features/exercises/custom/custom-exercise.repository';
 import { mergeExercise } from '@/features/exercises/custom/merge-exercise.commands';
-import { loadCustomExerciseRows } from '@/features/export/export.repository';
 import { loadHistoryCsv } from '@/features/export/history-csv';
 import { checkFileSize } from '@/features/import/import-limits';
 import { saveImport, undoImport } from '@/features/import/import.commands';
@@ -121,7 +121,7 @@ test('a merged exercise is not made again, by its name or by our own export', as
 
   await importInto(store, backup);
   await importInto(store, file(first, first.replace('07-23', '07-25')));
-  assert.deepEqual(await store.read(loadCustomExerciseRows), []);
+  assert.deepEqual(await store.read(loadCustomRows), []);
   assert.deepEqual(await savedSets(store), [
     '2025-07-23 Barbell Back Squat working 60 kg × 5',
     '2025-07-25 Barbell Back Squat working 60 kg × 5'
@@ -137,5 +137,5 @@ test('a save that fails part of the way leaves nothing behind', async () => {
   const failLate = share => assert.equal(share, 0);
   await assert.rejects(saveImport(store, plan, failLate));
   assert.deepEqual(await savedSets(store), []);
-  assert.deepEqual(await store.read(loadCustomExerciseRows), []);
+  assert.deepEqual(await store.read(loadCustomRows), []);
 });
