@@ -8,7 +8,8 @@ import { UNITS } from '@/engine/lift.types';
 import { loadableWeights } from '@/engine/loads';
 import {
   dumbbellRangeSchema,
-  dumbbellSchema,
+  dumbbellListSchema,
+  dumbbellsInList,
   dumbbellsInRange,
   gymSchema,
   plateSizeSchema
@@ -99,17 +100,24 @@ test('bad values are named at their fields', () => {
   );
 });
 
-test('a new plate or dumbbell must be a new, sensible weight', () => {
+test('a new plate must be a new, sensible weight', () => {
   const plate = weight => errorsOf(plateSizeSchema([20]), { weight }).weight;
   assert.equal(plate('0,75'), undefined);
   assert.equal(plate('20'), 'That weight is already listed.');
   assert.equal(plate('1.1'), 'Use a multiple of 0.25.');
   assert.equal(plate(undefined), 'Enter 0.25 to 100.');
+});
+
+test('a list of dumbbells is read however it is separated, and checked', () => {
+  for (const text of ['3 8 17.5', ' 3, 8, 17,5 ', '3,8,17.5', '3;8;17,5,'])
+    assert.deepEqual(dumbbellsInList(text), [3, 8, 17.5], text);
+  const problem = (list, kept = []) =>
+    errorsOf(dumbbellListSchema(kept), { list }).list;
+  assert.equal(problem('3 8 8'), undefined);
+  for (const list of [undefined, ' ', '3 eight', '3 800'])
+    assert.match(problem(list), /from 0.5 to 250/);
   const hundred = dumbbellsInRange({ from: '1', to: '100', step: '1' });
-  assert.match(
-    errorsOf(dumbbellSchema(hundred), { weight: '101' }).weight,
-    /100 dumbbells/
-  );
+  assert.match(problem('101', hundred), /100 dumbbells/);
 });
 
 test('a dumbbell range includes both ends, and is refused past the limit', () => {

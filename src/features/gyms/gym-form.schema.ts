@@ -72,11 +72,35 @@ export function plateSizeSchema(listed: readonly number[]) {
 
 const TOO_MANY_DUMBBELLS = `A gym can list ${GYM_LIMITS.dumbbells} dumbbells at most.`;
 
-export function dumbbellSchema(listed: readonly number[]) {
+/** Splits on spaces and semicolons. A lone comma between digits is a decimal point, as in "17,5". */
+function listItems(text: string): string[] {
+  return text
+    .split(/[\s;]+/)
+    .map(item => item.replace(/^,|,$/g, ''))
+    .flatMap(item => (/[.,].*,|,.*\./.test(item) ? item.split(',') : item))
+    .filter(item => item !== '');
+}
+
+export function dumbbellsInList(text: string): number[] {
+  return listItems(text).map(checkedNumber);
+}
+
+export function dumbbellListSchema(kept: readonly number[]) {
   return object({
-    weight: dumbbellWeight.test(unlisted(listed)).test({
-      message: TOO_MANY_DUMBBELLS,
-      test: () => listed.length < GYM_LIMITS.dumbbells
+    list: mixed<string>().test((text = '', { createError }) => {
+      const items = listItems(text);
+      if (
+        mergeDumbbells(kept, dumbbellsInList(text)).length >
+        GYM_LIMITS.dumbbells
+      )
+        return createError({ message: TOO_MANY_DUMBBELLS });
+      return (
+        (items.length > 0 &&
+          items.every(item => dumbbellWeight.isValidSync(item))) ||
+        createError({
+          message: 'Enter weights from 0.5 to 250, with spaces between.'
+        })
+      );
     })
   });
 }

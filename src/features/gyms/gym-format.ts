@@ -6,10 +6,7 @@ import { formatWeight, tidy } from '@/engine/units';
 import { plural } from '@/lib/plural';
 
 /** "20 to 265 kg in steps of 2.5", for weights in rising order. */
-export function formatLoadRange(
-  weights: readonly number[],
-  unit: Unit
-): string {
+function formatLoadRange(weights: readonly number[], unit: Unit): string {
   const [lightest = 0, ...rest] = weights;
   if (rest.length === 0) return `${lightest} ${unit}`;
   const gaps = rest.map((weight, index) =>
@@ -17,6 +14,18 @@ export function formatLoadRange(
   );
   const steps = [...new Set([Math.min(...gaps), Math.max(...gaps)])];
   return `${lightest} to ${rest.at(-1)} ${unit} in steps of ${steps.join(' to ')}`;
+}
+
+const FEW_DUMBBELLS = 5;
+
+/** A few are named one by one, which a range with uneven steps can't do. */
+export function formatDumbbells(
+  weights: readonly number[],
+  unit: Unit
+): string {
+  return weights.length <= FEW_DUMBBELLS
+    ? `${weights.join(', ')} ${unit}`
+    : formatLoadRange(weights, unit);
 }
 
 export function formatBarLoads({ barWeight, plates, unit }: Gym): string {

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,13 +12,13 @@ import { offerUndo } from '@/components/ui/snackbar';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { WeightsSheet } from '@/features/gyms/components/weights-sheet';
 import {
-  checkedNumber,
+  dumbbellListSchema,
   dumbbellRangeSchema,
-  dumbbellSchema,
+  dumbbellsInList,
   dumbbellsInRange,
   mergeDumbbells
 } from '@/features/gyms/gym-form.schema';
-import { formatLoadRange } from '@/features/gyms/gym-format';
+import { formatDumbbells } from '@/features/gyms/gym-format';
 import type { GymFormState } from '@/features/gyms/hooks/use-gym-form';
 import { plural } from '@/lib/plural';
 
@@ -29,13 +28,21 @@ const USUAL_RANGE = {
 };
 
 export function DumbbellSection({ form }: { form: GymFormState }) {
-  const [asking, setAsking] = useState<'range' | 'one' | null>(null);
+  const [asking, setAsking] = useState<'range' | 'list' | null>(null);
   const [keepListed, setKeepListed] = useState(false);
   const { unit, dumbbells } = form.values;
   const kept = keepListed ? dumbbells : [];
   const close = () => setAsking(null);
   const change = (...racks: (readonly number[])[]) =>
     void form.setFieldValue('dumbbells', mergeDumbbells(...racks));
+
+  const keepSwitch = dumbbells.length > 0 && (
+    <SwitchRow
+      title="Keep the ones already listed"
+      value={keepListed}
+      onChange={setKeepListed}
+    />
+  );
 
   function removeAll() {
     change();
@@ -55,11 +62,11 @@ export function DumbbellSection({ form }: { form: GymFormState }) {
         {dumbbells.length === 0 ? (
           <ListRow
             title="No dumbbells"
-            subtitle="Enter a range, or add them one by one."
+            subtitle="Enter a range, or type the ones that you have."
           />
         ) : (
           <Disclosure
-            title={formatLoadRange(dumbbells, unit)}
+            title={formatDumbbells(dumbbells, unit)}
             subtitle={`${plural(dumbbells.length, 'weight')}, per hand`}
           >
             <ChipRow label="Dumbbells">
@@ -88,10 +95,9 @@ export function DumbbellSection({ form }: { form: GymFormState }) {
         />
         <Button
           variant="secondary"
-          icon={Plus}
-          label="Add one"
+          label="Type a list"
           className="flex-1"
-          onPress={() => setAsking('one')}
+          onPress={() => setAsking('list')}
         />
       </View>
       <WeightsSheet
@@ -105,25 +111,24 @@ export function DumbbellSection({ form }: { form: GymFormState }) {
         submitLabel={kept.length > 0 ? 'Add this range' : 'Use this range'}
         onSubmit={range => change(kept, dumbbellsInRange(range))}
       >
-        {dumbbells.length > 0 && (
-          <SwitchRow
-            title="Keep the ones already listed"
-            value={keepListed}
-            onChange={setKeepListed}
-          />
-        )}
+        {keepSwitch}
       </WeightsSheet>
       <WeightsSheet
-        open={asking === 'one'}
+        list
+        open={asking === 'list'}
         onClose={close}
-        title="Add a dumbbell"
+        title="Your dumbbells"
         unit={unit}
-        labels={{ weight: 'Weight per hand' }}
-        initialValues={{ weight: '' }}
-        schema={dumbbellSchema(dumbbells)}
-        submitLabel="Add dumbbell"
-        onSubmit={({ weight }) => change(dumbbells, [checkedNumber(weight)])}
-      />
+        labels={{ list: 'Weights per hand' }}
+        initialValues={{ list: '' }}
+        schema={dumbbellListSchema(kept)}
+        submitLabel={
+          kept.length > 0 ? 'Add these weights' : 'Use these weights'
+        }
+        onSubmit={({ list }) => change(kept, dumbbellsInList(list))}
+      >
+        {keepSwitch}
+      </WeightsSheet>
     </Section>
   );
 }

@@ -47,6 +47,7 @@ export function GymForm({
   });
   const leave = useLeaveGuard(form.dirty && !form.isSubmitting, onClose);
   const draft = draftGym(form.values);
+  const dumbbellsFirst = gym.plates.length === 0;
   const wrongField = Object.entries(FIELD_NAMES).find(
     ([key]) => key in form.errors
   );
@@ -76,8 +77,9 @@ export function GymForm({
       <ListCard>
         <CoverageRow gym={draft} />
       </ListCard>
+      {dumbbellsFirst && <DumbbellSection form={form} />}
       <BarbellSection form={form} draft={draft} />
-      <DumbbellSection form={form} />
+      {!dumbbellsFirst && <DumbbellSection form={form} />}
       <StationsSection form={form} />
       <OverridesSection form={form} />
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { AnyObjectSchema } from 'yup';
 
 import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/field';
 import { NumberField } from '@/components/ui/number-field';
 import { Sheet } from '@/components/ui/sheet';
 import type { Unit } from '@/engine/lift.types';
@@ -13,6 +14,8 @@ interface WeightsFormProps<Name extends string> {
   labels: Record<Name, string>;
   initialValues: Record<Name, string>;
   schema: AnyObjectSchema;
+  /** The field takes several weights, so it needs a keyboard with a space bar. */
+  list?: boolean;
   submitLabel: string;
   onSubmit: (values: Record<Name, string>) => void;
   children?: ReactNode;
@@ -25,14 +28,20 @@ function WeightsForm<Name extends string>(props: WeightsFormProps<Name>) {
     validationSchema: schema,
     onSubmit: values => props.onSubmit(values)
   });
+  const Entry = props.list ? TextField : NumberField;
   const submit = () => void form.submitForm();
   return (
     <>
       {Object.entries<string>(labels).map(([name, label]) => (
-        <NumberField
+        <Entry
           key={name}
           label={label}
-          unit={unit}
+          {...(props.list
+            ? {
+                hint: `In ${unit}, with spaces between, such as 5 8 12.5`,
+                maxLength: 700
+              }
+            : { unit })}
           onSubmitEditing={submit}
           {...fieldProps(form, name)}
         />
