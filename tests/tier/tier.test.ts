@@ -5,6 +5,7 @@ import {
   allows,
   allowsAnotherProgram,
   firstVisibleDay,
+  isNearTrialEnd,
   PAID_FEATURES
 } from '@/features/tier/tier.policy';
 import { noteTime, readTier } from '@/features/tier/tier.store';
@@ -56,4 +57,14 @@ test('the trial runs on under a clock that was set back, and survives its correc
     ...Array(7).fill('trial'),
     'free'
   ]);
+});
+
+test('the end of full access is announced for three days on either side, but not to a buyer', () => {
+  const near = (hour, entitled = false) =>
+    isNearTrialEnd({ trialStart: 0, latestSeen: 0, entitled }, hour * HOUR_MS);
+  assert.deepEqual(
+    [263, 264, 407, 408].map(hour => near(hour)),
+    [false, true, true, false]
+  );
+  assert.equal(near(335, true), false);
 });

@@ -15,6 +15,7 @@ export const PAID_FEATURES = {
 export type PaidFeature = keyof typeof PAID_FEATURES;
 
 const TRIAL_DAYS = 14;
+const NOTICE_DAYS = 3;
 export const FREE_HISTORY_DAYS = 90;
 const FREE_CUSTOM_PROGRAMS = 1;
 
@@ -36,10 +37,21 @@ export function trialTime(
   return now >= latestSeen ? now : Math.max(latestSeen, now + clockLag);
 }
 
+/** 1 on the last day of full access, 0 on the first free one, and lower from then on. */
+function daysToTrialEnd(access: Access, now: number): number {
+  const used = trialTime(access, now) - access.trialStart;
+  return Math.ceil(TRIAL_DAYS - used / DAY_MS);
+}
+
 /** Whole days of full access left, today included. */
 export function trialDaysLeft(access: Access, now: number): number {
-  const used = trialTime(access, now) - access.trialStart;
-  return Math.max(0, Math.ceil(TRIAL_DAYS - used / DAY_MS));
+  return Math.max(0, daysToTrialEnd(access, now));
+}
+
+/** The last days of full access and the first free ones, so that the change is no surprise. */
+export function isNearTrialEnd(access: Access, now: number): boolean {
+  const days = daysToTrialEnd(access, now);
+  return !access.entitled && days <= NOTICE_DAYS && days > -NOTICE_DAYS;
 }
 
 export function tierOf(access: Access, now: number): Tier {

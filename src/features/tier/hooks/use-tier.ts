@@ -1,6 +1,7 @@
 import { useStoredValue } from '@/db/hooks/use-stored-value';
 import {
   firstVisibleDay,
+  isNearTrialEnd,
   tierOf,
   trialDaysLeft,
   type Tier
@@ -16,6 +17,11 @@ export function useTier(): Tier {
 export function useTrialDaysLeft(): number {
   const saved = useStoredValue(storedAccess);
   return useNow(now => trialDaysLeft(accessAt(saved, now), now));
+}
+
+export function useNearTrialEnd(): boolean {
+  const saved = useStoredValue(storedAccess);
+  return useNow(now => isNearTrialEnd(accessAt(saved, now), now));
 }
 
 export function useFirstVisibleDay(): number {

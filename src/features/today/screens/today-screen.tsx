@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { ReadinessCard } from '@/features/readiness/components/readiness-card';
 import { useOpenSession } from '@/features/session/hooks/use-open-session';
+import { TrialEndNotice } from '@/features/tier/components/trial-end-notice';
 import { ClockBehindBanner } from '@/features/today/components/clock-behind-banner';
 import { DoneTodayCard } from '@/features/today/components/done-today-card';
 import { FirstGoalCard } from '@/features/today/components/first-goal-card';
@@ -39,6 +40,7 @@ function Sections({ today }: { today: number }) {
       ) : (
         <NextSession trainedToday={Boolean(doneToday)} />
       )}
+      <TrialEndNotice />
       <ReadinessCard />
       <ArcCard />
       <RecentSessions sessions={recent.data} />
