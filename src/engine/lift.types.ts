@@ -48,6 +48,8 @@ export interface LiftTraits {
   /** For a bar other than the gym's own, such as an EZ bar or a Smith machine. */
   barWeight?: Record<Unit, number>;
   restSeconds: number;
+  /** Done one side at a time. */
+  perSide?: boolean;
 }
 
 /** What the rules need to know about a gym. Every weight is in its unit. */

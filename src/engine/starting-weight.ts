@@ -32,11 +32,18 @@ const REGIONS: Partial<Record<Muscle, keyof typeof LIGHT_KG>> = {
   traps: 'torso'
 };
 
-function lightKg({ loading, equipment, primaryMuscles }: LiftTraits): number {
+function lightKg({
+  loading,
+  equipment,
+  primaryMuscles,
+  perSide
+}: LiftTraits): number {
   if (loading === 'assisted') return GENEROUS_ASSISTANCE_KG;
   if (loading === 'weighted' || isUnloaded(loading)) return 0;
   const muscle = primaryMuscles[0];
-  return LIGHT_KG[(muscle && REGIONS[muscle]) ?? 'small'][equipment];
+  const region = (muscle && REGIONS[muscle]) ?? 'small';
+  // One leg already carries the whole body.
+  return LIGHT_KG[region === 'legs' && perSide ? 'small' : region][equipment];
 }
 
 /** A deliberately light first weight that the gym can load, in its unit. */

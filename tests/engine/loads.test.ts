@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { exerciseBySlug } from '@/catalog/exercises';
 import { isWithinLimits } from '@/engine/entry-limits';
 import {
   loadableWeights,
@@ -97,6 +98,10 @@ describe('around the working sets', () => {
 
   it('a suggested start is light, and grows with experience', () => {
     assert.equal(suggestStartingWeight(BARBELL, POUND_GYM), 45);
+    const [goblet, split] = ['goblet-squat', 'dumbbell-split-squat'].map(slug =>
+      suggestStartingWeight(exerciseBySlug(slug), GYM)
+    );
+    assert.ok(split < goblet);
     assert.equal(suggestStartingWeight(BARBELL, GYM, 'advanced'), 50);
   });
 

@@ -136,3 +136,22 @@ test('each use of a template has its own ids', () => {
     .flatMap(day => [day.id, ...day.slots.map(slot => slot.id)]);
   assert.equal(new Set(ids).size, ids.length);
 });
+
+test('a new lifter’s deadlift takes double steps, and a stand-in keeps its own', () => {
+  const increment = (preset, unit) =>
+    templateDays(
+      template('first-barbell'),
+      gymFromPreset(preset, unit)
+    )[1].slots.at(-1).increment;
+  const [barbell, dumbbells] = ['Home barbell', 'Hotel gym'].map(
+    name => GYM_PRESETS.find(each => each.name === name).id
+  );
+  assert.deepEqual(
+    [
+      increment(barbell, 'kg'),
+      increment(barbell, 'lb'),
+      increment(dumbbells, 'kg')
+    ],
+    [5, 10, null]
+  );
+});

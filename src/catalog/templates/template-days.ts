@@ -92,6 +92,10 @@ function fitDay({ lifts }: TemplateDay, gym: Gym): Slot[] {
     if (!exercise) return [];
     return {
       ...defaultSlot(exercise, gym.unit, schemeFor(lift, exercise)),
+      ...(lift.increment &&
+        exercise.slug === lift.slugs[0] && {
+          increment: lift.increment[gym.unit]
+        }),
       id: randomId(),
       exerciseId: exercise.id,
       supersetWithNext: Boolean(lift.supersetWithNext && fitted[index + 1])

@@ -1,4 +1,4 @@
-import type { SlotSettings } from '@/engine/lift.types';
+import type { SlotSettings, Unit } from '@/engine/lift.types';
 import type { Experience } from '@/engine/starting-weight';
 
 export type TemplateGoal = 'strength' | 'hypertrophy' | 'general';
@@ -18,6 +18,8 @@ export interface TemplateLift {
   slugs: readonly [string, ...string[]];
   scheme: Scheme;
   supersetWithNext?: boolean;
+  /** In place of the exercise's own. A stand-in doesn't take it. */
+  increment?: Record<Unit, number>;
 }
 
 export interface TemplateDay {

@@ -1,6 +1,12 @@
 import { day, double, linear } from '@/catalog/templates/template-builder';
 import type { Template } from '@/catalog/templates/template.types';
 
+/** The strongest lift and the least practised, so it takes double steps to keep up. */
+const DEADLIFT = {
+  ...linear('barbell-deadlift', 2, 5),
+  increment: { kg: 5, lb: 10 }
+};
+
 export const BARBELL_NOVICE_TEMPLATES: readonly Template[] = [
   {
     id: 'first-barbell',
@@ -23,7 +29,7 @@ export const BARBELL_NOVICE_TEMPLATES: readonly Template[] = [
         linear('barbell-back-squat', 3, 5),
         linear('barbell-overhead-press', 3, 5),
         double(['lat-pulldown', 'inverted-row'], 3, 8, 12),
-        linear('barbell-deadlift', 2, 5)
+        DEADLIFT
       ])
     ]
   },
@@ -44,7 +50,7 @@ export const BARBELL_NOVICE_TEMPLATES: readonly Template[] = [
         double('plank', 2, 20, 60)
       ]),
       day('Deadlift day', [
-        linear('barbell-deadlift', 2, 5),
+        DEADLIFT,
         linear('barbell-overhead-press', 3, 5),
         double(['lat-pulldown', 'inverted-row'], 3, 8, 12),
         double(['dumbbell-reverse-lunge', 'reverse-lunge'], 2, 8, 12)
@@ -67,7 +73,7 @@ export const BARBELL_NOVICE_TEMPLATES: readonly Template[] = [
         double('barbell-row', 3, 6, 10)
       ]),
       day('Deadlift day', [
-        linear('barbell-deadlift', 2, 5),
+        DEADLIFT,
         linear('barbell-overhead-press', 3, 5),
         double(['lat-pulldown', 'inverted-row'], 3, 8, 12)
       ]),
