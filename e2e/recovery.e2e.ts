@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { buyPro } from '@e2e/support/billing-steps';
 import {
   leaveSummary,
   onboard,
@@ -34,7 +35,9 @@ async function squat(page, sets) {
 }
 
 test('acceptance 6: a readiness of 30 trims the load 5%, with before and after', async t => {
-  const { page } = await install(t);
+  const { page, advanceDays } = await install(t);
+  await advanceDays(15);
+  await buyPro(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, /^Health/).click();
   await page.getByText('No data').waitFor();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buyPro } from '@e2e/support/billing-steps';
+import { chooseCsv } from '@e2e/support/import-steps';
 import {
   leaveSummary,
   onboard,
@@ -11,7 +12,10 @@ import { openApp } from '@e2e/support/open-app';
 import { finishSession, logSet } from '@e2e/support/session-steps';
 
 test('acceptance 11: day 15 is free, and history past 90 days is hidden until the lifter pays', async t => {
-  const { page, advanceDays } = await openApp(t, { width: 360 });
+  const { page, advanceDays } = await openApp(t, {
+    width: 360,
+    now: '2027-06-01T09:00:00Z'
+  });
   const expectPlan = async (name: RegExp) => {
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name }).waitFor();
@@ -26,12 +30,30 @@ test('acceptance 11: day 15 is free, and history past 90 days is hidden until th
   await finishSession(page);
   const sessionId = page.url().split('/').at(-1);
   await leaveSummary(page);
+
+  // On day 15 these are 91 and 90 days old.
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Import history' }).click();
+  await chooseCsv(page, [
+    'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps',
+    '2027-03-16 09:00:00,Too old,Bench Press (Barbell),1,50,5',
+    '2027-03-17 09:00:00,Just inside,Bench Press (Barbell),1,50,5'
+  ]);
+  await page.getByRole('button', { name: 'Import 2 sets' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.goto('/history');
+
   await advanceDays(13);
-  await expectPlan(/Full access · 1 day left/);
+  await page.getByText('Too old').waitFor();
+  await page.goto('/');
+  await page.getByText('1 day of full access left').waitFor();
   await advanceDays(1);
+  await page.getByText('Full access has ended').waitFor();
   await expectPlan(/Subscription Free/);
   await page.goto('/history');
-  await oldSession.waitFor();
+  await page.getByText('Just inside').waitFor();
+  await restIsKept.waitFor();
+  assert.equal(await page.getByText('Too old').count(), 0);
 
   await advanceDays(77);
   await restIsKept.waitFor();
