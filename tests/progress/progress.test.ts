@@ -38,6 +38,14 @@ test('long sets and unloaded lifts are charted by what moves, never as zero', ()
   assert.deepEqual(Object.values(bare.points).map(values), [[], [], [8]]);
 });
 
+test('a lift that has stayed at one weight for weeks opens on its reps', () => {
+  const atTop = [13, 14, 15, 16, 17, 18].map(reps => dayOf(reps, 17.5, reps));
+  const opensOn = days =>
+    tellingMeasure(chartLift([dayOf(1, 12, 12), ...days], 'loaded', 'kg'));
+  assert.equal(opensOn(atTop.slice(0, 2)), 'weight');
+  assert.equal(opensOn(atTop), 'count');
+});
+
 test('a ceiling needs four sessions over 14 days, and sets above it lead to a deload', () => {
   const lifter = new Lifter({ startWeight: 92.5 });
   for (let turn = 0; turn < 3; turn++) lifter.train(undefined, { after: 7 });

@@ -81,7 +81,7 @@ export function tellingMeasure({ points }: LiftChart): Measure {
   const since = points.count.slice(-RECENT_DAYS_TRAINED)[0]?.day ?? 0;
   const isRecent = (of: LiftPoint[]) => (of.at(-1)?.day ?? -1) >= since;
   const moves = (of: LiftPoint[]) =>
-    of.some(({ value }) => value !== of[0]?.value);
+    of.some(({ day, value }) => day >= since && value !== of.at(-1)?.value);
   if (isRecent(points.e1rm)) return 'e1rm';
   if (!isRecent(points.weight)) return 'count';
   return moves(points.weight) || !moves(points.count) ? 'weight' : 'count';
