@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { chooseExercise } from '@e2e/support/exercise-steps';
 import {
   leaveSummary,
   onboard,
@@ -115,4 +116,38 @@ test('sessions are short until the fourth is finished', async t => {
   await page.getByText(/ · [5-9] lifts/).waitFor();
   await page.getByText('to go').waitFor({ state: 'detached' });
   assert.equal(await startButton(page).count(), 1);
+});
+
+test('a few dumbbells are typed in one go, and an outgrown lift is switched from Summary', async t => {
+  const { page } = await openApp(t);
+  await page.getByRole('radio', { name: 'Build muscle' }).click();
+  await page.getByRole('radio', { name: 'Beginner' }).click();
+  for (const name of [
+    'Continue',
+    'Profile my own gym',
+    'Dumbbells at home',
+    'Type a list'
+  ])
+    await button(page, name).click();
+  await page
+    .getByRole('textbox', { name: 'Weights per hand' })
+    .fill('8, 3, 17,5');
+  await button(page, 'Use these weights').click();
+  await page.getByText('3, 8, 17.5 kg').waitFor();
+  await button(page, 'Use this gym').click();
+  await button(page, 'Start training').click();
+
+  await startNextSession(page);
+  for (let set = 0; set < 3; set++)
+    await logSet(page, { weight: 17.5, reps: 25 });
+  await finishSession(page);
+  await button(page, 'Choose another lift').click();
+  await chooseExercise(page, 'Dumbbell Sumo Squat');
+  await page
+    .getByText('Next time, Dumbbell Sumo Squat takes its place.')
+    .waitFor();
+  await leaveSummary(page);
+  await button(page, 'Another day').click();
+  await button(page.getByRole('dialog'), 'Day A').click();
+  await button(page, /^Dumbbell Sumo Squat/).waitFor();
 });

@@ -55,6 +55,12 @@ describe('double progression', () => {
     assert.equal(lifter.outcome.advice, 'top-of-rack');
     assert.equal(lifter.first(), '20x13');
     assert.equal(lifter.repeat(20).first(), '20x25');
+    assert.equal(lifter.outcome.advice, 'harder-variation');
+  });
+
+  it('names the weight when the next one down is far more than 10% off', () => {
+    const lifter = at(20, DUMBBELL).repeat(3, '20x4');
+    assert.equal(lifter.accept('Drop to 15 kg').first(), '15x8');
   });
 
   it('offers to build reps before a jump of over 15%', () => {

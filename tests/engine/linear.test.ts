@@ -42,6 +42,20 @@ describe('judging a plan of 100 for 3×5', () => {
 });
 
 describe('linear progression', () => {
+  it('says how many tries are left before a deload', () => {
+    const lifter = new Lifter({ startWeight: 100 });
+    const afterMiss = () =>
+      lifter.train('100x4').prescribe().explanation.reason;
+    assert.deepEqual(
+      [afterMiss(), afterMiss(), afterMiss()],
+      [
+        'Reps missed: same weight',
+        'Reps missed twice: one more try',
+        'Three misses in a row: 10% off'
+      ]
+    );
+  });
+
   it('reports the progression and its reason', () => {
     const lifter = at(60).train();
     assert.deepEqual(lifter.outcome.change, {

@@ -153,6 +153,24 @@ test('a lift carried on in another gym is still one lift', async () => {
   assert.equal(requestToRepeat(session!).lifts.length, 1);
 });
 
+test('skipping a lift for the day offers no update, and removing it does', async () => {
+  const { store } = await openTestStore();
+  const day = dayOf('A', [slotOf('barbell-back-squat'), slotOf('plank')]);
+  const program = await createProgram(store, [day]);
+  async function offerAfter(change) {
+    const { id, lifts } = await beginDay(store, program, day);
+    await logAll(store, [lifts[0]]);
+    await changeLift(store, lifts[1].id, change);
+    await finishSession(store, id);
+    return store.read(reader => loadUpdateOffer(reader, id));
+  }
+  assert.equal(await offerAfter({ skipped: true }), null);
+  assert.equal(
+    (await offerAfter({ deleted: true })).changes[0].label,
+    'Remove Plank'
+  );
+});
+
 test('a swap, extra sets and a new order are each a change', () => {
   const [a, b, c] = [...'abc'].map(id =>
     slotOf('plank', { id, exerciseId: id })

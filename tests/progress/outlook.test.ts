@@ -171,7 +171,7 @@ test('the changelog marks a deload by the rules, and one that was accepted', asy
   const { weeks } = await store.read(reader => loadChangelog(reader, 0, false));
   assert.deepEqual(weeks[0].lifts[0].entries, [
     { type: 'deload', detail: 'Deload: weight 100 to 90 kg' },
-    { type: 'deload', detail: 'Deload: took 10% off, to 80 kg' }
+    { type: 'deload', detail: 'Deload: chose to drop to 80 kg' }
   ]);
   assert.equal(summariseWeek(weeks[0]), '2 deloads');
 });

@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { exerciseBySlug } from '@/catalog/exercises';
+import { gyms } from '@/db/schema/planning.schema';
 import { defaultSlot } from '@/engine/slot-defaults';
+import { loadGym } from '@/features/gyms/gym.repository';
+import { switchProgramLift } from '@/features/programs/slot.commands';
 import {
   chooseForLift,
   undoLiftChoice
@@ -14,6 +17,13 @@ import { calendarDay } from '@/lib/calendar-day';
 import {
   createProgram,
   dayOf,
+  slotOf,
+  trainDay
+} from '@tests/programs/program-fixtures';
+import {
+  createProgram,
+  dayOf,
+  readProgram,
   slotOf,
   trainDay
 } from '@tests/programs/program-fixtures';
@@ -84,7 +94,7 @@ test('a lift that was not done keeps its target and says so', async () => {
 
   const { targets } = await summaryOf(store, session);
   assert.deepEqual(targets.map(figure), ['42.5 kg', '62.5 kg']);
-  assert.match(targets[0].target.explanation.reason, /No working set/);
+  assert.match(targets[0].target.explanation.reason, /Not done/);
 });
 
 test('topping out a bodyweight lift names the harder variation', async () => {
@@ -97,7 +107,7 @@ test('topping out a bodyweight lift names the harder variation', async () => {
     2
   );
   const [{ advice }] = (await summaryOf(app.store, last)).targets;
-  assert.equal(advice.exerciseId, exercise.harderId);
+  assert.equal(advice.variation.id, exercise.harderId);
   assert.match(advice.message, /Try .*Push-Up/);
 });
 
@@ -127,4 +137,40 @@ test('next time has the sets and pattern of the day that the lift comes up on', 
     eachSet: '105 × 5 · 95 × 7 · 85 × 9'
   });
   assert.equal((await nextAfter(1)).scheme, '3 × 10');
+});
+
+async function outgrow(slug) {
+  const { store } = await openTestStore();
+  const day = dayOf('A', [slotOf(slug, { repMin: 9, repMax: 9 })]);
+  const program = await createProgram(store, [day]);
+  const session = await trainDay(store, program, day);
+  const lift = async () => (await summaryOf(store, session)).targets[0];
+  return { store, program, lift };
+}
+
+test('a variation that the gym can’t do is not named', async () => {
+  const { store, lift } = await outgrow('inverted-row');
+  assert.match((await lift()).advice.message, /Try Chin-Up/);
+  await store.write(async writer =>
+    writer.patch(gyms, (await loadGym(writer)).id, {
+      stations: ['rack', 'barbell']
+    })
+  );
+  const { message, variation } = (await lift()).advice;
+  assert.deepEqual(
+    [message, variation],
+    ['You have outgrown this lift. Try a harder variation.', null]
+  );
+});
+
+test('the program switches to the variation, and back as it was', async () => {
+  const { store, program, lift } = await outgrow('dead-bug');
+  const { place, advice, target } = await lift();
+  await switchProgramLift(store, place, advice.variation.id);
+  assert.equal((await lift()).place.exercise.name, 'Plank');
+  const [slot] = (await readProgram(store, program.id)).days[0].slots;
+  assert.deepEqual([slot.repMin, slot.repMax], [20, 60]);
+
+  await switchProgramLift(store, place, target.exercise.id, place.settingsDone);
+  assert.deepEqual((await readProgram(store, program.id)).days, program.days);
 });

@@ -1,3 +1,4 @@
+import { MOST_REPS } from '@/engine/judging/double';
 import { deloadedE1rm } from '@/engine/judging/dup';
 import {
   deloadedWeight,
@@ -8,6 +9,9 @@ import { isHarder, isUnloaded } from '@/engine/loading/difficulty';
 import { nearestLoad } from '@/engine/loads';
 import type { LiftAdvice, LiftChange, LiftOffer } from '@/engine/outcome.types';
 import { formatWeight, isSameWeight } from '@/engine/units';
+
+/** Across a gap in the rack the next weight down is far more than 10% off, and is named instead. */
+const LONG_DROP = 0.85;
 
 export function changeOf({ plan, scheme }: Turn): LiftChange {
   const { loading, base } = plan;
@@ -76,11 +80,12 @@ export function offersOf(turn: Turn, exerciseId: string): LiftOffer[] {
 
   const deload = offeredDeload(turn);
   if (deload !== null && isHarder(loading, base, deload)) {
+    const isLongDrop = loading === 'loaded' && deload < base * LONG_DROP;
     const what = plan.dupDay === undefined ? '' : 'a working max of ';
     offer(
       'accept-deload',
       deload,
-      '10% off',
+      isLongDrop ? `Drop to ${formatWeight(deload, unit)}` : '10% off',
       `Three hard sessions in a row. Build again from ${what}${formatWeight(deload, unit)}.`
     );
   }
@@ -101,7 +106,9 @@ export function adviceOf(turn: Turn): LiftAdvice | null {
   const { kind } = scheme.cause;
   if (kind === 'reps-topped') return 'harder-variation';
   if (kind === 'top-of-rack') {
-    return plan.loading === 'assisted' ? 'harder-variation' : 'top-of-rack';
+    const outgrown =
+      plan.loading === 'assisted' || turn.done.weakest >= MOST_REPS;
+    return outgrown ? 'harder-variation' : 'top-of-rack';
   }
   const nothingLighter = offeredDeload(turn) === plan.base;
   return kind === 'lightest' || nothingLighter ? 'easier-variation' : null;

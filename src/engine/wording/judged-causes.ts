@@ -55,7 +55,10 @@ const strike: CauseWording = context => {
         formula: 'Same weight. After three such sessions, 10% off is offered'
       }
     : {
-        reason: `Reps missed (${scheme.strikes} of ${STRIKES_TO_DELOAD}): same weight`,
+        reason:
+          scheme.strikes === STRIKES_TO_DELOAD - 1
+            ? 'Reps missed twice: one more try'
+            : 'Reps missed: same weight',
         inputs,
         formula: 'Same weight. A third miss takes 10% off'
       };

@@ -94,7 +94,7 @@ export const STARTING_CAUSES = {
   }),
   'accepted-deload': ({ from, say }) => ({
     ruleId: 'your-choice',
-    reason: 'You took 10% off to build again',
+    reason: 'You went lighter to build again',
     inputs: { Before: say.weight(from) },
     formula: `${say.share(from, DELOAD_FACTOR)}, to a weight you can load`
   }),

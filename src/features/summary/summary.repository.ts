@@ -3,6 +3,7 @@ import { and, asc, eq, ne } from 'drizzle-orm';
 import { liftEvents } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
+import { loadGym } from '@/features/gyms/gym.repository';
 import { hasSessionsAfter } from '@/features/history/history.repository';
 import { nextSlot } from '@/features/programs/next-day';
 import { loadProgram } from '@/features/programs/program.repository';
@@ -11,7 +12,7 @@ import { loadOutcomes } from '@/features/progression/training-state.repository';
 import { loadSession } from '@/features/session/session.repository';
 import { adviceFor } from '@/features/summary/advice';
 
-const UNJUDGED_REASON = 'No working set: same target';
+const UNJUDGED_REASON = 'Not done: same target';
 
 function loadChoices({ db }: Reader, sessionId: string) {
   return db
@@ -39,11 +40,14 @@ export async function loadSummary(
   const outcomes = await loadOutcomes(reader, sessionId);
   const choices = await loadChoices(reader, sessionId);
   const exercises = await loadExerciseLookup(reader);
+  const gym = await loadGym(reader, session.gymId);
+  const program = await loadProgram(reader, session.programId);
+  const days = program?.days ?? [];
+  const slots = days.flatMap(day => day.slots);
   const prescribe = await loadPrescriber(reader, {
     day: today,
     gymId: session.gymId
   });
-  const days = (await loadProgram(reader, session.programId))?.days ?? [];
   // Later sessions have moved the targets on, so this one's offers have lapsed.
   const isLatest = !(await hasSessionsAfter(reader, session.startedAt));
 
@@ -65,6 +69,7 @@ export async function loadSummary(
             exerciseId === lift.exerciseId && scheme === target.plan.scheme
         )
         .at(-1);
+      const slot = slots.find(({ id }) => id === lift.slotId);
       const current = isLatest && !choice ? outcome : undefined;
       if (isLatest && !choice && !outcome)
         target.explanation.reason = UNJUDGED_REASON;
@@ -77,8 +82,18 @@ export async function loadSummary(
         change: current?.change,
         offers: current?.offers ?? [],
         advice: current?.advice
-          ? adviceFor(current.advice, lift.exercise, exercises.find)
+          ? adviceFor(current.advice, lift.exercise, gym, exercises.find)
           : null,
+        /** Where the program asked for this lift, and what it asks for there now. */
+        place:
+          program && slot
+            ? {
+                programId: program.id,
+                slotId: slot.id,
+                settingsDone: lift.slot,
+                exercise: exercises.get(slot.exerciseId)
+              }
+            : null,
         choiceId: (isLatest && choice?.id) || null
       };
     });

@@ -80,9 +80,13 @@ export async function loadDeparture(reader: Reader, sessionId: string) {
     },
     id => exercises.get(id).name
   );
-  // Stopping a few sets early is no departure on its own.
+  // Stopping a few sets early, or skipping a lift for the day, is no departure on its own.
+  const skipped = session.lifts
+    .filter(lift => lift.skipped)
+    .map(({ slotId }) => `remove:${slotId}`);
   const departed = changes.some(
-    ({ id, suggested }) => suggested || !id.startsWith('sets:')
+    ({ id, suggested }) =>
+      suggested || !(id.startsWith('sets:') || skipped.includes(id))
   );
   return departed ? { program, day, changes } : null;
 }

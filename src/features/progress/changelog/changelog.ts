@@ -87,7 +87,7 @@ function entriesOf(news: (Milestone | ChosenDeload)[]): ChangelogEntry[] {
       .filter(item => 'weight' in item)
       .map(({ weight, unit }) => ({
         type: 'deload' as const,
-        detail: `Deload: took 10% off, to ${formatWeight(weight, unit)}`
+        detail: `Deload: chose to drop to ${formatWeight(weight, unit)}`
       })),
     ...[...records.values()].map(detail => ({ type: 'pr' as const, detail }))
   ];

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatSets, hasWeight } from '@/features/session/set-format';
+import { LiftAdvice } from '@/features/summary/components/lift-advice';
 import { NextWeightSheet } from '@/features/summary/components/next-weight-sheet';
 import { useTargetChoices } from '@/features/summary/hooks/use-summary';
 import type { LiftSummary } from '@/features/summary/summary.repository';
@@ -29,7 +27,6 @@ export function NextTargetCard({
   const [typing, setTyping] = useState(false);
   const { target, done, offers, advice, choiceId } = lift;
   const { exercise, plan } = target;
-  const variationId = advice?.exerciseId;
 
   return (
     <Card
@@ -51,21 +48,7 @@ export function NextTargetCard({
           />
         </View>
       ))}
-      {advice && (
-        <Banner
-          icon={Lightbulb}
-          message={advice.message}
-          action={
-            variationId
-              ? {
-                  label: 'See it',
-                  onPress: () => router.navigate(`/exercises/${variationId}`)
-                }
-              : undefined
-          }
-          className="mb-3"
-        />
-      )}
+      {advice && <LiftAdvice advice={advice} lift={lift} />}
       <View className="min-h-11 flex-row items-center border-t border-border">
         <Text variant="label" tone="muted" className="flex-1 py-2">
           {done.length > 0
