@@ -32,6 +32,7 @@ function Sections({ today }: { today: number }) {
   return (
     <>
       <ClockBehindBanner lastDay={recent.data[0]?.day} today={today} />
+      <TrialEndNotice />
       <WeekCard week={week.data} />
       {doneToday && !open.data && <DoneTodayCard session={doneToday} />}
       <FirstGoalCard />
@@ -40,7 +41,6 @@ function Sections({ today }: { today: number }) {
       ) : (
         <NextSession trainedToday={Boolean(doneToday)} />
       )}
-      <TrialEndNotice />
       <ReadinessCard />
       <ArcCard />
       <RecentSessions sessions={recent.data} />
