@@ -17,12 +17,6 @@ import { calendarDay } from '@/lib/calendar-day';
 import {
   createProgram,
   dayOf,
-  slotOf,
-  trainDay
-} from '@tests/programs/program-fixtures';
-import {
-  createProgram,
-  dayOf,
   readProgram,
   slotOf,
   trainDay
