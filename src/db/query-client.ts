@@ -6,7 +6,8 @@ import {
   type Query
 } from '@tanstack/react-query';
 
-import type { Reader, Store } from '@/db/store.types';
+import type { Reader, Store, Topics } from '@/db/store.types';
+import { touches } from '@/db/topics';
 
 /** Takes JSON arguments, and gives null rather than undefined for "nothing". */
 export type Loader<Args extends unknown[], Result> = (
@@ -59,7 +60,7 @@ export function createQueryClient(store: Store): QueryClient {
 
   store.subscribe(changed => {
     const predicate = ({ meta }: Query) =>
-      [...changed].some(topic => (meta?.topics as Set<string>).has(topic));
+      touches(changed, meta?.topics as Topics);
     // A first load in flight would otherwise be kept, though it is out of date.
     void client
       .cancelQueries({ predicate })

@@ -1,6 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { insertMany } from '@/db/insert-many';
+import { listed } from '@/db/listed';
 import {
   liftEvents,
   sessionLifts,
@@ -37,8 +38,6 @@ export type Receipt = Record<
   string[]
 > & { importId: string };
 
-const listed = (ids: string[]) =>
-  sql`(select value from json_each(${JSON.stringify(ids)}))`;
 const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
 /** Leaves rows that the device already has as they are. Gives the ids of the others. */

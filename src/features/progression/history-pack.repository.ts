@@ -1,6 +1,7 @@
 import { inArray, notInArray, sql } from 'drizzle-orm';
 
-import { changeCounter, historyPacks } from '@/db/schema/bookkeeping.schema';
+import { loadLatestCommit } from '@/db/latest-commit';
+import { historyPacks } from '@/db/schema/bookkeeping.schema';
 import type { Reader, Writer } from '@/db/store.types';
 import type { FinishedSession } from '@/engine/history.types';
 import {
@@ -35,8 +36,7 @@ export function saveIfThereIsRoom(
 /** A transaction that is still open may change more rows under its own number. */
 async function lastWholeCommit(source: Reader | Writer): Promise<number> {
   if ('changeNumber' in source) return (await source.changeNumber()) - 1;
-  const [counter] = await source.db.select().from(changeCounter);
-  return counter?.value ?? 0;
+  return loadLatestCommit(source);
 }
 
 async function loadChangedPeriods(

@@ -1,4 +1,5 @@
 import type { Store } from '@/db/store.types';
+import { touches } from '@/db/topics';
 import { loadReminderPlan } from '@/features/reminders/reminder-plan.repository';
 import { calendarDay } from '@/lib/calendar-day';
 import type { Notifier } from '@/lib/notifications/notifier';
@@ -40,7 +41,7 @@ export function keepReminders(store: Store, notifier: Notifier) {
   }
 
   const stop = store.subscribe(changed => {
-    if ([...changed].some(topic => topics.has(topic))) check();
+    if (touches(changed, topics)) check();
   });
   check();
   return {

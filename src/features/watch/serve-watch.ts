@@ -1,4 +1,5 @@
 import type { Store } from '@/db/store.types';
+import { touches } from '@/db/topics';
 import {
   parseCommand,
   type WatchLink,
@@ -59,7 +60,7 @@ export function serveWatch(store: Store, link: WatchLink): () => void {
   }
 
   const unsubscribe = store.subscribe(changed => {
-    if ([...changed].some(topic => topics.has(topic))) publishSoon();
+    if (touches(changed, topics)) publishSoon();
   });
   const unlisten = link.listen(
     json => void receive(json).catch(console.warn),

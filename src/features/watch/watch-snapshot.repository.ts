@@ -1,4 +1,4 @@
-import { changeCounter } from '@/db/schema/bookkeeping.schema';
+import { loadLatestCommit } from '@/db/latest-commit';
 import type { Reader } from '@/db/store.types';
 import { isStraight } from '@/engine/live/walk-sets';
 import { stepWeight } from '@/engine/loads';
@@ -73,7 +73,7 @@ function setsToDo(
 
 export async function loadWatchSession(reader: Reader) {
   const session = await loadOpenSession(reader);
-  const [counter] = await reader.db.select().from(changeCounter);
+
   const sets = setsToDo(session?.lifts ?? [], chosenRests.read(reader));
   const lifts = (session?.lifts ?? []).flatMap(
     ({ id, exercise, plan }): WatchLift[] => {
@@ -97,7 +97,7 @@ export async function loadWatchSession(reader: Reader) {
   );
   return {
     sessionId: session?.id ?? null,
-    change: counter?.value ?? 0,
+    change: await loadLatestCommit(reader),
     lifts,
     sets,
     restEndsAt: storedRest.read(reader)?.endsAt ?? null
