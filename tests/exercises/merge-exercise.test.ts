@@ -14,7 +14,15 @@ import { mergeExercise } from '@/features/exercises/custom/merge-exercise.comman
 import { loadExerciseDetail } from '@/features/exercises/detail/exercise-detail.repository';
 import { loadExercises } from '@/features/exercises/exercise.repository';
 import { loadGym } from '@/features/gyms/gym.repository';
+import {
+  keepDraft,
+  storedDrafts
+} from '@/features/programs/editor/draft/drafts.store';
+import { addLifts } from '@/features/programs/editor/draft/lift-operations';
+import { blankDraft } from '@/features/programs/editor/draft/program-draft';
+import { newSlotDraft } from '@/features/programs/editor/draft/slot-draft';
 import { loadTrainingState } from '@/features/progression/training-state.repository';
+import { chosenRests } from '@/features/session/rest.commands';
 import { loadOpenSession } from '@/features/session/session.repository';
 import {
   begin,
@@ -190,4 +198,24 @@ test('a refused merge changes nothing', async () => {
   );
   await assert.rejects(mergeExercise(store, SQUAT.id, twin.id), /your own/);
   assert.deepEqual(await usageOf(store, twin), { sessions: 1, programs: 0 });
+});
+
+test('a merge reaches an unsaved program and the rest that the lifter chose', async () => {
+  const { store } = await openTestStore();
+  const own = await createCustomExercise(store, { name: 'My squat' });
+  const blank = blankDraft('program');
+  keepDraft(
+    store,
+    'program',
+    addLifts(blank, blank.days[0].id, [newSlotDraft(own, 'kg')])
+  );
+  chosenRests.write(store, { [own.id]: 45 });
+
+  await mergeExercise(store, own.id, SQUAT.id);
+  const [{ slots }] = storedDrafts.read(store).program.days;
+  assert.deepEqual(
+    slots.map(({ exerciseId }) => exerciseId),
+    [SQUAT.id]
+  );
+  assert.deepEqual(chosenRests.read(store), { [SQUAT.id]: 45 });
 });

@@ -20,7 +20,12 @@ import {
   rememberStandIn
 } from '@/features/exercises/custom/stand-ins.store';
 import { loadExercises } from '@/features/exercises/exercise.repository';
+import {
+  keepDraft,
+  storedDrafts
+} from '@/features/programs/editor/draft/drafts.store';
 import { reviseHistory } from '@/features/progression/history-revision.repository';
+import { chosenRests } from '@/features/session/rest.commands';
 import { UserError } from '@/lib/user-error';
 
 type Move = (writer: Writer, fromId: string, intoId: string) => Promise<void>;
@@ -33,17 +38,42 @@ const moveHistory: Move = async (writer, fromId, exerciseId) => {
   await reviseHistory(writer);
 };
 
-const moveSlots: Move = async (writer, fromId, exerciseId) => {
+function withExerciseReplaced<
+  Day extends { slots: readonly { exerciseId: string }[] }
+>(days: readonly Day[], fromId: string, exerciseId: string): Day[] {
+  return days.map(day => ({
+    ...day,
+    slots: day.slots.map(slot =>
+      slot.exerciseId === fromId ? { ...slot, exerciseId } : slot
+    )
+  }));
+}
+
+const moveSlots: Move = async (writer, fromId, intoId) => {
   for (const { id, days } of await loadProgramsWith(writer, fromId)) {
     await writer.patch(programs, id, {
-      days: days.map(day => ({
-        ...day,
-        slots: day.slots.map(slot =>
-          slot.exerciseId === fromId ? { ...slot, exerciseId } : slot
-        )
-      }))
+      days: withExerciseReplaced(days, fromId, intoId)
     });
   }
+};
+
+/** Saving a program's draft would otherwise bring the old exercise back. */
+const moveDraftSlots: Move = async (writer, fromId, intoId) =>
+  writer.afterCommit(() => {
+    for (const [key, draft] of Object.entries(storedDrafts.read(writer))) {
+      keepDraft(writer, key, {
+        ...draft,
+        days: withExerciseReplaced(draft.days, fromId, intoId)
+      });
+    }
+  });
+
+const moveRestLength: Move = async (writer, fromId, intoId) => {
+  const { [fromId]: moved, ...others } = chosenRests.read(writer);
+  if (moved === undefined) return;
+  writer.afterCommit(() =>
+    chosenRests.write(writer, { [intoId]: moved, ...others })
+  );
 };
 
 const joinNotes: Move = async (writer, fromId, intoId) => {
@@ -88,7 +118,15 @@ const moveGymOverrides: Move = async (writer, fromId, intoId) => {
   }
 };
 
-const MOVES = [moveHistory, moveSlots, joinNotes, moveGoal, moveGymOverrides];
+const MOVES = [
+  moveHistory,
+  moveSlots,
+  moveDraftSlots,
+  moveRestLength,
+  joinNotes,
+  moveGoal,
+  moveGymOverrides
+];
 
 /** Gives everything that names a custom exercise to another exercise, and deletes it. */
 export function mergeExercise(
