@@ -1,5 +1,3 @@
-import { number } from 'yup';
-
 import {
   READINESS_INPUTS,
   type ReadinessInput,
