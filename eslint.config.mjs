@@ -122,6 +122,10 @@ export default defineConfig(
         'error',
         ...[
           { property: 'toSorted' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Intl', property: 'ListFormat' },
+          { object: 'Intl', property: 'PluralRules' },
+          { object: 'Intl', property: 'RelativeTimeFormat' },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Intl', property: 'Segmenter' }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { button } from '@e2e/support/button';
 import {
   fillStorage,
   flipDatabaseHeader,
@@ -20,7 +21,6 @@ import {
   weightField
 } from '@e2e/support/session-steps';
 
-const button = (page, name) => page.getByRole('button', { name });
 const nextSquat = (page, weight) =>
   button(page, new RegExp(`Back Squat.*${weight} kg`)).waitFor();
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { button } from '@e2e/support/button';
 import { chooseExercise } from '@e2e/support/exercise-steps';
 import {
   leaveSummary,
@@ -10,8 +11,6 @@ import {
 } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 import { finishSession, logSet } from '@e2e/support/session-steps';
-
-const button = (scope, name) => scope.getByRole('button', { name });
 
 test('the first set is logged within 10 taps, even with every default changed', async t => {
   const { page } = await openApp(t, { width: 360 });

@@ -1,9 +1,9 @@
 import { test } from 'node:test';
 
+import { button } from '@e2e/support/button';
 import { onboard } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 
-const button = (scope, name) => scope.getByRole('button', { name });
 const dateField = page => page.getByLabel('Date and time');
 
 async function logPast(page, when, day) {

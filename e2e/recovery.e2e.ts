@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buyPro } from '@e2e/support/billing-steps';
+import { button } from '@e2e/support/button';
 import {
   leaveSummary,
   onboard,
@@ -19,8 +20,6 @@ import {
   target,
   waitForTarget
 } from '@e2e/support/session-steps';
-
-const button = (page, name) => page.getByRole('button', { name });
 
 async function install(t) {
   const app = await openApp(t, { now: '2027-01-04T08:00:00Z' });

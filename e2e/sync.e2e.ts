@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { DAY_MS } from '@/lib/durations';
+import { button } from '@e2e/support/button';
 import {
   leaveSummary,
   onboard,
@@ -20,7 +21,6 @@ let serverNow = NOW + DAY_MS;
 before(async () => (server = await startServer({ now: () => serverNow })));
 after(() => server.close());
 
-const button = (page, name) => page.getByRole('button', { name });
 const field = (page, name) => page.getByLabel(name, { exact: true });
 const tab = (page, name) => page.getByRole('tab', { name }).click();
 const back = page => button(page, /^Back$/).click();
