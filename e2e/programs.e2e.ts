@@ -43,7 +43,10 @@ test('acceptance 5: free program limit', async t => {
   await saveProgram(page);
 
   async function expectUpgrade() {
-    await page.getByRole('dialog', { name: 'Upgrade to Pro' }).waitFor();
+    await page
+      .getByRole('dialog', { name: 'Upgrade to Pro' })
+      .getByText(/archived programs/)
+      .waitFor();
     await page.keyboard.press('Escape');
   }
   await button(page, 'More').click();

@@ -6,9 +6,15 @@ import {
   pickExercises,
   searchExercises
 } from '@e2e/support/exercise-steps';
-import { onboard, startNextSession } from '@e2e/support/onboarding-steps';
-import { openApp } from '@e2e/support/open-app';
 import {
+  leaveSummary,
+  onboard,
+  startNextSession
+} from '@e2e/support/onboarding-steps';
+import { openApp } from '@e2e/support/open-app';
+import { openLift } from '@e2e/support/program-steps';
+import {
+  finishSession,
   loggedSets,
   logSet,
   repsField,
@@ -232,4 +238,35 @@ test('quick taps log every row, and a swipe copies and deletes', async t => {
   await page.getByRole('checkbox', { name: 'Log set 2' }).waitFor();
   await press(page, 'Undo');
   await loggedSets(page).nth(1).waitFor();
+});
+
+test('after a break, one choice skips every ramp and one Undo brings them back', async t => {
+  const { page, advanceDays } = await startSquats(t);
+  const bench = page.getByRole('group', { name: /Bench Press/ });
+  for (let set = 0; set < 3; set++) await logSet(page);
+  for (let set = 0; set < 3; set++) await logSet(page, { weight: 50 });
+  await finishSession(page);
+  await leaveSummary(page);
+  await advanceDays(12);
+  await press(page, 'Another day');
+  await press(page.getByRole('dialog'), /^Day A/);
+  await page.getByText('Your pick').waitFor();
+  await startNextSession(page);
+
+  await press(page, 'Session options');
+  await press(page, 'Skip every ramp');
+  await waitForTarget(page, 1, '102.5 × 5');
+  await bench.getByText('52.5 × 5, 5, 5').waitFor();
+  await press(page, 'Undo');
+  await waitForTarget(page, 1, '90 × 5');
+  await bench.getByText('45 × 5, 5, 5').waitFor();
+
+  await page.goto('/plan');
+  await press(page, /^Active program/i);
+  await press(page, /^Edit$/);
+  await (
+    await openLift(page, 'Barbell Back Squat')
+  )
+    .getByText('90% after your break')
+    .waitFor();
 });

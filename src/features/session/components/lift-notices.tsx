@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useExerciseNote } from '@/features/session/hooks/use-exercise-note';
 import { useLiftActions } from '@/features/session/hooks/use-lift-actions';
+import { useSkipRamp } from '@/features/session/hooks/use-skip-ramp';
 import { hasBegun, setsLeft } from '@/features/session/next-set';
 import { openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
@@ -17,6 +18,7 @@ export function LiftNotices({ lift, gym }: { lift: SessionLift; gym: Gym }) {
   const { id: liftId, plan, exercise } = lift;
   const { note } = useExerciseNote(exercise.id);
   const actions = useLiftActions(lift);
+  const skipRamp = useSkipRamp();
   const fresh = !hasBegun(lift) && !lift.skipped;
 
   return (
@@ -59,8 +61,8 @@ export function LiftNotices({ lift, gym }: { lift: SessionLift; gym: Gym }) {
         )}
       {fresh && plan?.ramp && (
         <Banner
-          message={`Back after a break, so today is ${plan.ramp}% of your weight.`}
-          action={{ label: 'Skip ramp', onPress: actions.skipRamp }}
+          message={`Back after a break, so today is ${plan.ramp}% of where you left off.`}
+          action={{ label: 'Skip ramp', onPress: () => skipRamp([lift]) }}
         />
       )}
       {fresh &&

@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FastForward from 'lucide-react-native/icons/fast-forward';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -10,6 +11,8 @@ import { LiftSheets } from '@/features/session/components/lift-sheets';
 import { NoteSheet } from '@/features/session/components/note-sheet';
 import { ReorderSheet } from '@/features/session/components/reorder-sheet';
 import { useSessionActions } from '@/features/session/hooks/use-session-actions';
+import { useSkipRamp } from '@/features/session/hooks/use-skip-ramp';
+import { hasBegun } from '@/features/session/next-set';
 import {
   closeSheet,
   openSheet,
@@ -29,6 +32,7 @@ export function SessionSheets({
   const sheet = useSessionView(view => view.sheet);
   const open = useSessionView(view => view.sheetOpen);
   const actions = useSessionActions(session);
+  const skipRamp = useSkipRamp();
   const shown = { open, onClose: closeSheet };
   const opens = (next: SessionSheet) => () => openSheet(next);
   if (!sheet) return null;
@@ -48,6 +52,9 @@ export function SessionSheets({
     ) : null;
   }
 
+  const ramping = session.lifts.filter(
+    lift => lift.plan?.ramp && !lift.skipped && !hasBegun(lift)
+  );
   switch (sheet.kind) {
     case 'picker':
       return (
@@ -90,6 +97,12 @@ export function SessionSheets({
               label: 'Reorder lifts',
               icon: ArrowUpDown,
               onPress: opens({ kind: 'reorder' })
+            },
+            ramping.length > 1 && {
+              label: 'Skip every ramp',
+              description: `Full weights for ${ramping.length} lifts`,
+              icon: FastForward,
+              onPress: () => void skipRamp(ramping)
             },
             {
               label: 'Switch gym',

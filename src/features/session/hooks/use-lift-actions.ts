@@ -10,9 +10,7 @@ import {
 } from '@/features/session/lift.commands';
 import {
   setStartingWeight,
-  skipRamp,
-  swapLift,
-  undoSkipRamp
+  swapLift
 } from '@/features/session/prescribe-again.commands';
 import {
   chosenRests,
@@ -54,13 +52,6 @@ export function useLiftActions(lift: SessionLift) {
         closeSheet();
         focusOn(await swapLift(store, id, other.id));
         forgetLiftDrafts(id);
-      }),
-    skipRamp: () =>
-      attempt(async () => {
-        const eventId = await skipRamp(store, id);
-        forgetLiftDrafts(id);
-        if (eventId)
-          offerUndo('Ramp skipped', () => undoSkipRamp(store, id, eventId));
       }),
     startAt: (weight: number) =>
       attempt(async () => {

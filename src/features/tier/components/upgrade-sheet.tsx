@@ -23,6 +23,11 @@ export function UpgradeSheet() {
       open={feature !== null}
       onClose={close}
       title="Upgrade to Pro"
+      subtitle={
+        feature === 'programs'
+          ? 'Or make room: archived programs and routines don’t count.'
+          : undefined
+      }
       footer={
         <View className="gap-2">
           <Button label="See plans" onPress={seePlans} />

@@ -30,6 +30,9 @@ function hintFor(preview: LiftPreview, chosen: number | null): string {
   if (chosen !== null && !isSameWeight(chosen, topOf(preview))) {
     return `The nearest that this gym can load is ${formatWeight(topOf(preview), next.unit)}.`;
   }
+  if (first?.plan.ramp) {
+    return `The weight is ${first.plan.ramp}% after your break. Entering another ends the ramp.`;
+  }
   const when =
     first?.day === day
       ? 'next time'
