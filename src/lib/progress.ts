@@ -1,3 +1,5 @@
+import { nextTurn } from '@/lib/next-turn';
+
 /** Gets the share done, from 0 to 1. Long work awaits it between its steps. */
 export type OnProgress = (share: number) => Promise<void> | void;
 
@@ -5,6 +7,6 @@ export type OnProgress = (share: number) => Promise<void> | void;
 export function showingPercent(show: (percent: number) => void): OnProgress {
   return share => {
     show(Math.round(share * 100));
-    return new Promise(resolve => setTimeout(resolve));
+    return nextTurn();
   };
 }

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { SyncStatus } from '@/features/sync/sync-status.store';
-import { clockTime } from '@/lib/date-format';
+import { calendarDay } from '@/lib/calendar-day';
+import { clockTime, formatShortDay } from '@/lib/date-format';
 import { plural } from '@/lib/plural';
 
 export interface SyncState extends SyncStatus {
@@ -58,7 +58,9 @@ export function describeSync(state: SyncState, now: number): SyncWording {
       'The server can’t take everything on this device. The rest is up to date, and nothing is deleted.'
     );
 
-  const day = isSameDay(syncedAt, now) ? 'today' : format(syncedAt, 'd MMM');
+  const day = isSameDay(syncedAt, now)
+    ? 'today'
+    : formatShortDay(calendarDay(syncedAt));
   return {
     title: 'Up to date',
     detail: `Last synced ${day} at ${clockTime(syncedAt)}.`,

@@ -10,11 +10,13 @@ import type { Network } from '@/features/sync/request';
 import { storedStatus } from '@/features/sync/sync-status.store';
 import { PAGE_SIZE, syncOnce } from '@/features/sync/sync.commands';
 import { storedAccess } from '@/features/tier/tier.store';
+import { MINUTE_MS } from '@/lib/durations';
+import { createTurnQueue } from '@/lib/turn-queue';
 
 const AFTER_EDIT_MS = 3000;
-const POLL_MS = 60_000;
+const POLL_MS = MINUTE_MS;
 const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 const EDIT_TOPICS = [...SYNCED_TABLES.map(getTableName), chosenSettings.key];
 
 interface Listeners {
@@ -46,7 +48,7 @@ export function startScheduler(
   { onRunning, onUpgradeNeeded }: Listeners
 ): Scheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let turn = Promise.resolve();
+  const inTurn = createTurnQueue();
   let waitingRuns = 0;
   let stopped = false;
   let failures = 0;
@@ -60,7 +62,7 @@ export function startScheduler(
     if (!stopped && storedLink.read(store)) timer = setTimeout(action, delayMs);
   }
 
-  async function attempt(asked: boolean): Promise<void> {
+  async function runOnce(asked: boolean): Promise<void> {
     if (stopped || !storedLink.read(store) || failure() === 'signed_out')
       return;
     clearTimeout(timer);
@@ -68,7 +70,7 @@ export function startScheduler(
     const retrySetAside = asked || firstRun;
     firstRun = false;
     onRunning(true);
-    const now = await syncOnce(store, network, { pageSize, retrySetAside })
+    const after = await syncOnce(store, network, { pageSize, retrySetAside })
       // With the disk full, even the status can't be saved.
       .then(
         problem => problem?.failure,
@@ -76,25 +78,24 @@ export function startScheduler(
       );
     onRunning(false);
 
-    failures = now ? failures + 1 : 0;
+    failures = after ? failures + 1 : 0;
     // On a weak signal, smaller pages get through within the time-out.
-    if (now === 'slow' || now === 'too_large')
+    if (after === 'slow' || after === 'too_large')
       pageSize = Math.ceil(pageSize / 4);
-    if (!now) {
+    if (!after) {
       pageSize = PAGE_SIZE;
       later(AFTER_EDIT_MS, sendEdits);
-    } else if (now === 'upgrade') {
-      if (asked || before !== now) onUpgradeNeeded();
-    } else if (now !== 'signed_out') later(backoffMs(failures));
+    } else if (after === 'upgrade') {
+      if (asked || before !== after) onUpgradeNeeded();
+    } else if (after !== 'signed_out') later(backoffMs(failures));
   }
 
   function run(asked: boolean): Promise<void> {
     waitingRuns++;
-    turn = turn.then(() => {
+    return inTurn(() => {
       waitingRuns--;
-      return attempt(asked);
+      return runOnce(asked);
     });
-    return turn;
   }
 
   function wake(): void {

@@ -1,4 +1,4 @@
-const nextTurn = () => new Promise(resolve => setTimeout(resolve));
+import { nextTurn } from '@/lib/next-turn';
 
 /**
  * Does the device's share of a long sync while the server does its own. It ends

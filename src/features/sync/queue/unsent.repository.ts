@@ -7,7 +7,8 @@ import {
   type SQL
 } from 'drizzle-orm';
 
-import { changeCounter } from '@/db/schema/bookkeeping.schema';
+import { loadLatestCommit } from '@/db/latest-commit';
+import { listed } from '@/db/listed';
 import { sessions } from '@/db/schema/history.schema';
 import type { Reader, Writer } from '@/db/store.types';
 import { SYNCED_TABLES, type SyncedTable } from '@/db/synced-tables';
@@ -36,9 +37,6 @@ export interface Unsent {
   asOf: number;
 }
 
-const listed = (items: readonly unknown[]) =>
-  sql`(select value from json_each(${JSON.stringify(items)}))`;
-
 function isUnsent(table: SyncedTable, queue: Queue): SQL | undefined {
   const [changeNumber, rowId] = queue.sent[getTableName(table)] ?? [0, 0];
   return and(
@@ -47,11 +45,6 @@ function isUnsent(table: SyncedTable, queue: Queue): SQL | undefined {
     // An open session stays where it is being logged, or it would displace another device's.
     table === sessions ? ne(sessions.state, 'active') : undefined
   );
-}
-
-async function loadLatestCommit({ db }: Reader): Promise<number> {
-  const [counter] = await db.select().from(changeCounter);
-  return counter?.value ?? 0;
 }
 
 /** The front of the queue, or what follows the given marks. */
