@@ -6,7 +6,7 @@ import { ConfirmHost } from '@/components/ui/confirm';
 import { Layer } from '@/components/ui/layer';
 import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
 import { PortalHost } from '@/components/ui/portal';
-import { SnackbarHost } from '@/components/ui/snackbar-host';
+import { SnackbarLayer } from '@/components/ui/snackbar-layer';
 import { fontFiles } from '@/theme/fonts';
 import { ThemeProvider } from '@/theme/theme-provider';
 
@@ -33,7 +33,7 @@ export function UiProvider({
         </Layer>
         <PortalHost />
         <ConfirmHost />
-        <SnackbarHost />
+        <SnackbarLayer />
       </GestureHandlerRootView>
     </ThemeProvider>
   );

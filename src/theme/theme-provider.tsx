@@ -9,7 +9,7 @@ import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { palettes, type Palette } from '@/theme/palette';
 import { MAX_TEXT_SCALE, TextScaleContext } from '@/theme/text-scale';
-import { useFontScale } from '@/theme/use-font-scale.hook';
+import { useFontScale } from '@/theme/use-font-scale';
 
 type Scheme = keyof typeof palettes;
 

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router';
 import { TabBar } from '@/components/navigation/tab-bar';
-import { useWideLayout } from '@/theme/use-wide-layout.hook';
+import { useWideLayout } from '@/theme/use-wide-layout';
 
 /** A tablet's sidebar stands outside the stack, so that pushed screens keep it. */
 export function AppTabs() {

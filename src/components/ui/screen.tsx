@@ -6,7 +6,7 @@ import { useBottomBar } from '@/components/ui/bottom-bars.store';
 import { BackHeader, LargeTitle } from '@/components/ui/screen-header';
 import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/go-back';
-import { useWideLayout } from '@/theme/use-wide-layout.hook';
+import { useWideLayout } from '@/theme/use-wide-layout';
 import { CompactText } from '@/theme/text-scale';
 import { SCROLLS_BY_KEYBOARD } from '@/components/ui/scrolls-by-keyboard';
 

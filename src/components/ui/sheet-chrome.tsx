@@ -65,7 +65,7 @@ export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   );
 }
 
-export function SheetBackground() {
+export function SheetSurface() {
   return (
     <View className="pointer-events-none absolute inset-0 rounded-t-xl bg-card" />
   );

@@ -13,13 +13,13 @@ import { Layer } from '@/components/ui/layer';
 import { useOverlayLayer } from '@/components/ui/overlay.store';
 import {
   SheetBackdrop,
-  SheetBackground,
+  SheetSurface,
   SheetChromeContext,
   SheetHeader
 } from '@/components/ui/sheet-chrome';
 import { cn } from '@/lib/cn';
 import { motion } from '@/lib/motion';
-import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height';
 import { SCROLLS_BY_KEYBOARD } from '@/components/ui/scrolls-by-keyboard';
 import { CompactText } from '@/theme/text-scale';
 
@@ -156,7 +156,7 @@ export function SheetPanel({
           }}
           handleComponent={SheetHeader}
           backdropComponent={SheetBackdrop}
-          backgroundComponent={SheetBackground}
+          backgroundComponent={SheetSurface}
           onClose={() => {
             if (!open) return;
             onClose();

@@ -9,13 +9,13 @@ interface Snackbar {
   tone?: 'default' | 'danger';
 }
 
-export const useSnackbarStore = create<{ current: Snackbar | null }>(() => ({
+export const useShownSnackbar = create<{ current: Snackbar | null }>(() => ({
   current: null
 }));
 
 /** Replaces the snackbar that is showing. */
 export function showSnackbar(snackbar: Snackbar): void {
-  useSnackbarStore.setState({ current: snackbar });
+  useShownSnackbar.setState({ current: snackbar });
 }
 
 export function offerUndo(message: string, undo: () => unknown): void {
@@ -23,7 +23,7 @@ export function offerUndo(message: string, undo: () => unknown): void {
 }
 
 export function hideSnackbar(): void {
-  useSnackbarStore.setState({ current: null });
+  useShownSnackbar.setState({ current: null });
 }
 
 /** Runs a write and says whether it worked. A failure shows in a snackbar. */

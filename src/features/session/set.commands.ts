@@ -12,13 +12,13 @@ import { checkSetValues } from '@/features/session/set-values.schema';
 import { childId } from '@/lib/ids';
 import { UserError } from '@/lib/user-error';
 
-type SetValues = Pick<SetEntry, 'weight' | 'unit' | 'reps' | 'seconds'>;
+type SetFigures = Pick<SetEntry, 'weight' | 'unit' | 'reps' | 'seconds'>;
 
 /** A planned set is known by its place. Any other brings an id, made once per row. */
 type SetIdentity =
   { plannedIndex: number } | { id: string; kind: SetEntry['kind'] };
 
-export type SetToLog = SetValues &
+export type SetToLog = SetFigures &
   SetIdentity & {
     liftId: string;
     /** The last commit that a remote sender knew of. A set deleted since then stays deleted. */
@@ -81,7 +81,7 @@ export function logSet(store: Store, set: SetToLog): Promise<string> {
 }
 
 export type SetChanges = Partial<
-  SetValues & Pick<SetEntry, 'rpe' | 'adjustmentUndone' | 'deleted' | 'notes'>
+  SetFigures & Pick<SetEntry, 'rpe' | 'adjustmentUndone' | 'deleted' | 'notes'>
 >;
 
 /** Edits a logged set. `{ deleted: true }` removes it, and `{ deleted: false }` undoes that. */

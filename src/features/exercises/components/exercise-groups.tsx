@@ -7,7 +7,7 @@ import { FlashList } from '@/components/styled/flash-list';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DemoSheet } from '@/features/exercises/components/demo-sheet';
-import { ExerciseRow } from '@/features/exercises/components/exercise-row';
+import { LibraryRow } from '@/features/exercises/components/library-row';
 import type { ExerciseGroup } from '@/features/exercises/exercise-list';
 import { cn } from '@/lib/cn';
 
@@ -89,7 +89,7 @@ export function ExerciseGroups({
               )}
             </View>
           ) : (
-            <ExerciseRow
+            <LibraryRow
               exercise={item}
               checked={checkedIds?.includes(item.id)}
               onPress={onPress}

@@ -23,13 +23,15 @@ import { requireValid } from '@/lib/validation';
 export const LOADING_IS_FIXED =
   'It is in your sessions or programs, so a change can’t alter what their numbers mean.';
 
-type NewExercise = Partial<CustomExerciseValues & Pick<Exercise, 'aliases'>> &
+type ExerciseToCreate = Partial<
+  CustomExerciseValues & Pick<Exercise, 'aliases'>
+> &
   Pick<Exercise, 'name'>;
 
 /** Checks and writes an exercise inside a transaction. Only the name is needed. */
 export async function putCustomExercise(
   writer: Writer,
-  given: NewExercise,
+  given: ExerciseToCreate,
   id: string = randomId()
 ): Promise<Exercise> {
   const usual = USUAL_SETUPS[given.equipment ?? BLANK_EXERCISE.equipment];
@@ -66,7 +68,7 @@ export async function putCustomExercise(
 
 export function createCustomExercise(
   store: Store,
-  values: NewExercise
+  values: ExerciseToCreate
 ): Promise<Exercise> {
   return store.write(writer => putCustomExercise(writer, values));
 }

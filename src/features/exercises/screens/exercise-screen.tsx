@@ -11,7 +11,7 @@ import { CustomExerciseMenu } from '@/features/exercises/custom/components/custo
 import { useCustomExerciseActions } from '@/features/exercises/custom/hooks/use-custom-exercise-actions';
 import { GuideTab } from '@/features/exercises/detail/components/guide-tab';
 import { HistoryTab } from '@/features/exercises/detail/components/history-tab';
-import { useExerciseDetail } from '@/features/exercises/detail/hooks/use-exercise-detail';
+import { useExercisePage } from '@/features/exercises/detail/hooks/use-exercise-page';
 import { exerciseKind } from '@/features/exercises/exercise-format';
 
 const TABS = [
@@ -21,7 +21,7 @@ const TABS = [
 
 export function ExerciseScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { detail, error, retry } = useExerciseDetail(id);
+  const { detail, error, retry } = useExercisePage(id);
   const { restore } = useCustomExerciseActions();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('guide');
 

@@ -8,7 +8,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
 import { newOverride } from '@/features/gyms/gym-form.values';
 import {
@@ -72,7 +72,7 @@ export function OverridesSection({ form }: { form: GymFormState }) {
         label="Add an exercise"
         onPress={() => setPicking(true)}
       />
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         open={picking}
         onClose={() => setPicking(false)}
         single

@@ -11,7 +11,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Subtitle, Text } from '@/components/ui/text';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { DemoButton } from '@/features/exercises/components/demo-button';
 import { AddSetSheet } from '@/features/history/components/add-set-sheet';
 import { PastSetRow } from '@/features/history/components/past-set-row';
@@ -89,7 +89,7 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
         open={adding.open}
         onClose={() => setAdding({ ...adding, open: false })}
       />
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         single
         title="Change exercise"
         open={changing}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { WhenFields } from '@/features/history/components/when-fields';
 import { useDetailsForm } from '@/features/history/hooks/use-details-form';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
@@ -71,7 +71,7 @@ export function PastSessionSheet({
         {...picker('day')}
         onPick={(program, day) => save(requestForDay(program, day))}
       />
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         {...picker('exercises')}
         onPick={exercises =>
           save({

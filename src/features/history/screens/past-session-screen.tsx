@@ -11,7 +11,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { FinishedSessionGate } from '@/features/history/components/finished-session-gate';
 import { PastLiftCard } from '@/features/history/components/past-lift-card';
 import { SessionDetailsSheet } from '@/features/history/components/session-details-sheet';
@@ -91,7 +91,7 @@ function PastSession({ session }: { session: Session }) {
         open={sheet === 'details'}
         onClose={close}
       />
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         open={sheet === 'exercises'}
         onClose={close}
         onPick={exercises =>

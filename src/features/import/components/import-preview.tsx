@@ -5,7 +5,7 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { Banner } from '@/components/ui/banner';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { MatchList } from '@/features/import/components/match-list';
 import {
   addsAnything,
@@ -79,7 +79,7 @@ export function ImportPreview({ plan, onRematch }: ImportPreviewProps) {
         onPress={correct}
       />
       <MatchList title="Matched" matches={matched} onPress={correct} />
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         single
         title={`Match “${correcting?.name}”`}
         open={picking}

@@ -5,7 +5,7 @@ import { Field } from '@/components/ui/field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
 import { formatWeight } from '@/engine/units';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { useGoalForm } from '@/features/progress/hooks/use-goals';
 import type { Goal } from '@/features/progress/goals/goal.repository';
@@ -55,7 +55,7 @@ export function GoalSheet({
           onSubmitEditing={() => void form.submitForm()}
         />
       </FormSheet>
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         single
         open={picking}
         title="Choose a goal lift"

@@ -6,7 +6,7 @@ import {
 } from '@/features/rest-timer/components/countdown';
 import { RestControls } from '@/features/rest-timer/components/rest-controls';
 import { useRest } from '@/features/rest-timer/hooks/use-rest';
-import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height';
 
 /** The running rest, under the thumb. It gives way to the keyboard. */
 export function RestBar() {

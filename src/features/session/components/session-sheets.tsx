@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { Gym } from '@/catalog/gym.types';
 import { ActionSheet } from '@/components/ui/action-sheet';
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { GymSwitcherSheet } from '@/features/gyms/components/gym-switcher-sheet';
 import { LiftSheets } from '@/features/session/components/lift-sheets';
 import { NoteSheet } from '@/features/session/components/note-sheet';
@@ -58,7 +58,7 @@ export function SessionSheets({
   switch (sheet.kind) {
     case 'picker':
       return (
-        <ExercisePickerSheet {...shown} gymId={gym.id} onPick={actions.add} />
+        <ChooseExerciseSheet {...shown} gymId={gym.id} onPick={actions.add} />
       );
     case 'gym':
       return (

@@ -24,7 +24,7 @@ import { WeeklyTargetField } from '@/features/weekly-target/components/weekly-ta
 import { SyncRow } from '@/features/sync/components/sync-row';
 
 const UNIT_OPTIONS = UNITS.map(value => ({ value, label: value }));
-const THEME_OPTIONS = [
+const THEME_CHOICES = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' }
@@ -87,7 +87,7 @@ export function SettingsScreen() {
       <Section title="Appearance">
         <SegmentedControl
           label="Theme"
-          options={THEME_OPTIONS}
+          options={THEME_CHOICES}
           value={settings.theme}
           onChange={theme => change({ theme })}
         />

@@ -8,7 +8,7 @@ import {
 import { useSettings } from '@/features/settings/hooks/use-settings';
 import { Sidebar } from '@/features/tablet/components/sidebar';
 import { useOrigin } from '@/features/tablet/hooks/use-sidebar-items';
-import { useWideLayout } from '@/theme/use-wide-layout.hook';
+import { useWideLayout } from '@/theme/use-wide-layout';
 
 /** The screens keep their place in the tree at every width, so rotating loses nothing. */
 export function SidebarLayout({ children }: { children: ReactNode }) {

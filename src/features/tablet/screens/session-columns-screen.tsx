@@ -10,7 +10,7 @@ import { ProgressPanel } from '@/features/progress/components/progress-panel';
 import { RecoveryPanel } from '@/features/recovery/components/recovery-panel';
 import { SessionScreen } from '@/features/session/screens/session-screen';
 import { cn } from '@/lib/cn';
-import { useWideLayout } from '@/theme/use-wide-layout.hook';
+import { useWideLayout } from '@/theme/use-wide-layout';
 
 const THREE_COLUMNS_FROM = 1100;
 /** A phone on its side is wide enough, but has no height to share. */

@@ -25,7 +25,7 @@ import {
   MAX_NAME_LENGTH,
   USUAL_SETUPS
 } from '@/features/exercises/custom/custom-exercise.schema';
-import type { CustomExerciseForm } from '@/features/exercises/custom/hooks/use-custom-exercise-form';
+import type { CustomExerciseForm } from '@/features/exercises/custom/hooks/use-exercise-editor';
 import { muscleList } from '@/features/exercises/exercise-format';
 
 export function CustomExerciseFields({ form }: { form: CustomExerciseForm }) {

@@ -7,9 +7,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { CustomExerciseFields } from '@/features/exercises/custom/components/custom-exercise-fields';
 import {
-  useCustomExerciseForm,
+  useExerciseEditor,
   type FormSubject
-} from '@/features/exercises/custom/hooks/use-custom-exercise-form';
+} from '@/features/exercises/custom/hooks/use-exercise-editor';
 
 interface CustomExerciseSheetProps extends FormSubject {
   open: boolean;
@@ -23,7 +23,7 @@ function OpenedSheet({
   onSaved,
   ...subject
 }: CustomExerciseSheetProps) {
-  const form = useCustomExerciseForm(subject, saved => {
+  const form = useExerciseEditor(subject, saved => {
     onClose();
     onSaved?.(saved);
   });

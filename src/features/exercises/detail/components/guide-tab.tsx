@@ -7,7 +7,7 @@ import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
 import { Card, ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { ExerciseGuide } from '@/features/exercises/components/exercise-guide';
-import { ExerciseRow } from '@/features/exercises/components/exercise-row';
+import { LibraryRow } from '@/features/exercises/components/library-row';
 import { ExerciseDemo } from '@/features/exercises/demo/exercise-demo';
 import { EquipmentSection } from '@/features/exercises/detail/components/equipment-section';
 import type { ExerciseDetail } from '@/features/exercises/detail/exercise-detail.repository';
@@ -41,10 +41,10 @@ export function GuideTab({ detail }: { detail: ExerciseDetail }) {
         <Section title="Variations">
           <ListCard>
             {easier && (
-              <ExerciseRow exercise={easier} subtitle="Easier" onPress={open} />
+              <LibraryRow exercise={easier} subtitle="Easier" onPress={open} />
             )}
             {harder && (
-              <ExerciseRow exercise={harder} subtitle="Harder" onPress={open} />
+              <LibraryRow exercise={harder} subtitle="Harder" onPress={open} />
             )}
           </ListCard>
         </Section>
@@ -53,7 +53,7 @@ export function GuideTab({ detail }: { detail: ExerciseDetail }) {
         <Section title="Similar exercises">
           <ListCard>
             {similar.map(other => (
-              <ExerciseRow key={other.id} exercise={other} onPress={open} />
+              <LibraryRow key={other.id} exercise={other} onPress={open} />
             ))}
           </ListCard>
         </Section>

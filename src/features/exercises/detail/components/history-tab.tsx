@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/section';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { HistoryEntryCard } from '@/features/exercises/detail/components/history-entry-card';
 import { RecordsSection } from '@/features/exercises/detail/components/records-section';
-import { useExerciseHistory } from '@/features/exercises/detail/hooks/use-exercise-detail';
+import { usePastLifts } from '@/features/exercises/detail/hooks/use-exercise-page';
 import { HiddenHistoryBanner } from '@/features/history/components/hidden-history-banner';
 import { FREE_HISTORY_DAYS } from '@/features/tier/tier.policy';
 
@@ -16,7 +16,7 @@ export function HistoryTab({
 }: {
   exercise: Exercise;
 }) {
-  const { history, error, retry, loadMore } = useExerciseHistory(id);
+  const { history, error, retry, loadMore } = usePastLifts(id);
   if (error) return <ErrorState onRetry={retry} />;
   if (!history) return <LoadingState />;
 

@@ -1,4 +1,4 @@
-import { ExercisePickerSheet } from '@/features/exercises/components/exercise-picker-sheet';
+import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { DaySheet } from '@/features/programs/editor/components/day-sheet';
 import { LiftMenu } from '@/features/programs/editor/components/lift-menu';
 import { LiftSheet } from '@/features/programs/editor/components/lift-sheet';
@@ -41,7 +41,7 @@ export function EditorSheets({
 
   return (
     <>
-      <ExercisePickerSheet
+      <ChooseExerciseSheet
         {...sheet.props('add')}
         title={draft.kind === 'program' ? `Add to ${day.name}` : 'Add lifts'}
         onPick={picked => {

@@ -11,7 +11,7 @@ import { SchemeFields } from '@/features/programs/editor/components/scheme-field
 import { ComingSessions } from '@/features/programs/preview/coming-sessions';
 import { SetBars } from '@/features/programs/preview/set-bars';
 import { hasWeight } from '@/features/session/set-format';
-import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height';
 
 function isFlattened({ slot, sets }: LiftPlan): boolean {
   const weights = new Set(sets.map(({ weight }) => weight));

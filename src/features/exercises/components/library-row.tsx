@@ -14,7 +14,7 @@ import { cn } from '@/lib/cn';
 
 const THUMBNAIL_SIZE = 60;
 
-interface ExerciseRowProps {
+interface LibraryRowProps {
   exercise: Exercise;
   onPress: (exercise: Exercise) => void;
   /** Makes the thumbnail a button of its own. */
@@ -39,13 +39,13 @@ function Tick({ checked }: { checked: boolean }) {
   );
 }
 
-export function ExerciseRow({
+export function LibraryRow({
   exercise,
   onPress,
   onPreview,
   checked,
   subtitle = exerciseSummary(exercise)
-}: ExerciseRowProps) {
+}: LibraryRowProps) {
   const thumbnail = (
     <ExerciseThumbnail exercise={exercise} size={THUMBNAIL_SIZE} />
   );

@@ -7,12 +7,12 @@ import {
 } from '@/features/exercises/detail/exercise-history.repository';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
-export function useExerciseDetail(id: string) {
+export function useExercisePage(id: string) {
   const { data, error, refetch } = useQuery(loadExerciseDetail, id);
   return { detail: data, error, retry: () => void refetch() };
 }
 
-export function useExerciseHistory(id: string) {
+export function usePastLifts(id: string) {
   const firstVisibleDay = useFirstVisibleDay();
   const pages = usePagedQuery(loadExerciseHistory, id, firstVisibleDay);
   const records = useQuery(loadVisibleRecords, id, firstVisibleDay);

@@ -25,7 +25,7 @@ export interface FormSubject {
   name?: string;
 }
 
-export function useCustomExerciseForm(
+export function useExerciseEditor(
   { exercise, name = '' }: FormSubject,
   onSaved: (exercise: Exercise) => void
 ) {
@@ -70,4 +70,4 @@ export function useCustomExerciseForm(
   };
 }
 
-export type CustomExerciseForm = ReturnType<typeof useCustomExerciseForm>;
+export type CustomExerciseForm = ReturnType<typeof useExerciseEditor>;

@@ -8,7 +8,7 @@ import { ExerciseBrowser } from '@/features/exercises/components/exercise-browse
 import { CustomExerciseSheet } from '@/features/exercises/custom/components/custom-exercise-sheet';
 import { plural } from '@/lib/plural';
 
-interface ExercisePickerSheetProps {
+interface ChooseExerciseSheetProps {
   open: boolean;
   onClose: () => void;
   /** In the order of ticking. Called once the sheet has been asked to close. */
@@ -20,14 +20,14 @@ interface ExercisePickerSheetProps {
 }
 
 /** Opens with nothing ticked and only ever adds, so unticking can't lose logged sets. */
-export function ExercisePickerSheet({
+export function ChooseExerciseSheet({
   open,
   onClose,
   onPick,
   single = false,
   title = single ? 'Choose an exercise' : 'Add exercises',
   gymId
-}: ExercisePickerSheetProps) {
+}: ChooseExerciseSheetProps) {
   const [ticked, setTicked] = useState<Exercise[]>([]);
   const [newName, setNewName] = useState<string | null>(null);
   if (!open && ticked.length > 0) setTicked([]);

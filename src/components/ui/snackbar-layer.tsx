@@ -8,19 +8,19 @@ import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
 import {
   attempt,
   hideSnackbar,
-  useSnackbarStore
+  useShownSnackbar
 } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
-import { useKeyboardHeight } from '@/lib/use-keyboard-height.hook';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height';
 import { CompactText } from '@/theme/text-scale';
 
 const READ_MS = 4000;
 const DECIDE_MS = 10_000;
 const GAP = 8;
 
-export function SnackbarHost() {
-  const snackbar = useSnackbarStore(state => state.current);
+export function SnackbarLayer() {
+  const snackbar = useShownSnackbar(state => state.current);
   const insets = useSafeAreaInsets();
   const barsHeight = useBottomBarsHeight();
   const overlayOpen = useAnyOverlayOpen();
