@@ -15,7 +15,7 @@ export function LargeTitle({ title, subtitle, actions }: HeaderProps) {
   return (
     <View className="px-4 pt-6 pb-4">
       <View className="min-h-11 flex-row items-center gap-1">
-        <Text variant="title" className="flex-1">
+        <Text variant="title" numberOfLines={2} className="flex-1">
           {title}
         </Text>
         <CompactText>{actions}</CompactText>

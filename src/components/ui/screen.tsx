@@ -70,12 +70,14 @@ export function Screen({
   const column = cn('w-full self-center', !wide && 'max-w-[720px]');
   const header = { title, subtitle, actions };
 
+  const largeTitle = !back && title ? <LargeTitle {...header} /> : null;
+
   const page = (
     <View
       className={cn(column, scroll ? 'grow' : 'flex-1')}
       style={{ paddingBottom: footer ? 0 : bottomInset }}
     >
-      {!back && title ? <LargeTitle {...header} /> : null}
+      {scroll ? largeTitle : <CompactText>{largeTitle}</CompactText>}
       <View
         className={cn(
           'gap-4 px-4',

@@ -31,7 +31,7 @@ export function Section({ title, action, children, className }: SectionProps) {
           <Button
             variant="ghost"
             size="sm"
-            className="-my-3 -mr-3"
+            className={cn('-my-3 -mr-3', large && '-ml-3')}
             {...action}
           />
         )}

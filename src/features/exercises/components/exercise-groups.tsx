@@ -10,6 +10,7 @@ import { DemoSheet } from '@/features/exercises/components/demo-sheet';
 import { LibraryRow } from '@/features/exercises/components/library-row';
 import type { ExerciseGroup } from '@/features/exercises/exercise-list';
 import { cn } from '@/lib/cn';
+import { CompactText } from '@/theme/text-scale';
 
 type Item = Exercise | string;
 
@@ -75,18 +76,20 @@ export function ExerciseGroups({
                 index > 0 ? 'pt-4' : 'pt-1'
               )}
             >
-              <Section title={item} className="flex-1 pt-0" />
-              {index === 0 && (
-                <Text
-                  variant="caption"
-                  tone="muted"
-                  aria-live="polite"
-                  numberOfLines={1}
-                  className="max-w-[65%]"
-                >
-                  {caption}
-                </Text>
-              )}
+              <CompactText>
+                <Section title={item} className="flex-1 pt-0" />
+                {index === 0 && (
+                  <Text
+                    variant="caption"
+                    tone="muted"
+                    aria-live="polite"
+                    numberOfLines={1}
+                    className="max-w-[65%]"
+                  >
+                    {caption}
+                  </Text>
+                )}
+              </CompactText>
             </View>
           ) : (
             <LibraryRow

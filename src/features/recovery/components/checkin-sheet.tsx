@@ -10,6 +10,7 @@ import { SORENESS_LEVELS } from '@/engine/recovery/soreness';
 import type { Correction } from '@/features/recovery/checkin.commands';
 import type { MuscleCheckin } from '@/features/recovery/checkin.repository';
 import { SORENESS_LABELS } from '@/features/recovery/recovery-format';
+import { CompactText } from '@/theme/text-scale';
 
 const OPTIONS = SORENESS_LEVELS.map(value => ({
   value,
@@ -50,20 +51,22 @@ export function CheckinSheet({
             </Text>
           </View>
           <View className="flex-row items-center gap-2">
-            <SegmentedControl
-              label={`${MUSCLE_LABELS[muscle]} soreness`}
-              options={OPTIONS}
-              value={answer}
-              className="flex-1"
-              onChange={level => void onAnswer({ muscle, answer: level })}
-            />
-            <Chip
-              role="checkbox"
-              label="Pain"
-              aria-label={`${MUSCLE_LABELS[muscle]} pain`}
-              selected={pain}
-              onPress={() => void onAnswer({ muscle, pain: !pain })}
-            />
+            <CompactText>
+              <SegmentedControl
+                label={`${MUSCLE_LABELS[muscle]} soreness`}
+                options={OPTIONS}
+                value={answer}
+                className="flex-1"
+                onChange={level => void onAnswer({ muscle, answer: level })}
+              />
+              <Chip
+                role="checkbox"
+                label="Pain"
+                aria-label={`${MUSCLE_LABELS[muscle]} pain`}
+                selected={pain}
+                onPress={() => void onAnswer({ muscle, pain: !pain })}
+              />
+            </CompactText>
           </View>
         </View>
       ))}
