@@ -29,20 +29,23 @@ const REPLACE_DATABASE = `(async () => {
 /** Replaces a fresh install's history and settings with what `write` saves in Node, then opens Today. */
 export async function seedBrowser(
   page: Page,
-  write: (store: Store) => Promise<unknown>
+  write: (store: Store, clock: { now: number }) => Promise<unknown>
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'strength-seed-'));
   try {
     const path = join(folder, 'training.db');
     const driver = nodeDriver(path);
     const values = new Map<string, string>();
-    const now = await page.evaluate<number>('Date.now()');
+    const health = new Map<string, string>();
+    const clock = { now: await page.evaluate<number>('Date.now()') };
     await write(
       await openNodeStore({
         driver,
         storage: memoryStorage(values),
-        now: () => now
-      })
+        healthStorage: memoryStorage(health),
+        now: () => clock.now
+      }),
+      clock
     );
     await driver.script('PRAGMA wal_checkpoint(TRUNCATE)');
 
@@ -54,9 +57,10 @@ export async function seedBrowser(
     await page.waitForFunction(
       `${REPLACE_DATABASE}.then(() => true, () => false)`
     );
-    await page.evaluate(
-      `for (const [key, text] of ${JSON.stringify([...values])}) localStorage.setItem('training\\\\' + key, text)`
-    );
+    for (const [id, kept] of Object.entries({ training: values, health }))
+      await page.evaluate(
+        `for (const [key, text] of ${JSON.stringify([...kept])}) localStorage.setItem('${id}\\\\' + key, text)`
+      );
     await page.goto('/');
   } finally {
     rmSync(folder, { recursive: true });
