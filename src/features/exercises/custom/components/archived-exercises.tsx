@@ -12,14 +12,11 @@ import {
   useCustomExerciseActions
 } from '@/features/exercises/custom/hooks/use-custom-exercise-actions';
 import { exerciseSummary } from '@/features/exercises/exercise-format';
-import { useLargeText } from '@/theme/text-scale';
-import { cn } from '@/lib/cn';
 
 /** A header button and its sheet, there only while something is archived. */
 export function ArchivedExercises() {
   const archived = useArchivedExercises();
   const { restore } = useCustomExerciseActions();
-  const large = useLargeText();
   const [open, setOpen] = useState(false);
   if (open && archived.length === 0) setOpen(false);
 
@@ -41,14 +38,14 @@ export function ArchivedExercises() {
         {archived.map(exercise => (
           <View
             key={exercise.id}
-            className={cn('gap-2', !large && 'flex-row items-center')}
+            className="flex-row flex-wrap items-center justify-end gap-x-2"
           >
             <ListRow
               title={exercise.name}
               subtitle={exerciseSummary(exercise)}
               leading={<ExerciseThumbnail exercise={exercise} size={48} />}
               trailing={null}
-              className={cn(!large && 'flex-1')}
+              className="min-w-[65%] flex-1"
               onPress={() => {
                 setOpen(false);
                 router.push(`/exercises/${exercise.id}`);
