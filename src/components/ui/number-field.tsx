@@ -5,6 +5,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { stepNumber, type Stepping } from '@/lib/step-number';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 import { useLargeText } from '@/theme/text-scale';
 
 interface NumberFieldProps extends TextFieldProps, Partial<Stepping> {
@@ -14,6 +15,25 @@ interface NumberFieldProps extends TextFieldProps, Partial<Stepping> {
   unit?: string;
   /** A keypad without the decimal key. */
   integer?: boolean;
+}
+
+interface StepperProps {
+  direction: 1 | -1;
+  name: string;
+  disabled: boolean;
+  onStep: (direction: 1 | -1) => void;
+}
+
+function Stepper({ direction, name, disabled, onStep }: StepperProps) {
+  return (
+    <IconButton
+      icon={direction === 1 ? Plus : Minus}
+      label={`${direction === 1 ? 'Increase' : 'Decrease'} ${name.toLowerCase()}`}
+      haptic="select"
+      disabled={disabled}
+      onPress={() => onStep(direction)}
+    />
+  );
 }
 
 /** With `step` it has minus and plus buttons, which stay within `min` and `max`. */
@@ -29,22 +49,21 @@ export function NumberField({
 }: NumberFieldProps) {
   const large = useLargeText();
 
-  function stepper(direction: 1 | -1) {
-    if (step === undefined) return null;
-    return (
-      <IconButton
-        icon={direction === 1 ? Plus : Minus}
-        label={`${direction === 1 ? 'Increase' : 'Decrease'} ${field.label.toLowerCase()}`}
-        haptic="select"
+  const stepBy = useSteadyCallback((direction: 1 | -1) => {
+    if (step !== undefined)
+      field.onChangeText(
+        stepNumber(field.value, direction, { step, min, max })
+      );
+  });
+  const stepper = (direction: 1 | -1) =>
+    step !== undefined && (
+      <Stepper
+        direction={direction}
+        name={field.label}
         disabled={field.editable === false}
-        onPress={() =>
-          field.onChangeText(
-            stepNumber(field.value, direction, { step, min, max })
-          )
-        }
+        onStep={stepBy}
       />
     );
-  }
 
   const hasSteppers = step !== undefined;
   return (

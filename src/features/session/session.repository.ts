@@ -73,9 +73,12 @@ export async function loadLifts(
   reader: Reader,
   sessionId: string
 ): Promise<SessionLift[]> {
-  const lifts = await liftsOfSession(reader).all({ sessionId });
-  const sets = await setsOfSession(reader).all({ sessionId });
-  const exercises = await loadExerciseLookup(reader);
+  // Asked together, because the trip to SQLite's thread costs more than the query.
+  const [lifts, sets, exercises] = await Promise.all([
+    liftsOfSession(reader).all({ sessionId }),
+    setsOfSession(reader).all({ sessionId }),
+    loadExerciseLookup(reader)
+  ]);
 
   return lifts.map(lift => ({
     ...lift,

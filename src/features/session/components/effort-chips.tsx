@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 import { CompactText } from '@/theme/text-scale';
 
 const WHOLES = [
@@ -65,12 +66,13 @@ const EffortChip = memo(function EffortChip({
 
 /** Nine thumb-sized chips don't fit one line, so each half sits under and between its wholes. */
 export function EffortChips({ label, value, onChange }: EffortChipsProps) {
+  const choose = useSteadyCallback(onChange);
   const chip = (effort: (typeof WHOLES)[number]) => (
     <EffortChip
       key={effort.rpe}
       {...effort}
       chosen={effort.rpe === value}
-      onChange={onChange}
+      onChange={choose}
     />
   );
 

@@ -23,6 +23,7 @@ import { formatMinutes } from '@/lib/date-format';
 import { MINUTE_MS } from '@/lib/durations';
 import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/use-now';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 
 function formatElapsed(ms: number): string {
   return formatMinutes(Math.max(0, Math.floor(ms / MINUTE_MS)));
@@ -42,7 +43,7 @@ export function SessionPanel({
   const { isPending } = useTrainingState();
   const gym = useSessionGym(session.gymId);
   const openLift = useOpenLift(session);
-  const { finish } = useSessionActions(session);
+  const finish = useSteadyCallback(useSessionActions(session).finish);
   const elapsed = useNow(now => formatElapsed(now - session.startedAt));
   const { done, total } = countSets(session.lifts);
   const restLiftId = (openLift ?? session.lifts[0])?.id;
