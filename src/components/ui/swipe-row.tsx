@@ -1,4 +1,13 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject
+} from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods
@@ -22,6 +31,33 @@ interface SwipeRowProps {
   className?: string;
 }
 
+// Swipeable is slow to draw, so what changes reaches its two faces by context and not through it.
+const Faces = createContext<{ front?: ReactNode; back?: ReactNode }>({});
+const Face = ({ side }: { side: 'front' | 'back' }) => use(Faces)[side];
+
+const Slider = memo(function Slider({
+  handle,
+  enabled,
+  onReveal
+}: {
+  handle: RefObject<SwipeableMethods | null>;
+  enabled: boolean;
+  onReveal: (revealed: boolean) => void;
+}) {
+  return (
+    <Swipeable
+      ref={handle}
+      enabled={enabled}
+      overshootRight={false}
+      renderRightActions={() => <Face side="back" />}
+      onSwipeableOpenStartDrag={() => onReveal(true)}
+      onSwipeableClose={() => onReveal(false)}
+    >
+      <Face side="front" />
+    </Swipeable>
+  );
+});
+
 /** Swiping left shows the actions. Offer them in a menu too, for those who can't swipe. */
 export function SwipeRow({ actions, children, className }: SwipeRowProps) {
   const row = useRef<SwipeableMethods>(null);
@@ -38,7 +74,7 @@ export function SwipeRow({ actions, children, className }: SwipeRowProps) {
   }, [revealed]);
 
   // Until a swipe starts, the buttons' places are kept empty: rows stay light and Tab skips them.
-  const renderActions = () => (
+  const back = (
     <View className="flex-row gap-1 py-1 pl-2">
       {actions.map(({ label, icon, destructive, onPress }) => (
         <View key={label} className="w-16">
@@ -72,18 +108,19 @@ export function SwipeRow({ actions, children, className }: SwipeRowProps) {
     </View>
   );
 
+  const front = (
+    <View ref={content} className={cn('bg-card', className)}>
+      {children}
+    </View>
+  );
+
   return (
-    <Swipeable
-      ref={row}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
-      onSwipeableClose={() => setRevealed(false)}
-    >
-      <View ref={content} className={cn('bg-card', className)}>
-        {children}
-      </View>
-    </Swipeable>
+    <Faces value={{ front, back }}>
+      <Slider
+        handle={row}
+        enabled={actions.length > 0}
+        onReveal={setRevealed}
+      />
+    </Faces>
   );
 }

@@ -10,17 +10,20 @@ import type { Session } from '@/features/session/session.repository';
 
 /** Draws the route's session, or a screen that says why it can't. */
 export function FinishedSessionGate({
+  waiting,
   children
 }: {
+  /** Holds the screen back until its other data is there, so that it is drawn once. */
+  waiting?: boolean;
   children: (session: Session) => ReactNode;
 }) {
   const { session, hidden, error, retry } = useFinishedSession();
-  if (session && !hidden) return children(session);
+  if (session && !hidden && !waiting) return children(session);
 
   function reason() {
     if (error) return <ErrorState onRetry={retry} />;
     if (hidden) return <HiddenHistoryBanner />;
-    if (session === undefined) return <LoadingState />;
+    if (session === undefined || waiting) return <LoadingState />;
     return (
       <EmptyState
         icon={SearchX}

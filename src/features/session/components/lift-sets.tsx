@@ -24,6 +24,7 @@ import {
   type RowLift,
   type SetRow
 } from '@/features/session/set-rows';
+import { cn } from '@/lib/cn';
 
 interface LiftSetsProps {
   lift: SessionLift;
@@ -88,11 +89,11 @@ export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
       row === inHand && partner && (
         <AfterSet key="partner" away lift={partner} />
       ),
-      row === inHand ? (
-        <SetEditor key="editor" {...shared} gym={gym} />
-      ) : (
-        <SetLine key={row.id} {...shared} record={records.get(row.id)} />
-      ),
+      row === inHand && <SetEditor key="editor" {...shared} gym={gym} />,
+      // Hidden behind the editor and not removed, since a swipeable row is slow to mount.
+      <View key={row.id} className={cn(row === inHand && 'hidden')}>
+        <SetLine {...shared} record={records.get(row.id)} />
+      </View>,
       row.logged?.id === latestSetId && row.kind === 'working' && (
         <EffortPrompt
           key="effort"

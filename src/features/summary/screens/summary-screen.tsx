@@ -69,7 +69,7 @@ export function SummaryScreen() {
   // Asked for at once, ahead of the reads of the lesser cards.
   const query = useSummary(useLocalSearchParams<{ id: string }>().id);
   return (
-    <FinishedSessionGate>
+    <FinishedSessionGate waiting={query.isPending}>
       {session => <SessionSummary session={session} query={query} />}
     </FinishedSessionGate>
   );
