@@ -44,6 +44,8 @@ void test('the README’s screenshots', async t => {
   await page.goto('/');
   await startNextSession(page);
   await logSet(page, { rpe: 8 });
+  await page.waitForTimeout(SETTLE_MS);
+  await page.mouse.wheel(0, -500);
   await save('session');
   await tap(/^Set 2 target/);
   await save('explanation');
