@@ -17,8 +17,9 @@ export type SessionRecord = [
   lifts: LiftRecord[]
 ];
 
-type LiftRecord = [
+export type LiftRecord = [
   position: number,
+  rowId: number,
   id: string,
   exerciseId: string,
   notes: string,
@@ -57,7 +58,7 @@ export async function loadExportedSessions(
     select json_array(s.id, s.name, s.notes, s.started_at, s.ended_at, s.day,
       s.easing, s.gym_id, s.program_id, s.program_day_id, (
       select json_group_array(json_array(
-        l.position, l.id, l.exercise_id, l.notes, l.slot_id, l.superset_with_next,
+        l.position, l.rowid, l.id, l.exercise_id, l.notes, l.slot_id, l.superset_with_next,
         l.skipped, json(l.skipped_sets), (
           select json_group_array(json_array(
             e.position,
@@ -73,20 +74,21 @@ export async function loadExportedSessions(
 }
 
 /**
- * By lift id, the JSON fields of its plan, slot and explanation. Training
+ * By a lift's rowid, the JSON fields of its plan, slot and explanation. Training
  * repeats itself, so lifts that were given the same share one object. Their
  * quotes come doubled for CSV: there are too many to double in JavaScript.
  */
 export async function loadPrescriptions({ db }: Reader) {
   const rows = await db.values<[string, string]>(sql`
-    select group_concat(id), replace(concat('"plan":', plan, ',"slot":', coalesce(slot, 'null'),
+    select json_group_array(rowid), replace(concat('"plan":', plan, ',"slot":', coalesce(slot, 'null'),
       ',"explanation":', coalesce(explanation, 'null')), '"', '""')
     from session_lifts where plan is not null and not deleted
     group by plan, slot, explanation`);
-  const byLift = new Map<string, { fields: string }>();
-  for (const [ids, fields] of rows) {
+  const byLift = new Map<number, { fields: string }>();
+  for (const [rowIds, fields] of rows) {
     const prescription = { fields };
-    for (const id of ids.split(',')) byLift.set(id, prescription);
+    for (const rowId of JSON.parse(rowIds) as number[])
+      byLift.set(rowId, prescription);
   }
   return byLift;
 }

@@ -7,6 +7,7 @@ import {
   loadExportedSessions,
   loadFinishedIds,
   loadPrescriptions,
+  type LiftRecord,
   type SessionRecord,
   type SetRecord
 } from '@/features/export/export.repository';
@@ -25,7 +26,10 @@ const NO_SET: SetRecord[] = [[0, ',,,,,,,', '', null, 0, '']];
 type Placed = readonly [position: number, ...rest: unknown[]];
 const byPosition = (a: Placed, b: Placed) => a[0] - b[0];
 
-const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+const doubleQuotes = (text: string) => text.replaceAll('"', '""');
+const quoted = (text: string) => `"${doubleQuotes(text)}"`;
+const jsonText = (text: string) =>
+  /^[\w-]*$/.test(text) ? `""${text}""` : doubleQuotes(JSON.stringify(text));
 const jsonCell = (value: object) => quoted(JSON.stringify(value));
 
 function textCell(text: string): string {
@@ -45,17 +49,28 @@ function recordRow(data: string, exercise = '', notes = ''): string {
   return `,,${textCell(exercise)},,,,,,,,,,${textCell(notes)},,,,,,${data}`;
 }
 
+/** JSON with its quotes doubled, by hand: stringifying every lift costs too much. */
+function liftData(lift: LiftRecord, plan: number | undefined): string {
+  const [, , id, exerciseId, , slotId, superset, skipped, skippedSets] = lift;
+  let fields = `""id"":${jsonText(id)},""exerciseId"":${jsonText(exerciseId)}`;
+  if (slotId !== null) fields += `,""slotId"":${jsonText(slotId)}`;
+  if (superset) fields += ',""supersetWithNext"":true';
+  if (skipped) fields += ',""skipped"":true';
+  if (skippedSets) fields += `,""skippedSets"":[${skippedSets.join()}]`;
+  if (plan) fields += `,""plan"":${plan}`;
+  return `""lift"":{${fields}}`;
+}
+
 /** A session's or lift's notes and data go on its first row only. */
 function sessionRows(
   session: SessionRecord,
   nameCell: (exerciseId: string) => string,
-  planNumber: (liftId: string) => number | undefined
+  planNumber: (liftRowId: number) => number | undefined
 ): string {
   const [id, name, notes, startedAt, endedAt, day] = session;
   const [, , , , , , easing, gymId, programId, programDayId, lifts] = session;
-  const opening = `${dateCell(day, startedAt)},${textCell(name)}`;
-  let sessionNotes = textCell(notes);
-  let sessionData: object | undefined = {
+  const dateAndName = `${dateCell(day, startedAt)},${textCell(name)}`;
+  const own = {
     id,
     startedAt,
     endedAt,
@@ -65,37 +80,27 @@ function sessionRows(
     programId,
     programDayId
   };
+  let sessionNotes = textCell(notes);
+  let sessionData = `""session"":${doubleQuotes(JSON.stringify(own))},`;
 
   const rows: string[] = [];
   for (const lift of lifts.sort(byPosition)) {
-    const [, liftId, exerciseId, liftNotes, slotId] = lift;
-    const [, , , , , superset, skipped, skippedSets, sets] = lift;
-    const exercise = nameCell(exerciseId);
-    let noteCells = `${textCell(liftNotes)},${sessionNotes}`;
-    let data = jsonCell({
-      session: sessionData,
-      lift: {
-        id: liftId,
-        exerciseId,
-        slotId: slotId ?? undefined,
-        supersetWithNext: superset === 1 || undefined,
-        skipped: skipped === 1 || undefined,
-        skippedSets: skippedSets ?? undefined,
-        plan: planNumber(liftId)
-      }
-    });
+    const [, rowId, , exerciseId, liftNotes, , , , , sets] = lift;
+    const opening = `${dateAndName},${nameCell(exerciseId)},`;
+    let noteCells = `,${textCell(liftNotes)},${sessionNotes},`;
+    let dataCell = `,"{${sessionData}${liftData(lift, planNumber(rowId))}}"`;
     sessionNotes = '';
-    sessionData = undefined;
+    sessionData = '';
 
     sets.sort(byPosition);
     for (const set of sets.length > 0 ? sets : NO_SET) {
       const [position, values, setNotes, planned, undone, setId] = set;
-      const bookkeeping = `${planned === null ? '' : planned + 1},${undone ? 'yes' : ''},${setId}`;
+      const bookkeeping = `${position + 1},${planned === null ? '' : planned + 1}${undone ? ',yes,' : ',,'}`;
       rows.push(
-        `${opening},${exercise},${values},${textCell(setNotes)},${noteCells},${position + 1},${bookkeeping},${data}`
+        `${opening}${values},${textCell(setNotes)}${noteCells}${bookkeeping}${setId}${dataCell}`
       );
-      noteCells = ',';
-      data = '';
+      noteCells = ',,,';
+      dataCell = ',';
     }
   }
   return rows.join('\r\n');
@@ -142,8 +147,8 @@ export async function loadHistoryCsv(
   // Each distinct plan is written once, and numbered by its first use.
   const prescriptions = await loadPrescriptions(reader);
   const numbers = new Map<{ fields: string }, number>();
-  function planNumber(liftId: string): number | undefined {
-    const given = prescriptions.get(liftId);
+  function planNumber(liftRowId: number): number | undefined {
+    const given = prescriptions.get(liftRowId);
     if (given && !numbers.has(given)) numbers.set(given, numbers.size + 1);
     return given && numbers.get(given);
   }
