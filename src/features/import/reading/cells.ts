@@ -17,6 +17,7 @@ const QUANTITY =
 // 1,250 is a kilo and a quarter to some, and a heavy leg press to others.
 const COMMA_OR_THOUSANDS = /^[1-9],\d\d0$/;
 const LONGEST_NUMBER = 40;
+const MOST_REMEMBERED = 1000;
 
 export interface Quantity {
   value: number;
@@ -26,10 +27,28 @@ export interface Quantity {
 
 const NOTHING: Quantity = { value: 0, suffix: '' };
 
+/** Cells repeat from row to row, so each spelling is worked out once. */
+function remembering<T>(read: (cell: string) => T | null) {
+  const known = new Map<string, T | null>();
+  return (cell: string): T | null => {
+    let meaning = known.get(cell);
+    if (meaning === undefined) {
+      meaning = read(cell);
+      if (known.size < MOST_REMEMBERED) known.set(cell, meaning);
+    }
+    return meaning;
+  };
+}
+
+const readPlainNumber = remembering<Quantity>(cell =>
+  PLAIN_NUMBER.test(cell) ? { value: Number(cell), suffix: '' } : null
+);
+
 /** An empty cell or a dash is zero. */
 export function readQuantity(cell: string, field: Field): Quantity {
   if (cell === '') return NOTHING;
-  if (PLAIN_NUMBER.test(cell)) return { value: Number(cell), suffix: '' };
+  const plain = readPlainNumber(cell);
+  if (plain) return plain;
 
   const text = cell.normalize('NFKC').toLowerCase();
   if (text === '-' || text === '–') return NOTHING;
@@ -61,20 +80,11 @@ export function readSpan(cell: string): number | null {
   );
 }
 
-/** Keywords repeat on every row, so each spelling is worked out once. */
-function keywordReader<T>(
-  meanings: readonly (readonly [RegExp, T])[]
-): (cell: string) => T | null {
-  const known = new Map<string, T | null>();
-  return cell => {
-    let meaning = known.get(cell);
-    if (meaning === undefined) {
-      const key = headerKey(cell);
-      meaning = meanings.find(([word]) => word.test(key))?.[1] ?? null;
-      if (known.size < 1000) known.set(cell, meaning);
-    }
-    return meaning;
-  };
+function keywordReader<T>(meanings: readonly (readonly [RegExp, T])[]) {
+  return remembering(cell => {
+    const key = headerKey(cell);
+    return meanings.find(([word]) => word.test(key))?.[1] ?? null;
+  });
 }
 
 export const readUnit = keywordReader<Unit>([

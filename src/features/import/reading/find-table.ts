@@ -48,7 +48,10 @@ function cleanText(raw: string): string {
       'This file isn’t UTF-8 text. Export it again, or save it from your spreadsheet as “CSV UTF-8”.'
     );
   }
-  const text = raw.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const text = raw
+    .replace(/^\ufeff/, '')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n');
   if (!/\S/.test(text)) throw new UserError('This file is empty.');
   return text;
 }
