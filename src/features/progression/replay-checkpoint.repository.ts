@@ -4,7 +4,11 @@ import { historyPacks } from '@/db/schema/bookkeeping.schema';
 import type { Reader } from '@/db/store.types';
 import type { FinishedSession } from '@/engine/history.types';
 import { replayHistory, type History } from '@/engine/replay';
-import { ENGINE_VERSION, type TrainingState } from '@/engine/training-state';
+import {
+  emptyTrainingState,
+  ENGINE_VERSION,
+  type TrainingState
+} from '@/engine/training-state';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   endOf,
@@ -57,10 +61,19 @@ async function loadCheckpoint(
     if (saved?.madeFrom === madeFrom) return saved.state;
   }
 
-  const state = replayHistory({
-    ...history,
-    sessions: await loadTrained(reader, packs)
-  });
+  // A pack at a time, so that its sessions are garbage before the next are read.
+  let state = emptyTrainingState();
+  let from = -Infinity;
+  for (const pack of packs) {
+    const until = endOf(pack);
+    state = replayHistory({
+      before: state,
+      sessions: await loadTrained(reader, [pack]),
+      events: history.events.filter(({ at }) => at >= from && at < until),
+      traitsOf: history.traitsOf
+    });
+    from = until;
+  }
   const checkpoint = JSON.stringify({ madeFrom, state } satisfies Checkpoint);
   await saveIfThereIsRoom(
     reader,
