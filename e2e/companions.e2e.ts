@@ -1,5 +1,6 @@
 import { test } from 'node:test';
 
+import { gone } from '@e2e/support/gone';
 import { onboard } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 import { loggedSets } from '@e2e/support/session-steps';
@@ -21,5 +22,5 @@ test('a link only opens a confirmation', async t => {
   await press('Log this set');
   await page.getByText(/Logged .*62.5 kg × 4/).waitFor();
   await press('Undo');
-  await loggedSets(page).waitFor({ state: 'detached' });
+  await gone(loggedSets(page));
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { button } from '@e2e/support/button';
 import { chooseExercise } from '@e2e/support/exercise-steps';
+import { gone } from '@e2e/support/gone';
 import {
   leaveSummary,
   onboard,
@@ -113,7 +114,7 @@ test('sessions are short until the fourth is finished', async t => {
     await leaveSummary(page);
   }
   await page.getByText(/ · [5-9] lifts/).waitFor();
-  await page.getByText('to go').waitFor({ state: 'detached' });
+  await gone(page.getByText('to go'));
   assert.equal(await startButton(page).count(), 1);
 });
 

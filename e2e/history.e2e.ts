@@ -1,6 +1,7 @@
 import { test } from 'node:test';
 
 import { button } from '@e2e/support/button';
+import { gone } from '@e2e/support/gone';
 import { onboard } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 
@@ -44,9 +45,7 @@ test('targets follow a past workout as it is added, corrected, deleted and back-
   await button(squat, 'Add set').click();
   await button(page, 'Save set').click();
   await button(page, 'Delete session').click();
-  await page
-    .getByRole('heading', { name: 'March 2027' })
-    .waitFor({ state: 'detached' });
+  await gone(page.getByRole('heading', { name: 'March 2027' }));
   await button(page, 'Undo').click();
   await page.getByRole('heading', { name: 'March 2027' }).waitFor();
   await expectNextSquat(page, 105);
@@ -66,5 +65,5 @@ test('targets follow a past workout as it is added, corrected, deleted and back-
 
   await advanceDays(80);
   await page.getByText('Older sessions are kept').waitFor();
-  await button(page, 'Before the trip').waitFor({ state: 'detached' });
+  await gone(button(page, 'Before the trip'));
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { gone, sheetsClosed } from '@e2e/support/gone';
 import {
   leaveSummary,
   onboard,
@@ -26,8 +27,8 @@ test('progress charts a session, and keeps, changes and deletes a bodyweight and
   async function deleteAndUndo(entry) {
     await entry.click();
     await press('Delete');
-    await page.locator('[role=dialog]').waitFor({ state: 'detached' });
-    await entry.waitFor({ state: 'detached' });
+    await sheetsClosed(page);
+    await gone(entry);
     await press('Undo');
     await entry.waitFor();
   }
@@ -65,7 +66,7 @@ test('progress charts a session, and keeps, changes and deletes a bodyweight and
     await page.getByRole('textbox', { name: 'Bodyweight (kg)' }).fill(weight);
     await page.getByRole('dialog').getByLabel('Date').fill(date);
     await press('Save');
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await sheetsClosed(page);
   }
   const weights = page.getByRole('img', { name: 'Bodyweight chart: 2 points' });
   await weights.locator('canvas').waitFor();

@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 
 import { DAY_MS } from '@/lib/durations';
 import { button } from '@e2e/support/button';
+import { gone } from '@e2e/support/gone';
 import {
   leaveSummary,
   onboard,
@@ -51,7 +52,7 @@ async function syncNow(page) {
   const pulled = page.waitForResponse(/\/sync\/pull/);
   await button(page, 'Sync now').click();
   await pulled;
-  await page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+  await gone(page.locator('[aria-busy=true]'));
   await status(page, 'Up to date');
 }
 

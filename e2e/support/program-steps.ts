@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { gone, sheetsClosed } from '@e2e/support/gone';
+
 const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
 
@@ -38,12 +40,12 @@ export async function openLift(page: Page, name: string) {
 
 export async function closeSheet(page: Page) {
   await button(page, 'Done').click();
-  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  await sheetsClosed(page);
 }
 
 /** Drags a lift by its handle to where another one is, with a real pointer. */
 export async function dragLift(page: Page, name: string, to: number) {
-  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  await sheetsClosed(page);
   const row = liftRows(page).filter({ hasText: name });
   const handle = row.getByTestId('drag-handle');
   await handle.hover();
@@ -61,7 +63,7 @@ export async function dragLift(page: Page, name: string, to: number) {
 
 /** Drags a lift by its handle onto another day. */
 export async function dragLiftToDay(page: Page, name: string, day: string) {
-  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  await sheetsClosed(page);
   const row = liftRows(page).filter({ hasText: name });
   await row.getByTestId('drag-handle').hover();
   await page.mouse.down();
@@ -70,7 +72,7 @@ export async function dragLiftToDay(page: Page, name: string, day: string) {
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
   await target.locator('[aria-pressed=true]').waitFor();
   await page.mouse.up();
-  await row.waitFor({ state: 'detached' });
+  await gone(row);
 }
 
 export async function saveProgram(page: Page) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { searchExercises } from '@e2e/support/exercise-steps';
+import { sheetsClosed } from '@e2e/support/gone';
 import { onboard, startNextSession } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 import {
@@ -39,7 +40,7 @@ async function openForTyping(t) {
     },
     async save(name = /^Save$/) {
       await press(name);
-      await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+      await sheetsClosed(page);
     },
     async see(...texts) {
       for (const text of texts)

@@ -7,6 +7,7 @@ import {
   flipDatabaseHeader,
   killDuring
 } from '@e2e/support/fault-steps';
+import { sheetsClosed } from '@e2e/support/gone';
 import {
   leaveSummary,
   onboard,
@@ -92,7 +93,7 @@ test('with storage full, a save shows its error, keeps what was typed and works 
 
   await freeStorage();
   await button(page, 'Save').click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await sheetsClosed(page);
   await logSet(page);
   await page.reload();
   await button(page, /^Edit set 1, 97\.5 × 5$/).waitFor();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { searchExercises } from '@e2e/support/exercise-steps';
+import { gone } from '@e2e/support/gone';
 import { onboard } from '@e2e/support/onboarding-steps';
 import { openApp } from '@e2e/support/open-app';
 
@@ -41,9 +42,7 @@ test('a row that reports its size after a search has removed it throws nothing',
     .getAttribute('aria-label');
   await list.hover();
   await page.mouse.wheel(0, 3000);
-  await list
-    .getByRole('button', { name: first, exact: true })
-    .waitFor({ state: 'detached' });
+  await gone(list.getByRole('button', { name: first, exact: true }));
 
   assert.ok((await page.evaluate('holdSizeReports()')) > 8);
   await searchExercises(page, 'face pull');
