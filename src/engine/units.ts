@@ -20,7 +20,7 @@ export function convertWeight(weight: number, from: Unit, to: Unit): number {
 }
 
 /** At most two decimals: "62.5", or "62.5 kg" when given a unit. */
-export function formatWeight(weight: number, unit?: Unit): string {
+export function weightText(weight: number, unit?: Unit): string {
   const figure = String(Math.round(tidy(weight * 100)) / 100);
   return unit ? `${figure} ${unit}` : figure;
 }

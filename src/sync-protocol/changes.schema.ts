@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { identifier, whole } from '@/sync-protocol/fields.schema';
+import { identifier, whole } from '@/lib/fields.schema';
 import {
   PAYLOAD_SCHEMAS,
   type Entity,

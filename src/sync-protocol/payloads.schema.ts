@@ -17,20 +17,14 @@ import {
   GOALS,
   type Settings
 } from '@/features/settings/settings.store';
-import {
-  decimal,
-  flag,
-  shapeOf,
-  text,
-  whole
-} from '@/sync-protocol/fields.schema';
+import { decimal, flag, shapeOf, text, whole } from '@/lib/fields.schema';
 import {
   explanationSchema,
   planSchema,
   slotFields,
   slotSchema,
   unit
-} from '@/sync-protocol/plan.schema';
+} from '@/engine/prescription.schema';
 
 /** Each table's row under its SQL name, less what the change itself or the device holds. */
 type RowPayloads = {

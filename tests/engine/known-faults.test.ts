@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { convertWeight, formatWeight } from '@/engine/units';
+import { convertWeight, weightText } from '@/engine/units';
 import {
   BARBELL,
   DOUBLE,
@@ -76,7 +76,7 @@ describe('faults seen in other loggers', () => {
       lifter.train().train(undefined, { gym: GYM });
     assert.equal(lifter.prescribe().plan.base, 40);
     assert.equal(
-      formatWeight(convertWeight(convertWeight(40, 'lb', 'kg'), 'kg', 'lb')),
+      weightText(convertWeight(convertWeight(40, 'lb', 'kg'), 'kg', 'lb')),
       '40'
     );
   });

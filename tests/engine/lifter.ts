@@ -108,7 +108,7 @@ export class Lifter {
     );
     const live = () => liveLift(prescription, sets);
     const remaining = () => written(live().sets.filter(set => !set.logged));
-    return { plan: prescription.plan, sets, live, remaining };
+    return { ...prescription, sets, live, remaining };
   }
 
   finish(lifts, after = 2) {

@@ -10,7 +10,7 @@ import {
   stepWeight
 } from '@/engine/loads';
 import { suggestStartingWeight } from '@/engine/starting-weight';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import { warmupSets } from '@/engine/warmups';
 import {
   BARBELL,
@@ -106,7 +106,7 @@ describe('around the working sets', () => {
   });
 
   it('figures have no float noise, and entries have limits', () => {
-    assert.equal(formatWeight(0.1 + 0.2, 'kg'), '0.3 kg');
+    assert.equal(weightText(0.1 + 0.2, 'kg'), '0.3 kg');
     assert.deepEqual(
       [5.5, 6.5, 7.2, 10, NaN].map(rpe => isWithinLimits('rpe', rpe)),
       [false, true, false, true, false]

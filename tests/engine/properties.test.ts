@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import fc from 'fast-check';
+import * as v from 'valibot';
+
 import { REP_PATTERNS } from '@/engine/lift.types';
 import { platesPerSide } from '@/engine/loads';
+import { explanationSchema, planSchema } from '@/engine/prescription.schema';
 import { replayHistory } from '@/engine/replay';
 import {
   ASSISTED,
@@ -160,6 +163,15 @@ describe('for any history', () => {
             /NaN|undefined|null|Infinity|\d{7}/
           );
         }
+      })
+    );
+  });
+
+  it('every prescription passes the check that an import and the server make', () => {
+    always((lifterSetup, visits) =>
+      live(lifterSetup, visits, ({ plan, explanation }) => {
+        assert.ok(v.is(planSchema, plan), JSON.stringify(plan));
+        assert.ok(v.is(explanationSchema, explanation));
       })
     );
   });

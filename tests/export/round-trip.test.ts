@@ -54,6 +54,6 @@ test('export and then import on a new install gives the same history and targets
   assert.equal((await planText(store, csv)).newSets, 0);
   await assert.rejects(
     planText(store, csv.replace('""loads"":[[', '""loads"":[[-')),
-    /damaged at “plan.loads/
+    /damaged at “prescription.plan.loads/
   );
 });

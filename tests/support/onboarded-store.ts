@@ -1,9 +1,11 @@
 import { gymFromPreset } from '@/catalog/gym-presets';
-import type { Answers } from '@/features/onboarding/onboarding.schema';
+import type { OnboardingAnswers } from '@/features/onboarding/onboarding.schema';
 import { loadUpcomingSession } from '@/features/today/upcoming-session.repository';
 import { calendarDay } from '@/lib/calendar-day';
 
-export function answers(changes: Partial<Answers> = {}): Answers {
+export function answers(
+  changes: Partial<OnboardingAnswers> = {}
+): OnboardingAnswers {
   return {
     goal: 'strength',
     experience: 'beginner',

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Reader, Store } from '@/db/store.types';
 import { convertWeight } from '@/engine/units';
 import { loadImportPlan } from '@/features/import/import-plan.repository';
-import type { Answers, Question } from '@/features/import/import.types';
+import type { ImportAnswers, Question } from '@/features/import/import.types';
 import {
   hasSetColumns,
   missingColumns
@@ -27,7 +27,7 @@ function describeQuestion(question: Question): string {
 export async function planText(
   store: Store,
   text: string,
-  { skipBadRows, ...answers }: Answers & { skipBadRows?: boolean } = {}
+  { skipBadRows, ...answers }: ImportAnswers & { skipBadRows?: boolean } = {}
 ) {
   const table = await findTable(text);
   // With no one to confirm a guess, one without weights isn't trusted.

@@ -11,7 +11,7 @@ import {
   emptyTrainingState,
   type TrainingState
 } from '@/engine/training-state';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import { DAY_MS } from '@/lib/durations';
 import { parseSet, type RuleCase } from '@tools/rules/case-file';
 
@@ -117,5 +117,5 @@ export function runCase(ruleCase: RuleCase): string[] {
   const { prescription, sets } = train(ruleCase, state, ruleCase.ask);
   return liveLift(prescription, sets)
     .sets.filter(set => !set.logged)
-    .map(set => `${formatWeight(set.weight)}x${set.reps}`);
+    .map(set => `${weightText(set.weight)}x${set.reps}`);
 }

@@ -7,7 +7,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { useAnyOverlayOpen } from '@/components/ui/overlay.store';
 import {
   attempt,
-  hideSnackbar,
+  closeSnackbar,
   useShownSnackbar
 } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
@@ -30,7 +30,7 @@ export function SnackbarLayer() {
     if (!snackbar) return;
     AccessibilityInfo.announceForAccessibility(snackbar.message);
     const timer = setTimeout(
-      hideSnackbar,
+      closeSnackbar,
       snackbar.action || snackbar.tone === 'danger' ? DECIDE_MS : READ_MS
     );
     return () => clearTimeout(timer);
@@ -69,7 +69,7 @@ export function SnackbarLayer() {
               size="sm"
               label={action.label}
               onPress={() => {
-                hideSnackbar();
+                closeSnackbar();
                 void attempt(action.onPress);
               }}
             />
@@ -79,7 +79,7 @@ export function SnackbarLayer() {
           icon={X}
           label="Dismiss"
           tone="muted"
-          onPress={hideSnackbar}
+          onPress={closeSnackbar}
         />
       </View>
     </View>

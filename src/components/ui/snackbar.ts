@@ -14,15 +14,15 @@ export const useShownSnackbar = create<{ current: Snackbar | null }>(() => ({
 }));
 
 /** Replaces the snackbar that is showing. */
-export function showSnackbar(snackbar: Snackbar): void {
+export function openSnackbar(snackbar: Snackbar): void {
   useShownSnackbar.setState({ current: snackbar });
 }
 
 export function offerUndo(message: string, undo: () => unknown): void {
-  showSnackbar({ message, action: { label: 'Undo', onPress: undo } });
+  openSnackbar({ message, action: { label: 'Undo', onPress: undo } });
 }
 
-export function hideSnackbar(): void {
+export function closeSnackbar(): void {
   useShownSnackbar.setState({ current: null });
 }
 
@@ -37,7 +37,7 @@ export async function attempt(
   } catch (error) {
     console.warn(error);
     haptic('error');
-    showSnackbar({
+    openSnackbar({
       message: error instanceof UserError ? error.message : failure,
       tone: 'danger'
     });

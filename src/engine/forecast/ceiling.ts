@@ -30,7 +30,7 @@ export interface Ceiling {
   gap: number;
 }
 
-interface Workout {
+interface LiftDay {
   day: number;
   /** Not eased, a step of a ramp, or a lighter undulating day. */
   inFull: boolean;
@@ -55,7 +55,7 @@ function reserveOf(set: LoggedSet, loading: Loading): number {
 function workoutsOf(
   sessions: readonly FinishedSession[],
   { id, loading }: LiftTraits
-): Workout[] {
+): LiftDay[] {
   return sessions.flatMap(({ day, lifts }) => {
     const own = lifts.filter(({ exerciseId }) => exerciseId === id);
     if (own.length === 0) return [];
@@ -75,7 +75,7 @@ function workoutsOf(
 }
 
 /** Of the heaviest sets, the one that left least in reserve. */
-function limitShownBy({ efforts }: Workout): number {
+function limitShownBy({ efforts }: LiftDay): number {
   const heaviest = Math.max(...efforts.map(({ kg }) => kg));
   const { reps, reserve } = efforts
     .filter(({ kg }) => isSameWeight(kg, heaviest))
@@ -84,7 +84,7 @@ function limitShownBy({ efforts }: Workout): number {
 }
 
 /** The least-squares slope of each session's best Epley, as a share a week. */
-function weeklyTrend(workouts: readonly Workout[]): number {
+function weeklyTrend(workouts: readonly LiftDay[]): number {
   const days = workouts.map(({ day }) => day);
   const bests = workouts.map(({ efforts }) =>
     Math.max(...efforts.map(({ kg, reps }) => kg * epleyFactor(reps)))
@@ -96,7 +96,7 @@ function weeklyTrend(workouts: readonly Workout[]): number {
 }
 
 /** An easy day far under the usual shows no limit. One that was hard or missed does. */
-function withoutLightDays(workouts: readonly Workout[]): Workout[] {
+function withoutLightDays(workouts: readonly LiftDay[]): LiftDay[] {
   const limits = workouts.map(limitShownBy);
   const usual = [...limits].sort((a, b) => a - b)[
     Math.floor((limits.length - 1) / 2)

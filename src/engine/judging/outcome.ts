@@ -8,7 +8,7 @@ import {
 import { isHarder, isUnloaded } from '@/engine/loading/difficulty';
 import { nearestLoad } from '@/engine/loads';
 import type { LiftAdvice, LiftChange, LiftOffer } from '@/engine/outcome.types';
-import { formatWeight, isSameWeight } from '@/engine/units';
+import { weightText, isSameWeight } from '@/engine/units';
 
 /** Across a gap in the rack the next weight down is far more than 10% off, and is named instead. */
 const LONG_DROP = 0.85;
@@ -73,8 +73,8 @@ export function offersOf(turn: Turn, exerciseId: string): LiftOffer[] {
     offer(
       'keep-weight',
       base,
-      `One-off, keep ${formatWeight(done.prescribed)}`,
-      `You went easier than planned. Go back to ${formatWeight(done.prescribed, unit)} next time.`
+      `One-off, keep ${weightText(done.prescribed)}`,
+      `You went easier than planned. Go back to ${weightText(done.prescribed, unit)} next time.`
     );
   }
 
@@ -85,8 +85,8 @@ export function offersOf(turn: Turn, exerciseId: string): LiftOffer[] {
     offer(
       'accept-deload',
       deload,
-      isLongDrop ? `Drop to ${formatWeight(deload, unit)}` : '10% off',
-      `Three hard sessions in a row. Build again from ${what}${formatWeight(deload, unit)}.`
+      isLongDrop ? `Drop to ${weightText(deload, unit)}` : '10% off',
+      `Three hard sessions in a row. Build again from ${what}${weightText(deload, unit)}.`
     );
   }
 
@@ -95,7 +95,7 @@ export function offersOf(turn: Turn, exerciseId: string): LiftOffer[] {
       'build-reps',
       done.lifted,
       'Build reps first',
-      `${formatWeight(scheme.weight, unit)} is a big jump. Stay at ${formatWeight(done.lifted, unit)} until every set reaches ${scheme.buildUp.goal} reps.`
+      `${weightText(scheme.weight, unit)} is a big jump. Stay at ${weightText(done.lifted, unit)} until every set reaches ${scheme.buildUp.goal} reps.`
     );
   }
   return offers;

@@ -2,7 +2,7 @@
 import { DUP_DAYS } from '@/engine/dup-days';
 import { DELOAD_FACTOR, STRIKES_TO_DELOAD } from '@/engine/judging/turn';
 import { isUnloaded, scaleLoad } from '@/engine/loading/difficulty';
-import { formatWeight, isSameWeight } from '@/engine/units';
+import { weightText, isSameWeight } from '@/engine/units';
 import type {
   CauseContext,
   CauseWording
@@ -137,7 +137,7 @@ export const JUDGED_CAUSES = {
     ruleId: 'deload',
     reason: 'Three misses in a row: 10% off',
     inputs: { Before: say.weight(from), 'Misses in a row': '3' },
-    formula: `${say.share(from, DELOAD_FACTOR)} = ${formatWeight(scaleLoad(plan.loading, from, DELOAD_FACTOR))}, rounded, and at least one step easier`
+    formula: `${say.share(from, DELOAD_FACTOR)} = ${weightText(scaleLoad(plan.loading, from, DELOAD_FACTOR))}, rounded, and at least one step easier`
   }),
   'range-topped': context => {
     const { scheme, lifted, increment, say } = context;
@@ -194,7 +194,7 @@ export const JUDGED_CAUSES = {
     },
     formula:
       lifted > 0
-        ? `The greater of ${say.plus(from, increment)} and ${formatWeight(lifted)}`
+        ? `The greater of ${say.plus(from, increment)} and ${weightText(lifted)}`
         : say.plus(from, increment)
   }),
   'rotation-deload': ({ from, say }) => ({

@@ -1,7 +1,7 @@
 import type { LiftPlan, RuleStep } from '@/engine/prescription.types';
 import type { RuleId } from '@/engine/rule-names';
 import { isUnloaded } from '@/engine/loading/difficulty';
-import { formatWeight, tidy } from '@/engine/units';
+import { weightText, tidy } from '@/engine/units';
 import { plural } from '@/lib/plural';
 
 export function step(
@@ -21,7 +21,7 @@ export function step(
 /** The ways of saying a plan's figures, in its unit and for its loading. */
 export function phrasesFor({ unit, loading }: LiftPlan) {
   const assisted = loading === 'assisted';
-  const weight = (value: number) => formatWeight(value, unit);
+  const weight = (value: number) => weightText(value, unit);
   const reps = (count: number) =>
     loading === 'timed' ? `${count} s` : plural(count, 'rep');
   return {
@@ -36,9 +36,9 @@ export function phrasesFor({ unit, loading }: LiftPlan) {
       assisted ? `${weight(amount)} less assistance` : `+${weight(amount)}`,
     /** "100 + 2.5" */
     plus: (value: number, amount: number) =>
-      `${formatWeight(value)} ${assisted ? '−' : '+'} ${formatWeight(amount)}`,
+      `${weightText(value)} ${assisted ? '−' : '+'} ${weightText(amount)}`,
     /** "100 × 90%" */
     share: (value: number, factor: number) =>
-      `${formatWeight(value)} ${assisted ? '÷' : '×'} ${tidy(factor * 100)}%`
+      `${weightText(value)} ${assisted ? '÷' : '×'} ${tidy(factor * 100)}%`
   };
 }

@@ -1,6 +1,6 @@
 import type { Loading } from '@/engine/lift.types';
 import type { BrokenRecord } from '@/engine/outcome.types';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import { rounded } from '@/lib/numbers';
 
 export function recordText(
@@ -8,9 +8,9 @@ export function recordText(
   loading: Loading
 ): string {
   if (kind === 'e1rm') {
-    return `Best estimated 1RM: ${formatWeight(rounded(value, 1), unit)}`;
+    return `Best estimated 1RM: ${weightText(rounded(value, 1), unit)}`;
   }
-  const load = formatWeight(weight, unit);
+  const load = weightText(weight, unit);
   if (kind === 'weight') {
     return `${loading === 'assisted' ? 'Least assistance' : 'Heaviest weight'}: ${load}`;
   }

@@ -3,7 +3,7 @@ import { LONE_SET_SHARE } from '@/engine/history/recent-epleys';
 import { DELOAD_FACTOR } from '@/engine/judging/turn';
 import { isUnloaded, scaleLoad } from '@/engine/loading/difficulty';
 import { comparableFactor } from '@/engine/planning/seed';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import type { CauseWording } from '@/engine/wording/cause-wording';
 
 const start: CauseWording = ({ plan, from, say }) => {
@@ -36,7 +36,7 @@ const equivalent: CauseWording = ({ plan, from, reps, say }) => {
       'Latest work': say.set(from, reps),
       'Reps now': String(plan.aim)
     },
-    formula: `${formatWeight(from)} ${times} ${done.toFixed(3)} ${over} ${planned.toFixed(3)} = ${formatWeight(exact)}, rounded to the easier side. Each factor is 1 + reps ÷ 30`
+    formula: `${weightText(from)} ${times} ${done.toFixed(3)} ${over} ${planned.toFixed(3)} = ${weightText(exact)}, rounded to the easier side. Each factor is 1 + reps ÷ 30`
   };
 };
 

@@ -1,4 +1,4 @@
-import { hideSnackbar } from '@/components/ui/snackbar';
+import { closeSnackbar } from '@/components/ui/snackbar';
 import type { Eraser } from '@/features/data-deletion/deletion.commands';
 import { DEVICE_ERASERS } from '@/features/data-deletion/device-erasers';
 import { eraseHealthData } from '@/features/readiness/health-data.store';
@@ -12,7 +12,7 @@ import { eraseSync } from '@/features/sync/account/account.commands';
 export const ERASERS: Eraser[] = [
   eraseSync,
   // Its Undo could bring a row back.
-  hideSnackbar,
+  closeSnackbar,
   eraseHealthData,
   () => useDrafts.setState({}, true),
   ...DEVICE_ERASERS

@@ -2,7 +2,7 @@ import type { Gym } from '@/catalog/gym.types';
 import { ENTRY_LIMITS } from '@/engine/entry-limits';
 import type { Unit } from '@/engine/lift.types';
 import { plateSums } from '@/engine/loading/plate-sums';
-import { formatWeight, tidy } from '@/engine/units';
+import { weightText, tidy } from '@/engine/units';
 import { plural } from '@/lib/plural';
 
 /** "20 to 265 kg in steps of 2.5", for weights in rising order. */
@@ -41,7 +41,7 @@ export function formatEquipment(gym: Gym): string {
   const parts = [
     plates.length > 0 &&
       stations.includes('barbell') &&
-      `Barbell to ${formatWeight(fullBar, unit)}`,
+      `Barbell to ${weightText(fullBar, unit)}`,
     dumbbells.length > 0 && `Dumbbells to ${Math.max(...dumbbells)} ${unit}`
   ].filter(part => part !== false);
   return (

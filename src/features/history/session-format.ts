@@ -8,7 +8,7 @@ import { plural } from '@/lib/plural';
 type Times = Pick<SessionRow, 'startedAt' | 'endedAt'>;
 
 /** Null where the end is not known. */
-export function formatDuration(times: Times): string | null {
+export function formatSessionLength(times: Times): string | null {
   const minutes = minutesOf(times);
   return minutes === null ? null : formatMinutes(minutes);
 }
@@ -20,7 +20,7 @@ export function formatVolume(volume: number, unit: Unit): string {
 /** "48 min · 12 sets · 4,250 kg". */
 export function formatTotals(session: Times & SessionTotals): string {
   return [
-    formatDuration(session),
+    formatSessionLength(session),
     plural(session.setCount, 'set'),
     session.volume > 0 && formatVolume(session.volume, session.unit)
   ]

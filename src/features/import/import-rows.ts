@@ -7,7 +7,6 @@ import type {
   FileSet,
   OwnRecords
 } from '@/features/import/import.types';
-import type { OwnChoice } from '@/features/import/reading/own-data.schema';
 import { childId } from '@/lib/ids';
 
 export function sessionRow(session: FileSession, importId: string) {
@@ -84,11 +83,4 @@ export function setEntryRows(additions: readonly Addition[]) {
     }
   }
   return rows;
-}
-
-/** Only the fields that were checked, whatever else the file put beside them. */
-export function choiceRow(choice: OwnChoice, localId: (id: string) => string) {
-  const { id, at, type, scheme, weight, unit, sessionId } = choice;
-  const exerciseId = localId(choice.exerciseId);
-  return { id, at, type, exerciseId, scheme, weight, unit, sessionId };
 }

@@ -19,7 +19,6 @@ import {
   type ImportPlan
 } from '@/features/import/import-plan.repository';
 import {
-  choiceRow,
   liftRows,
   sessionRow,
   setEntryRows
@@ -120,7 +119,10 @@ export function saveImport(
       id: localId(id),
       text
     }));
-    const choices = records.choices.map(choice => choiceRow(choice, localId));
+    const choices = records.choices.map(choice => ({
+      ...choice,
+      exerciseId: localId(choice.exerciseId)
+    }));
     await reviseHistory(writer);
     return {
       importId,

@@ -11,7 +11,7 @@ import type {
 } from '@/features/import/reading/own-data.schema';
 
 /** What the lifter says where the file doesn't. */
-export interface Answers {
+export interface ImportAnswers {
   columns?: Columns;
   unit?: Unit;
   dateOrder?: DateOrder;

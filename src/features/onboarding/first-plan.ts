@@ -7,7 +7,7 @@ import { scaleLoad } from '@/engine/loading/difficulty';
 import type { ProgramDay, Slot } from '@/engine/program.types';
 import { schemeKey } from '@/engine/scheme';
 import { suggestStartingWeight } from '@/engine/starting-weight';
-import type { Answers } from '@/features/onboarding/onboarding.schema';
+import type { OnboardingAnswers } from '@/features/onboarding/onboarding.schema';
 import { hasWeight } from '@/features/session/set-format';
 import { parseDecimal } from '@/lib/parse-decimal';
 
@@ -20,7 +20,9 @@ export interface OpeningLift {
   suggestion: number | null;
 }
 
-export function firstPlan(answers: Omit<Answers, 'weights' | 'unit'>) {
+export function firstPlan(
+  answers: Omit<OnboardingAnswers, 'weights' | 'unit'>
+) {
   const { gym, experience } = answers;
   const { template, reason } = pickTemplate(answers);
   const days = templateDays(template, gym);
@@ -53,7 +55,7 @@ function startWeightOf(
 /** The same exercise in another rep range gets no weight, and is matched to the lifter's work. */
 export function withStartingWeights(
   { days, lifts }: ReturnType<typeof firstPlan>,
-  typed: Answers['weights']
+  typed: OnboardingAnswers['weights']
 ): ProgramDay[] {
   return days.map(day => ({
     ...day,

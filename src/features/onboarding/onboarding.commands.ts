@@ -4,7 +4,7 @@ import {
   firstPlan,
   withStartingWeights
 } from '@/features/onboarding/first-plan';
-import type { Answers } from '@/features/onboarding/onboarding.schema';
+import type { OnboardingAnswers } from '@/features/onboarding/onboarding.schema';
 import { followTemplate } from '@/features/programs/program.commands';
 import {
   readSettings,
@@ -14,7 +14,7 @@ import {
 /** Saves the gym and the plan. Repeated, or begun again after a crash, it leaves one of each. */
 export async function completeOnboarding(
   store: Store,
-  answers: Answers
+  answers: OnboardingAnswers
 ): Promise<void> {
   const before = readSettings(store);
   if (before.onboarded) return;

@@ -12,7 +12,7 @@ import {
 } from '@/features/settings/settings.store';
 import { fromTypedText } from '@/lib/validation';
 
-export interface Answers extends Pick<
+export interface OnboardingAnswers extends Pick<
   Settings,
   'goal' | 'experience' | 'unit' | 'weeklyTarget'
 > {
@@ -22,8 +22,8 @@ export interface Answers extends Pick<
 }
 
 /** The form, whose questions start unanswered. */
-export type Draft = Partial<Answers> &
-  Pick<Answers, 'unit' | 'weeklyTarget' | 'weights'> & {
+export type Draft = Partial<OnboardingAnswers> &
+  Pick<OnboardingAnswers, 'unit' | 'weeklyTarget' | 'weights'> & {
     /** Absent for a gym that the lifter profiled. */
     presetId?: GymPresetId;
   };
@@ -43,6 +43,6 @@ export function answersSchema({ weights }: Draft) {
   });
 }
 
-export function isAnswered(draft: Draft): draft is Answers {
+export function isAnswered(draft: Draft): draft is OnboardingAnswers {
   return Boolean(draft.goal && draft.experience && draft.gym);
 }

@@ -2,7 +2,7 @@ import type { SetKind } from '@/engine/history.types';
 import type { Loading, Unit } from '@/engine/lift.types';
 import { isUnloaded } from '@/engine/loading/difficulty';
 import { countOf } from '@/engine/set-count';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 
 /** A logged set, or a planned one, which has no unit and keeps its seconds in `reps`. */
 interface ShownSet {
@@ -37,7 +37,7 @@ export function formatLoad(
   unit?: Unit
 ): string {
   if (weight === 0 && loading !== 'loaded') return 'BW';
-  return `${SIGNS[loading] ?? ''}${formatWeight(weight, unit)}`;
+  return `${SIGNS[loading] ?? ''}${weightText(weight, unit)}`;
 }
 
 function formatRun(

@@ -5,7 +5,7 @@ import { DeletionGate } from '@/features/data-deletion/components/deletion-gate'
 import { useFreshReadings } from '@/features/readiness/hooks/use-health-access';
 import { useScheduledReminders } from '@/features/reminders/hooks/use-scheduled-reminders';
 import { RestAlerts } from '@/features/rest-timer/components/rest-alerts';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { prepareStore } from '@/features/shell/prepare-store';
 import { useBackgroundSync } from '@/features/sync/hooks/use-sync';
 import { SidebarLayout } from '@/features/tablet/components/sidebar-layout';
@@ -27,7 +27,7 @@ function App() {
   useBackgroundSync();
 
   return (
-    <UiProvider preference={useSettings().theme}>
+    <UiProvider preference={useLifterSettings().theme}>
       <SidebarLayout>
         <Stack screenOptions={{ headerShown: false }} />
       </SidebarLayout>

@@ -1,4 +1,4 @@
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import type { Store } from '@/db/store.types';
 import { deletionPending } from '@/features/data-deletion/deletion.commands';
 import {
@@ -16,5 +16,5 @@ const NOTICES: Record<Loss, string> = {
 export async function prepareStore(store: Store): Promise<void> {
   if (deletionPending.read(store) || isRestoring(store)) return;
   const loss = await mendSettings(store);
-  if (loss) showSnackbar({ message: NOTICES[loss], tone: 'danger' });
+  if (loss) openSnackbar({ message: NOTICES[loss], tone: 'danger' });
 }

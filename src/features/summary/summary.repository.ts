@@ -110,4 +110,4 @@ export async function loadSummary(
 }
 
 export type Summary = NonNullable<Awaited<ReturnType<typeof loadSummary>>>;
-export type LiftSummary = Summary['targets'][number];
+export type LiftResult = Summary['targets'][number];

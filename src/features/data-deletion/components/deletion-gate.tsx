@@ -6,13 +6,13 @@ import {
   useDeletionPending,
   useErasing
 } from '@/features/data-deletion/hooks/use-deletion';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { UiProvider } from '@/providers/ui-provider';
 
 function Erasing() {
   const { failed, retry } = useErasing();
   return (
-    <UiProvider preference={useSettings().theme}>
+    <UiProvider preference={useLifterSettings().theme}>
       <Screen>
         {failed ? (
           <ErrorState

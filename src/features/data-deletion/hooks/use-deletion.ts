@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { confirm } from '@/components/ui/confirm';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { useStoredValue } from '@/db/hooks/use-stored-value';
 import {
@@ -46,7 +46,7 @@ export function useErasing() {
       queries.removeQueries();
       return finishDeletion(store, ERASERS);
     },
-    onSuccess: () => showSnackbar({ message: 'Your data is deleted.' })
+    onSuccess: () => openSnackbar({ message: 'Your data is deleted.' })
   });
 
   useEffect(() => mutate(), [mutate]);

@@ -6,7 +6,7 @@ import type { Exercise } from '@/catalog/exercise.types';
 import { Button, IconButton } from '@/components/ui/button';
 import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { useGymExercises } from '@/features/gyms/hooks/use-gym-exercises';
@@ -28,9 +28,9 @@ export function OverridesSection({ form }: { form: GymFormState }) {
   function add(exercise: Exercise) {
     const override = newOverride(form.values, exercise);
     if (!override)
-      showSnackbar({ message: `${exercise.name} has no bar or stack to set.` });
+      openSnackbar({ message: `${exercise.name} has no bar or stack to set.` });
     else if (overrides.some(({ exerciseId }) => exerciseId === exercise.id))
-      showSnackbar({ message: `${exercise.name} is already listed.` });
+      openSnackbar({ message: `${exercise.name} is already listed.` });
     else change([...overrides, override]);
   }
 

@@ -2,7 +2,7 @@ import { gymInUnit } from '@/catalog/gym-units';
 import { confirm } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { hideSnackbar, showSnackbar } from '@/components/ui/snackbar';
+import { closeSnackbar, openSnackbar } from '@/components/ui/snackbar';
 import { UNITS, type Unit } from '@/engine/lift.types';
 import { draftGym, toGymValues } from '@/features/gyms/gym-form.values';
 import type { GymFormState } from '@/features/gyms/hooks/use-gym-form';
@@ -13,7 +13,7 @@ export function UnitField({ form }: { form: GymFormState }) {
   async function change(unit: Unit) {
     if (unit === form.values.unit) return;
     const gym = draftGym(form.values);
-    if (!gym) return showSnackbar({ message: 'Fix the marked numbers first.' });
+    if (!gym) return openSnackbar({ message: 'Fix the marked numbers first.' });
 
     const like = gymInUnit(gym, unit);
     const reversible =
@@ -27,7 +27,7 @@ export function UnitField({ form }: { form: GymFormState }) {
       }));
     if (!agreed) return;
     // An Undo still on offer would bring back weights in the old unit.
-    hideSnackbar();
+    closeSnackbar();
     await form.setValues(toGymValues(like));
   }
 

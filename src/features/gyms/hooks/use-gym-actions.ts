@@ -1,5 +1,5 @@
 import type { Gym } from '@/catalog/gym.types';
-import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import type { Unit } from '@/engine/lift.types';
 import {
@@ -15,7 +15,7 @@ export function useGymActions() {
   const store = useStore();
   const choose = ({ id }: Gym) => updateSettings(store, { gymId: id });
   const announce = ({ name }: Gym) =>
-    showSnackbar({ message: `Now training at ${name}` });
+    openSnackbar({ message: `Now training at ${name}` });
 
   const makeCurrent = (gym: Gym) =>
     void attempt(() => {
@@ -28,7 +28,7 @@ export function useGymActions() {
     save: (gym: Gym, isCurrent: boolean) =>
       attempt(async () => {
         await saveGym(store, gym);
-        showSnackbar({
+        openSnackbar({
           message: `Saved ${gym.name}`,
           action: isCurrent
             ? undefined
@@ -42,7 +42,7 @@ export function useGymActions() {
     duplicate: (gym: Gym) =>
       void attempt(async () => {
         const copy = await duplicateGym(store, gym);
-        showSnackbar({ message: `Added ${copy.name}` });
+        openSnackbar({ message: `Added ${copy.name}` });
       }),
     remove: (gym: Gym, isCurrent: boolean) =>
       void attempt(async () => {

@@ -8,7 +8,7 @@ import { GymForm } from '@/features/gyms/components/gym-form';
 import { freeGymName } from '@/features/gyms/gym.commands';
 import { useGymList } from '@/features/gyms/hooks/use-gym-list';
 import { useGymActions } from '@/features/gyms/hooks/use-gym-actions';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { goBack } from '@/lib/go-back';
 
 export function GymEditorScreen() {
@@ -18,7 +18,7 @@ export function GymEditorScreen() {
   }>();
   const query = useGymList();
   const { data } = query;
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   const actions = useGymActions();
   const presetId = GYM_PRESETS.find(each => each.id === preset)?.id;
   const [fresh] = useState(() => gymFromPreset(presetId ?? 'commercial', unit));

@@ -14,7 +14,7 @@ import {
   textOfSet,
   type SetText
 } from '@/features/session/set-text';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { randomId } from '@/lib/random-id';
 
 interface AddSetSheetProps {
@@ -27,7 +27,7 @@ interface AddSetSheetProps {
 export function AddSetSheet({ lift, open, onClose }: AddSetSheetProps) {
   const { addSet } = useHistoryEdits();
   const { exercise, plan } = lift;
-  const { like, unit } = likelySet(lift, useSettings().unit);
+  const { like, unit } = likelySet(lift, useLifterSettings().unit);
   const [identity] = useState(() => ({
     id: randomId(),
     place: openPlace(lift)

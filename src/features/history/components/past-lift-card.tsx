@@ -18,11 +18,11 @@ import { PastSetRow } from '@/features/history/components/past-set-row';
 import { useHistoryEdits } from '@/features/history/hooks/use-history-edits';
 import type { SessionLift } from '@/features/session/session.repository';
 import { formatSets } from '@/features/session/set-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 export function PastLiftCard({ lift }: { lift: SessionLift }) {
   const { changeExercise, removeLift } = useHistoryEdits();
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   const [menuOpen, setMenuOpen] = useState(false);
   const [changing, setChanging] = useState(false);
   const [adding, setAdding] = useState({ open: false, turn: 0 });

@@ -13,7 +13,7 @@ import {
   formatSet,
   SET_KIND_LABELS
 } from '@/features/session/set-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { rounded } from '@/lib/numbers';
 
 interface PastSetRowProps {
@@ -25,7 +25,7 @@ interface PastSetRowProps {
 
 export function PastSetRow({ lift, set, number }: PastSetRowProps) {
   const [editing, setEditing] = useState(false);
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   const { loading } = lift.exercise;
   const converted = set.unit !== unit && set.weight > 0;
   const weight = converted

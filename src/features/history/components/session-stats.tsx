@@ -2,21 +2,21 @@ import { View } from 'react-native';
 
 import { StatTile } from '@/components/ui/stat-tile';
 import {
-  formatDuration,
+  formatSessionLength,
   formatVolume
 } from '@/features/history/session-format';
 import { sessionTotals } from '@/features/history/session-totals';
 import type { Session } from '@/features/session/session.repository';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 const TILE = 'flex-none grow';
 
 export function SessionStats({ session }: { session: Session }) {
   const { setCount, volume, unit } = sessionTotals(
     session.lifts,
-    useSettings().unit
+    useLifterSettings().unit
   );
-  const duration = formatDuration(session);
+  const duration = formatSessionLength(session);
   return (
     <View className="flex-row flex-wrap gap-2">
       {duration && (

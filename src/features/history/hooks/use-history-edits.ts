@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Exercise } from '@/catalog/exercise.types';
-import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   changeSessionDetails,
@@ -55,7 +55,7 @@ export function useHistoryEdits() {
         router.navigate(
           `/history/${await logPastSession(store, request, details)}`
         );
-        showSnackbar({
+        openSnackbar({
           message: 'Saved as prescribed. Tap a set to correct it.'
         });
       })

@@ -14,11 +14,11 @@ import { SessionCard } from '@/features/history/components/session-card';
 import type { HistoryRow, MonthRow } from '@/features/history/history-rows';
 import { useHistory } from '@/features/history/hooks/use-history';
 import { formatVolume } from '@/features/history/session-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { plural } from '@/lib/plural';
 
 function MonthHeader({ month }: { month: MonthRow }) {
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-3 pb-2">
       <Text role="heading" aria-level={2} className="font-semibold">

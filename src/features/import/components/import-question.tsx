@@ -3,7 +3,10 @@ import { format } from 'date-fns/format';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import type { Answers, ValueQuestion } from '@/features/import/import.types';
+import type {
+  ImportAnswers,
+  ValueQuestion
+} from '@/features/import/import.types';
 import { readDate } from '@/features/import/reading/dates';
 
 const CHOICES = {
@@ -24,14 +27,14 @@ const CHOICES = {
 } as const;
 
 /** The date that the example would be. */
-function readingOf(example: string, { dateOrder }: Answers) {
+function readingOf(example: string, { dateOrder }: ImportAnswers) {
   const date = dateOrder && readDate(example, dateOrder);
   return date ? format(date.time, 'd MMMM yyyy') : undefined;
 }
 
 interface ImportQuestionProps {
   question: ValueQuestion;
-  onAnswer: (answers: Answers) => void;
+  onAnswer: (answers: ImportAnswers) => void;
 }
 
 export function ImportQuestion({

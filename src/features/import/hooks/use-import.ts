@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Exercise } from '@/catalog/exercise.types';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   loadImportPlan,
@@ -13,7 +13,7 @@ import {
   type Receipt
 } from '@/features/import/import.commands';
 import type {
-  Answers,
+  ImportAnswers,
   FileHistory,
   ValueQuestion
 } from '@/features/import/import.types';
@@ -30,7 +30,12 @@ type Step =
   | { at: 'start'; refusal?: string }
   | { at: 'working'; label: string }
   | { at: 'columns'; table: Table; example: string[]; columns: Columns }
-  | { at: 'question'; question: ValueQuestion; table: Table; answers: Answers }
+  | {
+      at: 'question';
+      question: ValueQuestion;
+      table: Table;
+      answers: ImportAnswers;
+    }
   | { at: 'problems'; history: FileHistory }
   | { at: 'preview'; plan: ImportPlan }
   | { at: 'done'; plan: ImportPlan; receipt: Receipt };
@@ -62,7 +67,7 @@ export function useImport() {
     };
   }
 
-  async function read(table: Table, answers: Answers): Promise<Step> {
+  async function read(table: Table, answers: ImportAnswers): Promise<Step> {
     const onProgress = progress('Reading the file');
     await onProgress(0);
     const result = await readHistory(table, {
@@ -100,7 +105,7 @@ export function useImport() {
       if (step.at === 'columns')
         move(read(step.table, { columns: step.columns }));
     },
-    answer(given: Answers) {
+    answer(given: ImportAnswers) {
       if (step.at === 'question')
         move(read(step.table, { ...step.answers, ...given }));
     },
@@ -127,7 +132,7 @@ export function useImport() {
       setStep({ at: 'working', label: 'Undoing the import' });
       const undone = await attempt(() => undoImport(store, receipt));
       setStep(undone ? { at: 'start' } : step);
-      if (undone) showSnackbar({ message: 'Import undone' });
+      if (undone) openSnackbar({ message: 'Import undone' });
     }
   };
 }

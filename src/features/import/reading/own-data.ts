@@ -1,4 +1,4 @@
-import { ValidationError } from 'yup';
+import { getDotPath, isValiError, parse } from 'valibot';
 
 import { unguardFormula } from '@/features/export/export-format';
 import type { FileSet, OwnRecords } from '@/features/import/import.types';
@@ -9,41 +9,27 @@ import {
 } from '@/features/import/reading/cells';
 import type { Field } from '@/features/import/reading/layout.types';
 import {
-  OWN_DATA,
+  ownDataSchema,
   UUID,
-  type OwnChoice,
-  type OwnExercise,
-  type OwnLift,
-  type OwnPrescription,
-  type OwnSession
+  type OwnData
 } from '@/features/import/reading/own-data.schema';
 import { cellAt, type SetRow } from '@/features/import/reading/set-values';
+import { cutText } from '@/lib/cut-text';
 
 const LARGEST_NUMBER = 100_000;
-
-export interface OwnData {
-  session?: OwnSession;
-  lift?: OwnLift;
-  prescription?: OwnPrescription;
-  exercise?: OwnExercise;
-  note?: { id: string };
-  choice?: OwnChoice;
-}
-
-const damaged = (where = '') =>
-  new BadCell('appData', `The app’s own data is damaged${where}.`);
+const LONGEST_PATH = 60;
+const NO_DATA: OwnData = {};
 
 export function readOwnData(cell: string): OwnData {
-  if (cell === '') return {};
+  if (cell === '') return NO_DATA;
   try {
-    const data = JSON.parse(cell) as Record<string, unknown>;
-    for (const [part, schema] of Object.entries(OWN_DATA)) {
-      if (part in data) schema.validateSync(data[part], { strict: true });
-    }
+    const data = JSON.parse(cell) as OwnData;
+    parse(ownDataSchema, data, { abortEarly: true });
     return data;
   } catch (error) {
-    const path = error instanceof ValidationError && error.path;
-    throw damaged(path ? ` at “${path}”` : '');
+    const path = isValiError(error) && getDotPath(error.issues[0]);
+    const where = path ? ` at “${cutText(path, LONGEST_PATH)}”` : '';
+    throw new BadCell('appData', `The app’s own data is damaged${where}.`);
   }
 }
 
@@ -81,8 +67,7 @@ export function withOwnCells(set: FileSet, row: SetRow): FileSet {
   const id = cellAt(row, columns.setId);
   const position = optionalNumber(row, 'position');
   const planned = optionalNumber(row, 'plannedIndex');
-  return {
-    ...set,
+  return Object.assign(set, {
     id: UUID.test(id) ? id : null,
     position: position === null ? set.position : position - 1,
     seconds: cellAt(row, columns.seconds) === '' ? null : (set.seconds ?? 0),
@@ -93,5 +78,5 @@ export function withOwnCells(set: FileSet, row: SetRow): FileSet {
       prescribedReps: optionalNumber(row, 'prescribedReps'),
       adjustmentUndone: readFlag(cellAt(row, columns.adjustmentUndone)) ?? false
     }
-  };
+  });
 }

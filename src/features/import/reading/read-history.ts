@@ -1,6 +1,6 @@
 import type { Unit } from '@/engine/lift.types';
 import type {
-  Answers,
+  ImportAnswers,
   FileHistory,
   Question,
   RowProblem
@@ -28,7 +28,7 @@ import { UserError } from '@/lib/user-error';
 const MOST_PROBLEMS_LISTED = 100;
 const LONGEST_VALUE_SHOWN = 60;
 
-interface ReadOptions extends Answers {
+interface ReadOptions extends ImportAnswers {
   now: number;
   /** The unit in Settings. */
   usualUnit: Unit;

@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 
 import { AppTabs } from '@/components/navigation/app-tabs';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 export function OnboardedTabs() {
-  return useSettings().onboarded ? (
+  return useLifterSettings().onboarded ? (
     <AppTabs />
   ) : (
     <Redirect href="/onboarding" />

@@ -6,7 +6,7 @@ import { GoalStep } from '@/features/onboarding/components/goal-step';
 import { PlanStep } from '@/features/onboarding/components/plan-step';
 import { WeekStep } from '@/features/onboarding/components/week-step';
 import { useOnboarding } from '@/features/onboarding/hooks/use-onboarding';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 const STEP_VIEWS = {
   goal: GoalStep,
@@ -17,7 +17,7 @@ const STEP_VIEWS = {
 };
 
 export function OnboardingScreen() {
-  const { onboarded } = useSettings();
+  const { onboarded } = useLifterSettings();
   const onboarding = useOnboarding();
   if (onboarded)
     return <Redirect href={onboarding.importing ? '/import' : '/'} />;

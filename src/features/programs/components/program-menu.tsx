@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import type { Program } from '@/db/schema/planning.schema';
 import { NameSheet } from '@/features/programs/components/name-sheet';
 import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
@@ -32,7 +32,7 @@ export function ProgramMenu({ program }: { program: Program }) {
   const duplicate = () =>
     run(async store => {
       router.replace(`/programs/${await duplicateProgram(store, id)}`);
-      showSnackbar({ message: `${name} duplicated` });
+      openSnackbar({ message: `${name} duplicated` });
     });
 
   async function archive() {
@@ -47,7 +47,7 @@ export function ProgramMenu({ program }: { program: Program }) {
       }));
     if (!agreed || !(await run(store => archiveProgram(store, id)))) return;
     goBack();
-    showSnackbar({ message: `${name} archived` });
+    openSnackbar({ message: `${name} archived` });
   }
 
   async function remove() {
@@ -59,7 +59,7 @@ export function ProgramMenu({ program }: { program: Program }) {
     });
     if (!agreed || !(await run(store => deleteProgram(store, id)))) return;
     goBack();
-    showSnackbar({ message: `${name} deleted` });
+    openSnackbar({ message: `${name} deleted` });
   }
 
   return (

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import { NameSheet } from '@/features/programs/components/name-sheet';
 import { saveAsRoutine } from '@/features/programs/from-session/session-day.commands';
 import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
@@ -26,7 +26,7 @@ export function SaveAsRoutineButton({
     run(async store => {
       await saveAsRoutine(store, session.id, name);
       setSaved(true);
-      showSnackbar({ message: 'Routine saved. Start it from the Plan tab.' });
+      openSnackbar({ message: 'Routine saved. Start it from the Plan tab.' });
     });
 
   return (

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { OptionCard } from '@/components/ui/option-card';
 import { Sheet } from '@/components/ui/sheet';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import { updateDayFromSession } from '@/features/programs/from-session/session-day.commands';
 import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
 import { useUpdateOffer } from '@/features/programs/hooks/use-update-offer';
@@ -31,7 +31,7 @@ export function UpdateProgramOffer({
     setOpen(false);
     return run(async store => {
       await updateDayFromSession(store, session.id, chosen);
-      showSnackbar({ message: `${name} updated` });
+      openSnackbar({ message: `${name} updated` });
     });
   }
 

@@ -17,7 +17,7 @@ import {
   type SessionLift
 } from '@/features/session/session.repository';
 
-const workingSets = ({ sets }: SessionLift) =>
+const countWorkingSets = ({ sets }: SessionLift) =>
   sets.filter(({ kind }) => kind === 'working').length;
 
 /** The lifts that have working sets. An added or imported one takes its latest scheme. */
@@ -26,7 +26,9 @@ export async function loadDoneLifts(
   session: Session
 ): Promise<DoneLift[]> {
   const prescribe = await loadPrescriber(reader, { day: session.day });
-  const done = joinedLifts(session.lifts).filter(lift => workingSets(lift) > 0);
+  const done = joinedLifts(session.lifts).filter(
+    lift => countWorkingSets(lift) > 0
+  );
 
   return done.map(lift => {
     const settings = lift.slot ?? prescribe(lift.exerciseId, null).plan.slot;
@@ -41,7 +43,7 @@ export async function loadDoneLifts(
         ...settings,
         id: lift.id,
         exerciseId: lift.exerciseId,
-        sets: Math.min(workingSets(lift) + trimmed, PROGRAM_LIMITS.sets),
+        sets: Math.min(countWorkingSets(lift) + trimmed, PROGRAM_LIMITS.sets),
         supersetWithNext: lift.supersetWithNext
       }
     };

@@ -17,7 +17,7 @@ import {
   type Lift
 } from '@/features/programs/overview/week-totals';
 import type { PlanningContext } from '@/features/programs/planning-context.repository';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { memoByValue } from '@/lib/memo-by-value';
 import { CompactText } from '@/theme/text-scale';
 
@@ -75,7 +75,7 @@ export function WeekOverview({
   context: { exercises, gym },
   onSwap
 }: WeekOverviewProps) {
-  const { weeklyTarget } = useSettings();
+  const { weeklyTarget } = useLifterSettings();
   const isRoutine = kind === 'routine';
   const rotates = !isRoutine && days.every(({ weekday }) => weekday === null);
   const rounds = rotates ? weeklyTarget / days.length : 1;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import type { Program } from '@/db/schema/planning.schema';
 import type { ProgramDay } from '@/engine/program.types';
 import { DayCards } from '@/features/programs/components/day-cards';
@@ -21,7 +21,7 @@ import {
   activateProgram,
   restoreProgram
 } from '@/features/programs/program.commands';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useStartSession } from '@/features/today/hooks/use-start-session';
 
 function ProgramPage({
@@ -34,7 +34,7 @@ function ProgramPage({
   const { id, name, kind, days, archived } = program;
   const run = useProgramCommand();
   const startSession = useStartSession();
-  const active = useSettings().activeProgramId === id;
+  const active = useLifterSettings().activeProgramId === id;
   const due = dueDay(days, planning.last, planning.today)?.day;
   const start = (day: ProgramDay) => startSession(requestForDay(program, day));
 
@@ -54,7 +54,7 @@ function ProgramPage({
       onPress: () =>
         run(async store => {
           await activateProgram(store, id);
-          showSnackbar({ message: `Today now follows ${name}` });
+          openSnackbar({ message: `Today now follows ${name}` });
         })
     };
   }

@@ -1,7 +1,7 @@
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import type { Bodyweight } from '@/features/progress/bodyweight/bodyweight.repository';
 import { useBodyweightForm } from '@/features/progress/hooks/use-bodyweight';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
@@ -30,7 +30,7 @@ export function BodyweightSheet({
         error={form.submitCount > 0 && errors.value}
         hint={
           taken &&
-          `This replaces that day’s ${formatWeight(taken.value, taken.unit)}.`
+          `This replaces that day’s ${weightText(taken.value, taken.unit)}.`
         }
         returnKeyType="done"
         onChangeText={form.handleChange('value')}

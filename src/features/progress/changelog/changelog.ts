@@ -1,7 +1,7 @@
 import type { Exercise } from '@/catalog/exercise.types';
 import type { Unit } from '@/engine/lift.types';
 import type { LiftChange } from '@/engine/outcome.types';
-import { formatWeight, isSameWeight } from '@/engine/units';
+import { weightText, isSameWeight } from '@/engine/units';
 import type { Milestone } from '@/features/progression/milestones';
 import { weekStart } from '@/lib/calendar-day';
 import { plural } from '@/lib/plural';
@@ -44,7 +44,7 @@ function describeStep({ unit, change }: Step): ChangelogEntry {
   const { measure, from, to } = change;
   const type = change.type === 'deload' ? 'deload' : 'progression';
   const suffix = { reps: '', seconds: ' s' }[measure as string] ?? ` ${unit}`;
-  const figures = `${formatWeight(from)} to ${formatWeight(to)}${suffix}`;
+  const figures = `${weightText(from)} to ${weightText(to)}${suffix}`;
   const name = MEASURE_NAMES[measure];
   return {
     type,
@@ -87,7 +87,7 @@ function entriesOf(news: (Milestone | ChosenDeload)[]): ChangelogEntry[] {
       .filter(item => 'weight' in item)
       .map(({ weight, unit }) => ({
         type: 'deload' as const,
-        detail: `Deload: chose to drop to ${formatWeight(weight, unit)}`
+        detail: `Deload: chose to drop to ${weightText(weight, unit)}`
       })),
     ...[...records.values()].map(detail => ({ type: 'pr' as const, detail }))
   ];

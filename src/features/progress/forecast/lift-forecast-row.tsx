@@ -12,7 +12,7 @@ import {
   forecastSeries
 } from '@/features/progress/forecast/forecast-text';
 import type { LiftForecast } from '@/features/progress/forecast/forecast.repository';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 /** One lift's line in the forecast, which opens its chart. */
 export function LiftForecastRow({
@@ -23,7 +23,7 @@ export function LiftForecastRow({
   today: number;
 }) {
   const [open, setOpen] = useState(false);
-  const series = forecastSeries(lift, useSettings().unit);
+  const series = forecastSeries(lift, useLifterSettings().unit);
   const { exercise, deloadWeek } = lift;
 
   return (

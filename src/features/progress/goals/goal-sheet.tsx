@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { NumberField } from '@/components/ui/number-field';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import type { EntryProps } from '@/features/progress/hooks/use-entry';
 import { useGoalForm } from '@/features/progress/hooks/use-goals';
@@ -34,7 +34,7 @@ export function GoalSheet({
             error={(tried || Boolean(exercise)) && form.errors.exercise}
             hint={
               taken
-                ? `This replaces its goal of ${formatWeight(taken.target, taken.unit)}.`
+                ? `This replaces its goal of ${weightText(taken.target, taken.unit)}.`
                 : undefined
             }
           >

@@ -6,7 +6,7 @@ import { NoteCard } from '@/components/ui/note-card';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import { formatValue } from '@/features/progress/chart/series';
 import { DATA_NEEDED } from '@/features/progress/forecast/forecast-text';
 import { GoalSheet } from '@/features/progress/goals/goal-sheet';
@@ -44,7 +44,7 @@ function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void }) {
         <Text variant="strong" className="flex-1">
           {exercise.name}
         </Text>
-        <Text variant="strong">{formatWeight(target, unit)}</Text>
+        <Text variant="strong">{weightText(target, unit)}</Text>
       </View>
       <Meter share={share} className="h-1.5" />
       <Text variant="label" tone={reached ? 'success' : 'secondary'}>

@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
 
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import { bodyWeights } from '@/db/schema/tracking.schema';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import {
   loadBodyweight,
   loadWeighedSpan,
@@ -13,7 +13,7 @@ import {
 import { saveBodyweight } from '@/features/progress/entry.commands';
 import { bodyweightSchema } from '@/features/progress/entry.schema';
 import { useEntry } from '@/features/progress/hooks/use-entry';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 import { formatDay } from '@/lib/date-format';
 import { useToday } from '@/lib/use-now';
@@ -30,7 +30,7 @@ export function useWeighedSpan() {
 }
 
 export function useBodyweight(firstDay: number) {
-  return useQuery(loadBodyweight, firstDay, useSettings().unit);
+  return useQuery(loadBodyweight, firstDay, useLifterSettings().unit);
 }
 
 export function useBodyweightEntry() {
@@ -43,7 +43,7 @@ export function useBodyweightForm(
 ) {
   const store = useStore();
   const today = useToday();
-  const settings = useSettings();
+  const settings = useLifterSettings();
   const { unit } = entry ?? settings;
   const schema = bodyweightSchema(today);
   const form = useFormik({
@@ -57,8 +57,8 @@ export function useBodyweightForm(
       const save = () => saveBodyweight(store, { day, value, unit }, entry?.id);
       if (!(await attempt(save))) return;
       onSaved();
-      showSnackbar({
-        message: `Saved ${formatWeight(value, unit)} for ${formatDay(day)}`
+      openSnackbar({
+        message: `Saved ${weightText(value, unit)} for ${formatDay(day)}`
       });
     }
   });

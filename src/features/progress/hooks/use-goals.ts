@@ -11,7 +11,7 @@ import {
   type Goal
 } from '@/features/progress/goals/goal.repository';
 import { useEntry } from '@/features/progress/hooks/use-entry';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useToday } from '@/lib/use-now';
 
 export function useGoals() {
@@ -24,7 +24,7 @@ export function useGoalEntry() {
 
 export function useGoalForm(entry: Goal | undefined, onSaved: () => void) {
   const store = useStore();
-  const settings = useSettings();
+  const settings = useLifterSettings();
   const { unit } = entry ?? settings;
   const form = useFormik({
     initialValues: {

@@ -3,7 +3,7 @@ import {
   loadLiftChart,
   loadTrainedLifts
 } from '@/features/progress/lifts/lift-chart.repository';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useFirstVisibleDay } from '@/features/tier/hooks/use-tier';
 
 export function useTrainedLifts() {
@@ -11,5 +11,10 @@ export function useTrainedLifts() {
 }
 
 export function useLiftChart(exerciseId: string, firstDay: number) {
-  return useQuery(loadLiftChart, exerciseId, firstDay, useSettings().unit);
+  return useQuery(
+    loadLiftChart,
+    exerciseId,
+    firstDay,
+    useLifterSettings().unit
+  );
 }

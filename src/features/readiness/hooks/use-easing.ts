@@ -1,4 +1,4 @@
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import {
@@ -16,7 +16,7 @@ export function useEasing(sessionId: string) {
     decline: () =>
       attempt(async () => {
         (await declineEasing(store, sessionId)).forEach(forgetLiftDrafts);
-        showSnackbar({ message: 'Back to your plan.' });
+        openSnackbar({ message: 'Back to your plan.' });
       })
   };
 }

@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import { storedReadings } from '@/features/readiness/health-data.store';
 import { useReadings } from '@/features/readiness/hooks/use-readiness';
@@ -18,10 +18,10 @@ export function useReadingsForm(days: readonly number[]) {
     async onSubmit(typed, { resetForm }) {
       const { readings, valid } = readTypedDays(typed.days);
       if (!valid) {
-        showSnackbar({ message: 'Correct the readings marked in red first.' });
+        openSnackbar({ message: 'Correct the readings marked in red first.' });
       } else if (await attempt(() => storedReadings.write(store, readings))) {
         resetForm({ values: typed });
-        showSnackbar({ message: 'Readings saved.' });
+        openSnackbar({ message: 'Readings saved.' });
       }
     }
   });

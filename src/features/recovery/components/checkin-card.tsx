@@ -15,7 +15,7 @@ import {
   SORENESS_LABELS
 } from '@/features/recovery/recovery-format';
 
-function Answers({ muscles }: { muscles: readonly MuscleCheckin[] }) {
+function AnswerGroups({ muscles }: { muscles: readonly MuscleCheckin[] }) {
   const groups = [
     { label: 'Pain', rows: muscles.filter(({ pain }) => pain) },
     ...[...SORENESS_LEVELS].reverse().map(level => ({
@@ -65,7 +65,7 @@ export function CheckinCard({ sessionId, standalone }: CheckinCardProps) {
               : 'A guess at your soreness the day after. Correct it and the app learns how fast you recover.'}
           </Text>
         )}
-        <Answers muscles={checkin.muscles} />
+        <AnswerGroups muscles={checkin.muscles} />
         {isOpen && (
           <View className="flex-row flex-wrap gap-2">
             {!answered && (

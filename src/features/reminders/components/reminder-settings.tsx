@@ -13,13 +13,13 @@ import {
 } from '@/features/reminders/reminder-format';
 import { timeOnDay } from '@/features/reminders/reminder-times';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { clockTime } from '@/lib/date-format';
 import { notifier } from '@/lib/notifications/device-notifier';
 import { useToday } from '@/lib/use-now';
 
 export function ReminderSettings() {
-  const { reminders: wanted, reminderMinute, restAlerts } = useSettings();
+  const { reminders: wanted, reminderMinute, restAlerts } = useLifterSettings();
   const change = useChangeSettings();
   const reminders = useReminders();
   const today = useToday();

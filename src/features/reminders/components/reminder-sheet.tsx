@@ -10,7 +10,7 @@ import {
 } from '@/features/programs/weekdays';
 import { timeOnDay } from '@/features/reminders/reminder-times';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useToday } from '@/lib/use-now';
 
 interface ReminderSheetProps {
@@ -21,7 +21,7 @@ interface ReminderSheetProps {
 }
 
 export function ReminderSheet({ weekdays, ...sheet }: ReminderSheetProps) {
-  const { reminderMinute, reminderWeekdays } = useSettings();
+  const { reminderMinute, reminderWeekdays } = useLifterSettings();
   const change = useChangeSettings();
   const today = useToday();
   const days = reminderWeekdays ?? weekdays;

@@ -5,7 +5,7 @@ import { useStoredValue } from '@/db/hooks/use-stored-value';
 import { onEachSecond } from '@/features/rest-timer/hooks/use-seconds-left';
 import { restAlarm } from '@/features/rest-timer/rest-alarm';
 import { settleRest, storedRest } from '@/features/rest-timer/rest-timer.store';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 const ON_TIME_MS = 1500;
 
@@ -13,7 +13,7 @@ const ON_TIME_MS = 1500;
 export function useRestAlerts(): void {
   const store = useStore();
   const rest = useStoredValue(storedRest);
-  const { restAlerts } = useSettings();
+  const { restAlerts } = useLifterSettings();
 
   useEffect(() => {
     if (rest && !rest.over && restAlerts) {

@@ -3,7 +3,7 @@ import type { Exercise } from '@/catalog/exercise.types';
 import type { Gym } from '@/catalog/gym.types';
 import { Text } from '@/components/ui/text';
 import { platesPerSide } from '@/engine/loads';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 
 interface PlatesLineProps {
   exercise: Exercise;
@@ -52,7 +52,7 @@ export function PlatesLine({ exercise, gym, weight }: PlatesLineProps) {
           style={{ minHeight: LEAST_HEIGHT + (MORE_HEIGHT * plate) / heaviest }}
         >
           <Text variant="label" className="font-semibold text-background">
-            {formatWeight(plate)}
+            {weightText(plate)}
           </Text>
         </View>
       ))}

@@ -4,9 +4,9 @@ import type { Gym } from '@/catalog/gym.types';
 import { confirm } from '@/components/ui/confirm';
 import {
   attempt,
-  hideSnackbar,
+  closeSnackbar,
   offerUndo,
-  showSnackbar
+  openSnackbar
 } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
@@ -77,7 +77,7 @@ export function useSessionActions({ id, lifts }: Session) {
     if (left > 0 && !(await confirm(question))) return;
     if (!(await attempt(() => finishSession(store, id)))) return;
     haptic('success');
-    hideSnackbar();
+    closeSnackbar();
     router.replace(`/summary/${id}`);
   }
 
@@ -99,7 +99,7 @@ export function useSessionActions({ id, lifts }: Session) {
     switchTo: (gym: Gym) =>
       attempt(async () => {
         (await switchGym(store, id, gym.id)).forEach(forgetLiftDrafts);
-        showSnackbar({ message: `The sets still to do now fit ${gym.name}` });
+        openSnackbar({ message: `The sets still to do now fit ${gym.name}` });
       })
   };
 }

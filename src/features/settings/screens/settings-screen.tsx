@@ -19,7 +19,7 @@ import { HealthSettingsRow } from '@/features/readiness/components/health-settin
 import { AboutSection } from '@/features/settings/components/about-section';
 import { ReminderSettings } from '@/features/reminders/components/reminder-settings';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { WeeklyTargetField } from '@/features/weekly-target/components/weekly-target-field';
 import { SyncRow } from '@/features/sync/components/sync-row';
 
@@ -31,7 +31,7 @@ const THEME_CHOICES = [
 ] as const;
 
 export function SettingsScreen() {
-  const settings = useSettings();
+  const settings = useLifterSettings();
   const change = useChangeSettings();
   const [offeringGym, setOfferingGym] = useState(false);
 

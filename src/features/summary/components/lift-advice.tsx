@@ -12,7 +12,7 @@ import { SwapSheet } from '@/features/exercises/components/swap-sheet';
 import { useProgramCommand } from '@/features/programs/hooks/use-program-command';
 import { switchProgramLift } from '@/features/programs/slot.commands';
 import type { Advice } from '@/features/summary/advice';
-import type { LiftSummary } from '@/features/summary/summary.repository';
+import type { LiftResult } from '@/features/summary/summary.repository';
 
 /** What to do about a lift that the rules can take no further, with one tap to change the program. */
 export function LiftAdvice({
@@ -20,7 +20,7 @@ export function LiftAdvice({
   lift: { target, place }
 }: {
   advice: Advice;
-  lift: LiftSummary;
+  lift: LiftResult;
 }) {
   const run = useProgramCommand();
   const [choosing, setChoosing] = useState(false);

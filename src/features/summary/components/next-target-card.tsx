@@ -8,12 +8,12 @@ import { formatSets, hasWeight } from '@/features/session/set-format';
 import { LiftAdvice } from '@/features/summary/components/lift-advice';
 import { NextWeightSheet } from '@/features/summary/components/next-weight-sheet';
 import { useTargetChoices } from '@/features/summary/hooks/use-summary';
-import type { LiftSummary } from '@/features/summary/summary.repository';
+import type { LiftResult } from '@/features/summary/summary.repository';
 import { TargetRow } from '@/features/today/components/target-row';
 
 interface NextTargetCardProps {
   sessionId: string;
-  lift: LiftSummary;
+  lift: LiftResult;
   /** Only the newest session's targets can be changed from its summary. */
   editable: boolean;
 }

@@ -5,7 +5,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { Sheet } from '@/components/ui/sheet';
 import { nearestLoad, stepWeight } from '@/engine/loads';
 import type { LiftPlan } from '@/engine/prescription.types';
-import { formatWeight, isSameWeight } from '@/engine/units';
+import { weightText, isSameWeight } from '@/engine/units';
 import { weightLabel } from '@/features/session/set-format';
 import { weightSchema } from '@/features/session/set-values.schema';
 import { topSetIndex } from '@/features/today/target-format';
@@ -64,7 +64,7 @@ export function NextWeightSheet({
         hint={
           isSameWeight(loadable, weight ?? 0)
             ? 'The rules carry on from the weight that you choose.'
-            : `The nearest that this gym can load is ${formatWeight(loadable, plan.unit)}.`
+            : `The nearest that this gym can load is ${weightText(loadable, plan.unit)}.`
         }
         step={(from, direction) => stepWeight(plan.loads, from, direction)}
         returnKeyType="done"

@@ -13,7 +13,7 @@ import { UpdateProgramOffer } from '@/features/programs/components/update-progra
 import { CheckinCard } from '@/features/recovery/components/checkin-card';
 import type { Session } from '@/features/session/session.repository';
 import { NextTargetsSection } from '@/features/summary/components/next-targets-section';
-import { RecordsSection } from '@/features/summary/components/records-section';
+import { NewRecordsSection } from '@/features/summary/components/new-records-section';
 import { SummaryHeading } from '@/features/summary/components/summary-heading';
 import { useSummary } from '@/features/summary/hooks/use-summary';
 
@@ -28,7 +28,7 @@ function SessionSummary({ session, query }: SessionSummaryProps) {
   const results = summary ? (
     <>
       <NextTargetsSection sessionId={session.id} summary={summary} />
-      <RecordsSection lifts={summary.records} />
+      <NewRecordsSection lifts={summary.records} />
       <CheckinCard sessionId={session.id} />
     </>
   ) : (

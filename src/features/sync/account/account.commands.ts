@@ -8,7 +8,7 @@ import {
 } from '@/features/sync/account/account.store';
 import {
   SIGN_IN_SCHEMAS,
-  type SignInForm
+  type SignInValues
 } from '@/features/sync/account/sign-in.schema';
 import {
   signedInRequest,
@@ -33,7 +33,7 @@ import { randomId } from '@/lib/random-id';
 export async function signIn(
   store: Store,
   network: Network,
-  form: SignInForm,
+  form: SignInValues,
   mayAddHistoryOf: (owner: Account) => Promise<boolean>
 ): Promise<boolean> {
   const { server, email, password } = v.parse(SIGN_IN_SCHEMAS[form.mode], form);

@@ -30,7 +30,7 @@ export const SIGN_IN_SCHEMAS = {
   register: v.object({ server: serverAddress, ...registerSchema.entries })
 };
 
-export interface SignInForm {
+export interface SignInValues {
   mode: keyof typeof SIGN_IN_SCHEMAS;
   server: string;
   email: string;
@@ -39,8 +39,8 @@ export interface SignInForm {
 
 /** Each field's first problem. */
 export function signInProblems(
-  form: SignInForm
-): Partial<Record<keyof SignInForm, string>> {
+  form: SignInValues
+): Partial<Record<keyof SignInValues, string>> {
   const { issues = [] } = v.safeParse(SIGN_IN_SCHEMAS[form.mode], form, {
     abortPipeEarly: true
   });

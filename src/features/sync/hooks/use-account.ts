@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { confirm } from '@/components/ui/confirm';
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   deleteAccount,
@@ -51,7 +51,7 @@ export function useAccountActions(email: string) {
       destructive: true
     });
     if (sure && (await remove()))
-      showSnackbar({ message: 'Your account is deleted.' });
+      openSnackbar({ message: 'Your account is deleted.' });
   }
 
   return {

@@ -10,7 +10,7 @@ import {
 } from '@/features/sync/account/account.store';
 import {
   signInProblems,
-  type SignInForm
+  type SignInValues
 } from '@/features/sync/account/sign-in.schema';
 import { DEVICE_NETWORK } from '@/features/sync/device-network';
 import { orUpgrade } from '@/features/tier/upgrade-prompt.store';
@@ -27,7 +27,7 @@ function mayAddHistoryOf({ email, server }: Account): Promise<boolean> {
 export function useSignInForm() {
   const store = useStore();
   const owner = storedOwner.read(store);
-  const form = useFormik<SignInForm>({
+  const form = useFormik<SignInValues>({
     initialValues: {
       mode: owner || !readSettings(store).onboarded ? 'login' : 'register',
       server: owner?.server ?? process.env.EXPO_PUBLIC_SYNC_SERVER ?? '',
@@ -51,7 +51,7 @@ export function useSignInForm() {
 
   return {
     mode: form.values.mode,
-    setMode(mode: SignInForm['mode']) {
+    setMode(mode: SignInValues['mode']) {
       form.setStatus(undefined);
       void form.setFieldValue('mode', mode);
     },

@@ -5,14 +5,14 @@ import {
   useSafeAreaInsets
 } from 'react-native-safe-area-context';
 
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { Sidebar } from '@/features/tablet/components/sidebar';
 import { useOrigin } from '@/features/tablet/hooks/use-sidebar-items';
 import { useWideLayout } from '@/theme/use-wide-layout';
 
 /** The screens keep their place in the tree at every width, so rotating loses nothing. */
 export function SidebarLayout({ children }: { children: ReactNode }) {
-  const { onboarded } = useSettings();
+  const { onboarded } = useLifterSettings();
   const shown = useWideLayout() && onboarded;
   const origin = useOrigin();
   const insets = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { formatDuration } from '@/features/history/session-format';
+import { formatSessionLength } from '@/features/history/session-format';
 import { useRest } from '@/features/rest-timer/hooks/use-rest';
 import { useSecondsLeft } from '@/features/rest-timer/hooks/use-seconds-left';
 import { formatRest } from '@/features/rest-timer/rest-format';
@@ -45,7 +45,7 @@ function RestFigure({ endsAt }: { endsAt: number }) {
 export function ResumeCard({ session }: { session: Session }) {
   const { rest } = useRest();
   const elapsed = useNow(now =>
-    formatDuration({ startedAt: session.startedAt, endedAt: now })
+    formatSessionLength({ startedAt: session.startedAt, endedAt: now })
   );
   const { done, total } = countSets(session.lifts);
   const next = nextSet(session);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { attempt, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, openSnackbar } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import {
   startSession,
@@ -28,7 +28,7 @@ export function useStartSession(
     let started = false;
     await attempt(async () => {
       if (await store.read(loadOpenSessionRow)) {
-        showSnackbar({
+        openSnackbar({
           message: 'Finish or discard the open session first.',
           action: { label: 'Resume', onPress: openSessionScreen }
         });

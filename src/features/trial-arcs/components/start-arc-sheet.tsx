@@ -5,7 +5,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { ARC_DAYS } from '@/engine/rhythm/trial-arc';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { arcSchema } from '@/features/trial-arcs/arc.schema';
 
 interface StartArcSheetProps {
@@ -16,7 +16,7 @@ interface StartArcSheetProps {
 }
 
 export function StartArcSheet({ onStart, ...sheet }: StartArcSheetProps) {
-  const { weeklyTarget } = useSettings();
+  const { weeklyTarget } = useLifterSettings();
   const form = useFormik({
     initialValues: { lengthDays: String(ARC_DAYS.min) },
     validationSchema: arcSchema,

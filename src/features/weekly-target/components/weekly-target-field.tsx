@@ -2,11 +2,11 @@ import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { WEEKLY_TARGET_OPTIONS } from '@/features/onboarding/onboarding-choices';
 import { useChangeSettings } from '@/features/settings/hooks/use-change-settings';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { useWeek } from '@/features/weekly-target/hooks/use-week';
 
 export function WeeklyTargetField() {
-  const { weeklyTarget } = useSettings();
+  const { weeklyTarget } = useLifterSettings();
   const change = useChangeSettings();
   const week = useWeek().data;
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { Exercise } from '@/catalog/exercise.types';
 import { confirm } from '@/components/ui/confirm';
-import { attempt, offerUndo, showSnackbar } from '@/components/ui/snackbar';
+import { attempt, offerUndo, openSnackbar } from '@/components/ui/snackbar';
 import { useQuery } from '@/db/hooks/use-query';
 import { useStore } from '@/db/hooks/use-store';
 import { setArchived } from '@/features/exercises/custom/custom-exercise.commands';
@@ -27,7 +27,7 @@ export function useCustomExerciseActions() {
 
   async function restore({ id, name }: Exercise) {
     await setArchived(store, id, false);
-    showSnackbar({ message: `Restored ${name}` });
+    openSnackbar({ message: `Restored ${name}` });
   }
 
   async function merge(from: Exercise, into: Exercise) {
@@ -41,7 +41,7 @@ export function useCustomExerciseActions() {
     if (!confirmed) return;
     await mergeExercise(store, from.id, into.id);
     router.replace(`/exercises/${into.id}`);
-    showSnackbar({ message: `Merged ${from.name} into ${into.name}` });
+    openSnackbar({ message: `Merged ${from.name} into ${into.name}` });
   }
 
   return {

@@ -9,7 +9,7 @@ import { SET_KINDS } from '@/engine/history.types';
 import type { Loading } from '@/engine/lift.types';
 import type { HistoryEntry } from '@/features/exercises/detail/exercise-history.repository';
 import { formatSets, SET_KIND_LABELS } from '@/features/session/set-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { formatFullDay } from '@/lib/date-format';
 
 export function HistoryEntryCard({
@@ -19,7 +19,7 @@ export function HistoryEntryCard({
   entry: HistoryEntry;
   loading: Loading;
 }) {
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   const byKind = SET_KINDS.map(kind => ({
     kind,
     sets: entry.sets.filter(set => set.kind === kind)

@@ -7,9 +7,9 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import type { Loading } from '@/engine/lift.types';
 import type { LiftRecords } from '@/engine/records';
-import { convertWeight, formatWeight } from '@/engine/units';
+import { convertWeight, weightText } from '@/engine/units';
 import { formatSet } from '@/features/session/set-format';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 import { formatDay } from '@/lib/date-format';
 import { rounded } from '@/lib/numbers';
 
@@ -32,7 +32,7 @@ export function RecordsSection({
   records: { bestE1rm, heaviest, mostReps },
   loading
 }: RecordsSectionProps) {
-  const { unit } = useSettings();
+  const { unit } = useLifterSettings();
   const e1rm = bestE1rm && convertWeight(bestE1rm.e1rm, bestE1rm.unit, unit);
 
   return (
@@ -46,7 +46,7 @@ export function RecordsSection({
         {bestE1rm && e1rm !== null && (
           <StatTile
             label="Estimated 1RM"
-            value={formatWeight(rounded(e1rm, 1), unit)}
+            value={weightText(rounded(e1rm, 1), unit)}
             detail={`From ${formatSet(bestE1rm, loading)}`}
           />
         )}

@@ -1,6 +1,6 @@
 import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { DaySheet } from '@/features/programs/editor/components/day-sheet';
-import { LiftMenu } from '@/features/programs/editor/components/lift-menu';
+import { SlotMenu } from '@/features/programs/editor/components/slot-menu';
 import { LiftSheet } from '@/features/programs/editor/components/lift-sheet';
 import { slotErrors } from '@/features/programs/editor/draft/draft-errors';
 import type { DayDraft } from '@/features/programs/editor/draft/draft.types';
@@ -58,7 +58,7 @@ export function EditorSheets({
         day={day}
         onSelectDay={onSelectDay}
       />
-      {lift && <LiftMenu form={form} sheet={sheet} lift={lift} />}
+      {lift && <SlotMenu form={form} sheet={sheet} lift={lift} />}
       <LiftSheet
         onClose={sheet.close}
         form={

@@ -5,7 +5,7 @@ import { Field } from '@/components/ui/field';
 import { NumberField } from '@/components/ui/number-field';
 import type { Loading } from '@/engine/lift.types';
 import { stepWeight } from '@/engine/loads';
-import { formatWeight, isSameWeight } from '@/engine/units';
+import { weightText, isSameWeight } from '@/engine/units';
 import type { LiftForm } from '@/features/programs/editor/components/lift-form.types';
 import { chosenWeight } from '@/features/programs/editor/draft/slot-draft';
 import type { LiftPreview } from '@/features/programs/preview/program-preview';
@@ -28,7 +28,7 @@ function hintFor(preview: LiftPreview, chosen: number | null): string {
     return 'The weight is a light guess. Enter your own.';
   }
   if (chosen !== null && !isSameWeight(chosen, topOf(preview))) {
-    return `The nearest that this gym can load is ${formatWeight(topOf(preview), next.unit)}.`;
+    return `The nearest that this gym can load is ${weightText(topOf(preview), next.unit)}.`;
   }
   if (first?.plan.ramp) {
     return `The weight is ${first.plan.ramp}% after your break. Entering another ends the ramp.`;
@@ -55,7 +55,7 @@ export function WeightField({ form, beside }: WeightFieldProps) {
   const [preview, setPreview] = useState(form.preview);
   if (form.preview && form.preview !== preview) setPreview(form.preview);
 
-  const current = preview ? formatWeight(topOf(preview)) : '';
+  const current = preview ? weightText(topOf(preview)) : '';
   const value = slot.newWeight ?? current;
   const label = `${preview?.trained ? 'Next' : 'Starting'} ${NOUNS[exercise.loading] ?? 'weight'}`;
 

@@ -3,9 +3,9 @@ import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 
 import {
-  hideSnackbar,
+  closeSnackbar,
   offerUndo,
-  showSnackbar
+  openSnackbar
 } from '@/components/ui/snackbar';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { useStore } from '@/db/hooks/use-store';
@@ -41,7 +41,7 @@ function orRefusal(change: () => ProgramDraft): ProgramDraft | null {
     return change();
   } catch (error) {
     if (!(error instanceof UserError)) throw error;
-    showSnackbar({ message: error.message, tone: 'danger' });
+    openSnackbar({ message: error.message, tone: 'danger' });
     return null;
   }
 }
@@ -78,7 +78,7 @@ export function useProgramForm(
     validationSchema: programSchema,
     validateOnMount: restored !== undefined,
     async onSubmit(draft): Promise<void> {
-      hideSnackbar();
+      closeSnackbar();
       if (!(await run(() => saveDraft(store, draft)))) return;
       forget();
       leave.now();
@@ -91,7 +91,7 @@ export function useProgramForm(
   );
 
   // An Undo must not outlive the form that it would change.
-  useEffect(() => hideSnackbar, []);
+  useEffect(() => closeSnackbar, []);
 
   function replace(next: ProgramDraft) {
     void setValues(next);
@@ -107,7 +107,7 @@ export function useProgramForm(
     change: (draft: ProgramDraft) => ProgramDraft,
     undoable?: string
   ): boolean {
-    hideSnackbar();
+    closeSnackbar();
     const next = orRefusal(() => change(draft));
     if (!next) return false;
     if (fixedStructure && restructures(draft.days, next.days)) {

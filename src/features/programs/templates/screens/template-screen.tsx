@@ -9,7 +9,7 @@ import { TEMPLATES } from '@/catalog/templates/templates';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { showSnackbar } from '@/components/ui/snackbar';
+import { openSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { DayCards } from '@/features/programs/components/day-cards';
 import { PlanningGate } from '@/features/programs/components/planning-gate';
@@ -39,7 +39,7 @@ function TemplatePage({
     run(async store => {
       const id = await followTemplate(store, template, days);
       router.dismissTo('/plan');
-      showSnackbar({
+      openSnackbar({
         message: `Today now follows ${template.name}`,
         action: {
           label: 'Set weights',

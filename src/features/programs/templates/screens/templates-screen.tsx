@@ -10,12 +10,12 @@ import { Screen } from '@/components/ui/screen';
 import { PlanningGate } from '@/features/programs/components/planning-gate';
 import { useNextDay } from '@/features/programs/hooks/use-programs';
 import { TemplateCard } from '@/features/programs/templates/components/template-card';
-import { useSettings } from '@/features/settings/hooks/use-settings';
+import { useLifterSettings } from '@/features/settings/hooks/use-lifter-settings';
 
 const KITS = Object.keys(KIT_LABELS) as TemplateKit[];
 
 function TemplateList({ gym }: { gym: Gym }) {
-  const settings = useSettings();
+  const settings = useLifterSettings();
   const followedId = useNextDay().data?.program.templateId;
   const [filter, setFilter] = useState<TemplateKit | 'mine' | 'all'>('mine');
   const best = pickTemplate({ ...settings, gym }).template;

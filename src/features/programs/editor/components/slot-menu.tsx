@@ -23,18 +23,18 @@ import type {
 import type { ProgramForm } from '@/features/programs/editor/hooks/use-program-form';
 import { describeDay } from '@/features/programs/program-format';
 
-interface LiftMenuProps {
+interface SlotMenuProps {
   form: ProgramForm;
   sheet: EditorSheet;
   lift: ChosenLift;
 }
 
 /** What can be done with one lift, and the sheets that those actions lead to. */
-export function LiftMenu({
+export function SlotMenu({
   form: { draft, edit, moveToDay },
   sheet,
   lift
-}: LiftMenuProps) {
+}: SlotMenuProps) {
   const { day, slot, index, exercise } = lift;
   const otherDays = draft.days.filter(({ id }) => id !== day.id);
   const isLast = index === day.slots.length - 1;

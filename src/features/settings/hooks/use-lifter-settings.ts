@@ -5,6 +5,6 @@ import {
   type Settings
 } from '@/features/settings/settings.store';
 
-export function useSettings(): Settings {
+export function useLifterSettings(): Settings {
   return withDefaults(useStoredValue(chosenSettings));
 }

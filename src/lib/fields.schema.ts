@@ -22,6 +22,10 @@ export const text = v.string();
 export const flag = v.boolean();
 export const decimal = v.pipe(v.number(), v.finite());
 export const whole = v.pipe(v.number(), v.safeInteger());
+export const between = (min: number, max: number) =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+export const wholeBetween = (min: number, max: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 export const identifier = v.pipe(
   v.string(),
   v.regex(/^[\w:.-]{1,100}$/, 'Expected an id of up to 100 letters and digits')

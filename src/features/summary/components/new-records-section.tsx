@@ -5,7 +5,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Loading } from '@/engine/lift.types';
 import type { BrokenRecord } from '@/engine/outcome.types';
-import { formatWeight } from '@/engine/units';
+import { weightText } from '@/engine/units';
 import type { Summary } from '@/features/summary/summary.repository';
 import { rounded } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
@@ -18,10 +18,10 @@ function formatGain(
   if (kind === 'reps')
     return `+${loading === 'timed' ? `${gain} s` : plural(gain, 'rep')}`;
   const size = kind === 'e1rm' ? rounded(gain, 1) : gain;
-  return `${gain < 0 ? '−' : '+'}${formatWeight(Math.abs(size), unit)}`;
+  return `${gain < 0 ? '−' : '+'}${weightText(Math.abs(size), unit)}`;
 }
 
-export function RecordsSection({ lifts }: { lifts: Summary['records'] }) {
+export function NewRecordsSection({ lifts }: { lifts: Summary['records'] }) {
   if (lifts.length === 0) return null;
   return (
     <Section title="Personal records">

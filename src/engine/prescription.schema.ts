@@ -1,0 +1,111 @@
+import * as v from 'valibot';
+
+import { ENTRY_LIMITS } from '@/engine/entry-limits';
+import {
+  LOADINGS,
+  MODELS,
+  REP_PATTERNS,
+  UNITS,
+  type SlotSettings
+} from '@/engine/lift.types';
+import type {
+  Explanation,
+  LiftPlan,
+  PlannedSet,
+  RuleStep
+} from '@/engine/prescription.types';
+import { RULE_NAMES, type RuleId } from '@/engine/rule-names';
+import { between, flag, shapeOf, wholeBetween } from '@/lib/fields.schema';
+
+// For plans from a file or a server. The bounds are roomy: they only keep the engine's sums finite and its loops short.
+const MOST_SETS = 200;
+/** Or seconds. A range can end above the longest hold that can be logged. */
+const MOST_REPS = 9999;
+const MOST_LOAD_RUNS = 5000;
+
+export const unit = v.picklist(UNITS);
+export const anyWeight = between(0, 100_000);
+export const setPlace = wholeBetween(0, MOST_SETS);
+export const schemeName = v.pipe(
+  v.string(),
+  v.regex(/^(linear|double|dup):\d{1,4}-\d{1,4}$/)
+);
+const count = wholeBetween(0, MOST_REPS);
+const rangeEnd = wholeBetween(1, MOST_REPS);
+const effort = between(0, ENTRY_LIMITS.rpe.max);
+const text = v.pipe(v.string(), v.maxLength(2000));
+const marker = v.optional(v.literal(true));
+
+export const slotFields = {
+  model: v.picklist(MODELS),
+  sets: wholeBetween(1, MOST_SETS),
+  repMin: rangeEnd,
+  repMax: rangeEnd,
+  unit,
+  increment: v.nullable(anyWeight),
+  startWeight: v.nullable(anyWeight),
+  repPattern: v.picklist(REP_PATTERNS),
+  patternWeightStep: between(0, 100),
+  patternRepStep: wholeBetween(0, 100),
+  targetRpe: effort,
+  restSeconds: v.nullable(count),
+  warmups: flag,
+  lastSetAmrap: flag
+};
+
+export const slotSchema = shapeOf<SlotSettings>()(slotFields);
+
+const plannedSet = shapeOf<PlannedSet>()({
+  weight: anyWeight,
+  reps: count,
+  targetRpe: effort,
+  step: v.optional(setPlace),
+  repsCut: marker
+});
+
+const loadRun = v.pipe(
+  v.strictTuple([anyWeight, anyWeight, anyWeight]),
+  v.check(([from, step, to]) => from === to || (from < to && step > 0)),
+  v.readonly()
+);
+
+export const planSchema = shapeOf<LiftPlan>()({
+  unit,
+  slot: slotSchema,
+  sets: v.pipe(v.array(plannedSet), v.nonEmpty(), v.maxLength(MOST_SETS)),
+  scheme: schemeName,
+  gymId: text,
+  loading: v.picklist(LOADINGS),
+  loads: v.pipe(
+    v.tupleWithRest([loadRun], loadRun),
+    v.maxLength(MOST_LOAD_RUNS)
+  ),
+  increment: anyWeight,
+  base: anyWeight,
+  aim: count,
+  repGoal: v.optional(count),
+  dupDay: v.optional(v.picklist([0, 1, 2])),
+  ramp: v.optional(v.picklist([90, 95])),
+  eased: v.optional(v.picklist(['trim', 'reshape', 'gym'])),
+  added: marker,
+  setsScheme: marker,
+  needsWeight: marker
+});
+
+const steps = v.pipe(
+  v.array(
+    shapeOf<RuleStep>()({
+      ruleId: v.picklist(Object.keys(RULE_NAMES) as RuleId[]),
+      inputs: v.array(v.strictObject({ label: text, value: text })),
+      formula: text,
+      result: text
+    })
+  ),
+  v.readonly()
+);
+
+export const explanationSchema = shapeOf<Explanation>()({
+  reason: text,
+  shared: steps,
+  sets: v.array(steps)
+});
