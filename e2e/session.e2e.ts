@@ -69,6 +69,13 @@ test('known fault 12: a comma and a point both work, and bad values are named at
     .getByRole('alert')
     .getByText(/^Reps must be/)
     .waitFor();
+
+  await weightField(page).fill('655');
+  await repsField(page).fill('5');
+  await press(page, 'Log set 1');
+  await page.getByRole('alertdialog', { name: 'Log 655 kg × 5?' }).waitFor();
+  await press(page, 'Correct it');
+  assert.equal(await weightField(page).inputValue(), '655');
   assert.equal(await loggedSets(page).count(), 0);
 
   await logSet(page, { weight: '65,5', reps: 5 });

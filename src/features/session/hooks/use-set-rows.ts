@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { confirm } from '@/components/ui/confirm';
 import { attempt, offerUndo } from '@/components/ui/snackbar';
 import { useStore } from '@/db/hooks/use-store';
 import type { SetKind } from '@/engine/history.types';
@@ -13,8 +14,10 @@ import {
 import { suggestExtraSet } from '@/features/session/extra-set';
 import { useSetChanges } from '@/features/session/hooks/use-set-changes';
 import { skipSet } from '@/features/session/lift.commands';
+import { isLikelyTypo } from '@/features/session/likely-typo';
 import { focusOn } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
+import { formatSet } from '@/features/session/set-format';
 import type { RowLift, SetRow } from '@/features/session/set-rows';
 import { readSetText, textOfSet } from '@/features/session/set-text';
 import { changeSet, logSet } from '@/features/session/set.commands';
@@ -55,10 +58,22 @@ export function useSetRows(lift: RowLift) {
       focusOn(liftId, row.id);
       return haptic('error');
     }
+    const { unit } = lift.plan;
+    if (
+      isLikelyTypo(values, row, lift.plan) &&
+      !(await confirm({
+        title: `Log ${formatSet(values, loading, unit)}?`,
+        message: `That is far more than the ${formatSet(row, loading, unit)} planned.`,
+        confirmLabel: 'Log it',
+        cancelLabel: 'Correct it'
+      }))
+    )
+      return focusOn(liftId, row.id);
+
     const identity = row.target
       ? { plannedIndex: row.target.index }
       : { id: row.id, kind: row.kind };
-    const set = { ...identity, ...values, liftId, unit: lift.plan.unit };
+    const set = { ...identity, ...values, liftId, unit };
     if (
       !(await attempt(
         () => logSet(store, set),
