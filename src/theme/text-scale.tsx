@@ -27,6 +27,7 @@ export function useTextScale(ownLimit = MAX_TEXT_SCALE) {
   const scale = Math.min(limit, use(TextScaleContext));
   return {
     limit,
+    scale,
     large: scale > COMPACT_SCALE,
     scaleStyle: browserScale(scale)
   };

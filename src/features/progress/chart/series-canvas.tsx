@@ -11,9 +11,12 @@ import {
   type SeriesPoint
 } from '@/features/progress/chart/series';
 import { fontFiles } from '@/theme/fonts';
+import { useTextScale } from '@/theme/text-scale';
 import { useTheme } from '@/theme/theme-provider';
 
 const SCRUB_START = 8;
+const LABEL_SIZE = 11;
+const MOST_LABEL_SCALE = 1.3;
 
 interface SeriesCanvasProps {
   series: Series;
@@ -31,7 +34,8 @@ export function SeriesCanvas({
   onTouch
 }: SeriesCanvasProps) {
   const { colors } = useTheme();
-  const font = useFont(fontFiles.InstrumentSans_500Medium, 11);
+  const { scale } = useTextScale(MOST_LABEL_SCALE);
+  const font = useFont(fontFiles.InstrumentSans_500Medium, LABEL_SIZE * scale);
   const [plot, setPlot] = useState({ left: 0, right: 1 });
   const days = dayAxis(series.points);
   const values = valueAxis(series.points);
