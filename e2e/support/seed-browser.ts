@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 
+import { BROWSER_PAGES } from '@/db/browser-pages';
 import type { Store } from '@/db/store.types';
 import {
   memoryStorage,
@@ -35,6 +36,7 @@ export async function seedBrowser(
   try {
     const path = join(folder, 'training.db');
     const driver = nodeDriver(path);
+    await driver.script(BROWSER_PAGES);
     const values = new Map<string, string>();
     const health = new Map<string, string>();
     const clock = { now: await page.evaluate<number>('Date.now()') };

@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
+import { BROWSER_PAGES } from '@/db/browser-pages';
 import { claimDatabase } from '@/db/claim-database';
 import { openHealthStorage } from '@/db/health-storage';
 import bundled from '@/db/migrations/migrations';
@@ -34,10 +35,7 @@ export async function openDeviceStore(): Promise<Store> {
   await claimDatabase();
   const database = await openDatabaseAsync('training.db');
   if (Platform.OS === 'web') {
-    // A browser pays for each write whatever its size, so pages are large, and the log still stops at 4 MB.
-    await database.execAsync(
-      'PRAGMA page_size = 65536; PRAGMA wal_autocheckpoint = 64'
-    );
+    await database.execAsync(BROWSER_PAGES);
     // A browser has no shared memory, and without this lock SQLite falls back on its slower journal.
     await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   }

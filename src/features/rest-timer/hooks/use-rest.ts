@@ -1,5 +1,5 @@
 import { useStore } from '@/db/hooks/use-store';
-import { useStoredValue } from '@/db/hooks/use-stored-value';
+import { useValueWithRows } from '@/db/hooks/use-stored-value';
 import {
   shiftRest,
   startRest,
@@ -11,7 +11,7 @@ import {
 export function useRest() {
   const store = useStore();
   return {
-    rest: useStoredValue(storedRest),
+    rest: useValueWithRows(storedRest),
     start: (seconds: number) => startRest(store, seconds),
     shift: (seconds: number) => shiftRest(store, seconds),
     stop: () => stopRest(store)

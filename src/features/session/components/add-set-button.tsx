@@ -8,6 +8,7 @@ import { addRow } from '@/features/session/hooks/use-set-rows';
 import { openSheet } from '@/features/session/session-view.store';
 import type { SessionLift } from '@/features/session/session.repository';
 import { haptic } from '@/lib/haptics';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 import { useLargeText } from '@/theme/text-scale';
 import { cn } from '@/lib/cn';
 
@@ -15,10 +16,15 @@ const HOLD_MS = 400;
 
 /** A tap adds a working set. A long press, or the button beside it, offers the other kinds. */
 export function AddSetButton({ lift }: { lift: SessionLift }) {
+  const addSet = useSteadyCallback(() => addRow(lift, 'working'));
+  return <Buttons liftId={lift.id} onAdd={addSet} />;
+}
+
+function Buttons({ liftId, onAdd }: { liftId: string; onAdd: () => void }) {
   const large = useLargeText();
   const share = !large && 'flex-1';
   const held = useRef(false);
-  const chooseKind = () => openSheet({ kind: 'set-kind', liftId: lift.id });
+  const chooseKind = () => openSheet({ kind: 'set-kind', liftId });
   const longPress = Gesture.LongPress()
     .minDuration(HOLD_MS)
     .runOnJS(true)
@@ -39,7 +45,7 @@ export function AddSetButton({ lift }: { lift: SessionLift }) {
             size="sm"
             onPressIn={() => (held.current = false)}
             // A browser still sends the click that ends a long press.
-            onPress={() => !held.current && addRow(lift, 'working')}
+            onPress={() => !held.current && onAdd()}
           />
         </View>
       </GestureDetector>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Gym } from '@/catalog/gym.types';
 import { Text } from '@/components/ui/text';
+import type { Loading, Unit } from '@/engine/lift.types';
 import { AddSetButton } from '@/features/session/components/add-set-button';
 import { AdjustmentBanner } from '@/features/session/components/adjustment-banner';
 import { AfterSet } from '@/features/session/components/after-set';
@@ -18,12 +19,7 @@ import {
   formatSets,
   hasWeight
 } from '@/features/session/set-format';
-import {
-  liveOf,
-  setRows,
-  type RowLift,
-  type SetRow
-} from '@/features/session/set-rows';
+import { liveOf, setRows, type SetRow } from '@/features/session/set-rows';
 import { cn } from '@/lib/cn';
 
 interface LiftSetsProps {
@@ -34,7 +30,7 @@ interface LiftSetsProps {
   partner?: SessionLift;
 }
 
-function ColumnNames({ lift: { exercise, plan } }: { lift: RowLift }) {
+function ColumnNames({ loading, unit }: { loading: Loading; unit?: Unit }) {
   const name = (text: string, className: string) => (
     <Text
       variant="overline"
@@ -49,11 +45,10 @@ function ColumnNames({ lift: { exercise, plan } }: { lift: RowLift }) {
     <View aria-hidden className="flex-row gap-1 pt-1 pr-14">
       {name('Set', '-mr-1 w-11 text-center')}
       {name('Target', 'flex-1')}
-      {hasWeight(exercise.loading) &&
-        name(plan?.unit ?? '', 'w-15 text-center')}
+      {hasWeight(loading) && name(unit ?? '', 'w-15 text-center')}
       {name(
-        exercise.loading === 'timed' ? 'Secs' : countLabel(exercise.loading),
-        hasWeight(exercise.loading) ? 'w-11 text-center' : 'w-15 text-center'
+        loading === 'timed' ? 'Secs' : countLabel(loading),
+        hasWeight(loading) ? 'w-11 text-center' : 'w-15 text-center'
       )}
     </View>
   );
@@ -85,7 +80,13 @@ export function LiftSets({ lift, gym, latestSetId, partner }: LiftSetsProps) {
       ({ cause }) => cause.id === row.id
     );
     return [
-      row === firstLine && <ColumnNames key="names" lift={rowLift} />,
+      row === firstLine && (
+        <ColumnNames
+          key="names"
+          loading={lift.exercise.loading}
+          unit={lift.plan?.unit}
+        />
+      ),
       row === inHand && partner && (
         <AfterSet key="partner" away lift={partner} />
       ),

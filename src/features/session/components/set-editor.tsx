@@ -19,9 +19,10 @@ import {
 import { KeepInViewContext } from '@/features/session/hooks/use-keep-in-view';
 import { useSetRows } from '@/features/session/hooks/use-set-rows';
 import type { RowLift, SetRow } from '@/features/session/set-rows';
-import { textOfSet } from '@/features/session/set-text';
+import { textOfSet, type SetText } from '@/features/session/set-text';
 import { memoByValue } from '@/lib/memo-by-value';
 import { parseDecimal } from '@/lib/parse-decimal';
+import { useSteadyCallback } from '@/lib/use-steady-callback';
 
 interface SetEditorProps {
   lift: RowLift;
@@ -38,6 +39,9 @@ function Editor({ lift, row, last, gym }: SetEditorProps) {
   const unit = plan?.unit ?? gym.unit;
   const keepInView = use(KeepInViewContext);
   const setId = row.id;
+  const type = useSteadyCallback((change: Partial<SetText>) =>
+    typeInSet(lift.id, setId, change)
+  );
 
   return (
     <View
@@ -68,7 +72,7 @@ function Editor({ lift, row, last, gym }: SetEditorProps) {
           loads={plan?.loads}
           text={text}
           submitted={text.submitted ?? false}
-          onChange={change => typeInSet(lift.id, row.id, change)}
+          onChange={type}
         />
         {unit === gym.unit && (
           <PlatesLine
@@ -81,9 +85,7 @@ function Editor({ lift, row, last, gym }: SetEditorProps) {
           <HoldStopwatch
             key={`hold ${row.id}`}
             targetSeconds={row.reps}
-            onStop={seconds =>
-              typeInSet(lift.id, row.id, { count: String(seconds) })
-            }
+            onStop={seconds => type({ count: String(seconds) })}
           />
         )}
         {/* A new button for each set, so that a key held down logs only one. */}

@@ -11,6 +11,7 @@ import {
   weightLabel
 } from '@/features/session/set-format';
 import { readSetText, type SetText } from '@/features/session/set-text';
+import { memoByValue } from '@/lib/memo-by-value';
 
 interface SetFieldsProps {
   exercise: Exercise;
@@ -26,7 +27,7 @@ interface SetFieldsProps {
 
 const FIGURE = 'min-h-[50px] font-semibold text-[20px]';
 
-export function SetFields({
+function Fields({
   exercise,
   unit,
   loads,
@@ -77,3 +78,5 @@ export function SetFields({
     </View>
   );
 }
+
+export const SetFields = memoByValue(Fields);
