@@ -60,6 +60,9 @@ async function targetsAndHistory(page) {
   await back(page);
   await tab(page, 'Today');
   await button(page, /Back Squat.*62\.5 kg/).waitFor();
+  await button(page, /Day A.*900 kg/)
+    .nth(1)
+    .waitFor();
   const targets = await button(page, /\d kg/).allInnerTexts();
   await button(page, /^History$/).click();
   const sessions = button(page, /^Day A, Wednesday 3 March/);
