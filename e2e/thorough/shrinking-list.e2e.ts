@@ -29,7 +29,6 @@ const HOLD_SIZE_REPORTS = `{
   };
 }`;
 
-// Guards patches/@shopify__flash-list@2.0.2.patch.
 test('a row that reports its size after a search has removed it throws nothing', async t => {
   const { page } = await openApp(t);
   await onboard(page);

@@ -1,6 +1,11 @@
-import { Circle, Line as Rule, useFont } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Circle,
+  Line as Rule,
+  useFont
+} from '@shopify/react-native-skia';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 
@@ -36,6 +41,7 @@ export function SeriesCanvas({
   const { colors } = useTheme();
   const { scale } = useTextScale(MOST_LABEL_SCALE);
   const font = useFont(fontFiles.InstrumentSans_500Medium, LABEL_SIZE * scale);
+  const [size, setSize] = useState<LayoutRectangle>();
   const [plot, setPlot] = useState({ left: 0, right: 1 });
   const days = dayAxis(series.points);
   const values = valueAxis(series.points);
@@ -67,75 +73,86 @@ export function SeriesCanvas({
       .onUpdate(touch)
   );
 
+  // In a canvas of its own, the chart follows every context above it and is drawn again at each navigation.
+  const chart = size && (
+    <CartesianChart
+      headless
+      explicitSize={size}
+      data={data}
+      xKey="day"
+      yKeys={['value', 'line']}
+      domain={{ x: days.domain, y: values.domain }}
+      domainPadding={{ top: 10, bottom: 10 }}
+      padding={{ bottom: 4 }}
+      frame={{ lineWidth: 0 }}
+      xAxis={{
+        ...axis,
+        lineWidth: 0,
+        tickValues: days.ticks,
+        tickCount: days.ticks.length,
+        formatXLabel: days.label
+      }}
+      yAxis={[
+        {
+          ...axis,
+          lineWidth: 1,
+          tickValues: values.ticks,
+          tickCount: values.ticks.length,
+          formatYLabel: value => `${value} ${series.unit}`
+        }
+      ]}
+      onChartBoundsChange={setPlot}
+    >
+      {({ points, chartBounds: { top, bottom }, xScale, yScale }) => {
+        const [x, y] = [xScale(chosen.day), yScale(chosen.value)];
+        const middle = (top + bottom) / 2;
+        return (
+          <>
+            {band && (
+              <Rule
+                p1={{ x: xScale(band[0]), y: middle }}
+                p2={{ x: xScale(band[1]), y: middle }}
+                strokeWidth={bottom - top}
+                color={colors.warning}
+                opacity={0.16}
+              />
+            )}
+            <Rule
+              p1={{ x, y: top }}
+              p2={{ x, y: bottom }}
+              strokeWidth={1}
+              color={colors.mutedForeground}
+              opacity={0.5}
+            />
+            {(few || smoothed) && (
+              <Scatter
+                points={points.value}
+                radius={few ? 3 : 1.5}
+                color={smoothed ? colors.mutedForeground : colors.primary}
+              />
+            )}
+            <Line
+              points={points.line}
+              color={colors.primary}
+              strokeWidth={2}
+              strokeJoin="round"
+            />
+            <Circle cx={x} cy={y} r={7} color={colors.card} />
+            <Circle cx={x} cy={y} r={5} color={colors.primary} />
+          </>
+        );
+      }}
+    </CartesianChart>
+  );
+
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={{ flex: 1, pointerEvents: 'box-only' }}>
-        <CartesianChart
-          data={data}
-          xKey="day"
-          yKeys={['value', 'line']}
-          domain={{ x: days.domain, y: values.domain }}
-          domainPadding={{ top: 10, bottom: 10 }}
-          padding={{ bottom: 4 }}
-          frame={{ lineWidth: 0 }}
-          xAxis={{
-            ...axis,
-            lineWidth: 0,
-            tickValues: days.ticks,
-            tickCount: days.ticks.length,
-            formatXLabel: days.label
-          }}
-          yAxis={[
-            {
-              ...axis,
-              lineWidth: 1,
-              tickValues: values.ticks,
-              tickCount: values.ticks.length,
-              formatYLabel: value => `${value} ${series.unit}`
-            }
-          ]}
-          onChartBoundsChange={setPlot}
-        >
-          {({ points, chartBounds: { top, bottom }, xScale, yScale }) => {
-            const [x, y] = [xScale(chosen.day), yScale(chosen.value)];
-            const middle = (top + bottom) / 2;
-            return (
-              <>
-                {band && (
-                  <Rule
-                    p1={{ x: xScale(band[0]), y: middle }}
-                    p2={{ x: xScale(band[1]), y: middle }}
-                    strokeWidth={bottom - top}
-                    color={colors.warning}
-                    opacity={0.16}
-                  />
-                )}
-                <Rule
-                  p1={{ x, y: top }}
-                  p2={{ x, y: bottom }}
-                  strokeWidth={1}
-                  color={colors.mutedForeground}
-                  opacity={0.5}
-                />
-                {(few || smoothed) && (
-                  <Scatter
-                    points={points.value}
-                    radius={few ? 3 : 1.5}
-                    color={smoothed ? colors.mutedForeground : colors.primary}
-                  />
-                )}
-                <Line
-                  points={points.line}
-                  color={colors.primary}
-                  strokeWidth={2}
-                  strokeJoin="round"
-                />
-                <Circle cx={x} cy={y} r={7} color={colors.card} />
-                <Circle cx={x} cy={y} r={5} color={colors.primary} />
-              </>
-            );
-          }}
-        </CartesianChart>
+      <View
+        collapsable={false}
+        style={{ flex: 1, pointerEvents: 'box-only' }}
+        onLayout={event => setSize(event.nativeEvent.layout)}
+      >
+        <Canvas style={{ flex: 1 }}>{chart}</Canvas>
       </View>
     </GestureDetector>
   );
