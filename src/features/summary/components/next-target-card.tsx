@@ -53,7 +53,7 @@ export function NextTargetCard({
         <Text variant="label" tone="muted" className="flex-1 py-2">
           {done.length > 0
             ? `You did ${formatSets(done, plan.loading, plan.unit)}`
-            : 'Not done this time'}
+            : 'No sets logged'}
         </Text>
         <View className="-mr-3 flex-row">
           {choiceId && (
