@@ -53,7 +53,7 @@ export function NextTargetCard({
         <Text variant="label" tone="muted" className="flex-1 py-2">
           {done.length > 0
             ? `You did ${formatSets(done, plan.loading, plan.unit)}`
-            : 'No sets logged'}
+            : 'No working sets'}
         </Text>
         <View className="-mr-3 flex-row">
           {choiceId && (
