@@ -8,6 +8,7 @@ import type {
   TrainingState
 } from '@/engine/training-state';
 import { tidy } from '@/engine/units';
+import { workingSets } from '@/engine/working-sets';
 
 export interface LiftRecords {
   /** `e1rm` is in the set's unit. Null with no loaded set of 1 to 10 reps. */
@@ -32,9 +33,7 @@ export function recordsBrokenBy(
   if (!lift || lift.bestSets.length === 0) return [];
   const { loading, bestSets, bestEpleySet } = lift;
   const bests = { loading, bestSets, bestEpleySet };
-  const earlier = earlierSetsThisSession.filter(
-    ({ kind }) => kind === 'working'
-  );
+  const earlier = workingSets({ sets: earlierSetsThisSession });
   noteBestSets(bests, earlier, 0);
   return recordsAgainst(bests, set);
 }

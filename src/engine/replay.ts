@@ -1,6 +1,6 @@
 import type { FinishedSession, LiftEvent } from '@/engine/history.types';
 import { applyEventTo } from '@/engine/history/apply-event';
-import { applyLift, workingSets } from '@/engine/history/apply-lift';
+import { applyLift } from '@/engine/history/apply-lift';
 import { sessionRecords } from '@/engine/history/best-sets';
 import { breaksByDay } from '@/engine/history/breaks';
 import { draftOf, liftIn } from '@/engine/history/drafts';
@@ -11,6 +11,7 @@ import {
   emptyTrainingState,
   type TrainingState
 } from '@/engine/training-state';
+import { workingSets } from '@/engine/working-sets';
 
 type TraitsOf = (exerciseId: string) => LiftTraits | undefined;
 type OnOutcome = (session: FinishedSession, outcome: LiftOutcome) => void;

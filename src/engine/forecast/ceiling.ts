@@ -1,11 +1,11 @@
 // An engine fed only hits never deloads, so each lift gets a limit that sets can miss.
 import type { FinishedSession, LoggedSet } from '@/engine/history.types';
-import { workingSets } from '@/engine/history/apply-lift';
 import type { LiftTraits, Loading, Unit } from '@/engine/lift.types';
 import { epleyFactor } from '@/engine/one-rep-max';
 import type { LiftPlan } from '@/engine/prescription.types';
 import { countOf } from '@/engine/set-count';
 import { convertWeight, isSameWeight, TOLERANCE } from '@/engine/units';
+import { workingSets } from '@/engine/working-sets';
 import { clamp, mean } from '@/lib/numbers';
 
 export const SESSIONS_NEEDED = 4;
@@ -52,7 +52,7 @@ function reserveOf(set: LoggedSet, loading: Loading): number {
   return fellShort ? 0 : UNRATED_RESERVE;
 }
 
-function workoutsOf(
+function liftDaysOf(
   sessions: readonly FinishedSession[],
   { id, loading }: LiftTraits
 ): LiftDay[] {
@@ -84,9 +84,9 @@ function limitShownBy({ efforts }: LiftDay): number {
 }
 
 /** The least-squares slope of each session's best Epley, as a share a week. */
-function weeklyTrend(workouts: readonly LiftDay[]): number {
-  const days = workouts.map(({ day }) => day);
-  const bests = workouts.map(({ efforts }) =>
+function weeklyTrend(liftDays: readonly LiftDay[]): number {
+  const days = liftDays.map(({ day }) => day);
+  const bests = liftDays.map(({ efforts }) =>
     Math.max(...efforts.map(({ kg, reps }) => kg * epleyFactor(reps)))
   );
   const middle = mean(days);
@@ -96,12 +96,12 @@ function weeklyTrend(workouts: readonly LiftDay[]): number {
 }
 
 /** An easy day far under the usual shows no limit. One that was hard or missed does. */
-function withoutLightDays(workouts: readonly LiftDay[]): LiftDay[] {
-  const limits = workouts.map(limitShownBy);
+function withoutLightDays(liftDays: readonly LiftDay[]): LiftDay[] {
+  const limits = liftDays.map(limitShownBy);
   const usual = [...limits].sort((a, b) => a - b)[
     Math.floor((limits.length - 1) / 2)
   ]!;
-  return workouts.filter(
+  return liftDays.filter(
     ({ efforts }, at) =>
       limits[at]! >= usual * LIGHT_DAY_SHARE ||
       efforts.some(({ reserve }) => reserve < UNRATED_RESERVE)
@@ -113,11 +113,11 @@ export function ceilingOf(
   sessions: readonly FinishedSession[],
   exercise: LiftTraits
 ): Ceiling | null {
-  const all = workoutsOf(sessions, exercise);
+  const all = liftDaysOf(sessions, exercise);
   const span = (all.at(-1)?.day ?? 0) - (all[0]?.day ?? 0);
   if (all.length < SESSIONS_NEEDED || span < DAYS_NEEDED) return null;
 
-  const inFull = all.filter(workout => workout.inFull);
+  const inFull = all.filter(liftDay => liftDay.inFull);
   const telling = withoutLightDays(inFull.length > 0 ? inFull : all);
   const last = telling.at(-1)!;
   const trend = weeklyTrend(

@@ -1,4 +1,4 @@
-import type { LoggedSet, PerformedLift } from '@/engine/history.types';
+import type { LoggedSet } from '@/engine/history.types';
 import { noteBestSets } from '@/engine/history/best-sets';
 import { newScheme, schemeInUnit } from '@/engine/history/drafts';
 import { noteEpleys } from '@/engine/history/recent-epleys';
@@ -15,13 +15,6 @@ import type {
   PerformedSet
 } from '@/engine/training-state';
 import { convertWeight } from '@/engine/units';
-
-const isWorking = (set: LoggedSet) => set.kind === 'working';
-
-/** No rule reads any other kind of set. */
-export function workingSets({ sets }: PerformedLift): readonly LoggedSet[] {
-  return sets.every(isWorking) ? sets : sets.filter(isWorking);
-}
 
 /** Positive when `set` is the harder of the two, and zero when they match. */
 function compareLoads(lift: LiftState, set: PerformedSet, work: LatestWork) {

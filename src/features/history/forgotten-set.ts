@@ -1,4 +1,5 @@
 import type { Unit } from '@/engine/lift.types';
+import { workingSets } from '@/engine/working-sets';
 import type { SessionLift } from '@/features/session/session.repository';
 
 type Lift = Pick<SessionLift, 'plan' | 'sets'>;
@@ -14,8 +15,7 @@ export function openPlace({ plan, sets }: Lift): number | null {
 
 /** What to fill in for a new set: the last working one, or else the plan's. */
 export function likelySet({ plan, sets }: Lift, fallbackUnit: Unit) {
-  const last =
-    sets.filter(({ kind }) => kind === 'working').at(-1) ?? sets.at(-1);
+  const last = workingSets({ sets }).at(-1) ?? sets.at(-1);
   const planned = plan?.sets[0];
   return {
     like: last ?? planned ?? null,

@@ -1,4 +1,5 @@
 import type { SetEntry } from '@/db/schema/history.schema';
+import { workingSets } from '@/engine/working-sets';
 import type { SessionLift } from '@/features/session/session.repository';
 
 export type SetPlace = Pick<
@@ -110,8 +111,6 @@ export function countSets(lifts: readonly Lift[]): {
   done: number;
   total: number;
 } {
-  const done = lifts
-    .flatMap(lift => lift.sets)
-    .filter(set => set.kind === 'working').length;
+  const done = lifts.flatMap(workingSets).length;
   return { done, total: done + lifts.flatMap(setsLeft).length };
 }

@@ -2,6 +2,7 @@ import { and, asc, eq, ne } from 'drizzle-orm';
 
 import { liftEvents } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
+import { workingSets } from '@/engine/working-sets';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import { loadGym } from '@/features/gyms/gym.repository';
 import { hasSessionsAfter } from '@/features/history/history.repository';
@@ -77,7 +78,7 @@ export async function loadSummary(
         id: lift.id,
         key: `${lift.exerciseId} ${target.plan.scheme}`,
         target,
-        done: lift.sets.filter(({ kind }) => kind === 'working'),
+        done: workingSets(lift),
         records: outcome?.records ?? [],
         change: current?.change,
         offers: current?.offers ?? [],

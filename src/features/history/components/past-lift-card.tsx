@@ -11,6 +11,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Subtitle, Text } from '@/components/ui/text';
+import { workingSets } from '@/engine/working-sets';
 import { ChooseExerciseSheet } from '@/features/exercises/components/choose-exercise-sheet';
 import { DemoButton } from '@/features/exercises/components/demo-button';
 import { AddSetSheet } from '@/features/history/components/add-set-sheet';
@@ -27,7 +28,7 @@ export function PastLiftCard({ lift }: { lift: SessionLift }) {
   const [changing, setChanging] = useState(false);
   const [adding, setAdding] = useState({ open: false, turn: 0 });
   const { exercise, plan, sets, notes } = lift;
-  const working = sets.filter(({ kind }) => kind === 'working');
+  const working = workingSets(lift);
   const subtitle = [
     sets.length === 0 && (plan ? 'Not done' : 'No sets yet'),
     plan &&

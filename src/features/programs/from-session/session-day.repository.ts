@@ -2,6 +2,7 @@ import { and, eq, or } from 'drizzle-orm';
 
 import { sessionLifts } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
+import { workingSets } from '@/engine/working-sets';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   dayChanges,
@@ -13,12 +14,8 @@ import { loadPrescriber } from '@/features/progression/prescriber.repository';
 import { joinedLifts } from '@/features/session/joined-lifts';
 import {
   loadSession,
-  type Session,
-  type SessionLift
+  type Session
 } from '@/features/session/session.repository';
-
-const countWorkingSets = ({ sets }: SessionLift) =>
-  sets.filter(({ kind }) => kind === 'working').length;
 
 /** The lifts that have working sets. An added or imported one takes its latest scheme. */
 export async function loadDoneLifts(
@@ -27,7 +24,7 @@ export async function loadDoneLifts(
 ): Promise<DoneLift[]> {
   const prescribe = await loadPrescriber(reader, { day: session.day });
   const done = joinedLifts(session.lifts).filter(
-    lift => countWorkingSets(lift) > 0
+    lift => workingSets(lift).length > 0
   );
 
   return done.map(lift => {
@@ -43,7 +40,7 @@ export async function loadDoneLifts(
         ...settings,
         id: lift.id,
         exerciseId: lift.exerciseId,
-        sets: Math.min(countWorkingSets(lift) + trimmed, PROGRAM_LIMITS.sets),
+        sets: Math.min(workingSets(lift).length + trimmed, PROGRAM_LIMITS.sets),
         supersetWithNext: lift.supersetWithNext
       }
     };

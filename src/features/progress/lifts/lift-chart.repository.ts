@@ -10,6 +10,7 @@ import {
 import { sessionLifts, sessions, setEntries } from '@/db/schema/history.schema';
 import type { Reader } from '@/db/store.types';
 import type { Unit } from '@/engine/lift.types';
+import { workingSets } from '@/engine/working-sets';
 import { loadExerciseLookup } from '@/features/exercises/exercise.repository';
 import {
   chartLift,
@@ -54,9 +55,7 @@ async function loadLiftsInHand(reader: Reader): Promise<TrainedLift[]> {
   if (!session) return [];
   return session.lifts
     .flatMap(({ exercise, sets }) =>
-      sets
-        .filter(({ kind }) => kind === 'working')
-        .map(({ position }) => ({ exercise, position }))
+      workingSets({ sets }).map(({ position }) => ({ exercise, position }))
     )
     .sort((a, b) => b.position - a.position)
     .map(({ exercise }) => ({ exercise, lastDay: session.day }));
